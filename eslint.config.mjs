@@ -1,0 +1,68 @@
+import { builtinModules } from 'node:module';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+
+/** Each package, and the packages that it may import. */
+const ARROWS = {
+  book: [],
+  formats: ['book'],
+  library: ['book', 'formats'],
+  playback: ['book'],
+  'daisy-online': [],
+  'wifi-import': [],
+};
+
+const NATIVE_MODULES = ['expo-*', 'react-native-zip-archive', 'react-native-http-bridge-*', '@react-native-async-*/*'];
+
+const packageRules = Object.entries(ARROWS).map(([name, allowed]) => ({
+  files: [`packages/${name}/src/**`],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        paths: builtinModules,
+        patterns: [
+          { regex: '^(node:|react|expo|@expo/|@react|@/)', message: 'Packages are plain TypeScript: take a port.' },
+          { group: ['@daisy/*', ...allowed.map((other) => `!@daisy/${other}`)], message: `Not allowed in ${name}.` },
+          { regex: '^(@daisy/[^/]+/|(\\.\\./)+[^/]+/src/)', message: 'Import a package by its name alone.' },
+        ],
+      },
+    ],
+    'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'process', 'Buffer', 'crypto'].concat(
+      // Timers stop on a locked Android phone.
+      name === 'playback' ? ['setTimeout', 'setInterval'] : [],
+    ),
+  },
+}));
+
+export default defineConfig([
+  { ignores: ['dist/', '.cache/', 'test-results/', '**/.expo/', 'apps/mobile/{ios,android}/'] },
+  expo,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    // The type checker and the bundlers resolve imports, `.web.ts` twins included.
+    rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off', 'import/no-named-as-default-member': 'off' },
+  },
+  {
+    files: ['{packages/*,apps/*}/src/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      'no-console': 'error',
+    },
+  },
+  ...packageRules,
+  {
+    files: ['apps/mobile/src/**'],
+    ignores: ['apps/mobile/src/services/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ group: [...NATIVE_MODULES, '!expo-status-bar'], message: 'Only services call native modules.' }],
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,50 @@
+import type { BookMetadata } from './contents';
+import type { Mode, Position } from './position';
+
+export type BookSource = 'files' | 'wifi' | 'share' | 'online';
+
+/** A book in the library. Dates are milliseconds since 1970. */
+export interface Book extends BookMetadata {
+  id: string;
+  mode: Mode;
+  /** Relative to the app's storage folder. */
+  folderPath: string;
+  sizeBytes: number;
+  /** Exact to the millisecond. Null with no audio. */
+  durationSec: number | null;
+  charLength: number;
+  /** The levels that its headings use, ascending. */
+  headingLevels: number[];
+  pageCount: number;
+  importedAt: number;
+  lastOpenedAt: number | null;
+  source: BookSource;
+  onlineServiceId: string | null;
+  onlineContentId: string | null;
+}
+
+/** `heading1` to `heading6` stop at that level and above; `heading` stops at all. */
+export type NavigationUnit =
+  'seconds30' | `heading${1 | 2 | 3 | 4 | 5 | 6}` | 'sentence' | 'heading' | 'page' | 'phrase';
+
+/** Null means the app's default. */
+export interface BookSettings {
+  voiceId: string | null;
+  audioSpeed: number | null;
+  unit: NavigationUnit | null;
+}
+
+export interface Bookmark extends Position {
+  id: string;
+  bookId: string;
+  label: string;
+  createdAt: number;
+}
+
+/** What is saved so that a listener can carry on. */
+export interface Place {
+  position: Position;
+  mode: Mode;
+  /** Where Go back leads. */
+  backPosition: Position | null;
+}

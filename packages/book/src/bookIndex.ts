@@ -1,0 +1,38 @@
+import type { Book, Place } from './book';
+import type { Clip, Heading, Page, TextSegment } from './contents';
+import type { Axis } from './position';
+
+/**
+ * The nearest row to `at` along `axis`. Of several rows at one point, `after` gives the first by `order`,
+ * and `atOrBefore` the last.
+ */
+export interface Search {
+  axis: Axis;
+  at: number;
+  side: 'after' | 'atOrBefore';
+}
+
+/** Reads one stored book. Only `headings` takes longer in a longer book. */
+export interface BookIndex {
+  /** Up to `limit` clips in order, from the last one that starts at or before `bookMs`. */
+  clipsFrom(bookMs: number, limit: number): Promise<Clip[]>;
+  /** Up to `limit` segments in order, from the last one that starts at or before `bookChar`. */
+  segmentsFrom(bookChar: number, limit: number): Promise<TextSegment[]>;
+  nearestHeading(search: Search, maxLevel: number): Promise<Heading | null>;
+  nearestPage(search: Search): Promise<Page | null>;
+  /** The pages whose label has this `pageKey`, by `order`. */
+  pagesByKey(key: string): Promise<Page[]>;
+  /** The table of contents, by `order`. */
+  headings(): Promise<Heading[]>;
+}
+
+/** A book as the library hands it to the player. */
+export interface OpenBook {
+  book: Book;
+  index: BookIndex;
+  place: Place;
+  /** Resolves once the place is on disk. A rejection leaves the stored place as it was. */
+  savePlace(place: Place): Promise<void>;
+  /** Stores the true length of a book whose `durationIsEstimate`, and gives the book as it then is. */
+  correctDuration(durationMs: number): Promise<Book>;
+}

@@ -1,0 +1,88 @@
+import type { Position } from './position';
+
+export type BookKind = 'daisyAudio' | 'daisyText' | 'daisyDual' | 'audioFile' | 'epub' | 'pdf' | 'docx' | 'txt';
+
+/** What a listener can choose not to hear. `note` covers notes, sidebars and producer's notes. */
+export type Skippable = 'pageNumber' | 'note';
+
+/** One spine item. Either length may be 0. */
+export interface Section {
+  index: number;
+  /** Path of the file that defines it, relative to the book's folder. */
+  source: string;
+  bookMs: number;
+  durationMs: number;
+  bookChar: number;
+  charLength: number;
+}
+
+/**
+ * A stretch of one audio file, and one stop of the Phrase unit. A book's clips are never empty, and each starts where
+ * the one before ends. In a dual book `charOffset` is the start of the text that the clip narrates.
+ */
+export interface Clip extends Position {
+  order: number;
+  /** Path relative to the book's folder, spelled as on disk. Null when the book lacks the file. */
+  file: string | null;
+  /** Where the clip starts in its file. */
+  beginMs: number;
+  durationMs: number;
+  skippable: Skippable | null;
+}
+
+/**
+ * One utterance. A book's segments are never blank, each starts where the one before ends, and one starts at every
+ * heading and page. In a dual book `offsetMs` is the start of the narration that holds the segment's first word.
+ */
+export interface TextSegment extends Position {
+  order: number;
+  sentenceText: string;
+  page: string | null;
+  /** `order` of the clip at `offsetMs`. */
+  audioClipRef: number | null;
+  skippable: Skippable | null;
+}
+
+/** `order` follows the book's own table of contents, which need not be reading order. */
+export interface Heading extends Position {
+  order: number;
+  /** 1 to 6. */
+  level: number;
+  label: string;
+  page: string | null;
+}
+
+export interface Page extends Position {
+  order: number;
+  /** As printed: `7`, `xii`, `A-3`. */
+  label: string;
+}
+
+/** A part that the book names and lacks. `count` is in files, or in links for `dead-links`. */
+export interface BookWarning {
+  code: 'missing-audio' | 'no-audio' | 'missing-text' | 'missing-sections' | 'dead-links' | 'other-volumes';
+  count: number;
+}
+
+export interface BookMetadata {
+  title: string;
+  author: string | null;
+  /** BCP 47. */
+  language: string | null;
+  kind: BookKind;
+  hasAudio: boolean;
+  hasText: boolean;
+  /** The book is one clip over a whole file, and the player knows its length better than the file's header. */
+  durationIsEstimate: boolean;
+  warnings: BookWarning[];
+}
+
+/** What every reader gives. `clips` is empty unless `hasAudio`, and `segments` unless `hasText`. */
+export interface BookContents {
+  metadata: BookMetadata;
+  sections: Section[];
+  clips: Clip[];
+  segments: TextSegment[];
+  headings: Heading[];
+  pages: Page[];
+}

@@ -1,0 +1,27 @@
+export interface FileEntry {
+  /** Relative, with forward slashes, spelled as on disk. */
+  path: string;
+  size: number;
+}
+
+export interface ByteRange {
+  offset: number;
+  length: number;
+}
+
+/** The folder that a book's files lie in: an unpacked archive, a download, or one file on its own. */
+export interface SourceFiles {
+  entries: readonly FileEntry[];
+  /** A range that runs past the end gives fewer bytes. */
+  read(path: string, range?: ByteRange): Promise<Uint8Array>;
+}
+
+export interface ReadOptions {
+  /** The name of the imported file, for a book that has no title. */
+  fileName: string;
+  /**
+   * Awaited after every few milliseconds of work, with the share done so far (0 to 1). It is cheap, lets the interface
+   * run when it is due, and rejects when the import is cancelled. Readers let that rejection through.
+   */
+  pace(fraction: number): Promise<void>;
+}

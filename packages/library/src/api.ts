@@ -1,0 +1,107 @@
+import type { Book, BookError, Bookmark, BookSettings, BookSource, OpenBook, Position } from '@daisy/book';
+
+export interface ListedBook extends Book {
+  /** 0 to 100. */
+  percent: number;
+}
+
+export interface BookDetails extends ListedBook {
+  bookmarkCount: number;
+  filesGone: boolean;
+}
+
+/** The folder of the app's storage for uploads and downloads that await import. It is emptied at each start. */
+export const INCOMING_FOLDER = 'incoming';
+
+export interface IncomingFile {
+  /** As the listener knows it. It is shown and compared, and never used as a path. */
+  name: string;
+  source: BookSource;
+  location:
+    /** Outside the app's storage. A `temporary` one is a copy made for us, which the import removes. */
+    | { uri: string; size: number | null; temporary: boolean }
+    /** A file, or a folder of a book's files, inside `INCOMING_FOLDER`. The import moves or removes it. */
+    | { path: string };
+  online?: { serviceId: string; contentId: string };
+}
+
+export interface ImportJob {
+  id: string;
+  fileName: string;
+  state: 'queued' | 'processing' | 'done' | 'failed';
+  error: BookError | null;
+  /** 0 to 1. */
+  progress: number;
+  /** What a job that is done added. */
+  books: Book[];
+}
+
+export interface ImportQueue {
+  /** Queues a batch behind any other. Resolves with its jobs when all have ended, and never rejects. */
+  add(files: IncomingFile[]): Promise<ImportJob[]>;
+  /** Fails every job that has not ended as `cancelled`. */
+  cancel(): void;
+  /** Reports the jobs of all unfinished batches at each change, and `[]` when the last has ended. */
+  subscribe(listener: (jobs: ImportJob[]) => void): () => void;
+}
+
+export interface ListedBookmark extends Bookmark {
+  page: string | null;
+}
+
+export interface Bookmarks {
+  /** In book order. */
+  list(bookId: string): Promise<ListedBookmark[]>;
+  add(bookId: string, position: Position, label: string): Promise<Bookmark>;
+  rename(id: string, label: string): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+export interface OnlineService {
+  id: string;
+  name: string;
+  url: string;
+  username: string;
+  /** A key into the secure store. */
+  passwordRef: string;
+  lastStatus: 'unknown' | 'ok' | 'authFailed' | 'unreachable' | 'unsupported';
+  lastCheckedAt: number | null;
+}
+
+export interface OnlineItem {
+  serviceId: string;
+  contentId: string;
+  title: string;
+  author: string | null;
+  /** Whether the library holds a copy. */
+  downloaded: boolean;
+  fetchedAt: number;
+}
+
+export interface OnlineRecords {
+  /** In the order in which they were added. */
+  services(): Promise<OnlineService[]>;
+  saveService(service: OnlineService): Promise<void>;
+  /** Its cached items go too. Its downloaded books stay. */
+  removeService(id: string): Promise<void>;
+  items(serviceId: string): Promise<OnlineItem[]>;
+  replaceItems(serviceId: string, items: Pick<OnlineItem, 'contentId' | 'title' | 'author'>[]): Promise<void>;
+  copiesOf(serviceId: string, contentId: string): Promise<BookDetails[]>;
+}
+
+export interface Library {
+  /** The book opened or added last comes first. */
+  listBooks(limit?: number): Promise<ListedBook[]>;
+  details(bookId: string): Promise<BookDetails | null>;
+  /** Marks the book as opened, and first indexes it again if an older reader indexed it. Rejects as `files-gone`. */
+  openBook(bookId: string): Promise<OpenBook>;
+  /** Removes its files, place, bookmarks and settings. */
+  deleteBook(bookId: string): Promise<void>;
+  /** Hides the books while `task` runs and deletes them if it resolves. A rejection or a kill restores them. */
+  deleteBooksAfter(bookIds: string[], task: () => Promise<void>): Promise<void>;
+  bookSettings(bookId: string): Promise<BookSettings>;
+  saveBookSettings(bookId: string, changes: Partial<BookSettings>): Promise<void>;
+  bookmarks: Bookmarks;
+  imports: ImportQueue;
+  online: OnlineRecords;
+}

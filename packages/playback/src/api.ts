@@ -1,0 +1,102 @@
+import type { Book, Heading, Mode, NavigationUnit, OpenBook, Page, Position } from '@daisy/book';
+
+export interface Voice {
+  id: string;
+  name: string;
+  /** BCP 47. */
+  language: string;
+  /** It may send text to a server, so it is used only when chosen by name. */
+  needsNetwork: boolean;
+}
+
+export interface PlayerOptions {
+  /** 0.75 to 3. */
+  audioSpeed: number;
+  /** 0.5 to 2. */
+  speechRate: number;
+  sentencePauseMs: number;
+  readPageNumbers: boolean;
+  readNotes: boolean;
+  bookVoiceId: string | null;
+  defaultVoiceId: string | null;
+  autoVoiceByLanguage: boolean;
+}
+
+export interface SleepTimer {
+  endsAt: number;
+  minutes: number;
+}
+
+/** A position, and what the listener would call it. */
+export interface Whereabouts {
+  position: Position;
+  heading: Heading | null;
+  page: Page | null;
+  /** The sentence there, in either mode. Null in a book with no text. */
+  sentence: string | null;
+}
+
+/** Fields that have not changed keep their identity. */
+export interface PlayerState extends Whereabouts {
+  book: Book;
+  mode: Mode;
+  /** The listener's wish. It holds through loads, seeks and sentence pauses, whether or not sound is coming out. */
+  playing: boolean;
+  sleepTimer: SleepTimer | null;
+}
+
+/** Something that the listener must be told. The player decides when; the app decides the words. */
+export type Notice =
+  /** After a jump made while paused, and after a typed page. `unit` is null unless the jump was a step. */
+  | { type: 'landed'; at: Whereabouts; unit: NavigationUnit | null }
+  | { type: 'start-of-book' | 'end-of-book' }
+  | { type: 'no-next' | 'no-previous'; unit: NavigationUnit }
+  | { type: 'no-such-page'; label: string }
+  | { type: 'nowhere-to-go-back' }
+  /** `skipped`: playback went on after the gap. `stopped`: a jump ended in it, and the player is paused there. */
+  | { type: 'audio-missing'; outcome: 'skipped' | 'stopped' }
+  | { type: 'audio-undecodable' }
+  | { type: 'voice-gone' | 'no-voice' | 'speech-failed' }
+  | { type: 'save-failed' | 'read-failed' };
+
+export type Direction = 1 | -1;
+
+/** Commands take effect in the order in which they are given, so quick presses add up. Only `open` can reject. */
+export interface Player {
+  /** Null while no book is open. */
+  getState(): PlayerState | null;
+  subscribe(listener: (state: PlayerState | null) => void): () => void;
+  onNotice(listener: (notice: Notice) => void): () => void;
+
+  /**
+   * Saves and stops any other book, and waits, paused, at this one's place. For the book that is already open it does
+   * nothing and does not call `load`. Of overlapping calls the last wins. Rejects as `load` does.
+   */
+  open(bookId: string, load: () => Promise<{ book: OpenBook; options: PlayerOptions }>): Promise<void>;
+  /** Saves, stops and lets go of the book's files. */
+  close(): Promise<void>;
+  configure(options: PlayerOptions): void;
+
+  play(): void;
+  pause(): void;
+  step(unit: NavigationUnit, direction: Direction): Promise<void>;
+  /** Negative goes back. */
+  jumpMinutes(minutes: number): Promise<void>;
+  /** To a heading or bookmark. */
+  jumpTo(position: Position): Promise<void>;
+  /** Resolves with whether the book has such a page. */
+  goToPage(label: string): Promise<boolean>;
+  goBack(): Promise<void>;
+  setMode(mode: Mode): Promise<void>;
+  /** Null cancels. */
+  setSleepTimer(minutes: number | null): void;
+
+  /** Silences the book without changing `playing`, until the result is called. */
+  hush(): () => void;
+  /** Speaks an app message in the device's voice, in place of any earlier one. The book waits for it. */
+  say(text: string): void;
+  /** For when the app goes to the background. */
+  save(): Promise<void>;
+  /** The installed voices, read anew. */
+  voices(): Promise<Voice[]>;
+}
