@@ -1,0 +1,51 @@
+import { BookError, LIMITS, type BookWarning } from '@daisy/book';
+import type { ImportJob } from '@daisy/library';
+import { t } from '.';
+import { listOf, shownSize } from './quantities';
+
+export function describeError(error: unknown): string {
+  if (!(error instanceof BookError)) return t('book.error.unknown');
+  if (!error.limit) return t(`book.error.${error.code}`);
+  const value = LIMITS[error.limit];
+  return t(`book.limit.${error.limit}`, { value, size: shownSize(value) });
+}
+
+export function describeWarning({ code, count }: BookWarning): string {
+  return t(`book.warning.${code}`, { count });
+}
+
+export function describeWarnings(warnings: BookWarning[]): string {
+  return warnings.map(describeWarning).join('. ');
+}
+
+/** For a message that goes on inside a sentence. */
+export function lowerFirst(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+/** `3 added, 1 failed: unsupported format`, then what any added book lacks. */
+export function describeImport(jobs: ImportJob[]): string {
+  const books = jobs.flatMap((job) => job.books);
+  const errors = jobs.flatMap((job) => job.error ?? []);
+  const skipped = errors.filter((error) => error.code === 'duplicate');
+  const cancelled = errors.filter((error) => error.code === 'cancelled');
+  const failed = errors.filter((error) => error.code !== 'duplicate' && error.code !== 'cancelled');
+  const reasons = [...new Set(failed.map((error) => lowerFirst(describeError(error))))].join('; ');
+
+  const counts = listOf([
+    t('imports.added', { count: books.length }),
+    failed.length > 0 && t('imports.failed', { count: failed.length, reasons }),
+    skipped.length > 0 && t('imports.skipped', { count: skipped.length }),
+    cancelled.length > 0 && t('imports.cancelled', { count: cancelled.length }),
+  ]);
+  const lacks = books
+    .filter((book) => book.warnings.length > 0)
+    .map(({ title, warnings }) => t('imports.warned', { title, warnings: describeWarnings(warnings) }));
+  return [counts, ...lacks].join('. ');
+}
+
+/** The outcome of one job that has ended. */
+export function describeJob(job: ImportJob): string {
+  if (job.error) return describeError(job.error);
+  return listOf([t('imports.jobAdded'), describeWarnings(job.books.flatMap((book) => book.warnings))], '. ');
+}

@@ -1,0 +1,4 @@
+export const online = {
+  servicesTitle: 'Online Services',
+  formTitle: 'Service',
+} as const;

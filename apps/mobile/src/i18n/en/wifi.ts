@@ -1,0 +1,3 @@
+export const wifi = {
+  title: 'Wi-Fi Import',
+} as const;
