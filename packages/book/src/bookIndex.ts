@@ -12,7 +12,7 @@ export interface Search {
   side: 'after' | 'atOrBefore';
 }
 
-/** Reads one stored book. Only `headings` takes longer in a longer book. */
+/** Reads one stored book. Only `headings` and `pages` take longer in a longer book. */
 export interface BookIndex {
   /** Up to `limit` clips in order, from the last one that starts at or before `bookMs`. */
   clipsFrom(bookMs: number, limit: number): Promise<Clip[]>;
@@ -24,6 +24,7 @@ export interface BookIndex {
   pagesByKey(key: string): Promise<Page[]>;
   /** The table of contents, by `order`. */
   headings(): Promise<Heading[]>;
+  pages(): Promise<Page[]>;
 }
 
 /** A book as the library hands it to the player. */

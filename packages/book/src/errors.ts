@@ -11,7 +11,8 @@ export type BookErrorCode =
   /** The listener declined to import a copy. */
   | 'duplicate'
   | 'files-gone'
-  | 'newer-library';
+  | 'newer-library'
+  | 'open-elsewhere';
 
 export const LIMITS = {
   archiveBytes: 8 * 2 ** 30,

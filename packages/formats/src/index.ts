@@ -1,1 +1,3 @@
-export type * from './source';
+export { bookRoot, detectFile, findBooks, HEAD_BYTES, isMacLeftover } from './detect';
+export { readBook, READER_VERSION } from './readBook';
+export * from './source';

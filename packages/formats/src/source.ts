@@ -23,5 +23,14 @@ export interface ReadOptions {
    * Awaited after every few milliseconds of work, with the share done so far (0 to 1). It is cheap, lets the interface
    * run when it is due, and rejects when the import is cancelled. Readers let that rejection through.
    */
-  pace(fraction: number): Promise<void>;
+  pace: Pace;
+  /** One of pdf.js's `cmaps` files, by name. PDFs in Chinese, Japanese and Korean need them. */
+  characterMap(fileName: string): Promise<Uint8Array>;
+}
+
+export type Pace = (fraction: number) => Promise<void>;
+
+/** The pace of one step of a job, which runs from `from` to `to` of the whole. */
+export function stage(pace: Pace, from: number, to: number): Pace {
+  return (fraction) => pace(from + (to - from) * fraction);
 }

@@ -1,0 +1,30 @@
+import type { Link } from './folder';
+import type { Credits } from './metadata';
+
+export interface NavigationEntry {
+  label: string;
+  /** Of a heading. */
+  level?: number;
+  link: Link;
+}
+
+export interface Navigation {
+  headings: NavigationEntry[];
+  pages: NavigationEntry[];
+}
+
+/** What an NCC, or a package file with its contents, says about a book. */
+export interface Outline extends Navigation {
+  credits: Credits;
+  /** Its files in reading order. */
+  spine: Link[];
+  /** Where the book is one of a set. */
+  volume?: { number: number; of: number };
+  /** A file of the outline itself was cut short or is missing. */
+  incomplete: boolean;
+}
+
+export function parseVolume(text: string): Outline['volume'] {
+  const [, number, of] = /(\d+)\s*(?:of|:|\/)\s*(\d+)/i.exec(text) ?? [];
+  return Number(of) > 1 ? { number: Number(number), of: Number(of) } : undefined;
+}

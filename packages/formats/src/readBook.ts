@@ -1,0 +1,31 @@
+import { BookError, type BookContents } from '@daisy/book';
+import { readDaisy } from './daisy/readDaisy';
+import { CONTAINER, RELATIONSHIPS } from './detect';
+import type { FileEntry, ReadOptions, SourceFiles } from './source';
+
+/** Raise it whenever a reader's result changes. Stored books are then indexed again as they are opened. */
+export const READER_VERSION = 1;
+
+type Reader = (files: SourceFiles, entry: FileEntry, options: ReadOptions) => Promise<BookContents>;
+
+/** The other readers and their libraries load only when they are needed. */
+async function readerFor(path: string): Promise<Reader> {
+  if (CONTAINER.test(path)) return (await import('./readers/epub')).readEpub;
+  if (path === RELATIONSHIPS) return (await import('./readers/docx')).readDocx;
+  if (path.endsWith('.pdf')) return (await import('./readers/pdf')).readPdf;
+  if (path.endsWith('.txt')) return (await import('./readers/plainText')).readPlainText;
+  if (/\.(mp3|m4a|mp4)$/.test(path)) return (await import('./readers/audioFile')).readAudioFile;
+  return readDaisy;
+}
+
+/** `entryPath` comes from `findBooks`, or is a lone file named by `detectFile`. It rejects only with a `BookError`. */
+export async function readBook(files: SourceFiles, entryPath: string, options: ReadOptions): Promise<BookContents> {
+  const entry = files.entries.find(({ path }) => path === entryPath);
+  if (!entry) throw new BookError('files-gone');
+  try {
+    const read = await readerFor(entryPath);
+    return await read(files, entry, options);
+  } catch (cause) {
+    throw cause instanceof BookError ? cause : new BookError('damaged', { cause });
+  }
+}

@@ -1,0 +1,30 @@
+import { BookError, type BookContents } from '@daisy/book';
+import { BookBuilder } from '../builder';
+import { creditsOf } from '../metadata';
+import type { FileEntry, ReadOptions, SourceFiles } from '../source';
+import { readAudioTags } from './audioTags';
+
+/** 128 kbit/s. It stands in for a length that the file does not state, until the player has loaded the file. */
+const TYPICAL_BYTES_PER_MS = 16;
+
+export async function readAudioFile(
+  files: SourceFiles,
+  file: FileEntry,
+  { fileName, pace }: ReadOptions,
+): Promise<BookContents> {
+  const tags = await readAudioTags(files, file, { exactLength: false, pace });
+  if (!tags) throw new BookError('damaged');
+  if (tags.protected) throw new BookError('protected');
+
+  const builder = new BookBuilder({
+    ...creditsOf(tags, fileName),
+    kind: 'audioFile',
+    hasAudio: true,
+    hasText: false,
+    durationIsEstimate: true,
+    warnings: [],
+  });
+  builder.addClip(file.path, 0, tags.durationMs || Math.ceil(file.size / TYPICAL_BYTES_PER_MS), null);
+  await builder.endSection(file.path, () => pace(1));
+  return builder.finish([], []);
+}

@@ -1,0 +1,64 @@
+import { BookError } from '@daisy/book';
+import { parseFromTokenizer } from 'music-metadata';
+import { AbstractRandomAccessTokenizer, type INormalizedReadChunkOptions } from 'strtok3';
+import type { Credits } from '../metadata';
+import type { FileEntry, Pace, SourceFiles } from '../source';
+
+/** Tag parsers ask for a few bytes at a time, and each read crosses to native code. */
+const BLOCK_BYTES = 65_536;
+
+class FileTokenizer extends AbstractRandomAccessTokenizer {
+  readonly fileInfo: { size: number };
+  private block: Uint8Array = new Uint8Array(0);
+  private blockStart = 0;
+
+  constructor(
+    size: number,
+    private readonly read: (offset: number, length: number) => Promise<Uint8Array>,
+  ) {
+    super();
+    this.fileInfo = { size };
+  }
+
+  protected async readAt(target: Uint8Array, { position, length }: INormalizedReadChunkOptions): Promise<number> {
+    if (position < this.blockStart || position + length > this.blockStart + this.block.length) {
+      this.block = await this.read(position, Math.max(length, BLOCK_BYTES));
+      this.blockStart = position;
+    }
+    const bytes = this.block.subarray(position - this.blockStart, position - this.blockStart + length);
+    target.set(bytes);
+    return bytes.length;
+  }
+}
+
+export interface AudioTags extends Credits {
+  /** Null when the file does not say. */
+  durationMs: number | null;
+  protected: boolean;
+}
+
+/** Null for a file with no audio in it. With `exactLength`, a file that does not state its length is scanned. */
+export async function readAudioTags(
+  files: SourceFiles,
+  { path, size }: FileEntry,
+  { exactLength, pace }: { exactLength: boolean; pace: Pace },
+): Promise<AudioTags | null> {
+  const tokenizer = new FileTokenizer(size, async (offset, length) => {
+    await pace(offset / size);
+    return files.read(path, { offset, length });
+  });
+  try {
+    const { common, format } = await parseFromTokenizer(tokenizer, { skipCovers: true, duration: exactLength });
+    if (!format.sampleRate && !format.duration) return null;
+    return {
+      title: common.title,
+      authors: [common.artist ?? common.albumartist ?? ''],
+      language: common.language,
+      durationMs: format.duration && Number.isFinite(format.duration) ? Math.round(format.duration * 1000) : null,
+      protected: /drm|aavd|enca/i.test(format.codec ?? ''),
+    };
+  } catch (error) {
+    if (error instanceof BookError) throw error;
+    return null;
+  }
+}

@@ -1,0 +1,26 @@
+import { BookError, checkLimit, type BookContents } from '@daisy/book';
+import { labelToName, legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { detect } from 'chardet';
+import { buildFlow } from '../flow';
+import { textMetadata } from '../metadata';
+import type { FileEntry, ReadOptions, SourceFiles } from '../source';
+import { TextCollector } from '../text/document';
+import { addWrappedLines } from '../text/lines';
+
+const SAMPLE_BYTES = 32_768;
+
+export async function readPlainText(files: SourceFiles, file: FileEntry, options: ReadOptions): Promise<BookContents> {
+  checkLimit('markupBytes', file.size);
+  const bytes = await files.read(file.path);
+  // Detection is slow, so it gets the stretch around the first byte that can tell encodings apart.
+  const from = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - 2048);
+  const encoding = labelToName(detect(bytes.subarray(from, from + SAMPLE_BYTES)) ?? 'utf-8');
+  if (!encoding) throw new BookError('unsupported');
+  const text = legacyHookDecode(bytes, encoding);
+  if (/[\0-\x08]/.test(text.slice(0, SAMPLE_BYTES))) throw new BookError('unsupported');
+
+  const out = new TextCollector();
+  addWrappedLines(out, text.replaceAll('\x1a', '').split(/\r*\n|[\r\f\u2028\u2029]/));
+  const sections = [{ source: file.path, document: out.finish() }];
+  return buildFlow(textMetadata('txt', {}, options.fileName), sections, {}, options.pace);
+}

@@ -1,0 +1,87 @@
+import type { Skippable } from '@daisy/book';
+
+/** UTF-16 offsets into a document's text. `end` is excluded. */
+export interface Range {
+  start: number;
+  end: number;
+}
+
+export interface Landmark {
+  label: string;
+  offset: number;
+  /** Of a heading. */
+  level?: number;
+}
+
+/** What a document says aloud. A line break ends a block, and so a sentence. */
+export interface TextDocument {
+  text: string;
+  ids: Map<string, Range>;
+  /** In order, and never overlapping. */
+  skippables: (Range & { kind: Skippable })[];
+  headings: Landmark[];
+  pages: Landmark[];
+}
+
+/** Gathers a document's text, with white space collapsed. */
+export class TextCollector {
+  length = 0;
+  readonly ids: TextDocument['ids'] = new Map();
+  readonly skippables: TextDocument['skippables'] = [];
+  readonly headings: Landmark[] = [];
+  readonly pages: Landmark[] = [];
+  private readonly parts: string[] = [];
+  private last: 'word' | 'space' | 'break' = 'break';
+
+  add(words: string): void {
+    // Soft hyphens and zero-width spaces make voices split words.
+    let text = words.replace(/[\u00ad\u200b\ufeff]/g, '').replace(/[\s\0]{2,}|[^\S ]|\0/g, ' ');
+    if (this.last !== 'word' && text.startsWith(' ')) text = text.slice(1);
+    if (text !== '') this.push(text, text.endsWith(' ') ? 'space' : 'word');
+  }
+
+  endBlock(): void {
+    if (this.last !== 'break') this.push('\n', 'break');
+  }
+
+  /** What has been added from `offset` on, trimmed and on one line. */
+  since(offset: number): string {
+    let text = '';
+    for (let index = this.parts.length - 1; index >= 0 && text.length < this.length - offset; index--) {
+      text = this.parts[index] + text;
+    }
+    return text.replace(/\s+/g, ' ').trim();
+  }
+
+  /** Marks what has been added from `start` on. It takes in any mark inside it. */
+  markSkippable(start: number, kind: Skippable): void {
+    while ((this.skippables.at(-1)?.start ?? -1) >= start) this.skippables.pop();
+    if (this.length > start) this.skippables.push({ start, end: this.length, kind });
+  }
+
+  finish(): TextDocument {
+    const { ids, skippables, headings, pages } = this;
+    return { text: this.parts.join(''), ids, skippables, headings, pages };
+  }
+
+  private push(text: string, last: TextCollector['last']): void {
+    this.parts.push(text);
+    this.length += text.length;
+    this.last = last;
+  }
+}
+
+/** The index of the first skippable range that ends after `offset`. */
+export function skippableIndexAt({ skippables }: TextDocument, offset: number): number {
+  let [low, high] = [0, skippables.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((skippables[middle]?.end ?? 0) <= offset) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function countNonSpace(text: string): number {
+  return text.replace(/\s+/g, '').length;
+}
