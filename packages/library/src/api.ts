@@ -29,6 +29,7 @@ export interface ImportJob {
   id: string;
   fileName: string;
   state: 'queued' | 'processing' | 'done' | 'failed';
+  /** A job that is done has one too if its archive held a further book that could not be read. */
   error: BookError | null;
   /** 0 to 1. */
   progress: number;

@@ -1,1 +1,3 @@
 export * from './api';
+export { openLibrary } from './library';
+export type * from './ports';

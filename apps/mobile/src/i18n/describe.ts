@@ -46,6 +46,6 @@ export function describeImport(jobs: ImportJob[]): string {
 
 /** The outcome of one job that has ended. */
 export function describeJob(job: ImportJob): string {
-  if (job.error) return describeError(job.error);
-  return listOf([t('imports.jobAdded'), describeWarnings(job.books.flatMap((book) => book.warnings))], '. ');
+  const warnings = describeWarnings(job.books.flatMap((book) => book.warnings));
+  return listOf([job.books.length > 0 && t('imports.jobAdded'), warnings, job.error && describeError(job.error)], '. ');
 }

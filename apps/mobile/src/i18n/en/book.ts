@@ -21,6 +21,7 @@ export const book = {
     duplicate: 'Already in the library',
     'files-gone': 'The files of this book are gone. Import it again to listen.',
     'newer-library': 'A newer version of the app saved this library. Update the app to open it. Your books are safe.',
+    'open-elsewhere': 'The app is open in another tab. Close that tab, then try again.',
     unknown: 'Something went wrong. Try again.',
   },
   limit: {

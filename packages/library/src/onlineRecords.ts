@@ -1,0 +1,43 @@
+import type { BookDetails, OnlineItem, OnlineRecords, OnlineService } from './api';
+import { selectBooks, type StoredBook } from './bookRows';
+import { insertion, upsertion, type Store } from './store';
+
+export function createOnlineRecords(
+  store: Store,
+  detailsOf: (book: StoredBook) => Promise<BookDetails>,
+): OnlineRecords {
+  return {
+    services: () => store.all<OnlineService>('SELECT * FROM onlineServices ORDER BY rowid'),
+    async saveService({ id, name, url, username, passwordRef, lastStatus, lastCheckedAt }) {
+      await store.write(
+        ...upsertion('onlineServices', { id, name, url, username, passwordRef, lastStatus, lastCheckedAt }),
+      );
+    },
+    async removeService(id) {
+      await store.write('DELETE FROM onlineServices WHERE id = ?', id);
+    },
+    async items(serviceId) {
+      const rows = await store.all<Omit<OnlineItem, 'downloaded'> & { downloaded: number }>(
+        `SELECT *, EXISTS (SELECT 1 FROM books WHERE onlineServiceId = serviceId AND onlineContentId = contentId) AS downloaded
+         FROM onlineItems WHERE serviceId = ? ORDER BY rowid`,
+        serviceId,
+      );
+      return rows.map((row) => ({ ...row, downloaded: row.downloaded === 1 }));
+    },
+    replaceItems: (serviceId, items) =>
+      store.writeTogether([
+        ['DELETE FROM onlineItems WHERE serviceId = ?', serviceId],
+        ...items.map(({ contentId, title, author }) =>
+          insertion(
+            'onlineItems',
+            { serviceId, contentId, title, author, fetchedAt: Date.now() },
+            'ON CONFLICT DO NOTHING',
+          ),
+        ),
+      ]),
+    async copiesOf(serviceId, contentId) {
+      const books = await selectBooks(store, 'WHERE onlineServiceId = ? AND onlineContentId = ?', serviceId, contentId);
+      return Promise.all(books.map(detailsOf));
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { createWriteStream, mkdirSync, openAsBlob } from 'node:fs';
+import fs from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { dirname, join, relative } from 'node:path';
+import { DatabaseSync, type StatementSync } from 'node:sqlite';
+import { Writable } from 'node:stream';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import type { Database, Files, IncomingFile, LibraryPorts } from '@daisy/library';
+import { BlobReader } from '@zip.js/zip.js';
+import { openZip } from '../../apps/mobile/src/services/zipJs';
+
+export function nodeDatabase(path: string): Database & { close(): void } {
+  const connection = new DatabaseSync(path);
+  const statements = new Map<string, StatementSync>();
+  return {
+    exec: async (sql) => connection.exec(sql),
+    async all<Row>(sql: string, parameters: Parameters<Database['all']>[1]) {
+      const statement = statements.get(sql) ?? connection.prepare(sql);
+      statements.set(sql, statement);
+      return statement.all(...parameters) as Row[];
+    },
+    close: () => connection.close(),
+  };
+}
+
+function withParent(path: string): string {
+  mkdirSync(dirname(path), { recursive: true });
+  return path;
+}
+
+function nodeFiles(root: string): Files {
+  const at = (path: string) => join(root, path);
+  const statOf = (path: string) => fs.stat(at(path)).catch(() => null);
+  return {
+    async freeBytes() {
+      const { bavail, bsize } = await fs.statfs(root);
+      return bavail * bsize;
+    },
+    async kindOf(path) {
+      const stat = await statOf(path);
+      return stat && (stat.isDirectory() ? 'folder' : 'file');
+    },
+    names: async (folder) => ((await statOf(folder)) ? fs.readdir(at(folder)) : []),
+    async walk(folder) {
+      const found = await fs.readdir(at(folder), { recursive: true, withFileTypes: true });
+      const paths = found.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
+      return Promise.all(
+        paths.map(async (path) => ({ path: relative(at(folder), path), size: (await fs.stat(path)).size })),
+      );
+    },
+    async read(path, range) {
+      if (!range) return fs.readFile(at(path));
+      const handle = await fs.open(at(path));
+      const { buffer, bytesRead } = await handle
+        .read(new Uint8Array(range.length), 0, range.length, range.offset)
+        .finally(() => handle.close());
+      return buffer.subarray(0, bytesRead);
+    },
+    move: (from, to) => fs.rename(at(from), withParent(at(to))),
+    remove: (path) => fs.rm(at(path), { recursive: true, force: true }),
+    copyIn: (uri, path) => fs.copyFile(fileURLToPath(uri), withParent(at(path))),
+    discard: (uri) => fs.rm(fileURLToPath(uri), { force: true }),
+  };
+}
+
+/** The library's ports on Node, for a library that lives in the folder `root`. */
+export function nodePorts(root: string): LibraryPorts & { database: ReturnType<typeof nodeDatabase> } {
+  return {
+    database: nodeDatabase(withParent(join(root, 'library.db'))),
+    files: nodeFiles(root),
+    openArchive: async (path) =>
+      openZip(new BlobReader(await openAsBlob(join(root, path))), async (target) =>
+        Writable.toWeb(createWriteStream(withParent(join(root, target)))),
+      ),
+    characterMap: (name) =>
+      fs.readFile(createRequire(join(process.cwd(), 'package.json')).resolve(`pdfjs-dist/cmaps/${name}`)),
+    confirmCopy: async () => true,
+  };
+}
+
+/** A file on this machine, as the picker would give it. */
+export function pickedFile(path: string): IncomingFile {
+  const name = path.slice(path.lastIndexOf('/') + 1);
+  return { name, source: 'files', location: { uri: pathToFileURL(path).href, size: null, temporary: false } };
+}
