@@ -2,13 +2,16 @@ packages:
   - apps/*
   - packages/*
 
-nodeLinker: hoisted
-
 allowBuilds:
-  node: true
-  esbuild: true
   '@parcel/watcher': false
+  esbuild: true
+  node: true
   unrs-resolver: false
+
+nodeLinker: hoisted
 
 overrides:
   react-native-http-bridge-refurbished>react: 19.3.0
+patchedDependencies:
+  expo-share-intent: patches/expo-share-intent.patch
+  react-native-http-bridge-refurbished: patches/react-native-http-bridge-refurbished.patch
