@@ -1,7 +1,10 @@
-export type * from './book';
-export type * from './bookIndex';
-export type * from './contents';
 export * from './errors';
+export * from './navigation';
 export * from './pageKey';
 export * from './position';
 export * from './progress';
+export * from './track';
+export * from './units';
+export type * from './book';
+export type * from './bookIndex';
+export type * from './contents';

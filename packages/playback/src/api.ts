@@ -1,4 +1,4 @@
-import type { Book, Heading, Mode, NavigationUnit, OpenBook, Page, Position } from '@daisy/book';
+import type { Book, Direction, Mode, NavigationUnit, OpenBook, Position, Whereabouts } from '@daisy/book';
 
 export interface Voice {
   id: string;
@@ -27,16 +27,6 @@ export interface SleepTimer {
   minutes: number;
 }
 
-/** A position, and what the listener would call it. */
-export interface Whereabouts {
-  position: Position;
-  heading: Heading | null;
-  page: Page | null;
-  /** The sentence there, in either mode. Null in a book with no text. */
-  sentence: string | null;
-}
-
-/** Fields that have not changed keep their identity. */
 export interface PlayerState extends Whereabouts {
   book: Book;
   mode: Mode;
@@ -51,15 +41,12 @@ export type Notice =
   | { type: 'landed'; at: Whereabouts; unit: NavigationUnit | null }
   | { type: 'start-of-book' | 'end-of-book' }
   | { type: 'no-next' | 'no-previous'; unit: NavigationUnit }
-  | { type: 'no-such-page'; label: string }
   | { type: 'nowhere-to-go-back' }
   /** `skipped`: playback went on after the gap. `stopped`: a jump ended in it, and the player is paused there. */
   | { type: 'audio-missing'; outcome: 'skipped' | 'stopped' }
   | { type: 'audio-undecodable' }
   | { type: 'voice-gone' | 'no-voice' | 'speech-failed' }
   | { type: 'save-failed' | 'read-failed' };
-
-export type Direction = 1 | -1;
 
 /** Commands take effect in the order in which they are given, so quick presses add up. Only `open` can reject. */
 export interface Player {

@@ -1,1 +1,6 @@
 export type * from './api';
+export { createPlayer } from './player';
+export * from './ports';
+export { SLEEP_MINUTES } from './sleep';
+export * from './speed';
+export { voicesForBook } from './voices';

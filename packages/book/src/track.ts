@@ -1,0 +1,61 @@
+import type { Book } from './book';
+import type { BookIndex } from './bookIndex';
+import type { Clip, TextSegment } from './contents';
+import { positionOf, type Axis, type Position } from './position';
+import { lengthOf } from './progress';
+
+/** Rows loaded for a jump, and for playing on. */
+const FEW = 8;
+const MANY = 256;
+
+/** A book's clips or its sentences, loaded a window at a time, since some books are one huge section. */
+export class Track<Row extends Clip | TextSegment> {
+  private rows: Row[] = [];
+
+  constructor(
+    readonly axis: Axis,
+    readonly length: number,
+    private readonly load: (at: number, limit: number) => Promise<Row[]>,
+    private readonly sizeOf: (row: Row) => number,
+  ) {}
+
+  endOf(row: Row): number {
+    return row[this.axis] + this.sizeOf(row);
+  }
+
+  /** The row that holds a point. Null outside the book. */
+  async rowAt(at: number): Promise<Row | null> {
+    if (at < 0 || at >= this.length) return null;
+    const holds = (row: Row) => row[this.axis] <= at && at < this.endOf(row);
+    const known = this.rows.find(holds);
+    if (known) return known;
+    const last = this.rows.at(-1);
+    const rows = await this.load(at, last && this.endOf(last) === at ? MANY : FEW);
+    this.rows = rows;
+    return rows.find(holds) ?? null;
+  }
+
+  neighbour(row: Row, direction: 1 | -1): Promise<Row | null> {
+    return this.rowAt(direction > 0 ? this.endOf(row) : row[this.axis] - 1);
+  }
+}
+
+export function clipTrack(book: Book, index: BookIndex): Track<Clip> {
+  return new Track('bookMs', lengthOf(book, 'audio'), index.clipsFrom, (clip) => clip.durationMs);
+}
+
+export function sentenceTrack(book: Book, index: BookIndex): Track<TextSegment> {
+  return new Track('bookChar', lengthOf(book, 'text'), index.segmentsFrom, (segment) => segment.sentenceText.length);
+}
+
+/** The position of a row, moved on to a later time, a later character, or both. */
+export function movedTo(row: Position, { bookMs = row.bookMs, bookChar = row.bookChar }: Partial<Position>): Position {
+  const { offsetMs, charOffset } = row;
+  return {
+    ...positionOf(row),
+    offsetMs: offsetMs === null ? null : offsetMs + bookMs - row.bookMs,
+    charOffset: charOffset === null ? null : charOffset + bookChar - row.bookChar,
+    bookMs,
+    bookChar,
+  };
+}

@@ -1,0 +1,66 @@
+import type { Direction } from '@daisy/book';
+import type { Voice } from './api';
+
+export type AudioEvent =
+  /** About every 50 ms while playing, also on a locked phone. */
+  | { type: 'tick'; fileMs: number }
+  | { type: 'ended'; fileMs: number }
+  | { type: 'failed' }
+  // What the device does unasked: the lock screen, a headset, a call. It has already paused or resumed.
+  | { type: 'pause' }
+  /** `automatic` is the system's doing, after a call. */
+  | { type: 'resume'; automatic: boolean }
+  | { type: 'skip'; direction: Direction };
+
+/** Endless, so that speech has ticks, lock-screen controls and call handling too. */
+export const SILENCE = Symbol('silence');
+
+export type Cued = { status: 'ready'; durationMs: number } | { status: 'undecodable' | 'superseded' };
+
+/** One audio player. No event that belongs to an older load or seek gets through. */
+export interface AudioOutput {
+  listen(listener: (event: AudioEvent) => void): void;
+  /** Pauses, loads a file of the app's storage unless it is loaded, and seeks. An unknown length is 0. */
+  cue(source: string | typeof SILENCE, fileMs: number): Promise<Cued>;
+  play(): void;
+  /** Reports a last tick first, if it was playing. */
+  pause(): void;
+  /** Reports at once whatever the device has done and not yet told. */
+  refresh(): void;
+  setRate(rate: number): void;
+  /** 0 to 1. */
+  setVolume(volume: number): void;
+  /** Shows a book on the lock screen. Null takes it off and lets go of its file. */
+  present(book: { title: string; author: string | null } | null): void;
+}
+
+export interface Utterance {
+  text: string;
+  /** Null is the system's voice. */
+  voice: Voice | null;
+  rate: number;
+  volume: number;
+}
+
+/** `interrupted` is any end that was neither asked for nor the end of the text. */
+export type SpeechEvent = 'started' | 'done' | 'interrupted';
+
+export interface TextToSpeech {
+  /** Best first. Empty when there is no engine. */
+  voices(): Promise<Voice[]>;
+  /** Takes the place of any earlier utterance, which reports nothing more. An engine may never report at all. */
+  speak(utterance: Utterance, listener: (event: SpeechEvent) => void): void;
+  stop(): void;
+}
+
+export interface Clock {
+  now(): number;
+  /** May come very late: timers stop on a locked Android phone. Nothing that is playing depends on it. */
+  remind(ms: number, callback: () => void): void;
+}
+
+export interface PlayerPorts {
+  audio: AudioOutput;
+  speech: TextToSpeech;
+  clock: Clock;
+}

@@ -1,0 +1,55 @@
+import type { OpenBook, Place } from '@daisy/book';
+import type { Clock } from './ports';
+
+const SAVE_EVERY_MS = 5000;
+
+/** Saves the place, one write at a time and always the latest, so that a slow or failed write never puts back an old one. */
+export class Saver {
+  private stored: Place;
+  private lastTryAt: number;
+  private turn = Promise.resolve();
+  private failing = false;
+  private closed = false;
+
+  constructor(
+    private readonly book: OpenBook,
+    private readonly clock: Clock,
+    private readonly current: () => Place,
+    private readonly onFailure: () => void,
+  ) {
+    this.stored = book.place;
+    this.lastTryAt = clock.now();
+  }
+
+  /** It never rejects. */
+  save(): Promise<void> {
+    this.lastTryAt = this.clock.now();
+    return (this.turn = this.turn.then(() => this.write()));
+  }
+
+  onTick(): void {
+    // The clock may have been set back.
+    if (Math.abs(this.clock.now() - this.lastTryAt) >= SAVE_EVERY_MS) void this.save();
+  }
+
+  async close(): Promise<void> {
+    await this.save();
+    this.closed = true;
+  }
+
+  private async write(): Promise<void> {
+    const place = this.current();
+    const { position, mode, backPosition } = this.stored;
+    if (this.closed || (place.position === position && place.mode === mode && place.backPosition === backPosition))
+      return;
+    try {
+      await this.book.savePlace(place).catch(() => this.book.savePlace(place));
+      this.stored = place;
+      this.failing = false;
+    } catch {
+      if (!this.failing) this.onFailure();
+      this.failing = true;
+      this.clock.remind(SAVE_EVERY_MS, () => this.onTick());
+    }
+  }
+}
