@@ -13,5 +13,6 @@ nodeLinker: hoisted
 overrides:
   react-native-http-bridge-refurbished>react: 19.3.0
 patchedDependencies:
+  expo-audio: patches/expo-audio.patch
   expo-share-intent: patches/expo-share-intent.patch
   react-native-http-bridge-refurbished: patches/react-native-http-bridge-refurbished.patch

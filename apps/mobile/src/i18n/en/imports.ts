@@ -9,7 +9,6 @@ export const imports = {
   shareNote: 'You can also share a file from another app. Choose Share there, then Daisy Player.',
   started_one: 'Importing 1 file',
   started_other: 'Importing {{count}} files',
-  running: 'Importing {{name}}',
   progress: 'Import progress',
   progressHint: 'Says how far the import is',
   progressReport: 'File {{number}} of {{total}}, {{name}}, {{percent}} percent',

@@ -1,5 +1,6 @@
 export const library = {
   title: 'Library',
+  onlineTitle: 'Online Bookshelf',
   toOnline: 'Switch to DAISY Online',
   toOnlineHint: 'Shows the books that you borrow',
   toLocal: 'Switch to local library',
@@ -15,7 +16,6 @@ export const library = {
   openHint: 'Opens the player at your place',
   nowPlaying: 'Open book: {{title}}',
   cannotOpen: 'The library could not be opened',
-  otherTab: 'The app is open in another tab. Close that tab, then try again.',
   details: 'Details',
   detailsTitle: 'Book details',
   deleteBook: 'Delete book',
@@ -37,5 +37,4 @@ export const library = {
     added: 'Added',
     missing: 'Missing parts',
   },
-  date: '{{date, datetime(dateStyle: long)}}',
 } as const;

@@ -1,0 +1,5 @@
+declare module '*.zip' {
+  /** Metro's id of a bundled file. */
+  const id: number;
+  export default id;
+}

@@ -1,0 +1,32 @@
+import { ScrollView, View } from 'react-native';
+import { themed } from '@/hooks/useTheme';
+import { SCROLL_AREA_PROPS, statusProps } from '@/services/screenReader';
+import { useAnnouncer } from '@/stores/announcer';
+import { COLUMN, RADIUS, SPACE } from '@/utils/theme';
+import { Words } from './Words';
+
+/** The last announcement, for the eye. It is there while empty, because a new live region is not read. */
+export function StatusLine({ active }: { active: boolean }) {
+  const styles = useStyles();
+  const latest = useAnnouncer((state) => (active ? state.latest : null));
+  return (
+    <View style={styles.line} {...statusProps(latest?.forScreenReader ?? true)}>
+      {latest && (
+        <ScrollView
+          key={latest.id}
+          {...SCROLL_AREA_PROPS}
+          style={styles.message}
+          contentContainerStyle={styles.padding}
+        >
+          <Words centred>{latest.text}</Words>
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  line: { ...COLUMN, flexShrink: 1, maxHeight: '30%', paddingHorizontal: SPACE.md },
+  message: { marginVertical: SPACE.xs, borderRadius: RADIUS.lg, backgroundColor: palette.tint },
+  padding: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+}));

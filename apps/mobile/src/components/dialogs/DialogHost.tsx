@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FocusScopeContext, useFocusScope } from '@/hooks/useFocusScope';
+import { themed } from '@/hooks/useTheme';
+import { gestureProps } from '@/services/screenReader';
+import { closeDialog, useDialogs, type Dialog } from '@/stores/dialogs';
+import { togglePlaying } from '@/stores/player';
+import { COLUMN, RADIUS, SPACE } from '@/utils/theme';
+import { Button } from '../Button';
+import { Heading } from '../Heading';
+import { MenuBody } from './MenuBody';
+import { PromptBody } from './PromptBody';
+
+function cancel(dialog: Dialog): void {
+  closeDialog(dialog.id);
+  dialog.onCancel?.();
+}
+
+/** One modal serves every dialog in turn, because iOS will not present one while another is leaving. */
+export function DialogHost() {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const dialog = useDialogs((state) => state.queue[0]);
+  if (!dialog) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={dialog.title}
+      onRequestClose={() => cancel(dialog)}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.room, { marginTop: top, marginBottom: bottom }]}>
+          <Sheet key={dialog.id} dialog={dialog} />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function Sheet({ dialog }: { dialog: Dialog }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // A prompt's field takes the focus itself, along with the keyboard.
+  const scope = useFocusScope('items' in dialog);
+  const close = () => closeDialog(dialog.id);
+  return (
+    <FocusScopeContext value={scope}>
+      <View style={styles.sheet} {...gestureProps({ onToggle: togglePlaying, onEscape: () => cancel(dialog) })}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <Heading title={dialog.title} message={dialog.message} autoFocus={dialog.message !== undefined} />
+          {'items' in dialog ? <MenuBody menu={dialog} close={close} /> : <PromptBody prompt={dialog} close={close} />}
+        </ScrollView>
+        <Button
+          label={t('common.cancel')}
+          hint={t('common.cancelHint')}
+          onPress={() => cancel(dialog)}
+          style={styles.cancel}
+        />
+      </View>
+    </FocusScopeContext>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  room: { flex: 1, justifyContent: 'center', padding: SPACE.md },
+  sheet: {
+    ...COLUMN,
+    maxHeight: '100%',
+    borderWidth: 1,
+    borderColor: palette.divider,
+    borderRadius: RADIUS.xl,
+    backgroundColor: palette.background,
+  },
+  body: { gap: SPACE.md, padding: SPACE.md, paddingBottom: SPACE.xs },
+  cancel: { margin: SPACE.md, marginTop: SPACE.xs },
+}));

@@ -1,0 +1,39 @@
+import { useCallback, useEffect, useState } from 'react';
+import { describeError } from '@/i18n/describe';
+import { hideSplash } from '@/services/launch';
+import { onSharedFiles } from '@/services/share';
+import { attempt, watchScreenReader } from '@/stores/announcer';
+import { openBooks } from '@/stores/books';
+import { importShared, watchImports } from '@/stores/imports';
+import { watchPlayer } from '@/stores/player';
+import { useSettings } from '@/stores/settings';
+
+type StartUp = { state: 'starting' | 'ready' } | { state: 'failed'; reason: string };
+
+/** Opens the library and the settings, and then keeps the stores tied to the device. */
+export function useStartUp(): StartUp & { retry(): void } {
+  const [startUp, setStartUp] = useState<StartUp>({ state: 'starting' });
+
+  const start = useCallback(() => {
+    void Promise.all([openBooks(), useSettings.persist.rehydrate()])
+      .then(
+        () => setStartUp({ state: 'ready' }),
+        (error: unknown) => setStartUp({ state: 'failed', reason: describeError(error) }),
+      )
+      .finally(hideSplash);
+  }, []);
+  useEffect(start, [start]);
+
+  useEffect(() => {
+    if (startUp.state !== 'ready') return;
+    const stops = [
+      watchScreenReader(),
+      watchPlayer(),
+      watchImports(),
+      onSharedFiles((files) => attempt(importShared(files))),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [startUp.state]);
+
+  return { ...startUp, retry: start };
+}

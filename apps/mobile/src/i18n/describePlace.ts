@@ -1,0 +1,97 @@
+import {
+  lengthOf,
+  percentAt,
+  type Book,
+  type Mode,
+  type NavigationUnit,
+  type Position,
+  type Whereabouts,
+} from '@daisy/book';
+import type { Notice, PlayerState } from '@daisy/playback';
+import { t } from '.';
+import { lowerFirst } from './describe';
+import { listOf, shownTime, spokenTime, wholePercent } from './quantities';
+
+/** What the eye reads, and what the ear hears, of one value. */
+export interface Worded {
+  shown: string;
+  spoken: string;
+}
+
+export function describeUnit(unit: NavigationUnit): Worded {
+  switch (unit) {
+    case 'seconds30':
+    case 'sentence':
+    case 'heading':
+    case 'page':
+    case 'phrase':
+      return { shown: t(`player.units.${unit}`), spoken: t(`player.units.${unit}`) };
+    default: {
+      const level = unit.slice(-1);
+      return { shown: t('player.headingUnitShort', { level }), spoken: t('player.headingUnit', { level }) };
+    }
+  }
+}
+
+export function describeSpeed(value: number): Worded {
+  return { shown: t('common.speedShort', { value }), spoken: t('common.speed', { value }) };
+}
+
+export function describePercent(percent: number): Worded {
+  const value = wholePercent(percent);
+  return { shown: t('common.percentShort', { value }), spoken: t('common.percent', { value }) };
+}
+
+/** The time in audio mode, and the percent in text mode. */
+export function describePosition(book: Book, mode: Mode, position: Position): Worded {
+  if (mode === 'text') return describePercent(percentAt(book, mode, position));
+  return { shown: shownTime(position.bookMs), spoken: spokenTime(position.bookMs) };
+}
+
+export function describePage(label: string | null | undefined): string | null {
+  return label ? t('player.page', { label }) : null;
+}
+
+/** The page, then the time out of the book's length, or the percent. */
+export function describeProgress({ book, mode, position, page }: PlayerState): string {
+  const { spoken } = describePosition(book, mode, position);
+  const progress =
+    mode === 'text' ? spoken : t('player.timeOf', { time: spoken, length: spokenTime(lengthOf(book, mode)) });
+  return listOf([describePage(page?.label), progress]);
+}
+
+export function describeWhereAmI(state: PlayerState, timeLeftMs: number): string {
+  // Seconds matter only near the end.
+  const left = timeLeftMs > 600_000 ? Math.round(timeLeftMs / 60_000) * 60_000 : timeLeftMs;
+  return listOf(
+    [state.heading?.label, describeProgress(state), t('player.timeLeft', { time: spokenTime(left) })],
+    '. ',
+  );
+}
+
+/** Names a landing by what the listener moved by. */
+function describeLanding({ book, mode }: PlayerState, at: Whereabouts, unit: NavigationUnit | null): string {
+  const position = describePosition(book, mode, at.position).spoken;
+  const page = describePage(at.page?.label);
+  if (unit === null) return listOf([page, at.heading?.label, position]);
+  if (unit === 'page') return page ?? position;
+  if (unit.startsWith('heading')) return at.heading?.label ?? position;
+  return mode === 'audio' && unit === 'seconds30' ? position : (at.sentence ?? position);
+}
+
+export function describeNotice(notice: Notice, state: PlayerState | null): string | null {
+  switch (notice.type) {
+    case 'landed':
+      return state && describeLanding(state, notice.at, notice.unit);
+    case 'no-next':
+    case 'no-previous': {
+      const item = lowerFirst(describeUnit(notice.unit).spoken);
+      return t(notice.type === 'no-next' ? 'player.notice.noNext' : 'player.notice.noPrevious', { item });
+    }
+    case 'audio-missing':
+      if (notice.outcome === 'skipped') return t('player.notice.audioSkipped');
+      return listOf([t('player.notice.audioStopped'), state?.book.hasText && t('player.notice.offerText')], '. ');
+    default:
+      return t(`player.notice.${notice.type}`);
+  }
+}

@@ -1,0 +1,99 @@
+import type { Heading } from '@daisy/book';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Control } from '@/components/Control';
+import { EmptyState } from '@/components/EmptyState';
+import { Pending } from '@/components/Pending';
+import { Screen } from '@/components/Screen';
+import { List } from '@/components/Scroller';
+import { LINE_HEIGHT, Words } from '@/components/Words';
+import { useLoaded } from '@/hooks/useLoaded';
+import { themed } from '@/hooks/useTheme';
+import { describePage } from '@/i18n/describePlace';
+import { listOf } from '@/i18n/quantities';
+import type { ScreenProps } from '@/navigation/routes';
+import { useTextScale } from '@/services/textSize';
+import { jumpAndReturn, loadHeadings, usePlayer } from '@/stores/player';
+import { estimateLines, stackRows } from '@/utils/rowLayout';
+import { COLUMN, RADIUS, SPACE, TARGET, TYPE } from '@/utils/theme';
+
+/** Rows shown above the current one when the list opens. */
+const CONTEXT_ROWS = 2;
+
+const indentOf = (heading: Heading) => heading.level * SPACE.md;
+
+export function ContentsScreen({ navigation }: ScreenProps<'Contents'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { value: headings, failure, reload } = useLoaded(loadHeadings);
+  // The tint stays where the list opened: a row that changed under the screen reader would be read out again.
+  const [currentOrder] = useState(usePlayer.getState().now?.heading?.order);
+  const width = Math.min(useWindowDimensions().width, COLUMN.maxWidth) - 3 * SPACE.md;
+  const scale = useTextScale();
+
+  const layout = useMemo(() => {
+    const heightOf = (heading: Heading) => {
+      const lines = estimateLines(heading.label, TYPE.body * scale, width - indentOf(heading));
+      const text = (lines * TYPE.body + (heading.page ? TYPE.caption : 0)) * scale * LINE_HEIGHT;
+      return Math.max(TARGET, Math.ceil(text) + 2 * SPACE.sm);
+    };
+    return stackRows((headings ?? []).map(heightOf), SPACE.md);
+  }, [headings, scale, width]);
+
+  const renderHeading = ({ item, index }: { item: Heading; index: number }) => (
+    <Control
+      label={listOf([item.label, t('player.contents.level', { level: item.level }), describePage(item.page)])}
+      hint={t('player.contents.rowHint')}
+      selected={item.order === currentOrder}
+      autoFocus={item.order === currentOrder}
+      onPress={() => jumpAndReturn(item, navigation)}
+      style={[
+        styles.row,
+        item.order === currentOrder && styles.current,
+        { minHeight: layout[index]?.length, paddingLeft: indentOf(item) },
+      ]}
+    >
+      <Words strong={item.level === 1}>{item.label}</Words>
+      {item.page !== null && (
+        <Words size="caption" color="secondaryText">
+          {describePage(item.page)}
+        </Words>
+      )}
+    </Control>
+  );
+
+  const currentRow = headings?.findIndex((heading) => heading.order === currentOrder) ?? 0;
+  return (
+    <Screen loading={!headings && !failure}>
+      {headings ? (
+        <List
+          data={headings}
+          extraData={layout}
+          renderItem={renderHeading}
+          keyExtractor={(heading) => String(heading.order)}
+          getItemLayout={(_, index) => layout[index] ?? { index, length: 0, offset: 0 }}
+          initialScrollIndex={Math.max(0, currentRow - CONTEXT_ROWS)}
+          initialNumToRender={20}
+          windowSize={7}
+          contentContainerStyle={styles.list}
+          ListEmptyComponent={
+            <EmptyState
+              icon="list-outline"
+              title={t('player.contents.empty')}
+              advice={t('player.contents.emptyAdvice')}
+            />
+          }
+        />
+      ) : (
+        <Pending failure={failure} onRetry={reload} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  list: { gap: 0 },
+  row: { justifyContent: 'center', paddingVertical: SPACE.sm, paddingRight: SPACE.md, borderRadius: RADIUS.lg },
+  current: { backgroundColor: palette.tint },
+}));

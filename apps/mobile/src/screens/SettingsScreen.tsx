@@ -1,0 +1,104 @@
+import { speedSteps } from '@daisy/playback';
+import { useTranslation } from 'react-i18next';
+import { choiceProps } from '@/components/choice';
+import { Group } from '@/components/Group';
+import type { IconName } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Scroller } from '@/components/Scroller';
+import { Words } from '@/components/Words';
+import { useLoaded } from '@/hooks/useLoaded';
+import { describeSpeed, type Worded } from '@/i18n/describePlace';
+import type { ScreenProps } from '@/navigation/routes';
+import { APP_VERSION } from '@/services/launch';
+import { loadVoices } from '@/stores/engine';
+import { changeSettings, SENTENCE_PAUSES_MS, useSettings, type AppSettings } from '@/stores/settings';
+
+type KeysOf<Value> = { [Key in keyof AppSettings]: AppSettings[Key] extends Value ? Key : never }[keyof AppSettings];
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const { value: voices } = useLoaded(loadVoices);
+
+  const switchRow = (key: KeysOf<boolean>, icon: IconName) => (
+    <Row
+      icon={icon}
+      label={t(`settings.${key}`)}
+      hint={t('common.switchHint')}
+      checked={settings[key]}
+      onPress={() => changeSettings({ [key]: !settings[key] })}
+    />
+  );
+
+  const choiceRow = (
+    key: Exclude<KeysOf<number>, 'previousSpeed'>,
+    icon: IconName,
+    values: readonly number[],
+    describe: (value: number) => Worded,
+  ) => (
+    <Row
+      {...choiceProps({
+        label: t(`settings.${key}`),
+        values,
+        current: settings[key],
+        describe,
+        onChange: (value) => changeSettings({ [key]: value }),
+      })}
+      opens
+      icon={icon}
+      hint={t('common.openChoicesHint')}
+      detail={describe(settings[key]).shown}
+    />
+  );
+
+  const describePause = (ms: number) => {
+    const words = ms === 0 ? t('common.off') : t('common.seconds', { count: ms / 1000 });
+    return { shown: words, spoken: words };
+  };
+
+  const voiceName =
+    settings.defaultVoiceId === null
+      ? t('settings.voices.systemVoice')
+      : voices && (voices.find(({ id }) => id === settings.defaultVoiceId)?.name ?? t('settings.voices.notInstalled'));
+
+  return (
+    <Screen>
+      <Scroller>
+        <Group title={t('settings.speech')}>
+          <Row
+            opens
+            icon="chatbubble"
+            label={t('settings.defaultVoice')}
+            value={voiceName}
+            hint={t('settings.defaultVoiceHint')}
+            onPress={() => navigation.navigate('Voices', { scope: 'default' })}
+          />
+          {switchRow('autoVoiceByLanguage', 'language')}
+          {choiceRow('sentencePauseMs', 'pause', SENTENCE_PAUSES_MS, describePause)}
+          {choiceRow('speechRate', 'speedometer', speedSteps('text'), describeSpeed)}
+        </Group>
+        <Group title={t('settings.audio')}>
+          {choiceRow('favouriteSpeed', 'flash', speedSteps('audio'), describeSpeed)}
+          {choiceRow('defaultAudioSpeed', 'headset', speedSteps('audio'), describeSpeed)}
+        </Group>
+        <Group title={t('settings.reading')}>
+          {switchRow('readPageNumbers', 'document')}
+          {switchRow('readNotes', 'reader')}
+        </Group>
+        <Group title={t('settings.borrowing')}>
+          <Row
+            opens
+            icon="cloud"
+            label={t('settings.services')}
+            hint={t('settings.servicesHint')}
+            onPress={() => navigation.navigate('Services')}
+          />
+        </Group>
+        <Words size="caption" color="secondaryText" centred>
+          {t('settings.about', { version: APP_VERSION })}
+        </Words>
+      </Scroller>
+    </Screen>
+  );
+}

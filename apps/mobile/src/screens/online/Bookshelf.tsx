@@ -1,0 +1,5 @@
+import { Scroller } from '@/components/Scroller';
+
+export function Bookshelf() {
+  return <Scroller />;
+}

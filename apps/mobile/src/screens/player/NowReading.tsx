@@ -1,0 +1,70 @@
+import type { Book, Mode } from '@daisy/book';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { BookTile } from '@/components/BookTile';
+import { Button } from '@/components/Button';
+import { Scroller } from '@/components/Scroller';
+import { Words } from '@/components/Words';
+import { themed } from '@/hooks/useTheme';
+import { describePage } from '@/i18n/describePlace';
+import { listOf } from '@/i18n/quantities';
+import { SCROLL_AREA_PROPS } from '@/services/screenReader';
+import { usePlayer } from '@/stores/player';
+import { RADIUS, SPACE } from '@/utils/theme';
+import { modeSwitch } from './menus';
+
+/** Below this window height the tile would push the words out of sight. */
+const TILE_FROM_HEIGHT = 760;
+
+/** What is being read: the book, the heading and, for spelling or braille, the sentence. */
+export function NowReading({ book, mode }: { book: Book; mode: Mode }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const heading = usePlayer(({ now }) => now?.heading?.label);
+  const page = usePlayer(({ now }) => now?.page?.label);
+  const sentence = usePlayer(({ now }) => now?.sentence ?? undefined);
+  const sleeping = usePlayer(({ now }) => Boolean(now?.sleepTimer));
+  const inGap = usePlayer(({ now, gapAtMs }) => now?.position.bookMs === gapAtMs);
+
+  const notes = listOf([
+    book.hasAudio && book.hasText && t(`player.modeNow.${mode}`),
+    mode === 'audio' && describePage(page),
+    sleeping && t('player.sleepOn'),
+  ]);
+
+  return (
+    <Scroller {...SCROLL_AREA_PROPS} contentContainerStyle={[styles.column, !book.hasText && styles.centred]}>
+      <View style={styles.book}>
+        {height >= TILE_FROM_HEIGHT && <BookTile title={book.title} width={book.hasText ? 72 : 120} />}
+        <Words role="heading" aria-level={2} size="heading" strong centred style={styles.title}>
+          {book.title}
+        </Words>
+        {heading !== undefined && heading !== book.title && (
+          <Words size="lead" color="secondaryText" centred>
+            {heading}
+          </Words>
+        )}
+        {notes !== '' && (
+          <Words size="caption" color="accent" strong centred>
+            {notes}
+          </Words>
+        )}
+      </View>
+      {inGap && mode === 'audio' && book.hasText && <Button {...modeSwitch(mode)} />}
+      {sentence !== undefined && (
+        <Words selectable size="lead" style={styles.sentence}>
+          {sentence}
+        </Words>
+      )}
+    </Scroller>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  column: { paddingHorizontal: SPACE.lg },
+  centred: { justifyContent: 'center' },
+  book: { alignItems: 'center', gap: SPACE.xs },
+  title: { maxWidth: '100%', marginTop: SPACE.sm },
+  sentence: { padding: SPACE.md, borderRadius: RADIUS.lg, backgroundColor: palette.surface },
+}));

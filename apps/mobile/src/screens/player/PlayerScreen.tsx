@@ -1,0 +1,39 @@
+import { useCallback } from 'react';
+import { Pending } from '@/components/Pending';
+import { Screen } from '@/components/Screen';
+import { Scroller } from '@/components/Scroller';
+import { useLoaded } from '@/hooks/useLoaded';
+import type { ScreenProps } from '@/navigation/routes';
+import { openInPlayer, usePlayer } from '@/stores/player';
+import { Controls } from './Controls';
+import { NowReading } from './NowReading';
+import { PositionLine } from './PositionLine';
+
+export function PlayerScreen({ route }: ScreenProps<'Player'>) {
+  const { bookId } = route.params;
+  const { failure, reload } = useLoaded(useCallback(() => openInPlayer(bookId), [bookId]));
+  const book = usePlayer(({ now }) => (now?.book.id === bookId ? now.book : null));
+  const mode = usePlayer(({ now }) => now?.mode);
+
+  if (!book || !mode) {
+    return (
+      <Screen loading={!failure}>
+        <Scroller>
+          <Pending failure={failure} onRetry={reload} />
+        </Scroller>
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      <PositionLine />
+      <Controls book={book} mode={mode} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <NowReading book={book} mode={mode} />
+    </Screen>
+  );
+}

@@ -1,0 +1,227 @@
+import { SILENCE, type AudioEvent, type AudioOutput, type Cued } from '@daisy/playback';
+import { createAudioPlayer, type AudioStatus } from 'expo-audio';
+import * as device from './audioDevice';
+import { SILENCE_MS } from './silence';
+
+const TICK_MS = 50;
+
+/** A player this little past the target is not sought, since a seek takes time and can be heard. */
+const NEAR_MS = 30;
+
+/** A tick further on than this is checked against the player, as it may be from before a seek. */
+const MAX_STEP_MS = 1000;
+
+/** A player that stops this near the end of its file has finished it. */
+const END_MS = 100;
+
+/** A player that has not started by now was refused the audio, as during a call. */
+const START_MS = 3000;
+
+const LOAD_MS = 30_000;
+
+type Source = Parameters<AudioOutput['cue']>[0];
+
+/** `remoteEvent` comes from this project's patch of expo-audio. */
+type Status = AudioStatus & { remoteEvent?: 'skipForward' | 'skipBackward' | 'autoResume' };
+
+/**
+ * The audio port on one long-lived expo-audio player. Its reports carry no sign of the load or seek that they belong to,
+ * and may come late, so any that tells more than a step of time is checked against the player as it is now.
+ */
+export class ExpoAudioOutput implements AudioOutput {
+  private readonly player = createAudioPlayer(null, { updateInterval: TICK_MS, keepAudioSessionActive: true });
+  private readonly session = device.startAudioSession().catch(() => {});
+  private emit: (event: AudioEvent) => void = () => {};
+  private phase: 'paused' | 'cueing' | 'starting' | 'playing' = 'paused';
+  private phaseAt = 0;
+  /** The number of the latest cue. */
+  private turn = 0;
+  private loaded: { source: Source; uri: string } | null = null;
+  private endLoad: ((ready: boolean) => void) | null = null;
+  private poll: ReturnType<typeof setInterval> | undefined;
+  private lastMs = 0;
+  private rate = 1;
+  private volume = 1;
+  private shown = false;
+  private resumesAutomatically = false;
+
+  constructor() {
+    this.player.addListener('playbackStatusUpdate', (status) => this.onStatus(status));
+  }
+
+  listen(listener: (event: AudioEvent) => void): void {
+    this.emit = listener;
+  }
+
+  async cue(source: Source, fileMs: number): Promise<Cued> {
+    const turn = ++this.turn;
+    const superseded = () => turn !== this.turn;
+    this.endLoad?.(false);
+    this.halt();
+    this.enter('cueing');
+
+    let ready = this.loaded?.source === source;
+    // A second try, because an error can be a late word from the file before.
+    for (let tries = 0; !ready && tries < 2 && !superseded(); tries++) {
+      ready = await this.load(source, superseded).catch(() => false);
+    }
+    const aheadMs = this.player.currentTime * 1000 - fileMs;
+    if (ready && !superseded() && source !== SILENCE && !(aheadMs > -1 && aheadMs <= NEAR_MS)) {
+      // Without the zeros iOS lands anywhere near.
+      await this.player.seekTo(fileMs / 1000, 0, 0).catch(() => (ready = false));
+    }
+    if (superseded()) return { status: 'superseded' };
+    this.lastMs = fileMs;
+    this.enter('paused');
+    return ready
+      ? { status: 'ready', durationMs: Math.round(this.player.duration * 1000) || 0 }
+      : { status: 'undecodable' };
+  }
+
+  play(): void {
+    this.enter('starting');
+    this.player.play();
+  }
+
+  pause(): void {
+    const wasPlaying = this.phase === 'playing';
+    this.halt();
+    if (this.phase !== 'cueing') this.enter('paused');
+    if (wasPlaying) this.emit({ type: 'tick', fileMs: this.player.currentTime * 1000 });
+  }
+
+  refresh(): void {
+    this.settle(this.player.currentStatus);
+  }
+
+  setRate(rate: number): void {
+    this.rate = rate;
+    this.player.setPlaybackRate(rate, device.PITCH_QUALITY);
+  }
+
+  setVolume(volume: number): void {
+    this.volume = volume;
+    this.player.volume = volume;
+  }
+
+  present(book: Parameters<AudioOutput['present']>[0]): void {
+    if (book) {
+      const metadata = { title: book.title, artist: book.author ?? undefined };
+      device.showControls(this.player, metadata, this.shown, (direction) => this.emit({ type: 'skip', direction }));
+    } else {
+      this.turn++;
+      this.endLoad?.(false);
+      this.unload();
+      this.player.replace(null);
+      this.player.clearLockScreenControls();
+      this.enter('paused');
+    }
+    this.shown = book !== null;
+  }
+
+  /** On Android a pause cancels the resume that the system owes after a call, so a paused player is left alone. */
+  private halt(): void {
+    if (this.phase === 'starting' || this.phase === 'playing') this.player.pause();
+  }
+
+  private unload(): void {
+    if (this.loaded) device.releaseUri(this.loaded.uri);
+    this.loaded = null;
+  }
+
+  private async load(source: Source, superseded: () => boolean): Promise<boolean> {
+    await this.session;
+    const uri = await (source === SILENCE ? device.silenceUri() : device.playableUri(source));
+    let ready = false;
+    if (!superseded()) {
+      this.unload();
+      ready = await new Promise<boolean>((resolve) => {
+        this.endLoad = (outcome) => {
+          this.endLoad = null;
+          resolve(outcome);
+        };
+        this.player.replace({ uri });
+      });
+    }
+    if (!ready || superseded()) {
+      device.releaseUri(uri);
+      return false;
+    }
+    this.loaded = { source, uri };
+    // Pitch correction on iOS, and the rate and volume in a browser, belong to the file and not to the player.
+    this.setRate(this.rate);
+    this.setVolume(this.volume);
+    return true;
+  }
+
+  private enter(phase: typeof this.phase): void {
+    this.phase = phase;
+    this.phaseAt = Date.now();
+    clearInterval(this.poll);
+    if (phase !== 'paused') this.poll = setInterval(() => this.refresh(), device.POLL_MS);
+  }
+
+  private onStatus(status: Status): void {
+    const { remoteEvent, error, currentTime } = status;
+    if (remoteEvent === 'autoResume') this.resumesAutomatically = true;
+    else if (remoteEvent) this.emit({ type: 'skip', direction: remoteEvent === 'skipForward' ? 1 : -1 });
+
+    if (error && !this.player.isLoaded) return this.fail();
+    const stepMs = currentTime * 1000 - this.lastMs;
+    const isPlainTick =
+      this.phase === 'playing' && status.playing && stepMs >= 0 && stepMs <= MAX_STEP_MS && this.trusted;
+    this.settle(isPlainTick ? status : this.player.currentStatus);
+  }
+
+  /** For a while after a start, a report from before the seek may still be on its way. */
+  private get trusted(): boolean {
+    return Date.now() - this.phaseAt > MAX_STEP_MS;
+  }
+
+  private fail(): void {
+    if (this.endLoad) return this.endLoad(false);
+    this.unload();
+    if (this.phase === 'cueing' || this.phase === 'paused') return;
+    this.enter('paused');
+    this.emit({ type: 'failed' });
+  }
+
+  /** Works out what has happened, from the player's true status. */
+  private settle(status: AudioStatus): void {
+    const paused = device.isPaused(this.player, status);
+    const waitedMs = Date.now() - this.phaseAt;
+    if (this.endLoad && (this.player.isLoaded || waitedMs > LOAD_MS)) this.endLoad(this.player.isLoaded);
+
+    if (this.phase === 'paused' || this.phase === 'cueing') {
+      if (paused) return;
+      const automatic = this.resumesAutomatically;
+      this.resumesAutomatically = false;
+      // The engine decides whether to go on, and from where.
+      this.player.pause();
+      return this.emit({ type: 'resume', automatic });
+    }
+
+    const fileMs = status.currentTime * 1000;
+    if (!paused) {
+      this.resumesAutomatically = false;
+      if (this.phase === 'starting') this.enter('playing');
+      if (status.playbackRate > 0 && Math.abs(status.playbackRate - this.rate) > 0.01) this.setRate(this.rate);
+      if (this.loaded?.source === SILENCE && fileMs > SILENCE_MS / 2) this.player.seekTo(0).catch(() => {});
+      this.lastMs = fileMs;
+      this.emit({ type: 'tick', fileMs });
+    } else if (status.playbackState === 'ended' || (status.duration > 0 && fileMs >= status.duration * 1000 - END_MS)) {
+      // Android would play on by itself after the next seek.
+      this.player.pause();
+      this.enter('paused');
+      if (this.loaded?.source !== SILENCE) return this.emit({ type: 'ended', fileMs });
+      this.player.seekTo(0).then(
+        () => this.phase === 'paused' && this.play(),
+        () => {},
+      );
+    } else if (this.phase === 'playing' || waitedMs > START_MS) {
+      this.enter('paused');
+      this.emit({ type: 'tick', fileMs });
+      this.emit({ type: 'pause' });
+    }
+  }
+}

@@ -1,0 +1,63 @@
+import type { FileEntry } from '@daisy/formats';
+import type { Files } from '@daisy/library';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { fileAt, folderAt } from './storage';
+
+/** `exists` is false for an entry of the other kind. */
+function entryAt(path: string): File | Directory | null {
+  return [fileAt(path), folderAt(path)].find((entry) => entry.exists) ?? null;
+}
+
+function withParent<Entry extends File | Directory>(entry: Entry): Entry {
+  entry.parentDirectory.create({ intermediates: true, idempotent: true });
+  return entry;
+}
+
+function filesUnder(folder: Directory, prefix: string): FileEntry[] {
+  return folder
+    .list()
+    .flatMap((entry) =>
+      entry instanceof Directory
+        ? filesUnder(entry, `${prefix}${entry.name}/`)
+        : { path: prefix + entry.name, size: entry.size },
+    );
+}
+
+export const files: Files = {
+  freeBytes: async () => Paths.availableDiskSpace,
+  async kindOf(path) {
+    const entry = entryAt(path);
+    return entry && (entry instanceof Directory ? 'folder' : 'file');
+  },
+  names: async (folder) =>
+    folderAt(folder).exists
+      ? folderAt(folder)
+          .list()
+          .map(({ name }) => name)
+      : [],
+  walk: async (folder) => filesUnder(folderAt(folder), ''),
+  async read(path, range) {
+    const file = fileAt(path);
+    if (!range) return file.bytes();
+    const length = Math.min(range.length, file.size - range.offset);
+    if (length <= 0) return new Uint8Array(0);
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      handle.offset = range.offset;
+      return await handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+  move: (from, to) =>
+    folderAt(from).exists ? folderAt(from).move(withParent(folderAt(to))) : fileAt(from).move(withParent(fileAt(to))),
+  remove: async (path) => entryAt(path)?.delete(),
+  async copyIn(uri, path, temporary) {
+    const target = withParent(fileAt(path));
+    await (temporary ? new File(uri).move(target) : new File(uri).copy(target));
+  },
+  async discard(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+};

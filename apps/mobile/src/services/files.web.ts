@@ -1,0 +1,74 @@
+import type { FileEntry } from '@daisy/formats';
+import type { Files } from '@daisy/library';
+import { fileHandleAt, folderHandleAt } from './storage.web';
+
+/** Null for an entry that is absent or of the other kind. */
+function ifPresent<Result>(attempt: Promise<Result>): Promise<Result | null> {
+  return attempt.catch((error: unknown) => {
+    if (error instanceof DOMException && ['NotFoundError', 'TypeMismatchError'].includes(error.name)) return null;
+    throw error;
+  });
+}
+
+function split(path: string): [folder: string, name: string] {
+  const nameStart = path.lastIndexOf('/') + 1;
+  return [path.slice(0, nameStart), path.slice(nameStart)];
+}
+
+async function childrenOf(folder: FileSystemDirectoryHandle | null) {
+  const children: (FileSystemDirectoryHandle | FileSystemFileHandle)[] = [];
+  for await (const child of folder?.values() ?? []) children.push(child);
+  return children;
+}
+
+async function filesUnder(folder: FileSystemDirectoryHandle, prefix: string): Promise<FileEntry[]> {
+  const lists = (await childrenOf(folder)).map(async (child) =>
+    child.kind === 'directory'
+      ? filesUnder(child, `${prefix}${child.name}/`)
+      : { path: prefix + child.name, size: (await child.getFile()).size },
+  );
+  return (await Promise.all(lists)).flat();
+}
+
+/** Every browser that has this file system can move a file in it, and none a folder. */
+type Movable = FileSystemFileHandle & { move(folder: FileSystemDirectoryHandle, name: string): Promise<void> };
+
+async function moveFile(from: string, to: string): Promise<void> {
+  const [folder, name] = split(to);
+  await ((await fileHandleAt(from)) as Movable).move(await folderHandleAt(folder, true), name);
+}
+
+export const files: Files = {
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+  async kindOf(path) {
+    if (await ifPresent(fileHandleAt(path))) return 'file';
+    return (await ifPresent(folderHandleAt(path))) && 'folder';
+  },
+  names: async (folder) => (await childrenOf(await ifPresent(folderHandleAt(folder)))).map(({ name }) => name),
+  walk: async (folder) => filesUnder(await folderHandleAt(folder), ''),
+  async read(path, range) {
+    const file = await (await fileHandleAt(path)).getFile();
+    return new Uint8Array(await (range ? file.slice(range.offset, range.offset + range.length) : file).arrayBuffer());
+  },
+  async move(from, to) {
+    if ((await files.kindOf(from)) === 'file') return moveFile(from, to);
+    await folderHandleAt(to, true);
+    for (const { path } of await files.walk(from)) await moveFile(`${from}/${path}`, `${to}/${path}`);
+    await files.remove(from);
+  },
+  async remove(path) {
+    const [folder, name] = split(path);
+    await ifPresent(folderHandleAt(folder).then((parent) => parent.removeEntry(name, { recursive: true })));
+  },
+  async copyIn(uri, path) {
+    // Without this a browser may clear the library when its disk runs low.
+    void navigator.storage.persist();
+    const { ok, body } = await fetch(uri);
+    if (!ok || !body) throw new Error('The file could not be fetched');
+    await body.pipeTo(await (await fileHandleAt(path, true)).createWritable());
+  },
+  discard: async (uri) => URL.revokeObjectURL(uri),
+};

@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createJSONStorage, type PersistStorage } from 'zustand/middleware';
+
+/** Where a zustand store persists. */
+export function preferences(onWriteError: () => void): PersistStorage<unknown> | undefined {
+  return createJSONStorage(() => ({
+    getItem: (key) => AsyncStorage.getItem(key),
+    setItem: (key, value) => AsyncStorage.setItem(key, value).catch(onWriteError),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+  }));
+}

@@ -1,0 +1,24 @@
+import { t } from '@/i18n';
+import { wholePercent } from '@/i18n/quantities';
+import { showLibrary } from '@/navigation/handle';
+import { announce } from './announcer';
+import { getLibrary, refreshBooks } from './books';
+import { confirm } from './dialogs';
+import { closeIfOpen } from './player';
+
+export async function askToDeleteBook(bookId: string): Promise<void> {
+  const book = await getLibrary().details(bookId);
+  if (!book) return refreshBooks();
+  const { title, percent, bookmarkCount } = book;
+  const agreed = await confirm({
+    title: t('library.deleteTitle', { title }),
+    message: t('library.deleteMessage', { percent: wholePercent(percent), count: bookmarkCount }),
+    action: { label: t('common.delete'), hint: t('library.deleteHint'), destructive: true },
+  });
+  if (!agreed) return;
+  showLibrary();
+  await closeIfOpen(bookId);
+  await getLibrary().deleteBook(bookId);
+  await refreshBooks();
+  announce(t('library.deleted', { title }));
+}

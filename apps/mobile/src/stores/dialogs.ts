@@ -1,0 +1,56 @@
+import { create } from 'zustand';
+import type { IconName } from '@/components/Icon';
+import { noteSceneChange } from './announcer';
+
+export interface MenuItem {
+  label: string;
+  /** Said in place of `label`. */
+  spokenLabel?: string;
+  hint: string;
+  icon?: IconName;
+  selected?: boolean;
+  destructive?: boolean;
+  onPress(): void;
+}
+
+interface Frame {
+  title: string;
+  message?: string;
+  onCancel?(): void;
+}
+
+export interface Menu extends Frame {
+  items: MenuItem[];
+}
+
+export interface Prompt extends Frame {
+  field: { label: string; hint: string; initial?: string; kind?: 'text' | 'pageLabel' };
+  submit: { label: string; hint: string };
+  /** `refused` keeps the dialog open and says why beside the text. `done` closes it, and is announced unless null. */
+  onSubmit(text: string): Promise<{ refused: string } | { done: string | null }>;
+}
+
+export type Dialog = (Menu | Prompt) & { id: number };
+
+/** The first is shown, and the others wait their turn. */
+export const useDialogs = create<{ queue: Dialog[] }>(() => ({ queue: [] }));
+
+let count = 0;
+
+export function showDialog(dialog: Menu | Prompt): void {
+  count += 1;
+  useDialogs.setState(({ queue }) => ({ queue: [...queue, { ...dialog, id: count }] }));
+}
+
+export function closeDialog(id: number): void {
+  noteSceneChange();
+  useDialogs.setState(({ queue }) => ({ queue: queue.filter((dialog) => dialog.id !== id) }));
+}
+
+/** Resolves with whether the listener chose `action`. */
+export function confirm(question: Omit<Frame, 'onCancel'> & { action: Omit<MenuItem, 'onPress'> }): Promise<boolean> {
+  const { action, ...frame } = question;
+  return new Promise((resolve) => {
+    showDialog({ ...frame, items: [{ ...action, onPress: () => resolve(true) }], onCancel: () => resolve(false) });
+  });
+}

@@ -1,0 +1,141 @@
+import {
+  positionOf,
+  unitsFor,
+  type BookIndex,
+  type BookSettings,
+  type Heading,
+  type NavigationUnit,
+  type Position,
+} from '@daisy/book';
+import type { Notice, PlayerOptions, PlayerState } from '@daisy/playback';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { describeNotice } from '@/i18n/describePlace';
+import { announce, attempt, clearAnnouncement, noteSceneChange } from './announcer';
+import { getLibrary } from './books';
+import { getPlayer } from './engine';
+import { useSettings, type AppSettings } from './settings';
+
+const NO_SETTINGS: BookSettings = { voiceId: null, audioSpeed: null, unit: null };
+
+interface Opened {
+  settings: BookSettings;
+  index: BookIndex;
+}
+
+interface Live {
+  /** Null while no book is open. */
+  now: PlayerState | null;
+  /** By id, because a book that was slow to open must not lend its settings or contents to the next. */
+  opened: Record<string, Opened>;
+  /** The time at which a jump last ended in missing audio. */
+  gapAtMs: number | null;
+}
+
+export const usePlayer = create<Live>(() => ({ now: null, opened: {}, gapAtMs: null }));
+
+export function selectBookSettings({ now, opened }: Live): BookSettings {
+  return (now && opened[now.book.id]?.settings) ?? NO_SETTINGS;
+}
+
+/** The unit that the listener chose for this book, or the first if the present mode lacks it. */
+export function selectUnit(live: Live): NavigationUnit {
+  const { unit } = selectBookSettings(live);
+  return unit && live.now && unitsFor(live.now.book, live.now.mode).includes(unit) ? unit : 'seconds30';
+}
+
+function optionsFor(app: AppSettings, book: BookSettings): PlayerOptions {
+  const { speechRate, sentencePauseMs, readPageNumbers, readNotes, defaultVoiceId, autoVoiceByLanguage } = app;
+  return {
+    audioSpeed: book.audioSpeed ?? app.defaultAudioSpeed,
+    bookVoiceId: book.voiceId,
+    speechRate,
+    sentencePauseMs,
+    readPageNumbers,
+    readNotes,
+    defaultVoiceId,
+    autoVoiceByLanguage,
+  };
+}
+
+export function currentOptions(): PlayerOptions {
+  return optionsFor(useSettings.getState(), selectBookSettings(usePlayer.getState()));
+}
+
+function keep(bookId: string, entry: Opened): void {
+  usePlayer.setState(({ opened }) => ({ opened: { ...opened, [bookId]: entry } }));
+}
+
+export function openInPlayer(bookId: string): Promise<void> {
+  return getPlayer().open(bookId, async () => {
+    const [book, settings] = await Promise.all([getLibrary().openBook(bookId), getLibrary().bookSettings(bookId)]);
+    keep(bookId, { settings, index: book.index });
+    return { book, options: optionsFor(useSettings.getState(), settings) };
+  });
+}
+
+/** For before a book's files are removed. */
+export async function closeIfOpen(bookId: string): Promise<void> {
+  if (getPlayer().getState()?.book.id === bookId) await getPlayer().close();
+}
+
+export function changeBookSettings(changes: Partial<BookSettings>): void {
+  const { now, opened } = usePlayer.getState();
+  const entry = now && opened[now.book.id];
+  if (!entry) return;
+  keep(now.book.id, { ...entry, settings: { ...entry.settings, ...changes } });
+  getPlayer().configure(currentOptions());
+  attempt(getLibrary().saveBookSettings(now.book.id, changes));
+}
+
+/** A handler that runs a command on the player's state at the moment of the press. */
+export function withPlayerState(command: (now: PlayerState) => void): () => void {
+  return () => {
+    const now = getPlayer().getState();
+    if (now) command(now);
+  };
+}
+
+export async function loadHeadings(): Promise<Heading[]> {
+  const { now, opened } = usePlayer.getState();
+  return (now && opened[now.book.id]?.index.headings()) ?? [];
+}
+
+/** For a row of a list that the Player opened. */
+export function jumpAndReturn(row: Position, navigation: { goBack(): void }): void {
+  noteSceneChange();
+  navigation.goBack();
+  attempt(getPlayer().jumpTo(positionOf(row)));
+}
+
+export function togglePlaying(): void {
+  const player = getPlayer();
+  if (player.getState()?.playing) return player.pause();
+  clearAnnouncement();
+  player.play();
+}
+
+function tell(notice: Notice): void {
+  const now = getPlayer().getState();
+  if (notice.type === 'audio-missing' && notice.outcome === 'stopped') {
+    usePlayer.setState({ gapAtMs: now?.position.bookMs ?? null });
+  }
+  const text = describeNotice(notice, now);
+  // After quick presses only the last landing is worth hearing.
+  if (text) announce(text, { interrupt: notice.type === 'landed' && notice.unit !== null });
+}
+
+/** Ties the player to the stores and to the app's life. */
+export function watchPlayer(): () => void {
+  const player = getPlayer();
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') attempt(player.save());
+  });
+  const stops = [
+    player.subscribe((now) => usePlayer.setState({ now })),
+    player.onNotice(tell),
+    useSettings.subscribe(() => player.configure(currentOptions())),
+    () => appState.remove(),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
