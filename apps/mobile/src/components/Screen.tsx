@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusScopeContext, useFocusScope } from '@/hooks/useFocusScope';
@@ -19,16 +19,22 @@ interface Props {
   loading?: boolean;
   /** Any value that changes when rows come or go, so that focus does not go with them. */
   rows?: unknown;
+  /** Coming back from another screen focuses the `autoFocus` control, and not the one that led there. */
+  resetsFocus?: boolean;
 }
 
 /** The frame of every screen: safe area, status line, focus and screen-reader gestures. */
-export function Screen({ children, footer, loading, rows }: Props) {
+export function Screen({ children, footer, loading, rows, resetsFocus }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { bottom, left, right } = useSafeAreaInsets();
   const inFront = useIsFocused();
   const covered = useDialogs((state) => state.queue.length > 0);
   const scope = useFocusScope(inFront && !covered && !loading, rows);
+
+  useEffect(() => {
+    if (resetsFocus && !inFront) scope.forgetPress();
+  }, [scope, resetsFocus, inFront]);
 
   const onEscape = () => {
     if (navigation.canGoBack()) navigation.goBack();

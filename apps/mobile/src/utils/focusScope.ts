@@ -30,6 +30,10 @@ export class FocusScope {
     this.placed = true;
   }
 
+  forgetPress(): void {
+    this.pressed = null;
+  }
+
   /** A screen is active while it is in front, has loaded, and no dialog covers it. */
   setActive(active: boolean): void {
     this.active = active;

@@ -32,7 +32,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>) {
     </>
   );
   return (
-    <Screen footer={footer}>
+    <Screen resetsFocus footer={footer}>
       <NowReading book={book} mode={mode} />
     </Screen>
   );
