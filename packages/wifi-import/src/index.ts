@@ -1,1 +1,3 @@
-export {};
+export type * from './api';
+export { IDLE_MINUTES } from './protocol';
+export { createReceiver, refusal } from './receiver';

@@ -1,0 +1,56 @@
+import { LIMITS } from '@daisy/book';
+import type { Upload } from '@daisy/wifi-import';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { t } from '@/i18n';
+import { describeOutcome, describeProblem, describeStop, pageWords, spokenAddress } from '@/i18n/describeWifi';
+import { startWifiImport } from '@/services/wifi';
+import { WIFI_PORT, type WifiStatus } from '@/services/wifiTypes';
+import { announce, announceAloud, useAnnouncer } from '@/stores/announcer';
+import { importFiles } from '@/stores/imports';
+import { PALETTES } from '@/utils/theme';
+
+function announceStatus(status: WifiStatus, isFirst: boolean): void {
+  if (status.state === 'serving') {
+    // A screen reader gets it in turn, or the focus that arrives with the screen would cut it short.
+    const say = useAnnouncer.getState().screenReaderOn ? announce : announceAloud;
+    say(t('wifi.ready', { address: spokenAddress(status) }));
+  } else if (!isFirst) {
+    // A first one is heard as the screen's heading.
+    announce(describeStop(status.state).title);
+  }
+}
+
+function withUpload(uploads: Upload[], upload: Upload): Upload[] {
+  const index = uploads.findIndex(({ id }) => id === upload.id);
+  return index < 0 ? [...uploads, upload] : uploads.map((other, at) => (at === index ? upload : other));
+}
+
+/** Runs Wi-Fi import while its screen is in front. `status` is null until it is first known. */
+export function useWifiImport(): { status: WifiStatus | null; uploads: Upload[]; restart(): void } {
+  const inFront = useIsFocused();
+  const [status, setStatus] = useState<WifiStatus | null>(null);
+  const [uploads, setUploads] = useState<Upload[]>([]);
+  const [restarts, setRestarts] = useState(0);
+
+  useEffect(() => {
+    if (!inFront) return;
+    let isFirst = restarts === 0;
+    return startWifiImport({
+      port: WIFI_PORT,
+      page: { words: pageWords(), colors: PALETTES },
+      maxBytes: LIMITS.archiveBytes,
+      importFile: (file) => importFiles([file]).then(describeOutcome),
+      describeProblem,
+      onUpload: (upload) => setUploads((known) => withUpload(known, upload)),
+      onProblem: ({ name, message }) => announce(t('wifi.uploadFailed', { name, message })),
+      onStatus(next) {
+        setStatus(next);
+        announceStatus(next, isFirst);
+        isFirst = false;
+      },
+    });
+  }, [inFront, restarts]);
+
+  return { status, uploads, restart: () => setRestarts(restarts + 1) };
+}

@@ -1,0 +1,6 @@
+import type { IncomingFile } from '@daisy/library';
+
+/** No other app can share to a page. */
+export function onSharedFiles(_listener: (files: IncomingFile[]) => void): () => void {
+  return () => {};
+}

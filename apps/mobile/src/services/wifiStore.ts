@@ -1,0 +1,26 @@
+import { INCOMING_FOLDER } from '@daisy/library';
+import type { UploadStore } from '@daisy/wifi-import';
+import { uuid } from 'expo';
+import { Paths } from 'expo-file-system';
+import { fileAt } from './storage';
+
+export const uploadStore: UploadStore = {
+  create() {
+    const path = `${INCOMING_FOLDER}/${uuid.v4()}`;
+    fileAt(path).create({ intermediates: true });
+    return path;
+  },
+  async append(path, base64) {
+    const file = fileAt(path);
+    await file.write(base64, { encoding: 'base64', append: true });
+    return file.size;
+  },
+  remove(path) {
+    try {
+      fileAt(path).delete();
+    } catch {
+      // It is gone already, or goes when the folder is emptied at the next start.
+    }
+  },
+  freeBytes: () => Paths.availableDiskSpace,
+};
