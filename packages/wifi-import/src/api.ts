@@ -55,6 +55,7 @@ export type PageWords = Record<
   | 'sending'
   | 'reconnecting'
   | 'importing'
+  | 'sent'
   | 'done'
   | 'failed'
   | 'noFiles'

@@ -49,7 +49,8 @@ export function createReceiver(options: ReceiverOptions): Receiver {
   async function act(message: Message): Promise<HttpReply> {
     if (message.action === 'begin' && !transfers.has(message.id)) await begin(message);
     const transfer = transfers.get(message.id);
-    if (!transfer) return json({ state: 'failed', received: 0, message: options.describeProblem('broken-off') });
+    if (!transfer)
+      return json({ state: 'failed', received: 0, message: options.describeProblem('broken-off'), lost: true });
 
     transfer.activeAt = Date.now();
     if (message.action === 'chunk') await transfer.append(message.offset, message.data);

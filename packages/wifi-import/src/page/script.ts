@@ -51,18 +51,18 @@ function post(message, options) {
 }
 
 // Keeps trying while the phone is locked or out of reach, for as long as the phone would keep the upload.
-async function ask(message, show) {
+async function ask(message, onSilence) {
   const deadline = Date.now() + patienceMs;
   for (let tries = 0; Date.now() < deadline; tries += 1) {
     try {
-      const reply = await post(message, { signal: AbortSignal.timeout(REPLY_MS) });
+      const reply = await post(message, { signal: AbortSignal.timeout?.(REPLY_MS) });
       if (reply.ok) return await reply.json();
-      if (reply.status < 500) return { state: 'failed', message: words.outdated };
+      if (reply.status < 500) return { state: 'failed', message: words.outdated, lost: true };
     } catch {}
-    if (tries > 0) show('reconnecting');
+    if (tries > 0) onSilence();
     await pause(RETRY_MS);
   }
-  return { state: 'failed', message: words.unreachable };
+  return { state: 'failed', message: words.unreachable, lost: true };
 }
 
 // Null for a folder, and for a file that has changed or gone since it was chosen.
@@ -77,23 +77,26 @@ function readChunk(file, offset) {
 
 async function send(id, file, show) {
   const unreadable = { state: 'failed', message: words.unreadable };
+  const onSilence = () => show('reconnecting');
   if ((await readChunk(file, 0)) === null) return unreadable;
-  let upload = await ask({ action: 'begin', id, name: file.name, size: file.size }, show);
+  let upload = await ask({ action: 'begin', id, name: file.name, size: file.size }, onSilence);
   while (upload.state === 'receiving') {
     show('sending', { percent: Math.floor((100 * upload.received) / file.size) });
     const data = await readChunk(file, upload.received);
     if (!data) {
-      await ask({ action: 'cancel', id }, show);
+      await ask({ action: 'cancel', id }, onSilence);
       return unreadable;
     }
-    upload = await ask({ action: 'chunk', id, offset: upload.received, data }, show);
+    upload = await ask({ action: 'chunk', id, offset: upload.received, data }, onSilence);
   }
   return upload;
 }
 
+// An import goes on when the listener leaves the screen, so losing track of it is no failure.
 async function awaitImport(id, show) {
   for (;;) {
-    const upload = await ask({ action: 'status', id }, show);
+    const upload = await ask({ action: 'status', id }, () => show('sent'));
+    if (upload.lost) return show('sent');
     show(upload.state, upload);
     if (upload.state !== 'importing') return;
     await pause(POLL_MS);

@@ -61,6 +61,7 @@ export const wifi = {
     sending: 'Sending',
     reconnecting: 'Waiting for the phone. Unlock it and open Wi-Fi Import.',
     importing: 'Importing. If the file is already in the library, the phone asks what to do.',
+    sent: 'Sent. The result is on the phone.',
     done: 'Done',
     failed: 'Failed',
     noFiles: 'That held no files. Copy or drag the files themselves, or use Choose files.',
