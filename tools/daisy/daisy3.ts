@@ -1,5 +1,6 @@
 import { escapeUTF8 } from 'entities/escape';
 import {
+  audioLengths,
   blocksOf,
   metas,
   multimediaType,
@@ -95,7 +96,7 @@ function smilOf(phrases: NumberedPhrase[], fullText: boolean): string {
 
 function opf(plan: BookPlan): string {
   const smils = plan.sections.map((_, index) => `s${index + 1}.smil`);
-  const audio = new Set(plan.sections.flat().flatMap(({ clips }) => clips.map(({ file }) => file)));
+  const audio = audioLengths(plan).keys();
   const items = [
     ['book.ncx', 'application/x-dtbncx+xml'],
     ...(plan.fullText ? [['book.xml', 'application/x-dtbook+xml']] : []),

@@ -74,3 +74,12 @@ export function seconds(ms: number): string {
 }
 
 export const XML_DECLARATION = '<?xml version="1.0" encoding="utf-8"?>\n';
+
+/** How long each audio file of a plan must be. */
+export function audioLengths(plan: BookPlan): Map<string, number> {
+  const lengths = new Map<string, number>();
+  for (const { file, endMs } of plan.sections.flat().flatMap(({ clips }) => clips)) {
+    lengths.set(file, Math.max(endMs, lengths.get(file) ?? 0));
+  }
+  return lengths;
+}

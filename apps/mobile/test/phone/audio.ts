@@ -1,0 +1,165 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const LOAD_MS = 60;
+const SEEK_MS = 20;
+const MAX_RATE = 3;
+
+/** A test's audio file holds its length in milliseconds, as text. Anything else will not decode. */
+function lengthOf(path) {
+  if (basename(path) === 'silence.wav') return 60_000;
+  return existsSync(path) ? Number(readFileSync(path, 'utf8')) : NaN;
+}
+
+/** expo-audio's player with this project's patch, as its iOS and Android source behaves. */
+export class FakeAudioPlayer {
+  listeners = [];
+  file = null;
+  lengthMs = 0;
+  atMs = 0;
+  state = 'idle';
+  wantsToPlay = false;
+  chosenRate = 1;
+  rate = 1;
+  volume = 1;
+  owedResume = false;
+  lockScreen = null;
+  activations = 0;
+  seeks = 0;
+  /** Each unbroken stretch of sound. */
+  heard = [];
+  item = 0;
+  sinceTickMs = 0;
+
+  constructor(phone, { updateInterval }) {
+    this.phone = phone;
+    this.interval = updateInterval;
+  }
+
+  get ios() {
+    return this.phone.os === 'ios';
+  }
+  get isLoaded() {
+    return this.state === 'ready' || (this.ios && this.state === 'ended');
+  }
+  get playing() {
+    return this.wantsToPlay && this.state === 'ready';
+  }
+  get currentTime() {
+    return this.atMs / 1000;
+  }
+  get duration() {
+    return ['ready', 'ended'].includes(this.state) ? this.lengthMs / 1000 : 0;
+  }
+  get currentStatus() {
+    const { currentTime, duration, playing, isLoaded, rate, state } = this;
+    const waiting = this.ios && this.wantsToPlay && state === 'loading';
+    const timeControlStatus = playing ? 'playing' : waiting ? 'waitingToPlayAtSpecifiedRate' : 'paused';
+    const playbackState = this.ios ? 'readyToPlay' : state;
+    return {
+      currentTime,
+      duration,
+      playing,
+      isLoaded,
+      playbackRate: rate,
+      timeControlStatus,
+      playbackState,
+      didJustFinish: false,
+      error: null,
+    };
+  }
+
+  addListener(_name, listener) {
+    this.listeners.push(listener);
+  }
+
+  /** The status is taken now, and arrives later or not at all. */
+  report(more = {}) {
+    const status = { ...this.currentStatus, ...more };
+    this.phone.send(() => this.listeners.forEach((listener) => listener(status)), {
+      vital: Boolean(more.remoteEvent || more.error),
+    });
+  }
+
+  replace(source) {
+    const item = ++this.item;
+    const path = source && fileURLToPath(source.uri);
+    Object.assign(this, { file: path && basename(path), atMs: 0, state: source ? 'loading' : 'idle' });
+    if (!this.ios) this.report();
+    if (!source) return;
+    this.phone.after(LOAD_MS, () => {
+      if (item !== this.item) return;
+      this.lengthMs = lengthOf(path);
+      this.state = this.lengthMs > 0 ? 'ready' : 'idle';
+      this.report(this.state === 'ready' ? {} : { error: 'Cannot open' });
+    });
+  }
+
+  play() {
+    if (this.phone.inCall) {
+      this.owedResume ||= !this.ios;
+      return;
+    }
+    this.wantsToPlay = true;
+    this.rate = this.chosenRate;
+    this.report();
+  }
+
+  pause() {
+    // Only Android forgets the resume that it owes after a call.
+    if (!this.ios) this.owedResume = false;
+    this.stopUnasked();
+  }
+
+  stopUnasked() {
+    const was = this.playing;
+    this.wantsToPlay = false;
+    if (was) this.report();
+  }
+
+  setPlaybackRate(rate) {
+    this.rate = this.chosenRate = Math.min(rate, MAX_RATE);
+  }
+
+  async seekTo(seconds, before, after) {
+    this.seeks++;
+    const item = this.item;
+    if (this.ios) await new Promise((resolve) => this.phone.after(SEEK_MS, resolve));
+    if (item !== this.item) return;
+    const sloppyMs = this.ios && (before !== 0 || after !== 0) ? 700 : 0;
+    this.atMs = Math.min(this.lengthMs, Math.max(0, Math.round(seconds * 1000) - sloppyMs));
+    if (this.state === 'ended' && this.atMs < this.lengthMs) this.state = 'ready';
+    this.report();
+  }
+
+  setActiveForLockScreen(_active, metadata, options) {
+    this.activations++;
+    this.lockScreen = { metadata, options };
+  }
+  updateLockScreenMetadata(metadata) {
+    this.lockScreen.metadata = metadata;
+  }
+  clearLockScreenControls() {
+    this.lockScreen = null;
+  }
+
+  step(ms) {
+    if (!this.playing) return;
+    const toMs = Math.min(this.lengthMs, this.atMs + ms * this.rate);
+    const last = this.heard.at(-1);
+    if (last?.file === this.file && last.toMs === this.atMs) last.toMs = toMs;
+    else this.heard.push({ file: this.file, fromMs: this.atMs, toMs });
+    this.atMs = toMs;
+    if (toMs === this.lengthMs) {
+      this.state = 'ended';
+      // ExoPlayer still wants to play, and would after a seek or a new file.
+      if (this.ios) this.wantsToPlay = false;
+      return this.report({ didJustFinish: true });
+    }
+    this.sinceTickMs += ms;
+    if (this.sinceTickMs < this.interval) return;
+    this.sinceTickMs = 0;
+    this.report();
+  }
+}

@@ -1,0 +1,136 @@
+import { FakeAudioPlayer } from './audio';
+import { FakeSpeech } from './speech';
+
+const STEP_MS = 25;
+const { setImmediate } = globalThis;
+
+/** A simulated phone: its audio, its speech, its clock, and what happens to it from outside. */
+class Phone {
+  constructor() {
+    this.reset('ios');
+  }
+
+  reset(os) {
+    Object.assign(this, {
+      os,
+      now: Date.UTC(2027, 0, 1),
+      locked: false,
+      inCall: false,
+      tasks: [],
+      timers: new Map(),
+      audioMode: null,
+    });
+    this.speech = new FakeSpeech(this);
+    this.audio = null;
+    /** How late the next event is, in milliseconds, and whether it is lost. */
+    this.lateness = () => 0;
+    this.loses = () => false;
+    this.lastArrival = 0;
+  }
+
+  /** The exports of expo-audio. */
+  expoAudio = {
+    createAudioPlayer: (_source, options) => (this.audio = new FakeAudioPlayer(this, options)),
+    setAudioModeAsync: async (mode) => void (this.audioMode = mode),
+  };
+
+  /** The exports of expo-speech. */
+  expoSpeech = {
+    speak: (text, options) => this.speech.speak(text, options),
+    stop: () => this.speech.stop(),
+    getAvailableVoicesAsync: () => this.speech.getAvailableVoicesAsync(),
+  };
+
+  /** Native work, which goes on while the phone is locked. */
+  after(ms, run) {
+    this.tasks.push({ at: this.now + ms, run });
+  }
+
+  /** An event for JavaScript. Events keep their order. */
+  send(deliver, { vital }) {
+    if (!vital && this.loses()) return;
+    this.lastArrival = Math.max(this.lastArrival, this.now + this.lateness());
+    this.after(this.lastArrival - this.now, deliver);
+  }
+
+  /** Puts the clock and JavaScript's timers on the phone's time. Gives the function that undoes it. */
+  takeOverTime() {
+    const { setTimeout, setInterval, clearTimeout, clearInterval } = globalThis;
+    const realNow = Date.now;
+    const start = (repeats) => (run, ms) => {
+      const id = {};
+      this.timers.set(id, { at: this.now + ms, run, everyMs: repeats && ms });
+      return id;
+    };
+    const clear = (real) => (id) => this.timers.delete(id) || real(id);
+    Object.assign(globalThis, {
+      setTimeout: start(false),
+      setInterval: start(true),
+      clearTimeout: clear(clearTimeout),
+      clearInterval: clear(clearInterval),
+    });
+    Date.now = () => this.now;
+    return () => {
+      Object.assign(globalThis, { setTimeout, setInterval, clearTimeout, clearInterval });
+      Date.now = realNow;
+    };
+  }
+
+  step(ms = STEP_MS) {
+    this.now += ms;
+    this.audio?.step(ms);
+    this.speech.step(ms);
+    const due = this.tasks.filter(({ at }) => at <= this.now);
+    this.tasks = this.tasks.filter(({ at }) => at > this.now);
+    due.forEach(({ run }) => run());
+    // No timer fires while it is locked, which is Android's rule and harsher than iOS's.
+    for (const [id, timer] of this.locked ? [] : [...this.timers]) {
+      if (timer.at > this.now || !this.timers.has(id)) continue;
+      if (timer.everyMs) timer.at = this.now + timer.everyMs;
+      else this.timers.delete(id);
+      timer.run();
+    }
+  }
+
+  async wait(ms) {
+    await new Promise(setImmediate);
+    for (let waited = 0; waited < ms; waited += STEP_MS) {
+      this.step();
+      await new Promise(setImmediate);
+    }
+  }
+
+  // What the lock screen, a headset and the system do. All of it acts on the native player.
+
+  pressRemote(button) {
+    if (!this.audio.lockScreen) throw new Error('The lock screen has no controls');
+    if (button === 'play') this.audio.play();
+    else if (button === 'pause') this.audio.stopUnasked();
+    else this.audio.report({ remoteEvent: button });
+  }
+
+  unplugHeadphones() {
+    this.audio.stopUnasked();
+  }
+
+  startCall() {
+    this.inCall = true;
+    this.audio.owedResume = this.audio.playing;
+    // iOS ends the utterance, and may say so before it says that the player has paused. Android speaks on.
+    if (this.os === 'ios') void this.speech.stop();
+    this.audio.stopUnasked();
+  }
+
+  endCall({ systemResumes = true } = {}) {
+    this.inCall = false;
+    const { audio } = this;
+    if (audio.owedResume && systemResumes) {
+      audio.report({ remoteEvent: 'autoResume' });
+      audio.play();
+      if (this.os === 'ios') audio.rate = 1;
+    }
+    audio.owedResume = false;
+  }
+}
+
+export const phone = new Phone();
