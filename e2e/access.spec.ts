@@ -29,6 +29,7 @@ async function tour(app, visit) {
   await app.back();
   await visit('library');
   await app.press('Actions for Dual', 'Delete');
+  await expect(app.page.getByRole('dialog')).toContainText('Delete Dual?');
   await visit('delete');
   await app.press('Cancel', 'Settings');
   await visit('settings');

@@ -1,10 +1,10 @@
-import fc from 'fast-check';
+import { seededRandom } from '../tools/daisy/synthetic';
 import { expect, test } from './support/app';
 
 test('check 5: holding Next until 5 is spoken jumps five minutes', async ({ app }) => {
   await app.importAndOpen('tones.zip', 'Tones');
   await app.hold('Next', () => app.page.waitForFunction(() => window.announced.includes('5 minutes')));
-  await expect(app.button('Position')).toContainText('05:00');
+  await expect(app.page.getByTestId('position')).toContainText('05:00');
   expect((await app.spoken()).map(({ text }) => text)).toEqual(['1 minute', '2 minutes', '5 minutes']);
 
   // A key does the same, and letting go before the first number cancels.
@@ -79,13 +79,11 @@ test('a table of 5,000 headings opens at the current one, and draws only what is
   expect(await app.page.getByRole('button', { name: /^Heading/ }).count()).toBeLessThan(200);
 });
 
-const KILLS = fc.sample(
-  fc.record({ last: fc.constantFrom('play', 'pause', 'jump'), waitMs: fc.integer({ min: 0, max: 7000 }) }),
-  {
-    seed: 11,
-    numRuns: 20,
-  },
-);
+const random = seededRandom(11);
+const KILLS = Array.from({ length: 20 }, () => ({
+  last: ['play', 'pause', 'jump'][Math.floor(3 * random())],
+  waitMs: 8000 * random(),
+}));
 
 for (const half of [0, 1]) {
   test(`a browser killed at random moments keeps its bookmarks and its place (${10 * half + 1} to ${10 * half + 10})`, async ({

@@ -72,10 +72,8 @@ class App {
   }
 
   async press(...names) {
-    for (const name of names) {
-      const dialog = this.page.getByRole('dialog');
-      await ((await dialog.count()) > 0 ? dialog.locator(this.button(name)) : this.button(name)).first().click();
-    }
+    const inFront = this.page.locator('[role=dialog], body:not(:has([role=dialog]))');
+    for (const name of names) await inFront.locator(this.button(name)).first().click();
   }
 
   /** Holds a button down until `done` resolves. */
@@ -131,7 +129,7 @@ class App {
 
   /** The time that the Player shows, in seconds. */
   async seconds() {
-    const [time] = (await this.button('Position').innerText()).split('\n');
+    const [time] = (await this.page.getByTestId('position').innerText()).split('\n');
     return time.split(':').reduce((sum, part) => 60 * sum + Number(part), 0);
   }
 

@@ -36,9 +36,9 @@ function nodeFiles(root: string): Files {
       const { bavail, bsize } = await fs.statfs(root);
       return bavail * bsize;
     },
-    async kindOf(path) {
+    async stat(path) {
       const stat = await statOf(path);
-      return stat && (stat.isDirectory() ? 'folder' : 'file');
+      return stat && (stat.isDirectory() ? 'folder' : stat.size);
     },
     names: async (folder) => ((await statOf(folder)) ? fs.readdir(at(folder)) : []),
     async walk(folder) {

@@ -83,6 +83,7 @@ export interface OnlineRecords {
   /** In the order in which they were added. */
   services(): Promise<OnlineService[]>;
   saveService(service: OnlineService): Promise<void>;
+  setStatus(id: string, status: OnlineService['lastStatus']): Promise<void>;
   /** Its cached items go too. Its downloaded books stay. */
   removeService(id: string): Promise<void>;
   items(serviceId: string): Promise<OnlineItem[]>;

@@ -11,9 +11,8 @@ import { checkRoom, RESERVE_BYTES, totalSize, unpack } from './unpack';
 const UNPACKING = 0.4;
 
 async function sizeAt(files: Files, path: string): Promise<number> {
-  if ((await files.kindOf(path)) === 'folder') return totalSize(await files.walk(path));
-  const cut = path.lastIndexOf('/');
-  return (await files.walk(path.slice(0, cut))).find((entry) => entry.path === path.slice(cut + 1))?.size ?? 0;
+  const stat = await files.stat(path);
+  return stat === 'folder' ? totalSize(await files.walk(path)) : (stat ?? 0);
 }
 
 /** A second book of a title is `Title (2)`. */

@@ -1,6 +1,6 @@
 import type { BookDetails, OnlineItem, OnlineRecords, OnlineService } from './api';
 import { selectBooks, type StoredBook } from './bookRows';
-import { insertion, upsertion, type Store } from './store';
+import { insertion, update, upsertion, type Store } from './store';
 
 export function createOnlineRecords(
   store: Store,
@@ -12,6 +12,9 @@ export function createOnlineRecords(
       await store.write(
         ...upsertion('onlineServices', { id, name, url, username, passwordRef, lastStatus, lastCheckedAt }),
       );
+    },
+    async setStatus(id, lastStatus) {
+      await store.write(...update('onlineServices', id, { lastStatus, lastCheckedAt: Date.now() }));
     },
     async removeService(id) {
       await store.write('DELETE FROM onlineServices WHERE id = ?', id);

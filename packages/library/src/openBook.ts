@@ -7,7 +7,7 @@ import { durationStatements, reindex } from './reindex';
 import { update } from './store';
 
 export async function filesAreGone({ ports }: Context, { folderPath, entryPath }: StoredBook): Promise<boolean> {
-  return (await ports.files.kindOf(`${folderPath}/${entryPath}`)) === null;
+  return (await ports.files.stat(`${folderPath}/${entryPath}`)) === null;
 }
 
 async function currentBook(context: Context, bookId: string): Promise<StoredBook> {

@@ -13,7 +13,8 @@ export interface Database {
 /** The app's own storage. Paths are relative, with forward slashes, and folders are made as they are needed. */
 export interface Files {
   freeBytes(): Promise<number>;
-  kindOf(path: string): Promise<'file' | 'folder' | null>;
+  /** A file's size in bytes. Null if nothing is there. */
+  stat(path: string): Promise<number | 'folder' | null>;
   /** The names in a folder. One that is absent has none. */
   names(folder: string): Promise<string[]>;
   /** Every file under a folder, by its path from there. */

@@ -42,7 +42,7 @@ async function extract({ files, openArchive }: LibraryPorts, job: Job): Promise<
 export async function unpack(ports: LibraryPorts, job: Job): Promise<{ entries: FileEntry[]; entryPaths: string[] }> {
   const { files } = ports;
   let entries: FileEntry[];
-  if ((await files.kindOf(job.path)) === 'folder') {
+  if ((await files.stat(job.path)) === 'folder') {
     await files.move(job.path, job.folderPath);
     entries = await files.walk(job.folderPath);
   } else {

@@ -5,7 +5,7 @@ import { LARGE_TEXT, RADIUS } from '@/utils/theme';
 import { Words } from './Words';
 
 /** An ornament with the title's initial. It gives way to large text. */
-export function BookTile({ title, width = 60 }: { title: string; width?: number }) {
+export function BookTile({ title, width }: { title: string; width: number }) {
   const styles = useStyles();
   if (useTextScale() > LARGE_TEXT) return null;
   return (

@@ -3,30 +3,55 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themed } from '@/hooks/useTheme';
 import { OFFERS_ACTIONS } from '@/services/screenReader';
+import { useTextScale } from '@/services/textSize';
 import { useAnnouncer } from '@/stores/announcer';
 import { showDialog, type MenuItem } from '@/stores/dialogs';
-import { RADIUS, SPACE } from '@/utils/theme';
+import { LARGE_TEXT, RADIUS, SPACE } from '@/utils/theme';
+import { BookTile } from './BookTile';
 import { Control, type ControlProps } from './Control';
 import { IconButton } from './IconButton';
+import { Words } from './Words';
+
+const TILE_WIDTH = 60;
 
 interface Props extends Omit<ControlProps, 'actions' | 'style'> {
   /** What the row's menu is called: the book's title, the bookmark's label. */
   name: string;
   /** Screen-reader actions. Everyone else gets them from a button at the row's end. */
   menu: MenuItem[];
+  /** Its label must hold all of their words, in order, because voice control users say what they see. */
   children: ReactNode;
+  /** Shows a tile with the initial of `name`. */
+  tiled?: boolean;
+  /** Shown at the row's end, such as a time in digits that the label gives in words. */
+  figure?: string;
 }
 
 /** A row of a list of things that can be opened and acted on. */
-export function Card({ name, menu, children, ...control }: Props) {
+export function Card({ name, menu, children, tiled, figure, ...control }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasActions = useAnnouncer((state) => state.screenReaderOn) && OFFERS_ACTIONS;
+  const hasTile = useTextScale() <= LARGE_TEXT && tiled;
   return (
     <View style={styles.card}>
-      <Control {...control} actions={menu.map(({ label, onPress }) => ({ label, run: onPress }))} style={styles.main}>
+      <Control
+        {...control}
+        actions={menu.map(({ label, onPress }) => ({ label, run: onPress }))}
+        style={[styles.main, hasTile && styles.besideTile]}
+      >
         {children}
       </Control>
+      {hasTile && (
+        <View style={styles.tile}>
+          <BookTile title={name} width={TILE_WIDTH} />
+        </View>
+      )}
+      {figure !== undefined && (
+        <Words aria-hidden size="caption" color="secondaryText">
+          {figure}
+        </Words>
+      )}
       {menu.length > 0 && (
         <View aria-hidden={hasActions}>
           <IconButton
@@ -42,13 +67,8 @@ export function Card({ name, menu, children, ...control }: Props) {
 }
 
 const useStyles = themed((palette) => ({
+  tile: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
+  besideTile: { minHeight: 80 + 2 * SPACE.md, paddingLeft: TILE_WIDTH + 2 * SPACE.md },
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.lg, backgroundColor: palette.surface },
-  main: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    padding: SPACE.md,
-    borderRadius: RADIUS.lg,
-  },
+  main: { flex: 1, justifyContent: 'center', gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.lg },
 }));

@@ -1,5 +1,6 @@
-import type { ComponentRef, Ref } from 'react';
+import type { ComponentRef } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useFocusTarget } from '@/hooks/useFocusScope';
 import { themed } from '@/hooks/useTheme';
 import { fontSizeFor } from '@/services/textSize';
 import { RADIUS, SPACE, TYPE } from '@/utils/theme';
@@ -11,11 +12,11 @@ interface Props extends Omit<TextInputProps, 'style'> {
   hint: string;
   /** Shown beside the field. A phone's screen reader must also be told through the announcer. */
   error?: string | null;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function Field({ label, hint, error, ...input }: Props) {
   const styles = useStyles();
+  const { ref, notePress } = useFocusTarget<ComponentRef<typeof TextInput>>(false);
   return (
     <View style={styles.field}>
       <View aria-hidden>
@@ -25,6 +26,8 @@ export function Field({ label, hint, error, ...input }: Props) {
         </Words>
       </View>
       <TextInput
+        ref={ref}
+        onFocus={notePress}
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}

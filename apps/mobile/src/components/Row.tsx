@@ -24,7 +24,7 @@ export function Row({ text, detail, icon, destructive, opens, style, ...control 
   const { label, value, checked, selected } = control;
   const secondLine = detail ?? value;
   return (
-    <Control {...control} style={[styles.row, selected && styles.current, style]}>
+    <Control {...control} value={value ?? detail} style={[styles.row, selected && styles.current, style]}>
       {icon && hasRoom && (
         <View style={styles.tile}>
           <Icon name={icon} size={20} color={destructive ? 'error' : 'accent'} />

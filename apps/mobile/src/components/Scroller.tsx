@@ -2,12 +2,11 @@ import { FlatList, ScrollView, type FlatListProps, type ScrollViewProps } from '
 import { themed } from '@/hooks/useTheme';
 import { COLUMN, SPACE } from '@/utils/theme';
 
-/** A screen's content, in one column that scrolls and stays clear of the keyboard. */
+/** A screen's content, in one column that scrolls. */
 export function Scroller({ contentContainerStyle, ...props }: ScrollViewProps) {
   const styles = useStyles();
   return (
     <ScrollView
-      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.column, styles.blocks, contentContainerStyle]}
       {...props}

@@ -16,9 +16,9 @@ export function useFocusScope(active: boolean, rows?: unknown): FocusScope {
 }
 
 /** For anything that can take focus. */
-export function useFocusTarget(preferred: boolean) {
+export function useFocusTarget<Target extends FocusTarget = FocusTarget>(preferred: boolean) {
   const scope = useContext(FocusScopeContext);
-  const ref = useRef<FocusTarget>(null);
+  const ref = useRef<Target>(null);
   useEffect(() => (ref.current ? scope?.add(ref.current, preferred) : undefined), [scope, preferred]);
   const notePress = () => {
     if (ref.current) scope?.notePress(ref.current);

@@ -1,9 +1,11 @@
 import { BookError, LIMITS, type BookWarning } from '@daisy/book';
+import { OnlineError } from '@daisy/daisy-online';
 import type { ImportJob } from '@daisy/library';
 import { t } from '.';
 import { listOf, shownSize } from './quantities';
 
 export function describeError(error: unknown): string {
+  if (error instanceof OnlineError) return t(`online.error.${error.code}`);
   if (!(error instanceof BookError)) return t('book.error.unknown');
   if (!error.limit) return t(`book.error.${error.code}`);
   const value = LIMITS[error.limit];

@@ -1,7 +1,6 @@
 import type { ListedBookmark } from '@daisy/library';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,7 +9,6 @@ import { Screen } from '@/components/Screen';
 import { List } from '@/components/Scroller';
 import { Words } from '@/components/Words';
 import { useLoaded } from '@/hooks/useLoaded';
-import { themed } from '@/hooks/useTheme';
 import { describePage, describePosition } from '@/i18n/describePlace';
 import { listOf } from '@/i18n/quantities';
 import type { ScreenProps } from '@/navigation/routes';
@@ -21,7 +19,6 @@ import { jumpAndReturn, usePlayer, withPlayerState } from '@/stores/player';
 
 export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { bookId } = route.params;
   const book = usePlayer(({ now }) => now?.book);
   const mode = usePlayer(({ now }) => now?.mode);
@@ -53,14 +50,15 @@ export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>)
         hint={t('player.bookmarks.rowHint')}
         autoFocus={index === 0}
         menu={menu}
+        figure={position?.shown}
         onPress={() => jumpAndReturn(item, navigation)}
       >
-        <View style={styles.words}>
-          <Words strong>{item.label}</Words>
+        <Words strong>{item.label}</Words>
+        {item.page !== null && (
           <Words size="caption" color="secondaryText">
-            {listOf([describePage(item.page), position?.shown])}
+            {describePage(item.page)}
           </Words>
-        </View>
+        )}
       </Card>
     );
   };
@@ -96,5 +94,3 @@ export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>)
     </Screen>
   );
 }
-
-const useStyles = themed(() => ({ words: { flex: 1 } }));

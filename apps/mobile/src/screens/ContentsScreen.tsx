@@ -43,7 +43,7 @@ export function ContentsScreen({ navigation }: ScreenProps<'Contents'>) {
 
   const renderHeading = ({ item, index }: { item: Heading; index: number }) => (
     <Control
-      label={listOf([item.label, t('player.contents.level', { level: item.level }), describePage(item.page)])}
+      label={listOf([item.label, describePage(item.page), t('player.contents.level', { level: item.level })])}
       hint={t('player.contents.rowHint')}
       selected={item.order === currentOrder}
       autoFocus={item.order === currentOrder}

@@ -25,9 +25,9 @@ function filesUnder(folder: Directory, prefix: string): FileEntry[] {
 
 export const files: Files = {
   freeBytes: async () => Paths.availableDiskSpace,
-  async kindOf(path) {
+  async stat(path) {
     const entry = entryAt(path);
-    return entry && (entry instanceof Directory ? 'folder' : 'file');
+    return entry && (entry instanceof Directory ? 'folder' : entry.size);
   },
   names: async (folder) =>
     folderAt(folder).exists

@@ -43,8 +43,9 @@ export const files: Files = {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;
   },
-  async kindOf(path) {
-    if (await ifPresent(fileHandleAt(path))) return 'file';
+  async stat(path) {
+    const file = await ifPresent(fileHandleAt(path));
+    if (file) return (await file.getFile()).size;
     return (await ifPresent(folderHandleAt(path))) && 'folder';
   },
   names: async (folder) => (await childrenOf(await ifPresent(folderHandleAt(folder)))).map(({ name }) => name),
@@ -54,7 +55,7 @@ export const files: Files = {
     return new Uint8Array(await (range ? file.slice(range.offset, range.offset + range.length) : file).arrayBuffer());
   },
   async move(from, to) {
-    if ((await files.kindOf(from)) === 'file') return moveFile(from, to);
+    if ((await files.stat(from)) !== 'folder') return moveFile(from, to);
     await folderHandleAt(to, true);
     for (const { path } of await files.walk(from)) await moveFile(`${from}/${path}`, `${to}/${path}`);
     await files.remove(from);

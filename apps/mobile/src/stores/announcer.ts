@@ -53,10 +53,11 @@ export function noteSceneChange(): void {
 }
 
 /** For a message that must be heard with no screen reader too. It then uses the device's voice; never both. */
-export function announceAloud(text: string): void {
-  if (useAnnouncer.getState().screenReaderOn) return announce(text, { interrupt: true });
-  show(text, false);
-  getPlayer().say(text);
+export function announceAloud(text: string, shown = text): void {
+  const { screenReaderOn } = useAnnouncer.getState();
+  show(shown, screenReaderOn);
+  if (screenReaderOn) tellScreenReader(text, { interrupt: true });
+  else getPlayer().say(text);
 }
 
 /** For the new value of an adjustable control. */

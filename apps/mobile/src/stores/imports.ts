@@ -46,7 +46,8 @@ export async function importPicked(): Promise<void> {
 
 export async function importShared(files: IncomingFile[]): Promise<void> {
   showLibrary();
-  await importFiles(files);
+  if (files.length === 0) announce(t('imports.nothingShared'));
+  else await importFiles(files);
 }
 
 export async function importSample(): Promise<void> {

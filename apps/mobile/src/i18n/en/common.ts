@@ -11,6 +11,8 @@ export const common = {
   save: 'Save',
   off: 'Off',
   loading: 'Loading',
+  sayProgress: 'Say progress',
+  sayProgressHint: 'Says how much is done',
   tryAgain: 'Try again',
   tryAgainHint: 'Repeats what failed',
   percent: '{{value}} percent',

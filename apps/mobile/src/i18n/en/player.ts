@@ -19,7 +19,7 @@ export const player = {
     phrase: 'Phrase',
   },
   headingUnit: 'Heading level {{level}}',
-  headingUnitShort: 'Heading {{level}}',
+  headingUnitShort: 'Level {{level}}',
   speed: 'Speed',
   speedHint: 'Sets the speed. Hold for your favourite speed.',
   speedNow: 'Speed {{speed}}',

@@ -1,21 +1,16 @@
 import type { ListedBook } from '@daisy/library';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { BookTile } from '@/components/BookTile';
 import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Words } from '@/components/Words';
-import { themed } from '@/hooks/useTheme';
 import { describePercent } from '@/i18n/describePlace';
 import { listOf } from '@/i18n/quantities';
 import { attempt } from '@/stores/announcer';
 import { askToDeleteBook } from '@/stores/deleteBook';
-import { SPACE } from '@/utils/theme';
 
 export function BookCard({ book, autoFocus }: { book: ListedBook; autoFocus: boolean }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const { id: bookId, title, author } = book;
   const format = t(`book.kind.${book.kind}`);
@@ -37,6 +32,7 @@ export function BookCard({ book, autoFocus }: { book: ListedBook; autoFocus: boo
 
   return (
     <Card
+      tiled
       name={title}
       label={listOf([title, author, format, percent.spoken])}
       hint={t('library.openHint')}
@@ -44,19 +40,14 @@ export function BookCard({ book, autoFocus }: { book: ListedBook; autoFocus: boo
       menu={menu}
       onPress={() => navigation.navigate('Player', { bookId })}
     >
-      <BookTile title={title} />
-      <View style={styles.words}>
-        <Words size="lead" strong>
-          {title}
-        </Words>
-        {author !== null && <Words color="secondaryText">{author}</Words>}
-        <Words size="caption" color="secondaryText">
-          {listOf([format, percent.shown], ' · ')}
-        </Words>
-        <ProgressBar percent={book.percent} />
-      </View>
+      <Words size="lead" strong>
+        {title}
+      </Words>
+      {author !== null && <Words color="secondaryText">{author}</Words>}
+      <Words size="caption" color="secondaryText">
+        {listOf([format, percent.shown], ' · ')}
+      </Words>
+      <ProgressBar percent={book.percent} />
     </Card>
   );
 }
-
-const useStyles = themed(() => ({ words: { flex: 1, gap: SPACE.xs } }));

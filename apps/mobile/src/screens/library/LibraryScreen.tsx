@@ -41,5 +41,5 @@ export function LibraryScreen() {
 }
 
 const useStyles = themed(() => ({
-  top: { ...COLUMN, paddingHorizontal: SPACE.md, paddingTop: SPACE.md },
+  top: { ...COLUMN, padding: SPACE.md, paddingBottom: SPACE.xs },
 }));

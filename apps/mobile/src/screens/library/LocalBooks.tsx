@@ -67,6 +67,6 @@ export function LocalBooks() {
 }
 
 const useStyles = themed(() => ({
-  list: { paddingTop: SPACE.sm },
+  list: { paddingTop: SPACE.xs },
   header: { gap: SPACE.sm, marginBottom: SPACE.xs },
 }));

@@ -18,7 +18,7 @@ import { RADIUS, SPACE } from '@/utils/theme';
 import { minuteJumpLabel, showMinuteJumps, showMoreMenu, showSleepTimer } from './menus';
 
 /** The largest text scale at which the longest value fits its pill on one line, on a 320 point screen. */
-const MAX_SCALE = 2;
+const MAX_SCALE = 1.8;
 
 /** The seven controls. Their order and places are the same in every book, so that fingers can learn them. */
 export function Controls({ book, mode }: { book: Book; mode: Mode }) {

@@ -10,7 +10,7 @@ import { themed } from '@/hooks/useTheme';
 import { describePage, describePosition, describeProgress } from '@/i18n/describePlace';
 import { shownTime } from '@/i18n/quantities';
 import { usePlayer } from '@/stores/player';
-import { SPACE } from '@/utils/theme';
+import { SPACE, TARGET } from '@/utils/theme';
 import { askForPage, sayWhereAmI } from './menus';
 
 const MAX_SCALE = 2;
@@ -33,29 +33,38 @@ export function PositionLine() {
   const styles = useStyles();
   const line = usePlayer(useShallow(({ now }) => now && lineFor(now)));
   if (!line) return null;
+  // The figures lie over the control and not in it, since they are its value and not its label.
   return (
-    <Control
-      label={t('player.position')}
-      value={line.value}
-      hint={t(line.hasPages ? 'player.menu.goToPageHint' : 'player.menu.whereAmIHint')}
-      onPress={line.hasPages ? askForPage : sayWhereAmI}
-      actions={[{ label: t('player.menu.whereAmI'), run: sayWhereAmI }]}
-      style={styles.line}
-    >
-      <ProgressBar percent={line.percent} height={6} />
-      <View aria-hidden style={styles.ends}>
+    <View style={styles.line}>
+      <Control
+        label={t('player.position')}
+        value={line.value}
+        hint={t(line.hasPages ? 'player.menu.goToPageHint' : 'player.menu.whereAmIHint')}
+        onPress={line.hasPages ? askForPage : sayWhereAmI}
+        actions={[{ label: t('player.menu.whereAmI'), run: sayWhereAmI }]}
+        style={styles.control}
+      >
+        <ProgressBar percent={line.percent} height={6} />
+      </Control>
+      <View aria-hidden testID="position" style={styles.ends}>
         {[line.start, line.end].map((text, index) => (
           <Words key={index} color="secondaryText" maxScale={MAX_SCALE} style={styles.figure}>
             {text}
           </Words>
         ))}
       </View>
-    </Control>
+    </View>
   );
 }
 
 const useStyles = themed(() => ({
-  line: { justifyContent: 'flex-end', gap: SPACE.xs, marginHorizontal: SPACE.sm },
-  ends: { flexDirection: 'row', justifyContent: 'space-between' },
+  line: { minHeight: TARGET, marginHorizontal: SPACE.sm },
+  control: { position: 'absolute', inset: 0, paddingTop: SPACE.sm },
+  ends: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: SPACE.md + SPACE.xs,
+    pointerEvents: 'none',
+  },
   figure: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 }));

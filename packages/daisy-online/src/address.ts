@@ -1,0 +1,38 @@
+import { OnlineError } from './errors';
+
+export function parseAddress(address: string, base?: string): URL | null {
+  try {
+    const url = new URL(address, base);
+    return url.protocol === 'https:' || url.protocol === 'http:' ? url : null;
+  } catch {
+    return null;
+  }
+}
+
+/** A password is sent, and phones refuse plain HTTP anyway. Loopback never leaves the device. */
+export function isSecure({ protocol, hostname }: URL): boolean {
+  return protocol === 'https:' || /^(localhost|127(\.\d+){3}|\[::1\])$/.test(hostname);
+}
+
+export function secureAddress(address: string, base?: string): URL {
+  const url = parseAddress(address, base);
+  if (!url) throw new OnlineError('unsupported');
+  if (!isSecure(url)) throw new OnlineError('insecure');
+  return url;
+}
+
+export function unescaped(text: string): string {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text;
+  }
+}
+
+/** A resource's path inside the book's folder. One that could lead out of it makes the service `unsupported`. */
+export function localPath(localUri: string): string {
+  const path = unescaped(localUri).replace(/^(\.\/)+/, '');
+  const leadsOut = path.split('/').some((part) => part === '' || part === '.' || part === '..');
+  if (leadsOut || /^[a-z][a-z\d+.-]*:|[\\\0]/i.test(path)) throw new OnlineError('unsupported');
+  return path;
+}
