@@ -84,6 +84,7 @@ export class BookBuilder {
 
   /** Adds a stretch of a document, as `skippable` if that is given, and else as the document marks it. */
   addText(document: TextDocument, start: number, end: number, skippable: Skippable | null = null): void {
+    if (start >= end) return;
     let from = start;
     for (let index = skippableIndexAt(document, start); !skippable && from < end; index++) {
       const range = document.skippables[index];

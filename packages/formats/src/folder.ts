@@ -44,7 +44,8 @@ export interface Link {
 /** Finds the files that a book refers to, however their names were bent on the way. It never leaves the listing. */
 export class BookFolder {
   private readonly byKey = new Map<string, FileEntry>();
-  private readonly found = new Map<string, FileEntry | null>();
+  /** One file names the same few others thousands of times. */
+  private recent = { from: '', links: new Map<string, Link>() };
   private guesses: Map<string, FileEntry | null> | undefined;
 
   /** `root` is the folder of the book's entry file. */
@@ -65,13 +66,13 @@ export class BookFolder {
     const hash = href.indexOf('#');
     const name = (hash < 0 ? href : href.slice(0, hash)).trim();
     const id = hash < 0 ? '' : href.slice(hash + 1).trim();
-    const cacheKey = `${from}\n${name}`;
-    let file = this.found.get(cacheKey);
-    if (file === undefined) {
-      file = this.find(folderOf(from), name || nameOf(from));
-      this.found.set(cacheKey, file);
+    if (from !== this.recent.from) this.recent = { from, links: new Map() };
+    let link = this.recent.links.get(name);
+    if (!link) {
+      link = { name, file: this.find(folderOf(from), name || nameOf(from)), id: '' };
+      this.recent.links.set(name, link);
     }
-    return { name, file, id: id.includes('%') ? unescaped(id) : id };
+    return id === '' ? link : { name: link.name, file: link.file, id: id.includes('%') ? unescaped(id) : id };
   }
 
   async readMarkup({ path, size }: FileEntry): Promise<Uint8Array> {

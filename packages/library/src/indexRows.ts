@@ -40,7 +40,7 @@ export async function fillIndex(store: Store, indexId: number, contents: BookCon
   let done = 0;
   for (const table of TABLES) {
     const values = COLUMNS[table].map((name) => `value ->> '${name}'`);
-    const sql = `INSERT INTO ${table} (indexId, ${columnsOf(table)}) SELECT ?, ${values.join()} FROM json_each(?)`;
+    const sql = `INSERT INTO ${table} (indexId, ${columnsOf(table)}) SELECT ?, ${values.join()} FROM jsonb_each(?)`;
     for (let start = 0; start < rows[table].length; start += BATCH_ROWS) {
       const batch = rows[table].slice(start, start + BATCH_ROWS);
       await store.write(sql, indexId, JSON.stringify(batch));

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { FlatList, ScrollView, type FlatListProps, type ScrollViewProps } from 'react-native';
 import { themed } from '@/hooks/useTheme';
 import { COLUMN, SPACE } from '@/utils/theme';
@@ -15,7 +16,7 @@ export function Scroller({ contentContainerStyle, ...props }: ScrollViewProps) {
 }
 
 /** The same column for any number of rows. */
-export function List<Item>({ contentContainerStyle, ...props }: FlatListProps<Item>) {
+export function List<Item>({ contentContainerStyle, ...props }: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
   const styles = useStyles();
   return (
     <FlatList

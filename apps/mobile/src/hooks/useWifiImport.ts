@@ -3,18 +3,24 @@ import type { Upload } from '@daisy/wifi-import';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { t } from '@/i18n';
-import { describeOutcome, describeProblem, describeStop, pageWords, spokenAddress } from '@/i18n/describeWifi';
+import {
+  describeOutcome,
+  describeProblem,
+  describeStop,
+  pageWords,
+  shownAddress,
+  spokenAddress,
+} from '@/i18n/describeWifi';
 import { startWifiImport } from '@/services/wifi';
 import { WIFI_PORT, type WifiStatus } from '@/services/wifiTypes';
-import { announce, announceAloud, useAnnouncer } from '@/stores/announcer';
+import { announce, announceAloud } from '@/stores/announcer';
 import { importFiles } from '@/stores/imports';
 import { PALETTES } from '@/utils/theme';
 
 function announceStatus(status: WifiStatus, isFirst: boolean): void {
   if (status.state === 'serving') {
-    // A screen reader gets it in turn, or the focus that arrives with the screen would cut it short.
-    const say = useAnnouncer.getState().screenReaderOn ? announce : announceAloud;
-    say(t('wifi.ready', { address: spokenAddress(status) }));
+    const ready = (address: string) => t('wifi.ready', { address });
+    announceAloud(ready(spokenAddress(status)), { shown: ready(shownAddress(status)) });
   } else if (!isFirst) {
     // A first one is heard as the screen's heading.
     announce(describeStop(status.state).title);

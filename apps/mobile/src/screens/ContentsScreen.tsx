@@ -1,7 +1,7 @@
 import type { Heading } from '@daisy/book';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type FlatList } from 'react-native';
 import { Control } from '@/components/Control';
 import { EmptyState } from '@/components/EmptyState';
 import { Pending } from '@/components/Pending';
@@ -20,6 +20,9 @@ import { COLUMN, RADIUS, SPACE, TARGET, TYPE } from '@/utils/theme';
 
 /** Rows shown above the current one when the list opens. */
 const CONTEXT_ROWS = 2;
+
+/** A list this short is drawn whole. One that opens part-way draws its earlier rows only once it has scrolled. */
+const SHORT_LIST = 60;
 
 const indentOf = (heading: Heading) => heading.level * SPACE.md;
 
@@ -64,6 +67,12 @@ export function ContentsScreen({ navigation }: ScreenProps<'Contents'>) {
   );
 
   const currentRow = headings?.findIndex((heading) => heading.order === currentOrder) ?? 0;
+  const openingRow = Math.max(0, currentRow - CONTEXT_ROWS);
+  const isShort = layout.length <= SHORT_LIST;
+  const list = useRef<FlatList<Heading>>(null);
+  const showOpeningRow = () =>
+    list.current?.scrollToOffset({ offset: (layout[openingRow]?.offset ?? 0) - SPACE.md, animated: false });
+
   return (
     <Screen loading={!headings && !failure}>
       {headings ? (
@@ -73,8 +82,10 @@ export function ContentsScreen({ navigation }: ScreenProps<'Contents'>) {
           renderItem={renderHeading}
           keyExtractor={(heading) => String(heading.order)}
           getItemLayout={(_, index) => layout[index] ?? { index, length: 0, offset: 0 }}
-          initialScrollIndex={Math.max(0, currentRow - CONTEXT_ROWS)}
-          initialNumToRender={20}
+          initialScrollIndex={isShort ? 0 : openingRow}
+          initialNumToRender={isShort ? SHORT_LIST : 20}
+          onContentSizeChange={isShort && openingRow > 0 ? showOpeningRow : undefined}
+          ref={list}
           windowSize={7}
           contentContainerStyle={styles.list}
           ListEmptyComponent={

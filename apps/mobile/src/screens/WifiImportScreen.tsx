@@ -46,7 +46,7 @@ function Address({ address }: { address: WifiAddress }) {
         label={t('wifi.address', { address: spoken })}
         hint={t('wifi.addressHint')}
         style={styles.address}
-        onPress={() => announceAloud(spoken)}
+        onPress={() => announceAloud(spoken, { shown, interrupt: true })}
       >
         <Words size="heading" color="accent" strong centred>
           {shown}

@@ -1,8 +1,51 @@
 import type { Archive } from '@daisy/library';
+import { decodeEntryName } from './entryName';
 import { fileHandleAt } from './storage.web';
 
-export async function openArchive(path: string): Promise<Archive> {
-  const [{ BlobReader }, { openZip }] = await Promise.all([import('@zip.js/zip.js'), import('./zipJs')]);
-  const file = await (await fileHandleAt(path)).getFile();
-  return openZip(new BlobReader(file), async (target) => (await fileHandleAt(target, true)).createWritable());
+/** Most of the time that a small file takes is waiting. */
+const FILES_AT_ONCE = 8;
+
+export async function openArchive(archivePath: string): Promise<Archive> {
+  const { BlobReader, ZipReader } = await import('@zip.js/zip.js');
+  const file = await (await fileHandleAt(archivePath)).getFile();
+  const zip = new ZipReader(new BlobReader(file), {
+    useWebWorkers: false,
+    checkSignature: true,
+    decodeText: decodeEntryName,
+  });
+  const entries = (await zip.getEntries()).flatMap((entry) => (entry.directory ? [] : entry));
+  const pathOf = (name: string) =>
+    name
+      .split(/[/\\]/)
+      .filter((part) => part !== '' && part !== '.')
+      .join('/');
+
+  return {
+    entries: entries.map(({ filename, uncompressedSize, encrypted }) => ({
+      path: filename,
+      size: uncompressedSize,
+      encrypted,
+    })),
+    async extract(folder, signal, onProgress) {
+      const total = entries.reduce((sum, entry) => sum + entry.compressedSize, 1);
+      // Of entries with one name, the last counts.
+      const waiting = [...new Map(entries.map((entry) => [pathOf(entry.filename), entry]))].reverse();
+      let done = 0;
+      async function work(): Promise<void> {
+        try {
+          for (let next = waiting.pop(); next; next = waiting.pop()) {
+            const [path, entry] = next;
+            const target = await fileHandleAt(`${folder}/${path}`, true);
+            await entry.getData(await target.createWritable(), { signal });
+            onProgress((done += entry.compressedSize) / total);
+          }
+        } finally {
+          waiting.length = 0;
+        }
+      }
+      for (const result of await Promise.allSettled(Array.from({ length: FILES_AT_ONCE }, work))) {
+        if (result.status === 'rejected') throw result.reason;
+      }
+    },
+  };
 }

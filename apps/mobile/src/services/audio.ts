@@ -66,9 +66,9 @@ export class ExpoAudioOutput implements AudioOutput {
       ready = await this.load(source, superseded).catch(() => false);
     }
     const aheadMs = this.player.currentTime * 1000 - fileMs;
-    if (ready && !superseded() && source !== SILENCE && !(aheadMs > -1 && aheadMs <= NEAR_MS)) {
+    if (ready && !superseded() && source !== SILENCE && !(aheadMs > -1 - device.LEAD_MS && aheadMs <= NEAR_MS)) {
       // Without the zeros iOS lands anywhere near.
-      await this.player.seekTo(fileMs / 1000, 0, 0).catch(() => (ready = false));
+      await this.player.seekTo(Math.max(0, fileMs - device.LEAD_MS) / 1000, 0, 0).catch(() => (ready = false));
     }
     if (superseded()) return { status: 'superseded' };
     this.lastMs = fileMs;

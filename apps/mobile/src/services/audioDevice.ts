@@ -9,6 +9,9 @@ import { fileAt } from './storage';
 /** Phones send their own ticks. Polling only catches a report that went astray. */
 export const POLL_MS: number = 500;
 
+/** How far before its target a seek starts. The phones' decoders are given the target itself. */
+export const LEAD_MS: number = 0;
+
 /** iOS's algorithm for speech. */
 export const PITCH_QUALITY: 'medium' | 'high' = 'medium';
 

@@ -6,6 +6,9 @@ import { fileHandleAt } from './storage.web';
 /** A browser reports the time only four times a second, so polling makes the ticks. */
 export const POLL_MS = 25;
 
+/** After a seek in an MP3, Chromium plays the first few frames as silence, which would clip a word. */
+export const LEAD_MS = 35;
+
 /** The only quality at which a browser keeps the pitch. */
 export const PITCH_QUALITY = 'high';
 

@@ -26,23 +26,40 @@ export const useAnnouncer = create<{ latest: Announcement | null; screenReaderOn
   screenReaderOn: false,
 }));
 
+interface Manner {
+  /** It outdates the last message, and does not wait for it. */
+  interrupt?: boolean;
+  /** For the status line, where the words are spelled for the ear. */
+  shown?: string;
+}
+
 let count = 0;
 let settledAt = 0;
+let timer: ReturnType<typeof setTimeout> | undefined;
+const waiting: (() => void)[] = [];
 
 function show(text: string, forScreenReader: boolean): void {
   count += 1;
   useAnnouncer.setState({ latest: { id: count, text, forScreenReader, shownAt: Date.now() } });
 }
 
-/** Shows a message on the status line and gives it to the screen reader. One that interrupts outdates the last. */
-export function announce(text: string, { interrupt = false } = {}): void {
+/** Delivers what is waiting, in order, once the scene has settled. */
+function deliver(): void {
+  clearTimeout(timer);
   const wait = settledAt - Date.now();
-  if (wait > 0 && !interrupt) {
-    setTimeout(() => announce(text), wait);
-    return;
-  }
-  show(text, true);
-  tellScreenReader(text, { interrupt });
+  if (wait > 0) timer = setTimeout(deliver, wait);
+  else for (const send of waiting.splice(0)) send();
+}
+
+/** Shows a message on the status line and gives it to the screen reader. */
+export function announce(text: string, { interrupt = false, shown = text }: Manner = {}): void {
+  const send = () => {
+    show(shown, true);
+    tellScreenReader(text, { interrupt });
+  };
+  if (interrupt) settledAt = 0;
+  waiting.push(send);
+  deliver();
 }
 
 /** A screen or dialog is coming or going. Announcements wait until focus has moved, which would cut them short. */
@@ -53,11 +70,10 @@ export function noteSceneChange(): void {
 }
 
 /** For a message that must be heard with no screen reader too. It then uses the device's voice; never both. */
-export function announceAloud(text: string, shown = text): void {
-  const { screenReaderOn } = useAnnouncer.getState();
-  show(shown, screenReaderOn);
-  if (screenReaderOn) tellScreenReader(text, { interrupt: true });
-  else getPlayer().say(text);
+export function announceAloud(text: string, manner: Manner = {}): void {
+  if (useAnnouncer.getState().screenReaderOn) return announce(text, manner);
+  show(manner.shown ?? text, false);
+  getPlayer().say(text);
 }
 
 /** For the new value of an adjustable control. */

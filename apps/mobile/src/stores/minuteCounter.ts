@@ -17,7 +17,7 @@ export function startMinuteCounter(direction: Direction): (released: boolean) =>
     setTimeout(
       () => {
         minutes = count;
-        announceAloud(t('common.minutes', { count }));
+        announceAloud(t('common.minutes', { count }), { interrupt: true });
       },
       FIRST_STEP_MS + index * STEP_MS,
     ),

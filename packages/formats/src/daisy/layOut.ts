@@ -26,11 +26,11 @@ function skippableByText(phrase: Phrase, { document, start, end }: Passage): Ski
   return range.kind === 'pageNumber' && durationOf(phrase) > MAX_PAGE_NUMBER_MS ? null : range.kind;
 }
 
-/** Lays the phrases out in the SMIL's order. `passages` has one entry for each phrase of the book, or none at all. */
+/** Lays the phrases out in the SMIL's order. */
 export async function layOut(
   metadata: BookMetadata,
   smils: Smil[],
-  passages: (Passage | null)[],
+  passageOf: (phrase: Phrase) => Passage | null,
   stops: { headings: Stop[]; pages: Stop[] },
   pace: Pace,
 ): Promise<BookContents> {
@@ -72,7 +72,7 @@ export async function layOut(
   let done = 0;
   for (const { file, phrases } of smils) {
     for (const phrase of phrases) {
-      addPhrase(phrase, passages[done] ?? null);
+      addPhrase(phrase, passageOf(phrase));
       if (++done % PHRASES_PER_BREATH === 0) await pace(done / total);
     }
     await builder.endSection(file.path, () => pace(done / total));

@@ -100,7 +100,11 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
   const spine = outline.spine.filter(isSmil);
   if (spine.length === 0) return readSpineText(folder, outline, 'daisyText', options);
 
-  const smils = await readEach(spine, stage(pace, 0, 0.6), (file) => readSmil(folder, file));
+  const targets = new Map<FileEntry | null, Set<string>>();
+  for (const { link } of [...outline.headings, ...outline.pages]) {
+    targets.set(link.file, (targets.get(link.file) ?? new Set<string>()).add(link.id));
+  }
+  const smils = await readEach(spine, stage(pace, 0, 0.6), (file) => readSmil(folder, file, targets.get(file)));
   const phrases = [...smils.values()].flatMap((smil) => smil.phrases);
   await measureOpenClips(files, phrases, stage(pace, 0.6, 0.62));
   const textLinks = phrases.flatMap(({ text }) => (text && text.file !== entry ? text : []));
@@ -136,11 +140,11 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
     }),
   };
   await pace(0.83);
-  const passages = hasText ? planText(phrases, documents) : [];
+  const passageOf = hasText ? planText(phrases, documents) : () => null;
   return layOut(
     metadata,
     [...smils.values()],
-    passages,
+    passageOf,
     { headings: headings.stops, pages: pages.stops },
     stage(pace, 0.85, 1),
   );

@@ -33,7 +33,20 @@ function skippableOf({ attributes }: Element): Skippable | null {
   return /page/i.test(test) ? 'pageNumber' : /note|anno|sidebar/i.test(test) ? 'note' : null;
 }
 
-export async function readSmil(folder: BookFolder, file: FileEntry): Promise<Smil> {
+/**
+ * Half of the parser's time goes on attributes, and most of a SMIL file's are of no use to a player.
+ * These are taken out first, with every id that nothing leads to, the space between tags, and a seq of one clip.
+ */
+function slimmed(text: string, targets: Set<string> | undefined): string {
+  return text
+    .replace(/\s(?:endsync|dur|fill|class|region)="[^"<>]*"/g, '')
+    .replace(/\sid="([^"<>]*)"/g, (whole, id: string) => (targets?.has(id) ? whole : ''))
+    .replace(/>\s+</g, '><')
+    .replace(/<seq>(<audio[^<>]*\/>)<\/seq>/g, '$1');
+}
+
+/** `targets` are the ids in this file that headings and pages lead to. */
+export async function readSmil(folder: BookFolder, file: FileEntry, targets?: Set<string>): Promise<Smil> {
   const text = decodeMarkup(await folder.readMarkup(file));
   const phrases: Phrase[] = [];
   const ids = new Map<string, number>();
@@ -43,28 +56,30 @@ export async function readSmil(folder: BookFolder, file: FileEntry): Promise<Smi
     const { name, attributes } = element;
     const skippable = skippableOf(element) ?? inherited;
     let phrase = enclosing;
-    // Media outside any par, or after a par inside its own, is a phrase by itself.
-    const isMedia = name === 'audio' || name === 'text';
-    if (name === 'par' || (isMedia && phrase !== phrases.at(-1))) {
-      phrases.push((phrase = { text: null, clips: [], skippable }));
-    }
     const { id } = attributes;
+    // A clip starts a phrase if it lies outside any par, follows a par inside its own, or is a target in mid-par.
+    const isMedia = name === 'audio' || name === 'text';
+    const isLateTarget =
+      id !== undefined && phrase !== null && phrase.clips.length > 0 && name !== 'text' && targets?.has(id);
+    if (name === 'par' || isLateTarget || (isMedia && phrase !== phrases.at(-1))) {
+      const inheritedText = name === 'par' || name === 'text' ? null : (phrase?.text ?? null);
+      phrases.push((phrase = { text: inheritedText, clips: [], skippable }));
+    }
     if (id !== undefined && !ids.has(id)) ids.set(id, phrase ? phrases.length - 1 : phrases.length);
 
     if (name === 'text' && phrase) phrase.text ??= follow(element);
     else if (name === 'audio') {
       const begin = parseClock(attributes.clipBegin ?? attributes['clip-begin']) ?? 0;
       const end = parseClock(attributes.clipEnd ?? attributes['clip-end']);
-      phrase?.clips.push({
-        audio: follow(element),
-        beginMs: Math.round(begin),
-        endMs: end === null ? null : Math.round(end),
-      });
+      const clip = { audio: follow(element), beginMs: Math.round(begin), endMs: end === null ? null : Math.round(end) };
+      // Most phrases have one clip, and an array that is pushed to keeps room for sixteen more.
+      if (phrase?.clips.length === 0) phrase.clips = [clip];
+      else phrase?.clips.push(clip);
     }
     for (const child of element.children) if (typeof child !== 'string') visit(child, phrase, skippable);
   }
 
-  const [smil] = childrenNamed(parseXml(text, { structureOnly: true }), 'smil');
+  const [smil] = childrenNamed(parseXml(slimmed(text, targets)), 'smil');
   for (const body of childrenNamed(smil, 'body')) visit(body, null, null);
   return { file, phrases, ids, whole: isWhole(text, 'smil') };
 }

@@ -16,47 +16,70 @@ export interface Passage {
   repeats: boolean;
 }
 
+/** The element at which a passage starts. */
+interface Owner {
+  range: Range;
+  leadStart: number;
+  end: number;
+  spoken: boolean;
+}
+
 const sizeOf = ({ start, end }: Range) => end - start || Infinity;
+
+/** By start, for the elements that phrases point at. Of those that start together, the innermost with text is the owner. */
+function ownersOf(document: TextDocument, ranges: Range[]): Map<number, Owner> {
+  const owners = new Map<number, Owner>();
+  let last: Owner | undefined;
+  for (const range of ranges.sort((a, b) => a.start - b.start || sizeOf(a) - sizeOf(b) || 0)) {
+    if (range.start === last?.range.start) continue;
+    if (last) last.end = range.start;
+    last = { range, leadStart: last ? range.start : 0, end: document.text.length, spoken: false };
+    owners.set(range.start, last);
+  }
+  return owners;
+}
 
 /**
  * Shares out every character of the documents among the phrases. Each element that a phrase points at starts a passage,
  * which runs to the next such element, so nested elements are not spoken twice and loose text is not lost.
+ * What it gives is to be called once for each phrase, in reading order.
  */
-export function planText(phrases: Phrase[], documents: Map<FileEntry, TextDocument>): (Passage | null)[] {
-  const ranges = phrases.map(({ text }) => (text?.file ? documents.get(text.file)?.ids.get(text.id) : undefined));
-
-  // Of elements that start together, the innermost that has text owns the passage.
-  const owners = new Map([...documents.values()].map((document) => [document, new Map<number, Range>()]));
-  phrases.forEach(({ text }, index) => {
-    const range = ranges[index];
-    const document = text?.file && documents.get(text.file);
-    const byStart = document && owners.get(document);
-    if (!range || !byStart) return;
-    const rival = byStart.get(range.start);
-    if (!rival || sizeOf(range) < sizeOf(rival)) byStart.set(range.start, range);
-  });
-
-  const ends = new Map<Range, number>();
-  const firsts = new Set<Range>();
-  for (const [document, byStart] of owners) {
-    const inOrder = [...byStart.values()].sort((a, b) => a.start - b.start);
-    inOrder.forEach((range, index) => ends.set(range, inOrder[index + 1]?.start ?? document.text.length));
-    if (inOrder[0]) firsts.add(inOrder[0]);
+export function planText(
+  phrases: Phrase[],
+  documents: Map<FileEntry, TextDocument>,
+): (phrase: Phrase) => Passage | null {
+  const documentOf = ({ text }: Phrase) => (text?.file ? documents.get(text.file) : undefined);
+  const pointedAt = new Map([...documents.values()].map((document) => [document, [] as Range[]]));
+  for (const phrase of phrases) {
+    const document = documentOf(phrase);
+    const range = document?.ids.get(phrase.text?.id ?? '');
+    if (document && range) pointedAt.get(document)?.push(range);
   }
 
-  const spoken = new Set<Range | TextDocument>();
-  return phrases.map(({ text }, index) => {
-    const document = text?.file && documents.get(text.file);
-    if (!document) return null;
-    const range = ranges[index];
-    // A document that is only ever named as a whole goes to the first phrase that names it.
-    const whole = !range && owners.get(document)?.size === 0;
-    const end = whole ? document.text.length : range && ends.get(range);
-    if (end === undefined) return null;
-    const repeats = spoken.has(range ?? document);
-    spoken.add(range ?? document);
-    const start = range?.start ?? 0;
-    const leadStart = range && firsts.has(range) && !repeats ? 0 : start;
-    return { document, leadStart, start, ownEnd: Math.min(end, range?.end ?? end), end, repeats };
-  });
+  // A document that is only ever named as a whole goes to the first phrase that names it.
+  const wholes = new Map<TextDocument, Range>();
+  const owners = new Map<TextDocument, Map<number, Owner>>();
+  for (const [document, ranges] of pointedAt) {
+    const whole = { start: 0, end: document.text.length };
+    if (ranges.length === 0) wholes.set(document, whole);
+    owners.set(document, ownersOf(document, ranges.length > 0 ? ranges : [whole]));
+  }
+
+  return (phrase) => {
+    const document = documentOf(phrase);
+    const range = document && (document.ids.get(phrase.text?.id ?? '') ?? wholes.get(document));
+    const owner = range && owners.get(document)?.get(range.start);
+    if (!owner || owner.range !== range) return null;
+    const { leadStart, end, spoken } = owner;
+    const { start } = range;
+    owner.spoken = true;
+    return {
+      document,
+      leadStart: spoken ? start : leadStart,
+      start,
+      ownEnd: Math.min(end, range.end),
+      end,
+      repeats: spoken,
+    };
+  };
 }

@@ -9,7 +9,9 @@ export function decodeMarkup(bytes: Uint8Array, defaultEncoding = 'UTF-8'): stri
   const text = legacyHookDecode(bytes, sniffEncoding(bytes, { defaultEncoding }));
   const doctype = DOCTYPE.exec(text);
   if (!doctype) return text;
-  const body = text.slice(0, doctype.index) + text.slice(doctype.index + doctype[0].length);
+  const [before, after] = [text.slice(0, doctype.index), text.slice(doctype.index + doctype[0].length)];
+  // Joining them would copy the whole text, and as a rule only the XML declaration comes before.
+  const body = /<\w/.test(before) ? before + after : after;
   const entities = new Map(Array.from((doctype[1] ?? '').matchAll(PLAIN_ENTITY), (match) => [match[1], match[3]]));
   return entities.size === 0
     ? body

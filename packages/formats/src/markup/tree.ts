@@ -23,6 +23,7 @@ const OPTIONS = {
   ignoreAttributes: false,
   attributeNamePrefix: '',
   parseTagValue: false,
+  trimValues: false,
   processEntities: false,
   ignorePiTags: true,
   jPath: false,
@@ -57,10 +58,10 @@ function parseForgivingly(text: string, xmlMode: boolean): Element {
   return root;
 }
 
-/** Gives a nameless element that holds the document. `structureOnly` is faster, and garbles mixed text. */
-export function parseXml(text: string, { structureOnly = false } = {}): Element {
+/** Gives a nameless element that holds the document. */
+export function parseXml(text: string): Element {
   try {
-    const nodes = new XMLParser({ ...OPTIONS, trimValues: structureOnly }).parse(text) as RawNode[];
+    const nodes = new XMLParser(OPTIONS).parse(text) as RawNode[];
     return { name: '', attributes: NO_ATTRIBUTES, children: adopt(nodes) };
   } catch {
     return parseForgivingly(text, true);

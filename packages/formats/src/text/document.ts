@@ -23,6 +23,8 @@ export interface TextDocument {
   pages: Landmark[];
 }
 
+const UNTIDY = /[^\S ]|[\0\u00ad\u200b]| {2}/;
+
 /** Gathers a document's text, with white space collapsed. */
 export class TextCollector {
   length = 0;
@@ -35,7 +37,7 @@ export class TextCollector {
 
   add(words: string): void {
     // Soft hyphens and zero-width spaces make voices split words.
-    let text = words.replace(/[\u00ad\u200b\ufeff]/g, '').replace(/[\s\0]{2,}|[^\S ]|\0/g, ' ');
+    let text = UNTIDY.test(words) ? words.replace(/[\u00ad\u200b\ufeff]/g, '').replace(/[\s\0]+/g, ' ') : words;
     if (this.last !== 'word' && text.startsWith(' ')) text = text.slice(1);
     if (text !== '') this.push(text, text.endsWith(' ') ? 'space' : 'word');
   }

@@ -8,6 +8,7 @@ import { TextCollector, type Range, type TextDocument } from './document';
 type Attributes = Record<string, string | undefined>;
 
 const CHUNK = 32_768;
+const MAX_PAGE_LABEL = 30;
 
 const names = (list: string) => new Set(list.split(' '));
 
@@ -26,11 +27,12 @@ function skippableOf(name: string, attributes: Attributes): Skippable | null {
   if (name === 'pagenum') return 'pageNumber';
   if (NOTES.has(name)) return 'note';
   const roles = `${attributes.class ?? ''} ${attributes['epub:type'] ?? ''} ${attributes.role ?? ''}`;
-  if (roles.length === 2) return null;
+  if (!/page|note|anno|sidebar/i.test(roles)) return null;
   return PAGE_ROLE.test(roles) ? 'pageNumber' : NOTE_ROLE.test(roles) ? 'note' : null;
 }
 
-interface Open extends Range {
+interface Open {
+  range: Range;
   name: string;
   attributes: Attributes;
   /** Its content is not spoken. */
@@ -54,11 +56,11 @@ class Walker {
     this.separate(name);
     const alternative = attributes.alttext ?? (name === 'img' || name === 'area' ? attributes.alt : undefined);
     const silent = UNSPOKEN.has(name) || Boolean(alternative) || (name === 'annotation' && this.inMath > 0);
-    const element = { name, attributes, silent, start: this.out.length, end: this.out.length };
-    checkLimit('markupDepth', this.open.push(element));
+    const range = { start: this.out.length, end: this.out.length };
+    checkLimit('markupDepth', this.open.push({ name, attributes, silent, range }));
 
     const id = attributes.id ?? attributes['xml:id'] ?? (name === 'a' ? attributes.name : undefined);
-    if (id !== undefined && !this.out.ids.has(id)) this.out.ids.set(id, element);
+    if (id !== undefined && !this.out.ids.has(id)) this.out.ids.set(id, range);
     if (alternative && this.silent === 0) this.out.add(decodeHTMLAttribute(alternative));
     if (silent) this.silent++;
     if (name === 'math') this.inMath++;
@@ -72,10 +74,9 @@ class Walker {
     this.flush();
     const element = this.open.pop();
     if (!element) return;
-    const { name, attributes, start } = element;
-    element.end = this.out.length;
-    // The element lives on as the range of its id, and the attributes need not.
-    element.attributes = NO_ATTRIBUTES;
+    const { name, attributes, range } = element;
+    const { start } = range;
+    range.end = this.out.length;
     if (element.silent) this.silent--;
     if (name === 'math') this.inMath--;
 
@@ -113,9 +114,6 @@ class Walker {
     else this.out.endBlock();
   }
 }
-
-const NO_ATTRIBUTES = {};
-const MAX_PAGE_LABEL = 30;
 
 export async function readMarkupText(bytes: Uint8Array, pace: Pace): Promise<TextDocument> {
   const source = decodeMarkup(bytes);

@@ -1,0 +1,13 @@
+// The screens as React Native draws them for each phone, over the real stores, library, engine and phone services.
+const projects = ['ios', 'android'].map((platform) => ({
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/test/screens/*.test.tsx'],
+  moduleNameMapper: { '\\.zip$': '<rootDir>/test/screens/asset.ts', '^@/(.*)$': '<rootDir>/src/$1' },
+  // Many dependencies ship only as ES modules.
+  transformIgnorePatterns: [
+    '/node_modules/(@babel|babel-[^/]*|react|react-reconciler|scheduler|@react-native/babel-preset)/',
+  ],
+}));
+
+module.exports = { projects, testTimeout: 120_000 };

@@ -1,0 +1,121 @@
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, expect, jest } from '@jest/globals';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { App } from '@/App';
+import { disk } from '../phone/fileSystem';
+import { phone } from '../phone/phone';
+
+// The whole app on the simulated phone, used through a screen reader alone. One file is one launch.
+
+jest.mock('expo-audio', () => jest.requireActual('../phone/phone').phone.expoAudio);
+jest.mock('expo-speech', () => jest.requireActual('../phone/phone').phone.expoSpeech);
+jest.mock('expo-file-system', () => jest.requireActual('../phone/fileSystem'));
+jest.mock('expo-sqlite', () => jest.requireActual('../phone/sqlite'));
+jest.mock('react-native-zip-archive', () => jest.requireActual('../phone/zipArchive'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: jest.fn(async () => null),
+  setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
+}));
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+jest.mock('@/services/share', () => ({ onSharedFiles: jest.fn(() => () => {}) }));
+jest.mock('@/services/wifi', () => ({ startWifiImport: jest.fn(() => () => {}) }));
+
+const PATIENCE = { timeout: 20_000 };
+const CONTROL_ROLES = ['button', 'switch', 'adjustable'];
+
+phone.reset(Platform.OS);
+disk.root = mkdtempSync(join(tmpdir(), 'daisy-screens-'));
+const ticking = setInterval(() => phone.step(25), 25);
+afterAll(() => {
+  clearInterval(ticking);
+  rmSync(disk.root, { recursive: true });
+});
+
+export async function launch() {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
+  await render(<App />);
+  await control('Switch to DAISY Online');
+}
+
+export const eventually = (check) => waitFor(check, PATIENCE);
+
+export const announced = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
+
+export async function hears(text) {
+  await eventually(() => expect(announced().at(-1)).toEqual(text));
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+}
+
+export async function focusGoesTo(label) {
+  const labelOf = ([target]) => target.props?.accessibilityLabel;
+  await eventually(() => expect(labelOf(AccessibilityInfo.sendAccessibilityEvent.mock.lastCall)).toMatch(label));
+}
+
+/** The frontmost control whose label starts so. */
+export async function control(name) {
+  return (await screen.findAllByLabelText(new RegExp(`^${name}(,|$)`), {}, PATIENCE)).at(-1);
+}
+
+export async function doubleTap(...names) {
+  for (const name of names) await fireEvent.press(await control(name));
+}
+
+/** Picks one of a control's custom actions by its label. */
+export async function chooseAction(name, label) {
+  const element = await control(name);
+  const { name: actionName } = element.props.accessibilityActions.find((action) => action.label === label);
+  await fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+export async function swipe(name, actionName) {
+  const element = await control(name);
+  expect(element.props.accessibilityRole).toBe('adjustable');
+  expect(element.props.accessibilityActions.some((action) => action.name === actionName)).toBe(
+    Platform.OS === 'android',
+  );
+  await fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+/** One of VoiceOver's gestures, made while a control has the focus. */
+export async function gesture(name, handler) {
+  let element = await control(name);
+  while (!element.props[handler]) element = element.parent;
+  await act(() => element.props[handler]());
+}
+
+/** The simulated phone decodes nothing, and takes a file's length from its text. */
+export function makeAudioPlayable() {
+  for (const path of readdirSync(disk.root, { recursive: true })) {
+    if (path.endsWith('.mp3')) writeFileSync(join(disk.root, path), '600000');
+  }
+}
+
+/** Everything that takes a touch or text has a role, a label and a hint, and its actions have labels of their own. */
+export function expectEveryControlToSpeak() {
+  const controls = screen.container.queryAll(({ type, props }) => type === 'TextInput' || Boolean(props.onClick));
+  expect(controls.length).toBeGreaterThan(0);
+  const mute = controls.filter(({ type, props }) => {
+    const actions = (props.accessibilityActions ?? []).filter(({ name }) => !/^(in|de)crement$/.test(name));
+    const labels = new Set(actions.map(({ label }) => label).filter(Boolean));
+    const hasRole = type === 'TextInput' || CONTROL_ROLES.includes(props.accessibilityRole);
+    return (
+      !hasRole ||
+      !(props.accessibilityLabel ?? props['aria-label']) ||
+      !props.accessibilityHint ||
+      labels.size < actions.length
+    );
+  });
+  expect(mute.map(({ type, props }) => `${type} ${props.accessibilityLabel}`)).toEqual([]);
+}

@@ -1,0 +1,141 @@
+import { movedTo, positionOf } from '@daisy/book';
+import { readBook } from '@daisy/formats';
+import { expect, test } from 'vitest';
+import { SHAPES, syntheticPlan } from '../../../tools/daisy/synthetic';
+import { filesOf } from '../../../tools/testing/books';
+import { testLibrary } from '../../../tools/testing/library';
+
+const PLAN = syntheticPlan(SHAPES.tiny);
+const TEXT_ONLY = {
+  ...PLAN,
+  sections: PLAN.sections.map((phrases) => phrases.map((phrase) => ({ ...phrase, clips: [] }))),
+};
+
+/** A later reader. It finds more text and narration early in the book, and ends sentences in other places. */
+const LATER = {
+  version: 99,
+  readBook(files, ...rest) {
+    const read = async (path) => {
+      const text = new TextDecoder().decode(await files.read(path));
+      const changed = text
+        .replace('<span id="t3">', '<span id="t3">Found words. ')
+        .replaceAll('</span> <span', '</span></p>  <p><span')
+        .replaceAll(/ (the|of|table) /g, '<br/></span><p>$1 <span>')
+        .replace(
+          'id="txt3"/>',
+          '$&' + (text.includes('<audio') ? '<audio src="a2.mp3" clip-begin="0s" clip-end="0.5s"/>' : ''),
+        );
+      return new TextEncoder().encode(changed);
+    };
+    return readBook({ ...files, read }, ...rest);
+  },
+};
+
+async function wordsAt({ index }, { bookChar }) {
+  const segments = await index.segmentsFrom(bookChar, 30);
+  return segments
+    .map(({ sentenceText }) => sentenceText)
+    .join('')
+    .slice(bookChar - segments[0].bookChar)
+    .replace(/\s/g, '')
+    .slice(0, 30);
+}
+
+async function soundAt({ index }, { bookMs }) {
+  const [clip] = await index.clipsFrom(bookMs, 1);
+  return clip && [clip.file, clip.beginMs + bookMs - clip.bookMs];
+}
+
+test.each([
+  ['dual', PLAN],
+  ['text', TEXT_ONLY],
+])('indexed again by a changed reader, a %s book keeps its place and bookmarks at the same words', async (_, plan) => {
+  const shelf = await testLibrary();
+  const { id, hasAudio } = await shelf.importBook(filesOf(plan));
+  const before = await shelf.library.openBook(id);
+  const segments = await before.index.segmentsFrom(0, -1);
+  const positions = segments
+    .slice(4)
+    .map((segment) => movedTo(segment, hasAudio ? { bookMs: segment.bookMs + 1234 } : {}));
+  for (const position of positions) await shelf.library.bookmarks.add(id, position, 'Mark');
+  await before.savePlace({ position: positions[40], mode: 'text', backPosition: positions[7] });
+  const meaning = (book, list) =>
+    Promise.all(list.map(async (at) => [await wordsAt(book, at), await soundAt(book, at)]));
+  const expected = await meaning(before, [...positions, positions[40], positions[7]]);
+
+  const { library } = await shelf.reopen(() => ({ reader: LATER }));
+  const after = await library.openBook(id);
+  expect((await after.index.segmentsFrom(0, -1)).length).toBeGreaterThan(segments.length + 20);
+  expect(after.place.position.bookChar).not.toBe(positions[40].bookChar);
+  expect(
+    await meaning(after, [...(await library.bookmarks.list(id)), after.place.position, after.place.backPosition]),
+  ).toEqual(expected);
+  expect(after.place.mode).toBe('text');
+});
+
+test('a book that a later reader cannot read still opens as it was', async () => {
+  const shelf = await testLibrary();
+  const { id } = await shelf.importBook(filesOf(PLAN));
+  const { library } = await shelf.reopen(() => ({
+    reader: { version: 99, readBook: () => Promise.reject(new Error('A bug')) },
+  }));
+  expect(await (await library.openBook(id)).index.headings()).toHaveLength(4);
+});
+
+test('bookmarks are in book order with their page, books in order of use, and a deletion takes all that is theirs', async () => {
+  const { library, importBook, leftovers } = await testLibrary();
+  const [first, second] = [await importBook(filesOf(PLAN)), await importBook('Words.', 'b.txt')];
+  await new Promise((resolve) => setTimeout(resolve, 5));
+  const { index, savePlace, place } = await library.openBook(first.id);
+  expect((await library.listBooks()).map(({ id }) => id)).toEqual([first.id, second.id]);
+
+  const pages = await index.pages();
+  await library.bookmarks.add(first.id, pages[4], "Late'); DROP TABLE books; --");
+  await library.bookmarks.add(first.id, place.position, 'Early');
+  expect(await library.bookmarks.list(first.id)).toMatchObject([{ label: 'Early', page: null }, { page: '5' }]);
+  await savePlace({ ...place, position: positionOf(pages[1]) });
+  await library.saveBookSettings(first.id, { audioSpeed: 2 });
+  await library.saveBookSettings(first.id, { unit: 'page' });
+  expect(await library.bookSettings(first.id)).toEqual({ voiceId: null, audioSpeed: 2, unit: 'page' });
+  for (const { id } of [first, second]) await library.deleteBook(id);
+  expect(await leftovers()).toEqual([]);
+});
+
+test('a book that is being returned comes back after a failed call or a kill', async () => {
+  const shelf = await testLibrary();
+  const { library } = shelf;
+  const { id } = await shelf.importBook(filesOf(PLAN));
+  await expect(library.deleteBooksAfter([id], () => Promise.reject(new Error('Offline')))).rejects.toThrow('Offline');
+  expect(await library.listBooks()).toHaveLength(1);
+  void library.deleteBooksAfter([id], () => new Promise(() => {}));
+  expect(await library.listBooks()).toEqual([]);
+  const restarted = await shelf.reopen();
+  expect(await restarted.library.details(id)).toMatchObject({ filesGone: false });
+  await restarted.library.deleteBooksAfter([id], async () => {});
+  expect(await restarted.leftovers()).toEqual([]);
+});
+
+test('no query of opening, jumping, saving or listing scans or sorts a table', async () => {
+  const queries = new Map();
+  const noting = ({ database }) => ({
+    database: { ...database, all: (sql, values) => (queries.set(sql, values), database.all(sql, values)) },
+  });
+  const { library, importBook, ports } = await testLibrary(noting);
+  const { id } = await importBook(filesOf(PLAN));
+  queries.clear();
+  const { index, savePlace, place } = await library.openBook(id);
+  for (const search of ['bookMs', 'bookChar'].flatMap((axis) =>
+    ['after', 'atOrBefore'].map((side) => ({ axis, side, at: 9 })),
+  )) {
+    await Promise.all([index.nearestHeading(search, 2), index.nearestPage(search)]);
+  }
+  await Promise.all([index.pagesByKey('2'), savePlace(place), library.listBooks(12)]);
+  const steps = await Promise.all(
+    [...queries].map(([sql, values]) => ports.database.all(`EXPLAIN QUERY PLAN ${sql}`, values)),
+  );
+  const slow = steps
+    .flat()
+    .map(({ detail }) => detail)
+    .filter((detail) => /SCAN|TEMP|\(indexId=\?\)/.test(detail));
+  expect(slow).toEqual(['SCAN books USING INDEX booksByUse']);
+});
