@@ -1,13 +1,12 @@
-import { createWriteStream, mkdirSync, openAsBlob } from 'node:fs';
+import { closeSync, mkdirSync, openSync, readFileSync, readSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join, relative } from 'node:path';
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
-import { Writable } from 'node:stream';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import type { ByteRange } from '@daisy/formats';
 import type { Database, Files, IncomingFile, LibraryPorts } from '@daisy/library';
-import { BlobReader } from '@zip.js/zip.js';
-import { openZip } from '../../apps/mobile/src/services/zipJs';
+import { openNodeArchive } from './archive';
 
 export function nodeDatabase(path: string): Database & { close(): void } {
   const connection = new DatabaseSync(path);
@@ -26,6 +25,16 @@ export function nodeDatabase(path: string): Database & { close(): void } {
 function withParent(path: string): string {
   mkdirSync(dirname(path), { recursive: true });
   return path;
+}
+
+function readRange(path: string, { offset, length }: ByteRange): Uint8Array {
+  const bytes = new Uint8Array(length);
+  const descriptor = openSync(path, 'r');
+  try {
+    return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
+  } finally {
+    closeSync(descriptor);
+  }
 }
 
 function nodeFiles(root: string): Files {
@@ -48,14 +57,7 @@ function nodeFiles(root: string): Files {
         paths.map(async (path) => ({ path: relative(at(folder), path), size: (await fs.stat(path)).size })),
       );
     },
-    async read(path, range) {
-      if (!range) return fs.readFile(at(path));
-      const handle = await fs.open(at(path));
-      const { buffer, bytesRead } = await handle
-        .read(new Uint8Array(range.length), 0, range.length, range.offset)
-        .finally(() => handle.close());
-      return buffer.subarray(0, bytesRead);
-    },
+    read: async (path, range) => (range ? readRange(at(path), range) : readFileSync(at(path))),
     move: (from, to) => fs.rename(at(from), withParent(at(to))),
     remove: (path) => fs.rm(at(path), { recursive: true, force: true }),
     copyIn: (uri, path) => fs.copyFile(fileURLToPath(uri), withParent(at(path))),
@@ -68,10 +70,7 @@ export function nodePorts(root: string): LibraryPorts & { database: ReturnType<t
   return {
     database: nodeDatabase(withParent(join(root, 'library.db'))),
     files: nodeFiles(root),
-    openArchive: async (path) =>
-      openZip(new BlobReader(await openAsBlob(join(root, path))), async (target) =>
-        Writable.toWeb(createWriteStream(withParent(join(root, target)))),
-      ),
+    openArchive: (path) => openNodeArchive(root, path),
     characterMap: (name) =>
       fs.readFile(createRequire(join(process.cwd(), 'package.json')).resolve(`pdfjs-dist/cmaps/${name}`)),
     confirmCopy: async () => true,
