@@ -1,3 +1,4 @@
+/* global __dirname */
 // The screens as React Native draws them for each phone, over the real stores, library, engine and phone services.
 const projects = ['ios', 'android'].map((platform) => ({
   preset: `jest-expo/${platform}`,
