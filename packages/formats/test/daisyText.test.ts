@@ -70,6 +70,13 @@ test('malformed text, and the entities of a DOCTYPE, lose nothing', async () => 
   ]);
 });
 
+test('a long text loses nothing between its chunks, and one that was cut short says so', async () => {
+  const text = `<!DOCTYPE html [<!ENTITY me "é">]><html><body>${'<h2>a &me; &amp; e\u0301 漢</h2>'.repeat(20_000)}<p id="h">End.</p></body></html>`;
+  const whole = await read(book(pars('h'), null, { 't.html': text }));
+  expect([new Set(whole.sentences), whole.warnings]).toEqual([new Set(['a é & é 漢', 'End.']), []]);
+  expect((await read(book(pars('h'), null, { 't.html': text.slice(0, 900) }))).warnings).toEqual(['missing-text']);
+});
+
 test('a file of headings alone is not text, and with no audio left the text is the book', async () => {
   const headingsOnly = book(par('h', audio(0, 60)), '<h1 id="h">One</h1>');
   expect(await read(headingsOnly)).toMatchObject({ kind: 'daisyAudio', sentences: [] });

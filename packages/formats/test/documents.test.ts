@@ -91,6 +91,7 @@ test.each([
   ['UTF-8', TEXT],
   ['a BOM and CRLF', `\ufeff${TEXT.replaceAll('\n', '\r\n')}`],
   ['CR', TEXT.replaceAll('\n', '\r')],
+  ['decomposed accents and a stray NUL', TEXT.normalize('NFD').replace(' est', '\0est')],
   ['UTF-16', Buffer.from(`\ufeff${TEXT}`, 'utf16le')],
   ['Windows-1252', Buffer.from(TEXT, 'latin1')],
 ])('text saved with %s reads the same', async (_, data) => {

@@ -23,7 +23,7 @@ const KEYS: Record<Table, string> = {
 };
 
 const TABLES = Object.keys(COLUMNS) as Table[];
-const BATCH_ROWS = 1000;
+const BATCH_ROWS = 500;
 
 const columnsOf = (table: Table) => COLUMNS[table].map((name) => `"${name}"`).join();
 
@@ -51,7 +51,7 @@ export async function fillIndex(store: Store, indexId: number, contents: BookCon
 
 export async function removeIndex(store: Store, indexId: number): Promise<void> {
   for (const table of TABLES) {
-    const batch = `SELECT ${KEYS[table]} FROM ${table} WHERE indexId = ?1 LIMIT ${2 * BATCH_ROWS}`;
+    const batch = `SELECT ${KEYS[table]} FROM ${table} WHERE indexId = ?1 LIMIT ${4 * BATCH_ROWS}`;
     while (await store.first(`SELECT 1 FROM ${table} WHERE indexId = ? LIMIT 1`, indexId)) {
       await store.write(`DELETE FROM ${table} WHERE indexId = ?1 AND ${KEYS[table]} IN (${batch})`, indexId);
     }

@@ -80,6 +80,7 @@ function describeLanding({ book, mode }: PlayerState, at: Whereabouts, unit: Nav
 }
 
 export function describeNotice(notice: Notice, state: PlayerState | null): string | null {
+  const withOffer = (text: string) => listOf([text, state?.book.hasText && t('player.notice.offerText')], '. ');
   switch (notice.type) {
     case 'landed':
       return state && describeLanding(state, notice.at, notice.unit);
@@ -88,9 +89,12 @@ export function describeNotice(notice: Notice, state: PlayerState | null): strin
       const item = lowerFirst(describeUnit(notice.unit).spoken);
       return t(notice.type === 'no-next' ? 'player.notice.noNext' : 'player.notice.noPrevious', { item });
     }
+    case 'audio-undecodable':
+      return withOffer(t('player.notice.audio-undecodable'));
     case 'audio-missing':
-      if (notice.outcome === 'skipped') return t('player.notice.audioSkipped');
-      return listOf([t('player.notice.audioStopped'), state?.book.hasText && t('player.notice.offerText')], '. ');
+      return notice.outcome === 'skipped'
+        ? t('player.notice.audioSkipped')
+        : withOffer(t('player.notice.audioStopped'));
     default:
       return t(`player.notice.${notice.type}`);
   }

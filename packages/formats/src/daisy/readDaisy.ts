@@ -80,6 +80,13 @@ function findStops(entries: NavigationEntry[], smils: Map<FileEntry, Smil>): { s
   return { stops, dead };
 }
 
+/** Old HTML need not close its body, so a document was cut short only if it also lacks text that is pointed at. */
+function countCutShort(links: Link[], documents: Map<FileEntry, TextDocument & { whole: boolean }>): number {
+  const unclosed = [...documents].filter(([, { whole }]) => !whole);
+  return unclosed.filter(([file, { ids }]) => links.some((link) => link.file === file && link.id && !ids.has(link.id)))
+    .length;
+}
+
 /** Audio-only books point at a file of their headings, so text counts only if there is a letter a second beyond those. */
 function hasFullText(documents: Iterable<TextDocument>, stops: Stop[], audioMs: number): boolean {
   const needed = audioMs === 0 ? 1 : audioMs / 1000 + countNonSpace(stops.map(({ label }) => label).join(''));
@@ -100,8 +107,9 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
   const spine = outline.spine.filter(isSmil);
   if (spine.length === 0) return readSpineText(folder, outline, 'daisyText', options);
 
+  const navigation = [...outline.headings, ...outline.pages];
   const targets = new Map<FileEntry | null, Set<string>>();
-  for (const { link } of [...outline.headings, ...outline.pages]) {
+  for (const { link } of navigation) {
     targets.set(link.file, (targets.get(link.file) ?? new Set<string>()).add(link.id));
   }
   const smils = await readEach(spine, stage(pace, 0, 0.6), (file) => readSmil(folder, file, targets.get(file)));
@@ -112,6 +120,7 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
     readMarkupText(await folder.readMarkup(file), filePace),
   );
 
+  await pace(0.82);
   const [headings, pages] = [findStops(outline.headings, smils), findStops(outline.pages, smils)];
   const audioLinks = phrases.flatMap(({ clips }) => clips.map(({ audio }) => audio));
   const hasAudio = phrases.some(({ clips }) =>
@@ -133,14 +142,15 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
     durationIsEstimate: false,
     warnings: warningsOf({
       [hasAudio ? 'missing-audio' : 'no-audio']: countMissing(audioLinks),
-      'missing-text': countMissing(textLinks),
-      'missing-sections': broken + (volume ? 0 : countMissing(spine)),
+      'missing-text': countMissing(textLinks) + countCutShort(textLinks, documents),
+      'missing-sections': broken + (volume ? 0 : countMissing([...spine, ...navigation.map(({ link }) => link)])),
       'other-volumes': volume ? volume.of - 1 : 0,
       'dead-links': headings.dead + pages.dead,
     }),
   };
   await pace(0.83);
   const passageOf = hasText ? planText(phrases, documents) : () => null;
+  await pace(0.85);
   return layOut(
     metadata,
     [...smils.values()],

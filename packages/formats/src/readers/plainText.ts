@@ -16,11 +16,13 @@ export async function readPlainText(files: SourceFiles, file: FileEntry, options
   const from = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - 2048);
   const encoding = labelToName(detect(bytes.subarray(from, from + SAMPLE_BYTES)) ?? 'utf-8');
   if (!encoding) throw new BookError('unsupported');
-  const text = legacyHookDecode(bytes, encoding);
-  if (/[\0-\x08]/.test(text.slice(0, SAMPLE_BYTES))) throw new BookError('unsupported');
+  const text = legacyHookDecode(bytes, encoding).normalize('NFC');
+  // Text may have a stray control character. Other kinds of file are full of them.
+  const sample = text.slice(0, SAMPLE_BYTES);
+  if ((sample.match(/[\0-\x08]/g)?.length ?? 0) > 1 + sample.length / 100) throw new BookError('unsupported');
 
   const out = new TextCollector();
-  addWrappedLines(out, text.replaceAll('\x1a', '').split(/\r*\n|[\r\f\u2028\u2029]/));
+  addWrappedLines(out, text.split(/\r*\n|[\r\f\u2028\u2029]/));
   const sections = [{ source: file.path, document: out.finish() }];
   return buildFlow(textMetadata('txt', {}, options.fileName), sections, {}, options.pace);
 }

@@ -1,4 +1,5 @@
 import type { Skippable } from '@daisy/book';
+import { tidy } from '../markup/decode';
 
 /** UTF-16 offsets into a document's text. `end` is excluded. */
 export interface Range {
@@ -23,7 +24,8 @@ export interface TextDocument {
   pages: Landmark[];
 }
 
-const UNTIDY = /[^\S ]|[\0\u00ad\u200b]| {2}/;
+/** White space but a lone space, control characters, invisible ones, and accents that are not composed. */
+const UNTIDY = /[^\S ]| {2}|[\0-\x1f\u00ad\u200b\u0300-\u036f\u1160-\u11ff\u3099\u309a]/;
 
 /** Gathers a document's text, with white space collapsed. */
 export class TextCollector {
@@ -33,11 +35,17 @@ export class TextCollector {
   readonly headings: Landmark[] = [];
   readonly pages: Landmark[] = [];
   private readonly parts: string[] = [];
+  private compacted = 0;
   private last: 'word' | 'space' | 'break' = 'break';
 
   add(words: string): void {
     // Soft hyphens and zero-width spaces make voices split words.
-    let text = UNTIDY.test(words) ? words.replace(/[\u00ad\u200b\ufeff]/g, '').replace(/[\s\0]+/g, ' ') : words;
+    let text = UNTIDY.test(words)
+      ? words
+          .normalize('NFC')
+          .replace(/[\u00ad\u200b\ufeff]/g, '')
+          .replace(/[\s\0-\x1f]+/g, ' ')
+      : words;
     if (this.last !== 'word' && text.startsWith(' ')) text = text.slice(1);
     if (text !== '') this.push(text, text.endsWith(' ') ? 'space' : 'word');
   }
@@ -52,13 +60,19 @@ export class TextCollector {
     for (let index = this.parts.length - 1; index >= 0 && text.length < this.length - offset; index--) {
       text = this.parts[index] + text;
     }
-    return text.replace(/\s+/g, ' ').trim();
+    return tidy(text.slice(text.length - (this.length - offset)));
   }
 
   /** Marks what has been added from `start` on. It takes in any mark inside it. */
   markSkippable(start: number, kind: Skippable): void {
     while ((this.skippables.at(-1)?.start ?? -1) >= start) this.skippables.pop();
     if (this.length > start) this.skippables.push({ start, end: this.length, kind });
+  }
+
+  /** Joins what has been added since the last call, which lets go of the source that it was cut from. */
+  compact(): void {
+    this.parts.push(this.parts.splice(this.compacted).join(''));
+    this.compacted = this.parts.length;
   }
 
   finish(): TextDocument {

@@ -1,13 +1,13 @@
 import { checkLimit, type Skippable } from '@daisy/book';
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { Parser } from 'htmlparser2';
-import { decodeMarkup, localName, tidy } from '../markup/decode';
+import { decodeInChunks, localName, tidy } from '../markup/decode';
+import { isWhole } from '../markup/tree';
 import type { Pace } from '../source';
 import { TextCollector, type Range, type TextDocument } from './document';
 
 type Attributes = Record<string, string | undefined>;
 
-const CHUNK = 32_768;
 const MAX_PAGE_LABEL = 30;
 
 const names = (list: string) => new Set(list.split(' '));
@@ -115,22 +115,25 @@ class Walker {
   }
 }
 
-export async function readMarkupText(bytes: Uint8Array, pace: Pace): Promise<TextDocument> {
-  const source = decodeMarkup(bytes);
+export async function readMarkupText(bytes: Uint8Array, pace: Pace): Promise<TextDocument & { whole: boolean }> {
   const walker = new Walker();
-  // HTML mode closes what old HTML leaves open, but would read DTBook's title element as raw text.
-  const xmlMode = /<(\w+:)?dtbook[\s>]/.test(source.slice(0, 4096));
-  const parser = new Parser(walker, {
-    xmlMode,
-    decodeEntities: false,
-    recognizeSelfClosing: true,
-    recognizeCDATA: true,
-  });
-  for (let offset = 0; offset < source.length; offset += CHUNK) {
-    parser.write(source.slice(offset, offset + CHUNK));
-    await pace(offset / source.length);
+  let parser: Parser | undefined;
+  let tail = '';
+  for (const [text, fraction] of decodeInChunks(bytes)) {
+    // HTML mode closes what old HTML leaves open, but would read DTBook's title element as raw text.
+    const isDtbook = () => /<(\w+:)?dtbook[\s>]/.test(text);
+    parser ??= new Parser(walker, {
+      xmlMode: isDtbook(),
+      decodeEntities: false,
+      recognizeSelfClosing: true,
+      recognizeCDATA: true,
+    });
+    parser.write(text);
+    walker.out.compact();
+    tail = tail.slice(-100) + text;
+    await pace(fraction);
   }
-  parser.end();
+  parser?.end();
   walker.flush();
-  return walker.out.finish();
+  return { ...walker.out.finish(), whole: isWhole(tail, 'html|body|dtbook') };
 }
