@@ -9,7 +9,7 @@ import {
   type Skippable,
   type TextSegment,
 } from '@daisy/book';
-import { skippableIndexAt, type TextDocument } from './text/document';
+import { skippableIndexAt, type Range, type TextDocument } from './text/document';
 import { createSplitter, type Splitter } from './text/sentences';
 
 const SEGMENTS_PER_BREATH = 200;
@@ -36,7 +36,7 @@ export class BookBuilder {
   private bookChar = 0;
 
   // Of the open section. Until it ends, a mark's `bookChar` is an offset into `parts`.
-  private parts: string[] = [];
+  private parts: (Range & { source: string })[] = [];
   private length = 0;
   private sectionMs = 0;
   private marks: { at: Position; firstClip: number }[] = [];
@@ -90,20 +90,20 @@ export class BookBuilder {
       const range = document.skippables[index];
       if (!range || range.start >= end) break;
       const [inStart, inEnd] = [Math.max(from, range.start), Math.min(end, range.end)];
-      this.addWords(document.text.slice(from, inStart), null);
-      this.addWords(document.text.slice(inStart, inEnd), range.kind);
+      this.addWords(document.text, from, inStart, null);
+      this.addWords(document.text, inStart, inEnd, range.kind);
       from = inEnd;
     }
-    this.addWords(document.text.slice(from, end), skippable);
+    this.addWords(document.text, from, end, skippable);
   }
 
   /** Keeps what comes next out of the sentence before it. */
   endBlock(): void {
-    this.addWords('\n', null);
+    if (this.length > 0) this.addWords('\n', 0, 1, null);
   }
 
   async endSection(source: string, breathe: () => Promise<void>): Promise<void> {
-    const text = this.parts.join('').trimStart();
+    const text = this.parts.reduce((all, part) => all + part.source.slice(part.start, part.end), '').trimStart();
     const lead = this.length - text.length;
     // White space belongs to the sentence before it.
     const settle = (offset: number) => {
@@ -156,13 +156,16 @@ export class BookBuilder {
     return { metadata, sections, clips, segments, headings, pages };
   }
 
-  private addWords(words: string, skippable: Skippable | null): void {
-    if (!this.metadata.hasText || words === '') return;
-    if (skippable !== (this.breaks.at(-1)?.skippable ?? null) && words.trim() !== '') {
+  private addWords(source: string, start: number, end: number, skippable: Skippable | null): void {
+    if (!this.metadata.hasText || start >= end) return;
+    if (skippable !== (this.breaks.at(-1)?.skippable ?? null) && source.slice(start, end).trim() !== '') {
       this.breaks.push({ offset: this.length, skippable });
     }
-    this.parts.push(words);
-    this.length += words.length;
+    // As a rule a section is one unbroken stretch of its document, and then needs no copy.
+    const last = this.parts.at(-1);
+    if (last?.end === start && last.source === source) last.end = end;
+    else this.parts.push({ source, start, end });
+    this.length += end - start;
   }
 
   private placeMarks(settle: (offset: number) => number): void {

@@ -39,11 +39,12 @@ export async function fillIndex(store: Store, indexId: number, contents: BookCon
   const total = TABLES.reduce((sum, table) => sum + rows[table].length, 0);
   let done = 0;
   for (const table of TABLES) {
-    const values = COLUMNS[table].map((name) => `value ->> '${name}'`);
+    const values = COLUMNS[table].map((_, column) => `value ->> ${column}`);
     const sql = `INSERT INTO ${table} (indexId, ${columnsOf(table)}) SELECT ?, ${values.join()} FROM jsonb_each(?)`;
+    const valuesOf = (row: object) => COLUMNS[table].map((name) => (row as Record<string, unknown>)[name]);
     for (let start = 0; start < rows[table].length; start += BATCH_ROWS) {
       const batch = rows[table].slice(start, start + BATCH_ROWS);
-      await store.write(sql, indexId, JSON.stringify(batch));
+      await store.write(sql, indexId, JSON.stringify(batch.map(valuesOf)));
       await pace((done += batch.length) / total);
     }
   }

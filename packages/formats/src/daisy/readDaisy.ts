@@ -50,7 +50,7 @@ async function readEach<Result>(
 
 /** A clip with no end runs to the end of its file. A file that has no length counts as missing. */
 async function measureOpenClips(files: SourceFiles, phrases: Phrase[], pace: Pace): Promise<void> {
-  const open = phrases.flatMap(({ clips }) => clips).filter(({ endMs }) => endMs === null);
+  const open = phrases.flatMap(({ clips }) => clips.filter(({ endMs }) => endMs === null));
   if (open.length === 0) return;
   const { readAudioTags } = await import('../readers/audioTags');
   const measure = (file: FileEntry, filePace: Pace) =>
