@@ -49,7 +49,8 @@ export const test = base.extend({
 
   /** A phone with its Wi-Fi Import screen open. `ask` runs one of the commands of `phoneProcess.ts`. */
   async phone({ os, phoneScript }, provide) {
-    const folder = fs.mkdtempSync(join(tmpdir(), 'wifi-'));
+    const root = fs.mkdtempSync(join(tmpdir(), 'wifi-'));
+    const folder = join(root, 'app');
     const child = fork(phoneScript, {
       // A small young generation, so that peak memory shows what is kept and not what awaits collection.
       execArgv: ['--no-warnings', '--max-semi-space-size=4'],
@@ -66,6 +67,6 @@ export const test = base.extend({
     await provide({ ask, folder, port, incoming, address: await ask('enter', port) });
     child.kill();
     await exited;
-    fs.rmSync(folder, { recursive: true });
+    fs.rmSync(root, { recursive: true });
   },
 });

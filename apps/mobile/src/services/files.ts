@@ -1,16 +1,11 @@
 import type { FileEntry } from '@daisy/formats';
 import type { Files } from '@daisy/library';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { fileAt, folderAt } from './storage';
+import { fileAt, folderAt, makeParentOf } from './storage';
 
 /** `exists` is false for an entry of the other kind. */
 function entryAt(path: string): File | Directory | null {
   return [fileAt(path), folderAt(path)].find((entry) => entry.exists) ?? null;
-}
-
-function withParent<Entry extends File | Directory>(entry: Entry): Entry {
-  entry.parentDirectory.create({ intermediates: true, idempotent: true });
-  return entry;
 }
 
 function filesUnder(folder: Directory, prefix: string): FileEntry[] {
@@ -49,11 +44,14 @@ export const files: Files = {
       handle.close();
     }
   },
-  move: (from, to) =>
-    folderAt(from).exists ? folderAt(from).move(withParent(folderAt(to))) : fileAt(from).move(withParent(fileAt(to))),
+  async move(from, to) {
+    makeParentOf(to);
+    await (folderAt(from).exists ? folderAt(from).move(folderAt(to)) : fileAt(from).move(fileAt(to)));
+  },
   remove: async (path) => entryAt(path)?.delete(),
   async copyIn(uri, path, temporary) {
-    const target = withParent(fileAt(path));
+    makeParentOf(path);
+    const target = fileAt(path);
     await (temporary ? new File(uri).move(target) : new File(uri).copy(target));
   },
   async discard(uri) {

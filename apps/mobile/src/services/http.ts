@@ -1,7 +1,7 @@
 import type { Device, FileRequest } from '@daisy/daisy-online';
 import { fetch } from 'expo/fetch';
 import { File } from 'expo-file-system';
-import { fileAt } from './storage';
+import { fileAt, makeParentOf } from './storage';
 
 export const REACHES_ANY_SERVICE: boolean = true;
 
@@ -16,7 +16,7 @@ export const HTTP = {
 
 export async function fetchFile({ url, headers, path, signal, onBytes }: FileRequest): Promise<number> {
   const file = fileAt(path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  makeParentOf(path);
   if (file.exists) file.delete();
   // A background session would wait for a connection, and not fail.
   const task = File.createDownloadTask(url, file, {

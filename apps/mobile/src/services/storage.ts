@@ -1,11 +1,22 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-// Stored paths are relative, because iOS moves the app's folder at each update.
+/**
+ * Stored paths are relative, because iOS moves the app's folder at each update. They are escaped here, because
+ * expo-file-system leaves square brackets and bars as they are, and Android then refuses the address.
+ */
+function uriOf(path: string): string {
+  return `${Paths.document.uri.replace(/\/$/, '')}/${path.split('/').map(encodeURIComponent).join('/')}`;
+}
 
 export function fileAt(path: string): File {
-  return new File(Paths.document, path);
+  return new File(uriOf(path));
 }
 
 export function folderAt(path: string): Directory {
-  return new Directory(Paths.document, path);
+  return new Directory(uriOf(path));
+}
+
+/** `parentDirectory` would undo the escapes. */
+export function makeParentOf(path: string): void {
+  folderAt(path.slice(0, path.lastIndexOf('/') + 1)).create({ intermediates: true, idempotent: true });
 }

@@ -1,12 +1,11 @@
-import { INCOMING_FOLDER } from '@daisy/library';
+import { INCOMING_FOLDER, newId } from '@daisy/library';
 import type { UploadStore } from '@daisy/wifi-import';
-import { uuid } from 'expo';
 import { Paths } from 'expo-file-system';
 import { fileAt } from './storage';
 
 export const uploadStore: UploadStore = {
   create() {
-    const path = `${INCOMING_FOLDER}/${uuid.v4()}`;
+    const path = `${INCOMING_FOLDER}/${newId()}`;
     fileAt(path).create({ intermediates: true });
     return path;
   },

@@ -12,17 +12,16 @@ const statOf = (path) => fs.statSync(path, { throwIfNoEntry: false });
 class Entry {
   constructor(base, ...rest) {
     const uri = base.uri ?? base;
+    // Android parses an address strictly, and the JavaScript side does not escape these.
+    if (/[[\]|]/.test(uri + rest.join())) throw new Error('Illegal character in path');
     this.isContent = uri.startsWith('content://');
     this.path = this.isContent ? (disk.providers.get(uri) ?? '/absent') : join(fileURLToPath(uri), ...rest);
   }
   get uri() {
-    return pathToFileURL(this.path).href;
+    return `file://${this.path.split('/').map(encodeURIComponent).join('/')}`;
   }
   get name() {
     return basename(this.path);
-  }
-  get parentDirectory() {
-    return new Directory(pathToFileURL(dirname(this.path)).href);
   }
   delete() {
     fs.rmSync(this.path, { recursive: true });
@@ -44,7 +43,7 @@ export class Directory extends Entry {
   list() {
     return fs
       .readdirSync(this.path, { withFileTypes: true })
-      .map((entry) => new (entry.isFile() ? File : Directory)(this, entry.name));
+      .map((entry) => new (entry.isFile() ? File : Directory)(`${this.uri}/${encodeURIComponent(entry.name)}`));
   }
 }
 

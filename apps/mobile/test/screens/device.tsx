@@ -38,8 +38,11 @@ const CONTROL_ROLES = ['button', 'switch', 'adjustable'];
 phone.reset(Platform.OS);
 disk.root = mkdtempSync(join(tmpdir(), 'daisy-screens-'));
 const ticking = setInterval(() => phone.step(25), 25);
+// The app is never shut down, and its sleep timer and polling would keep Jest waiting.
+const timers = [jest.spyOn(globalThis, 'setTimeout'), jest.spyOn(globalThis, 'setInterval')];
 afterAll(() => {
   clearInterval(ticking);
+  for (const { value } of timers.flatMap(({ mock }) => mock.results)) clearTimeout(value);
   rmSync(disk.root, { recursive: true });
 });
 

@@ -34,11 +34,13 @@ describe.each(['ios', 'android'])('the storage services on %s', (os) => {
     return { ...shelf, pick };
   }
 
-  test('import a picked ZIP that has a root entry and a name in Latin-1, and delete it', async () => {
+  test('import a picked ZIP that has a root entry, brackets and a name in Latin-1, and delete it', async () => {
     const { pick, library, leftovers } = await phoneLibrary();
     const book = BOOK();
     book.set('Xb.mp3', book.get('äb.mp3')).delete('äb.mp3');
-    const zip = Buffer.from(await zipFiles(new Map([['./', ''], ...book]))).toString('latin1');
+    const zip = Buffer.from(
+      await zipFiles(new Map([['./', ''], ...[...book].map(([name, data]) => [`Book [100% #1]/${name}`, data])])),
+    ).toString('latin1');
     const job = await pick('book.zip', Buffer.from(zip.replaceAll('Xb.mp3', '\xe4b.mp3'), 'latin1'));
     expect(job).toMatchObject({ error: null, books: [{ kind: 'daisyAudio', warnings: [] }] });
     await library.deleteBook(job.books[0].id);
