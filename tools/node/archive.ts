@@ -2,40 +2,58 @@ import { appendFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
-import { crc32 } from 'node:zlib';
+import { crc32, inflateRawSync } from 'node:zlib';
 import type { Archive } from '@daisy/library';
 import { open, type Entry, type Options, type ZipFile } from 'yauzl';
 import { decodeEntryName } from '../../apps/mobile/src/services/entryName';
+import { readRange } from './readRange';
 
-async function listZip(path: string): Promise<{ zip: ZipFile; entries: (readonly [string, Entry])[] }> {
-  const zip = await promisify<string, Options, ZipFile>(open)(path, { autoClose: false, decodeStrings: false });
-  const entries: Entry[] = [];
-  zip.on('entry', (entry: Entry) => entries.push(entry));
-  await new Promise((resolve, reject) => zip.on('end', resolve).on('error', (error) => (zip.close(), reject(error))));
-  const named = entries.map((entry) => [decodeEntryName(Buffer.from(entry.fileName)), entry] as const);
-  return { zip, entries: named.filter(([name]) => !/[/\\]$/.test(name)) };
+/** Below this size, setting up a stream costs more than the unpacking does. */
+const SMALL_BYTES = 2 ** 20;
+
+const DEFLATED = 8;
+
+const openZip = (path: string, lazyEntries: boolean) =>
+  promisify<string, Options, ZipFile>(open)(path, { lazyEntries, autoClose: false, decodeStrings: false });
+
+async function listZip(path: string): Promise<[string, Entry][]> {
+  const zip = await openZip(path, false);
+  const entries: [string, Entry][] = [];
+  zip.on('entry', (entry: Entry) => entries.push([decodeEntryName(Buffer.from(entry.fileName)), entry]));
+  await new Promise((resolve, reject) => zip.on('end', resolve).on('error', reject)).finally(() => zip.close());
+  return entries.filter(([name]) => !/[/\\]$/.test(name));
+}
+
+async function chunksOf(zip: ZipFile, path: string, entry: Entry): Promise<Readable | Uint8Array[]> {
+  if (Math.max(entry.compressedSize, entry.uncompressedSize) > SMALL_BYTES) {
+    return promisify<Entry, Readable>(zip.openReadStream.bind(zip))(entry);
+  }
+  // The local header has 30 bytes, and ends with the lengths of the name and the extra field that follow it.
+  const header = Buffer.from(readRange(path, { offset: entry.relativeOffsetOfLocalHeader, length: 30 }));
+  const offset = entry.relativeOffsetOfLocalHeader + 30 + header.readUInt16LE(26) + header.readUInt16LE(28);
+  const data = readRange(path, { offset, length: entry.compressedSize });
+  return [entry.compressionMethod === DEFLATED ? inflateRawSync(data, { maxOutputLength: SMALL_BYTES }) : data];
 }
 
 /** The archive port on Node's native zlib, as the phones' is on theirs. */
 export async function openNodeArchive(root: string, path: string): Promise<Archive> {
-  const listing = await listZip(join(root, path));
-  listing.zip.close();
+  const source = join(root, path);
+  const entries = await listZip(source);
   return {
-    entries: listing.entries.map(([name, entry]) => ({
+    entries: entries.map(([name, entry]) => ({
       path: name,
       size: entry.uncompressedSize,
       encrypted: entry.isEncrypted(),
     })),
     async extract(folder, signal, onProgress) {
-      const { zip, entries } = await listZip(join(root, path));
-      const read = promisify<Entry, Readable>(zip.openReadStream.bind(zip));
+      const zip = await openZip(source, true);
       try {
         for (const [index, [name, entry]] of entries.entries()) {
           const target = join(root, folder, name.replaceAll('\\', '/'));
           mkdirSync(dirname(target), { recursive: true });
           writeFileSync(target, '');
           let sum = 0;
-          for await (const chunk of await read(entry)) {
+          for await (const chunk of await chunksOf(zip, source, entry)) {
             signal.throwIfAborted();
             sum = crc32(chunk, sum);
             appendFileSync(target, chunk);

@@ -1,12 +1,12 @@
-import { closeSync, mkdirSync, openSync, readFileSync, readSync } from 'node:fs';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { dirname, join, relative } from 'node:path';
+import { dirname, join } from 'node:path';
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import type { ByteRange } from '@daisy/formats';
 import type { Database, Files, IncomingFile, LibraryPorts } from '@daisy/library';
 import { openNodeArchive } from './archive';
+import { readRange } from './readRange';
 
 export function nodeDatabase(path: string): Database & { close(): void } {
   const connection = new DatabaseSync(path);
@@ -27,16 +27,6 @@ function withParent(path: string): string {
   return path;
 }
 
-function readRange(path: string, { offset, length }: ByteRange): Uint8Array {
-  const bytes = new Uint8Array(length);
-  const descriptor = openSync(path, 'r');
-  try {
-    return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
-  } finally {
-    closeSync(descriptor);
-  }
-}
-
 function nodeFiles(root: string): Files {
   const at = (path: string) => join(root, path);
   const statOf = (path: string) => fs.stat(at(path)).catch(() => null);
@@ -53,9 +43,7 @@ function nodeFiles(root: string): Files {
     async walk(folder) {
       const found = await fs.readdir(at(folder), { recursive: true, withFileTypes: true });
       const paths = found.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
-      return Promise.all(
-        paths.map(async (path) => ({ path: relative(at(folder), path), size: (await fs.stat(path)).size })),
-      );
+      return paths.map((path) => ({ path: path.slice(join(at(folder), '/').length), size: statSync(path).size }));
     },
     read: async (path, range) => (range ? readRange(at(path), range) : readFileSync(at(path))),
     move: (from, to) => fs.rename(at(from), withParent(at(to))),

@@ -89,7 +89,8 @@ export class BookBuilder {
     for (let index = skippableIndexAt(document, start); !skippable && from < end; index++) {
       const range = document.skippables[index];
       if (!range || range.start >= end) break;
-      const [inStart, inEnd] = [Math.max(from, range.start), Math.min(end, range.end)];
+      const inStart = Math.max(from, range.start);
+      const inEnd = Math.min(end, range.end);
       this.addWords(document.text, from, inStart, null);
       this.addWords(document.text, inStart, inEnd, range.kind);
       from = inEnd;

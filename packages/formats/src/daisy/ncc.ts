@@ -4,7 +4,7 @@ import type { BookFolder } from '../folder';
 import { decodeMarkup, tidy } from '../markup/decode';
 import { attribute, descendants, isWhole, parseHtml, textOf } from '../markup/tree';
 import { parseVolume, type Outline } from '../outline';
-import type { FileEntry } from '../source';
+import type { FileEntry, Pace } from '../source';
 
 /** DAISY 2.02 has its own way to name an encoding, and some books use no other. */
 function declaredCharset(bytes: Uint8Array): string | undefined {
@@ -12,10 +12,12 @@ function declaredCharset(bytes: Uint8Array): string | undefined {
   return labelToName(/content\s*=\s*["']?([\w-]+)/i.exec(meta?.[0] ?? '')?.[1] ?? '') ?? undefined;
 }
 
-export async function readNcc(folder: BookFolder, entry: FileEntry): Promise<Outline> {
+export async function readNcc(folder: BookFolder, entry: FileEntry, pace: Pace): Promise<Outline> {
   const bytes = await folder.readMarkup(entry);
   const text = decodeMarkup(bytes, declaredCharset(bytes));
+  await pace(0);
   const elements = descendants(parseHtml(text));
+  await pace(0);
 
   const metas = elements.filter(({ name }) => name === 'meta');
   const values = (name: RegExp) =>

@@ -21,10 +21,10 @@ export const NCC_NAME = /^ncc\.html?$/i;
 const isSmil = ({ name }: Link) => /\.smil?$/i.test(name);
 const countMissing = (links: Link[]) => new Set(links.filter(({ file }) => !file).map(({ name }) => name)).size;
 
-async function readOutline(folder: BookFolder, entry: FileEntry): Promise<Outline> {
+async function readOutline(folder: BookFolder, entry: FileEntry, pace: Pace): Promise<Outline> {
   if (folder.matching(PROTECTED_FILE).some(({ path }) => folderOf(path) === folder.root))
     throw new BookError('protected');
-  if (NCC_NAME.test(nameOf(entry.path))) return readNcc(folder, entry);
+  if (NCC_NAME.test(nameOf(entry.path))) return readNcc(folder, entry, pace);
   const [distribution] = folder.matching(/^distinfo\b|\.dinf$/i);
   const media = distribution && /media\s*=\s*["'](\d+:\d+)/.exec(decodeMarkup(await folder.readMarkup(distribution)));
   return { ...(await readPackage(folder, entry)), volume: parseVolume(media?.[1] ?? '') };
@@ -103,7 +103,7 @@ function hasFullText(documents: Iterable<TextDocument>, stops: Stop[], audioMs: 
 export async function readDaisy(files: SourceFiles, entry: FileEntry, options: ReadOptions): Promise<BookContents> {
   const { pace, fileName } = options;
   const folder = new BookFolder(files, folderOf(entry.path));
-  const outline = await readOutline(folder, entry);
+  const outline = await readOutline(folder, entry, pace);
   const spine = outline.spine.filter(isSmil);
   if (spine.length === 0) return readSpineText(folder, outline, 'daisyText', options);
 

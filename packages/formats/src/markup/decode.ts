@@ -7,7 +7,7 @@ const PLAIN_ENTITY = /<!ENTITY\s+([\w.-]+)\s+(["'])([^]{0,200}?)\2\s*>/g;
 const CHUNK_BYTES = 32_768;
 
 /** The first chunk is longer, so that it holds all of a DOCTYPE. */
-const HEAD_BYTES = 8 * CHUNK_BYTES;
+const HEAD_BYTES = 2 * CHUNK_BYTES;
 
 /**
  * A markup file as text with no DOCTYPE, a chunk at a time, each with the share of the file that is done.

@@ -89,7 +89,8 @@ export class TextCollector {
 
 /** The index of the first skippable range that ends after `offset`. */
 export function skippableIndexAt({ skippables }: TextDocument, offset: number): number {
-  let [low, high] = [0, skippables.length];
+  let low = 0;
+  let high = skippables.length;
   while (low < high) {
     const middle = (low + high) >> 1;
     if ((skippables[middle]?.end ?? 0) <= offset) low = middle + 1;
