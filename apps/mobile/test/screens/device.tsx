@@ -39,10 +39,14 @@ phone.reset(Platform.OS);
 disk.root = mkdtempSync(join(tmpdir(), 'daisy-screens-'));
 const ticking = setInterval(() => phone.step(25), 25);
 // The app is never shut down, and its sleep timer and polling would keep Jest waiting.
-const timers = [jest.spyOn(globalThis, 'setTimeout'), jest.spyOn(globalThis, 'setInterval')];
+const timers = [];
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = globalThis[name];
+  globalThis[name] = (...args) => timers[timers.push(start(...args)) - 1];
+}
 afterAll(() => {
   clearInterval(ticking);
-  for (const { value } of timers.flatMap(({ mock }) => mock.results)) clearTimeout(value);
+  timers.forEach((timer) => clearTimeout(timer));
   rmSync(disk.root, { recursive: true });
 });
 
