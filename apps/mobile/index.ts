@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
-import { keepSplash } from '@/services/launch';
+import { keepSplash } from '@/services/system/launch';
 
 keepSplash();
 registerRootComponent(App);

@@ -2,7 +2,7 @@
 import { LIMITS } from '@daisy/book';
 import { openLibrary } from '@daisy/library';
 import { describeOutcome, describeProblem, pageWords, shownAddress } from '@/i18n/describeWifi';
-import { startWifiImport } from '@/services/wifi';
+import { startWifiImport } from '@/services/wifi/wifiImport';
 import { PALETTES } from '@/utils/theme';
 import { nodePorts } from '../../tools/node/ports';
 import { faults } from './bridge';

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { crc32, inflateRawSync } from 'node:zlib';
 import type { Archive } from '@daisy/library';
 import { open, type Entry, type Options, type ZipFile } from 'yauzl';
-import { decodeEntryName } from '../../apps/mobile/src/services/entryName';
+import { decodeEntryName } from '../../apps/mobile/src/services/storage/entryName';
 import { readRange } from './readRange';
 
 /** Below this size, setting up a stream costs more than the unpacking does. */

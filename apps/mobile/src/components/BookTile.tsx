@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { themed } from '@/hooks/useTheme';
-import { useTextScale } from '@/services/textSize';
+import { useTextScale } from '@/services/accessibility/textSize';
 import { LARGE_TEXT, RADIUS } from '@/utils/theme';
 import { Words } from './Words';
 

@@ -1,5 +1,5 @@
 import { themed } from '@/hooks/useTheme';
-import { useTextScale } from '@/services/textSize';
+import { useTextScale } from '@/services/accessibility/textSize';
 import { LARGE_TEXT, RADIUS, SPACE } from '@/utils/theme';
 import { Control, type ControlProps } from './Control';
 import { Icon, type IconName } from './Icon';

@@ -3,7 +3,7 @@ import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { useFocusTarget } from '@/hooks/useFocusScope';
 import { useHold, type OnHold } from '@/hooks/useHold';
 import { themed } from '@/hooks/useTheme';
-import { controlProps, describeControl } from '@/services/screenReader';
+import { controlProps, describeControl } from '@/services/accessibility/screenReader';
 import type { Spoken, SpokenAction } from '@/utils/spoken';
 import { TARGET } from '@/utils/theme';
 

@@ -2,7 +2,7 @@ import type { ComponentRef } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useFocusTarget } from '@/hooks/useFocusScope';
 import { themed } from '@/hooks/useTheme';
-import { fontSizeFor } from '@/services/textSize';
+import { fontSizeFor } from '@/services/accessibility/textSize';
 import { RADIUS, SPACE, TYPE } from '@/utils/theme';
 import { Words } from './Words';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusScopeContext, useFocusScope } from '@/hooks/useFocusScope';
 import { themed } from '@/hooks/useTheme';
-import { gestureProps } from '@/services/screenReader';
+import { gestureProps } from '@/services/accessibility/screenReader';
 import { useDialogs } from '@/stores/dialogs';
 import { togglePlaying } from '@/stores/player';
 import { COLUMN, SPACE } from '@/utils/theme';

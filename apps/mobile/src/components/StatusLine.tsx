@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { themed } from '@/hooks/useTheme';
-import { SCROLL_AREA_PROPS, statusProps } from '@/services/screenReader';
+import { SCROLL_AREA_PROPS, statusProps } from '@/services/accessibility/screenReader';
 import { useAnnouncer } from '@/stores/announcer';
 import { COLUMN, RADIUS, SPACE } from '@/utils/theme';
 import { Words } from './Words';

@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 import { usePalette } from '@/hooks/useTheme';
-import { fontSizeFor } from '@/services/textSize';
+import { fontSizeFor } from '@/services/accessibility/textSize';
 import { TYPE, type Palette } from '@/utils/theme';
 
 export const LINE_HEIGHT = 1.35;

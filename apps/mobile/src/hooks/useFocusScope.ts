@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
-import type { FocusTarget } from '@/services/screenReader';
-import { FocusScope } from '@/utils/focusScope';
+import type { FocusTarget } from '@/services/accessibility/screenReader';
+import { FocusScope } from '@/services/accessibility/focusScope';
 
 export const FocusScopeContext = createContext<FocusScope | null>(null);
 

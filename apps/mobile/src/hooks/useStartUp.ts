@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { describeError } from '@/i18n/describe';
-import { hideSplash } from '@/services/launch';
-import { onSharedFiles } from '@/services/share';
+import { hideSplash } from '@/services/system/launch';
+import { onSharedFiles } from '@/services/incoming/share';
 import { attempt, watchScreenReader } from '@/stores/announcer';
 import { openBooks } from '@/stores/books';
 import { importShared, watchImports } from '@/stores/imports';

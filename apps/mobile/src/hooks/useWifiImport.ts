@@ -11,8 +11,8 @@ import {
   shownAddress,
   spokenAddress,
 } from '@/i18n/describeWifi';
-import { startWifiImport } from '@/services/wifi';
-import { WIFI_PORT, type WifiStatus } from '@/services/wifiTypes';
+import { startWifiImport } from '@/services/wifi/wifiImport';
+import { WIFI_PORT, type WifiStatus } from '@/services/wifi/types';
 import { announce, announceAloud } from '@/stores/announcer';
 import { importFiles } from '@/stores/imports';
 import { PALETTES } from '@/utils/theme';

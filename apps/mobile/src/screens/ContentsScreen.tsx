@@ -13,7 +13,7 @@ import { themed } from '@/hooks/useTheme';
 import { describePage } from '@/i18n/describePlace';
 import { listOf } from '@/i18n/quantities';
 import type { ScreenProps } from '@/navigation/routes';
-import { useTextScale } from '@/services/textSize';
+import { useTextScale } from '@/services/accessibility/textSize';
 import { jumpAndReturn, loadHeadings, usePlayer } from '@/stores/player';
 import { estimateLines, stackRows } from '@/utils/rowLayout';
 import { COLUMN, RADIUS, SPACE, TARGET, TYPE } from '@/utils/theme';

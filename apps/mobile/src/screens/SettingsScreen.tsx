@@ -10,7 +10,7 @@ import { Words } from '@/components/Words';
 import { useLoaded } from '@/hooks/useLoaded';
 import { describeSpeed, type Worded } from '@/i18n/describePlace';
 import type { ScreenProps } from '@/navigation/routes';
-import { APP_VERSION } from '@/services/launch';
+import { APP_VERSION } from '@/services/system/launch';
 import { loadVoices } from '@/stores/engine';
 import { changeSettings, SENTENCE_PAUSES_MS, useSettings, type AppSettings } from '@/stores/settings';
 

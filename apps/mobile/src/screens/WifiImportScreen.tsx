@@ -13,8 +13,8 @@ import { Words } from '@/components/Words';
 import { themed } from '@/hooks/useTheme';
 import { useWifiImport } from '@/hooks/useWifiImport';
 import { describeStop, shownAddress, spokenAddress } from '@/i18n/describeWifi';
-import { copyText } from '@/services/clipboard';
-import type { WifiAddress, WifiStop } from '@/services/wifiTypes';
+import { copyText } from '@/services/system/clipboard';
+import type { WifiAddress, WifiStop } from '@/services/wifi/types';
 import { announce, announceAloud, attempt } from '@/stores/announcer';
 import { RADIUS, SPACE } from '@/utils/theme';
 

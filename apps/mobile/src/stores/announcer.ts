@@ -6,7 +6,7 @@ import {
   READS_ADJUSTED_VALUE,
   SETTLE_MS,
   tellScreenReader,
-} from '@/services/screenReader';
+} from '@/services/accessibility/screenReader';
 import { getPlayer } from './engine';
 
 /** A message this fresh is about the change of scene that follows it, and stays on the status line. */

@@ -1,7 +1,7 @@
 import type { Library, ListedBook } from '@daisy/library';
 import { create } from 'zustand';
 import { t } from '@/i18n';
-import { openDeviceLibrary } from '@/services/library';
+import { openDeviceLibrary } from '@/services/storage/library';
 import { confirm } from './dialogs';
 
 /** Enough to fill a screen while the rest load. */

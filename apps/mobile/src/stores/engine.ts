@@ -1,5 +1,5 @@
 import type { Player, Voice } from '@daisy/playback';
-import { createDevicePlayer } from '@/services/player';
+import { createDevicePlayer } from '@/services/playback/player';
 
 let player: Player | undefined;
 

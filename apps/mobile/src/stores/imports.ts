@@ -3,8 +3,8 @@ import { create } from 'zustand';
 import { t } from '@/i18n';
 import { describeImport } from '@/i18n/describe';
 import { showLibrary } from '@/navigation/handle';
-import { pickFiles } from '@/services/picker';
-import { sampleBookUri } from '@/services/sampleBook';
+import { pickFiles } from '@/services/incoming/picker';
+import { sampleBookUri } from '@/services/assets/sampleBook';
 import { announce, attempt } from './announcer';
 import { getLibrary, refreshBooks } from './books';
 

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import * as z from 'zod/mini';
 import { t } from '@/i18n';
-import { preferences } from '@/services/preferences';
+import { preferences } from '@/services/storage/preferences';
 import { announce } from './announcer';
 
 export const SENTENCE_PAUSES_MS = [0, 300, 600] as const;

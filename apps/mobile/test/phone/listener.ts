@@ -1,7 +1,7 @@
 import './nativeModules';
 import { dirname } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { createDevicePlayer } from '@/services/player';
+import { createDevicePlayer } from '@/services/playback/player';
 import { testLibrary } from '../../../../tools/testing/library';
 import { disk } from './fileSystem';
 import { phone } from './phone';

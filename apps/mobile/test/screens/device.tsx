@@ -29,8 +29,8 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: jest.fn(),
 }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
-jest.mock('@/services/share', () => ({ onSharedFiles: jest.fn(() => () => {}) }));
-jest.mock('@/services/wifi', () => ({ startWifiImport: jest.fn(() => () => {}) }));
+jest.mock('@/services/incoming/share', () => ({ onSharedFiles: jest.fn(() => () => {}) }));
+jest.mock('@/services/wifi/wifiImport', () => ({ startWifiImport: jest.fn(() => () => {}) }));
 
 const PATIENCE = { timeout: 20_000 };
 const CONTROL_ROLES = ['button', 'switch', 'adjustable'];

@@ -7,12 +7,12 @@ import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { i18n } from '@/i18n';
 import { WifiImportScreen } from '@/screens/WifiImportScreen';
-import { startWifiImport } from '@/services/wifi';
+import { startWifiImport } from '@/services/wifi/wifiImport';
 import { useAnnouncer } from '@/stores/announcer';
 
 const mockSay = jest.fn();
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock('@/services/wifi', () => ({ startWifiImport: jest.fn() }));
+jest.mock('@/services/wifi/wifiImport', () => ({ startWifiImport: jest.fn() }));
 jest.mock('@/stores/engine', () => ({ getPlayer: () => ({ say: mockSay }) }));
 jest.mock('@/stores/imports', () => ({}));
 jest.mock('@/stores/player', () => ({}));

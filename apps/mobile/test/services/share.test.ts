@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { openLibrary } from '@daisy/library';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { onSharedFiles } from '@/services/share';
+import { onSharedFiles } from '@/services/incoming/share';
 import { nodePorts } from '../../../../tools/node/ports';
 
 const phone = vi.hoisted(() => ({

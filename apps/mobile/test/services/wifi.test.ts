@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { startWifiImport } from '@/services/wifi';
-import { serve } from '@/services/wifiServer';
+import { startWifiImport } from '@/services/wifi/wifiImport';
+import { serve } from '@/services/wifi/server';
 
 const { phone, bridge } = vi.hoisted(() => ({
   phone: {},
@@ -10,7 +10,7 @@ const { phone, bridge } = vi.hoisted(() => ({
 vi.mock('react-native-http-bridge-refurbished', () => bridge);
 vi.mock('expo', () => ({ uuid: { v4: () => 'uuid' } }));
 vi.mock('react-native', () => ({ AppState: { addEventListener: () => ({ remove() {} }) } }));
-vi.mock('@/services/wifiStore', () => ({
+vi.mock('@/services/wifi/uploadStore', () => ({
   uploadStore: { create: () => 'incoming/1', append: async () => 1, remove() {}, freeBytes: () => 2 ** 30 },
 }));
 vi.mock('expo-network', () => ({

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusScopeContext, useFocusScope } from '@/hooks/useFocusScope';
 import { themed } from '@/hooks/useTheme';
-import { gestureProps } from '@/services/screenReader';
+import { gestureProps } from '@/services/accessibility/screenReader';
 import { closeDialog, useDialogs, type Dialog } from '@/stores/dialogs';
 import { togglePlaying } from '@/stores/player';
 import { COLUMN, RADIUS, SPACE } from '@/utils/theme';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { TextInputProps } from 'react-native';
 import { describeError } from '@/i18n/describe';
-import { tellScreenReader } from '@/services/screenReader';
+import { tellScreenReader } from '@/services/accessibility/screenReader';
 import { announce, noteSceneChange } from '@/stores/announcer';
 import type { Prompt } from '@/stores/dialogs';
 import { Button } from '../Button';

@@ -8,7 +8,7 @@ import { Words } from '@/components/Words';
 import { themed } from '@/hooks/useTheme';
 import { describePage } from '@/i18n/describePlace';
 import { listOf } from '@/i18n/quantities';
-import { SCROLL_AREA_PROPS } from '@/services/screenReader';
+import { SCROLL_AREA_PROPS } from '@/services/accessibility/screenReader';
 import { usePlayer } from '@/stores/player';
 import { RADIUS, SPACE } from '@/utils/theme';
 import { modeSwitch } from './menus';

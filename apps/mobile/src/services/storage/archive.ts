@@ -1,7 +1,7 @@
 import type { Archive } from '@daisy/library';
 import { Platform } from 'react-native';
 import { cancel, listContents, subscribe, unzip } from 'react-native-zip-archive';
-import { fileAt, folderAt } from './storage';
+import { fileAt, folderAt } from './paths';
 
 /** The library takes `file://` off an address, but leaves its escapes in. */
 const nativePath = ({ uri }: { uri: string }) => decodeURIComponent(uri);

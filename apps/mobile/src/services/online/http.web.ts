@@ -1,5 +1,5 @@
 import type { Device, FileRequest } from '@daisy/daisy-online';
-import { fileHandleAt } from './storage.web';
+import { fileHandleAt } from '../storage/paths.web';
 
 /** A service must allow this page's origin, and few do. */
 export const REACHES_ANY_SERVICE = false;

@@ -1,6 +1,6 @@
 import type { FileEntry } from '@daisy/formats';
 import type { Files } from '@daisy/library';
-import { fileHandleAt, folderHandleAt } from './storage.web';
+import { fileHandleAt, folderHandleAt } from './paths.web';
 
 /** Null for an entry that is absent or of the other kind. */
 function ifPresent<Result>(attempt: Promise<Result>): Promise<Result | null> {

@@ -1,4 +1,4 @@
-import type { WifiImportOptions } from './wifiTypes';
+import type { WifiImportOptions } from './types';
 
 /** A page cannot run a server. */
 export function startWifiImport({ onStatus }: WifiImportOptions): () => void {

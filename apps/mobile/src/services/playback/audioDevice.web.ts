@@ -1,7 +1,7 @@
 import type { Direction } from '@daisy/book';
 import type { AudioMetadata, AudioPlayer } from 'expo-audio';
 import { silentWav } from './silence';
-import { fileHandleAt } from './storage.web';
+import { fileHandleAt } from '../storage/paths.web';
 
 /** A browser reports the time only four times a second, so polling makes the ticks. */
 export const POLL_MS = 25;

@@ -1,7 +1,7 @@
 import type { Device, FileRequest } from '@daisy/daisy-online';
 import { fetch } from 'expo/fetch';
 import { File } from 'expo-file-system';
-import { fileAt, makeParentOf } from './storage';
+import { fileAt, makeParentOf } from '../storage/paths';
 
 export const REACHES_ANY_SERVICE: boolean = true;
 

@@ -2,7 +2,7 @@ import type { Direction } from '@daisy/book';
 import { setAudioModeAsync, type AudioMetadata, type AudioPlayer, type AudioStatus } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { silentWav } from './silence';
-import { fileAt } from './storage';
+import { fileAt } from '../storage/paths';
 
 // What the audio service does differently on a phone and in a browser.
 

@@ -1,7 +1,7 @@
 import type { FileEntry } from '@daisy/formats';
 import type { Files } from '@daisy/library';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { fileAt, folderAt, makeParentOf } from './storage';
+import { fileAt, folderAt, makeParentOf } from './paths';
 
 /** `exists` is false for an entry of the other kind. */
 function entryAt(path: string): File | Directory | null {

@@ -2,7 +2,7 @@ import { BookError } from '@daisy/book';
 import { openLibrary, type Library, type LibraryPorts } from '@daisy/library';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { openArchive } from './archive';
-import { characterMap } from './characterMaps';
+import { characterMap } from '../assets/characterMaps';
 import { files } from './files';
 import { isSoleInstance } from './soleInstance';
 

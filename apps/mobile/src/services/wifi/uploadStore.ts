@@ -1,7 +1,7 @@
 import { INCOMING_FOLDER, newId } from '@daisy/library';
 import type { UploadStore } from '@daisy/wifi-import';
 import { Paths } from 'expo-file-system';
-import { fileAt } from './storage';
+import { fileAt } from '../storage/paths';
 
 export const uploadStore: UploadStore = {
   create() {

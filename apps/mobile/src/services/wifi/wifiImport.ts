@@ -1,9 +1,9 @@
 import { createReceiver, type Receiver } from '@daisy/wifi-import';
 import { uuid } from 'expo';
 import { watchWifiAddress } from './network';
-import { serve, type Server } from './wifiServer';
-import { uploadStore } from './wifiStore';
-import type { WifiImportOptions } from './wifiTypes';
+import { serve, type Server } from './server';
+import { uploadStore } from './uploadStore';
+import type { WifiImportOptions } from './types';
 
 /** Lasts as long as the app runs, so that a page left open still works when the listener comes back to the screen. */
 let token: string | undefined;

@@ -1,4 +1,4 @@
-import { moveFocus, SETTLE_MS, type FocusTarget } from '@/services/screenReader';
+import { moveFocus, SETTLE_MS, type FocusTarget } from '@/services/accessibility/screenReader';
 
 /**
  * Decides where focus goes on one screen: to the control that was last pressed there,

@@ -1,6 +1,6 @@
 import type { Archive } from '@daisy/library';
 import { decodeEntryName } from './entryName';
-import { fileHandleAt } from './storage.web';
+import { fileHandleAt } from './paths.web';
 
 /** Most of the time that a small file takes is waiting. */
 const FILES_AT_ONCE = 8;
