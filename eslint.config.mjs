@@ -14,6 +14,30 @@ const ARROWS = {
 
 const NATIVE_MODULES = ['expo-*', 'react-native-zip-archive', 'react-native-http-bridge-*', '@react-native-async-*/*'];
 
+const INTERFACE = ['screens', 'components', 'hooks', 'navigation'];
+
+/** Each folder of the app, and the folders above it, which it may not import. */
+const ABOVE = {
+  ...Object.fromEntries(INTERFACE.map((folder) => [folder, []])),
+  actions: ['screens', 'components', 'hooks', 'navigation/Screens'],
+  // A flow that shows a dialog is an action.
+  stores: [...INTERFACE, 'actions', '(stores/)?dialogs'],
+  services: [...INTERFACE, 'actions', 'stores'],
+  i18n: [...INTERFACE, 'actions', 'stores', 'services'],
+  utils: [...INTERFACE, 'actions', 'stores', 'services'],
+};
+
+const ONLY_SERVICES = { group: [...NATIVE_MODULES, '!expo-status-bar'], message: 'Only services call native modules.' };
+
+const appRules = Object.entries(ABOVE).map(([folder, above]) => {
+  const upwards = above.map((other) => ({
+    regex: `^(@/|(\\.\\.?/)+)${other}(/|$)`,
+    message: `Not allowed in ${folder}.`,
+  }));
+  const patterns = folder === 'services' ? upwards : [...upwards, ONLY_SERVICES];
+  return { files: [`apps/mobile/src/${folder}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
+});
+
 const packageRules = Object.entries(ARROWS).map(([name, allowed]) => ({
   files: [`packages/${name}/src/**`],
   rules: {
@@ -53,16 +77,6 @@ export default defineConfig([
     },
   },
   ...packageRules,
-  {
-    files: ['apps/mobile/src/**'],
-    ignores: ['apps/mobile/src/services/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [{ group: [...NATIVE_MODULES, '!expo-status-bar'], message: 'Only services call native modules.' }],
-        },
-      ],
-    },
-  },
+  { files: ['apps/mobile/src/*'], rules: { 'no-restricted-imports': ['error', { patterns: [ONLY_SERVICES] }] } },
+  ...appRules,
 ]);

@@ -1,8 +1,8 @@
 import { themed } from '@/hooks/useTheme';
 import { useTextScale } from '@/services/accessibility/textSize';
-import { LARGE_TEXT, RADIUS, SPACE } from '@/utils/theme';
+import { LARGE_TEXT, RADIUS, SPACE, type IconName } from '@/utils/theme';
 import { Control, type ControlProps } from './Control';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Words } from './Words';
 
 const INK = { primary: 'onAccent', secondary: 'accent', destructive: 'error' } as const;

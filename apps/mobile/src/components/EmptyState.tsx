@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themed } from '@/hooks/useTheme';
-import { SPACE } from '@/utils/theme';
+import { SPACE, type IconName } from '@/utils/theme';
 import { Heading } from './Heading';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface Props {
   icon: IconName;

@@ -1,10 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { usePalette } from '@/hooks/useTheme';
-import type { Palette } from '@/utils/theme';
-
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+import type { IconName, Palette } from '@/utils/theme';
 
 interface Props {
   name: IconName;

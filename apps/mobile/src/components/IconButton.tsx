@@ -1,7 +1,7 @@
 import { themed } from '@/hooks/useTheme';
-import { RADIUS, TARGET } from '@/utils/theme';
+import { RADIUS, TARGET, type IconName } from '@/utils/theme';
 import { Control, type ControlProps } from './Control';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface Props extends ControlProps {
   icon: IconName;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { togglePlaying, usePlayer } from '@/stores/player';
+import { togglePlaying } from '@/actions/player';
+import { usePlayer } from '@/stores/player';
 import { IconButton } from './IconButton';
 
 interface Props {

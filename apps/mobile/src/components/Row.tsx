@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { themed } from '@/hooks/useTheme';
 import { useTextScale } from '@/services/accessibility/textSize';
-import { LARGE_TEXT, RADIUS, SPACE } from '@/utils/theme';
+import { LARGE_TEXT, RADIUS, SPACE, type IconName } from '@/utils/theme';
 import { Control, type ControlProps } from './Control';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Words } from './Words';
 
 interface Props extends ControlProps {

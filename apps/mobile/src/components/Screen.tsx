@@ -2,11 +2,11 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { togglePlaying } from '@/actions/player';
 import { FocusScopeContext, useFocusScope } from '@/hooks/useFocusScope';
 import { themed } from '@/hooks/useTheme';
 import { gestureProps } from '@/services/accessibility/screenReader';
 import { useDialogs } from '@/stores/dialogs';
-import { togglePlaying } from '@/stores/player';
 import { COLUMN, SPACE } from '@/utils/theme';
 import { StatusLine } from './StatusLine';
 

@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
-import type { FocusTarget } from '@/services/accessibility/screenReader';
 import { FocusScope } from '@/services/accessibility/focusScope';
+import type { FocusTarget } from '@/services/accessibility/screenReader';
 
 export const FocusScopeContext = createContext<FocusScope | null>(null);
 

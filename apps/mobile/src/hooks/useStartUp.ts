@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
+import { confirmCopy, importShared } from '@/actions/imports';
+import { watchPlayer } from '@/actions/player';
 import { describeError } from '@/i18n/describe';
-import { hideSplash } from '@/services/system/launch';
 import { onSharedFiles } from '@/services/incoming/share';
+import { hideSplash } from '@/services/system/launch';
 import { attempt, watchScreenReader } from '@/stores/announcer';
 import { openBooks } from '@/stores/books';
-import { importShared, watchImports } from '@/stores/imports';
-import { watchPlayer } from '@/stores/player';
+import { watchImports } from '@/stores/imports';
 import { useSettings } from '@/stores/settings';
 
 type StartUp = { state: 'starting' | 'ready' } | { state: 'failed'; reason: string };
@@ -15,7 +16,7 @@ export function useStartUp(): StartUp & { retry(): void } {
   const [startUp, setStartUp] = useState<StartUp>({ state: 'starting' });
 
   const start = useCallback(() => {
-    void Promise.all([openBooks(), useSettings.persist.rehydrate()])
+    void Promise.all([openBooks({ confirmCopy }), useSettings.persist.rehydrate()])
       .then(
         () => setStartUp({ state: 'ready' }),
         (error: unknown) => setStartUp({ state: 'failed', reason: describeError(error) }),

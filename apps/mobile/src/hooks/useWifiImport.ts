@@ -2,6 +2,7 @@ import { LIMITS } from '@daisy/book';
 import type { Upload } from '@daisy/wifi-import';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { importFiles } from '@/actions/imports';
 import { t } from '@/i18n';
 import {
   describeOutcome,
@@ -12,10 +13,9 @@ import {
   spokenAddress,
 } from '@/i18n/describeWifi';
 import { startWifiImport } from '@/services/wifi/wifiImport';
-import { WIFI_PORT, type WifiStatus } from '@/services/wifi/types';
 import { announce, announceAloud } from '@/stores/announcer';
-import { importFiles } from '@/stores/imports';
 import { PALETTES } from '@/utils/theme';
+import { WIFI_PORT, type WifiStatus } from '@/utils/wifiStatus';
 
 function announceStatus(status: WifiStatus, isFirst: boolean): void {
   if (status.state === 'serving') {

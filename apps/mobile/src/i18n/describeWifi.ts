@@ -1,7 +1,7 @@
 import { LIMITS } from '@daisy/book';
 import type { ImportJob } from '@daisy/library';
 import { IDLE_MINUTES, type ImportOutcome, type PageWords, type UploadProblem } from '@daisy/wifi-import';
-import { WIFI_PORT, type WifiAddress, type WifiStop } from '@/services/wifi/types';
+import { WIFI_PORT, type WifiAddress, type WifiStop } from '@/utils/wifiStatus';
 import { t } from '.';
 import { describeJob } from './describe';
 import { shownSize } from './quantities';

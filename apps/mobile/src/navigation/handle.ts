@@ -1,17 +1,5 @@
-import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
-import { noteSceneChange } from '@/stores/announcer';
-import { changeSettings } from '@/stores/settings';
+import { createNavigationContainerRef } from '@react-navigation/native';
 import type { Routes } from './routes';
 
 /** For moves that no screen starts. */
 export const navigationHandle = createNavigationContainerRef<Routes>();
-
-/** Shows the local books. With `onlyFrom`, a listener who has since gone to another screen is left there. */
-export function showLibrary({ onlyFrom }: { onlyFrom?: keyof Routes } = {}): void {
-  const current = navigationHandle.isReady() ? navigationHandle.getCurrentRoute()?.name : 'Library';
-  if (onlyFrom && current !== onlyFrom) return;
-  changeSettings({ libraryView: 'local' });
-  if (current === 'Library') return;
-  noteSceneChange();
-  navigationHandle.dispatch(StackActions.popToTop());
-}

@@ -2,6 +2,7 @@ import { lengthOf } from '@daisy/book';
 import type { BookDetails } from '@daisy/library';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { askToDeleteBook } from '@/actions/deleteBook';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Fact } from '@/components/Fact';
@@ -19,7 +20,6 @@ import { shownSize, spokenTime } from '@/i18n/quantities';
 import type { ScreenProps } from '@/navigation/routes';
 import { attempt } from '@/stores/announcer';
 import { getLibrary } from '@/stores/books';
-import { askToDeleteBook } from '@/stores/deleteBook';
 
 /** In the order shown. A fact that the book lacks is left out. */
 function factsOf(book: BookDetails) {

@@ -1,6 +1,8 @@
 import type { ListedBookmark } from '@daisy/library';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { askToAddBookmark, askToDeleteBookmark, askToRenameBookmark } from '@/actions/bookmarks';
+import { jumpAndReturn } from '@/actions/player';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -13,9 +15,8 @@ import { describePage, describePosition } from '@/i18n/describePlace';
 import { listOf } from '@/i18n/quantities';
 import type { ScreenProps } from '@/navigation/routes';
 import { attempt } from '@/stores/announcer';
-import { askToAddBookmark, askToDeleteBookmark, askToRenameBookmark } from '@/stores/bookmarks';
 import { getLibrary } from '@/stores/books';
-import { jumpAndReturn, usePlayer, withPlayerState } from '@/stores/player';
+import { usePlayer, withPlayerState } from '@/stores/player';
 
 export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>) {
   const { t } = useTranslation();

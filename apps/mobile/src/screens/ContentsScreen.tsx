@@ -2,6 +2,7 @@ import type { Heading } from '@daisy/book';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type FlatList } from 'react-native';
+import { jumpAndReturn } from '@/actions/player';
 import { Control } from '@/components/Control';
 import { EmptyState } from '@/components/EmptyState';
 import { Pending } from '@/components/Pending';
@@ -14,7 +15,7 @@ import { describePage } from '@/i18n/describePlace';
 import { listOf } from '@/i18n/quantities';
 import type { ScreenProps } from '@/navigation/routes';
 import { useTextScale } from '@/services/accessibility/textSize';
-import { jumpAndReturn, loadHeadings, usePlayer } from '@/stores/player';
+import { loadHeadings, usePlayer } from '@/stores/player';
 import { estimateLines, stackRows } from '@/utils/rowLayout';
 import { COLUMN, RADIUS, SPACE, TARGET, TYPE } from '@/utils/theme';
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { importPicked } from '@/actions/imports';
 import { Fact } from '@/components/Fact';
 import { Group } from '@/components/Group';
 import { ImportProgress } from '@/components/ImportProgress';
@@ -9,7 +10,7 @@ import { Words } from '@/components/Words';
 import { describeJob } from '@/i18n/describe';
 import type { ScreenProps } from '@/navigation/routes';
 import { attempt } from '@/stores/announcer';
-import { importPicked, useImports } from '@/stores/imports';
+import { useImports } from '@/stores/imports';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { speedSteps } from '@daisy/playback';
 import { useTranslation } from 'react-i18next';
 import { choiceProps } from '@/components/choice';
 import { Group } from '@/components/Group';
-import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Scroller } from '@/components/Scroller';
@@ -13,6 +12,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { APP_VERSION } from '@/services/system/launch';
 import { loadVoices } from '@/stores/engine';
 import { changeSettings, SENTENCE_PAUSES_MS, useSettings, type AppSettings } from '@/stores/settings';
+import type { IconName } from '@/utils/theme';
 
 type KeysOf<Value> = { [Key in keyof AppSettings]: AppSettings[Key] extends Value ? Key : never }[keyof AppSettings];
 

@@ -14,9 +14,9 @@ import { themed } from '@/hooks/useTheme';
 import { useWifiImport } from '@/hooks/useWifiImport';
 import { describeStop, shownAddress, spokenAddress } from '@/i18n/describeWifi';
 import { copyText } from '@/services/system/clipboard';
-import type { WifiAddress, WifiStop } from '@/services/wifi/types';
 import { announce, announceAloud, attempt } from '@/stores/announcer';
 import { RADIUS, SPACE } from '@/utils/theme';
+import type { WifiAddress, WifiStop } from '@/utils/wifiStatus';
 
 const UPLOAD_INK = { receiving: 'text', importing: 'text', done: 'success', failed: 'error' } as const;
 

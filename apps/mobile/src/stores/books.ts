@@ -1,8 +1,6 @@
-import type { Library, ListedBook } from '@daisy/library';
+import type { Library, LibraryPorts, ListedBook } from '@daisy/library';
 import { create } from 'zustand';
-import { t } from '@/i18n';
 import { openDeviceLibrary } from '@/services/storage/library';
-import { confirm } from './dialogs';
 
 /** Enough to fill a screen while the rest load. */
 const FIRST_ROWS = 12;
@@ -11,16 +9,8 @@ let library: Library | undefined;
 
 export const useBooks = create<{ books: ListedBook[] }>(() => ({ books: [] }));
 
-function confirmCopy(name: string): Promise<boolean> {
-  return confirm({
-    title: t('imports.copyTitle'),
-    message: t('imports.copyMessage', { name }),
-    action: { label: t('imports.copy'), hint: t('imports.copyHint') },
-  });
-}
-
-export async function openBooks(): Promise<void> {
-  library ??= await openDeviceLibrary({ confirmCopy });
+export async function openBooks(questions: Pick<LibraryPorts, 'confirmCopy'>): Promise<void> {
+  library ??= await openDeviceLibrary(questions);
   useBooks.setState({ books: await library.listBooks(FIRST_ROWS) });
 }
 

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/utils/theme';
 import { noteSceneChange } from './announcer';
 
 export interface MenuItem {

@@ -1,14 +1,11 @@
 import { hasCode, OnlineError, ServiceSession } from '@daisy/daisy-online';
 import { newId, type OnlineService } from '@daisy/library';
 import { create } from 'zustand';
-import { t } from '@/i18n';
 import { HTTP } from '@/services/online/http';
-import { APP_VERSION } from '@/services/system/launch';
 import { passwords } from '@/services/online/passwords';
+import { APP_VERSION } from '@/services/system/launch';
 import type { ServiceFields } from '@/utils/serviceForm';
-import { announce } from './announcer';
 import { getLibrary } from './books';
-import { confirm } from './dialogs';
 import { changeSettings } from './settings';
 
 /** Null until they have loaded. */
@@ -83,13 +80,9 @@ export function testLogOn(service: OnlineService): Promise<void> {
   return withService(service, (session) => session.run(async () => {}));
 }
 
-export async function askToDeleteService({ id, name, passwordRef }: OnlineService): Promise<void> {
-  const action = { label: t('common.delete'), hint: t('online.deleteHint'), destructive: true };
-  if (!(await confirm({ title: t('online.deleteTitle', { name }), message: t('online.deleteMessage'), action })))
-    return;
+export async function removeService({ id, passwordRef }: OnlineService): Promise<void> {
   current = null;
   await passwords.remove(passwordRef);
   await getLibrary().online.removeService(id);
   await loadServices();
-  announce(t('online.deleted', { name }));
 }

@@ -1,17 +1,7 @@
-import {
-  positionOf,
-  unitsFor,
-  type BookIndex,
-  type BookSettings,
-  type Heading,
-  type NavigationUnit,
-  type Position,
-} from '@daisy/book';
-import type { Notice, PlayerOptions, PlayerState } from '@daisy/playback';
-import { AppState } from 'react-native';
+import { unitsFor, type BookIndex, type BookSettings, type Heading, type NavigationUnit } from '@daisy/book';
+import type { PlayerOptions, PlayerState } from '@daisy/playback';
 import { create } from 'zustand';
-import { describeNotice } from '@/i18n/describePlace';
-import { announce, attempt, clearAnnouncement, noteSceneChange } from './announcer';
+import { attempt } from './announcer';
 import { getLibrary } from './books';
 import { getPlayer } from './engine';
 import { useSettings, type AppSettings } from './settings';
@@ -99,43 +89,4 @@ export function withPlayerState(command: (now: PlayerState) => void): () => void
 export async function loadHeadings(): Promise<Heading[]> {
   const { now, opened } = usePlayer.getState();
   return (now && opened[now.book.id]?.index.headings()) ?? [];
-}
-
-/** For a row of a list that the Player opened. */
-export function jumpAndReturn(row: Position, navigation: { goBack(): void }): void {
-  noteSceneChange();
-  navigation.goBack();
-  attempt(getPlayer().jumpTo(positionOf(row)));
-}
-
-export function togglePlaying(): void {
-  const player = getPlayer();
-  if (player.getState()?.playing) return player.pause();
-  clearAnnouncement();
-  player.play();
-}
-
-function tell(notice: Notice): void {
-  const now = getPlayer().getState();
-  if (notice.type === 'audio-missing' && notice.outcome === 'stopped') {
-    usePlayer.setState({ gapAtMs: now?.position.bookMs ?? null });
-  }
-  const text = describeNotice(notice, now);
-  // After quick presses only the last landing is worth hearing.
-  if (text) announce(text, { interrupt: notice.type === 'landed' && notice.unit !== null });
-}
-
-/** Ties the player to the stores and to the app's life. */
-export function watchPlayer(): () => void {
-  const player = getPlayer();
-  const appState = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') attempt(player.save());
-  });
-  const stops = [
-    player.subscribe((now) => usePlayer.setState({ now })),
-    player.onNotice(tell),
-    useSettings.subscribe(() => player.configure(currentOptions())),
-    () => appState.remove(),
-  ];
-  return () => stops.forEach((stop) => stop());
 }

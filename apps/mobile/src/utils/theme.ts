@@ -1,3 +1,5 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
+
 const light = {
   background: '#FFFFFF',
   surface: '#F3F4F6',
@@ -45,3 +47,5 @@ export const COLUMN = { width: '100%', maxWidth: 600, alignSelf: 'center' } as c
 
 /** Above this text scale, ornaments give their room to the words. */
 export const LARGE_TEXT = 1.3;
+
+export type IconName = keyof typeof Ionicons.glyphMap;

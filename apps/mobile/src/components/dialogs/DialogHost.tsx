@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { togglePlaying } from '@/actions/player';
 import { FocusScopeContext, useFocusScope } from '@/hooks/useFocusScope';
 import { themed } from '@/hooks/useTheme';
 import { gestureProps } from '@/services/accessibility/screenReader';
 import { closeDialog, useDialogs, type Dialog } from '@/stores/dialogs';
-import { togglePlaying } from '@/stores/player';
 import { COLUMN, RADIUS, SPACE } from '@/utils/theme';
 import { Button } from '../Button';
 import { Heading } from '../Heading';

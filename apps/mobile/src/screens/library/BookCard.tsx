@@ -1,13 +1,13 @@
 import type { ListedBook } from '@daisy/library';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { askToDeleteBook } from '@/actions/deleteBook';
 import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Words } from '@/components/Words';
 import { describePercent } from '@/i18n/describePlace';
 import { listOf } from '@/i18n/quantities';
 import { attempt } from '@/stores/announcer';
-import { askToDeleteBook } from '@/stores/deleteBook';
 
 export function BookCard({ book, autoFocus }: { book: ListedBook; autoFocus: boolean }) {
   const { t } = useTranslation();

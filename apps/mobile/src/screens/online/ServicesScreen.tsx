@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { askToDeleteService } from '@/actions/deleteService';
 import { Card } from '@/components/Card';
 import { Pending } from '@/components/Pending';
 import { Screen } from '@/components/Screen';
@@ -8,7 +9,7 @@ import { useLoaded } from '@/hooks/useLoaded';
 import { listOf } from '@/i18n/quantities';
 import type { ScreenProps } from '@/navigation/routes';
 import { attempt } from '@/stores/announcer';
-import { askToDeleteService, loadServices, useServices } from '@/stores/onlineServices';
+import { loadServices, useServices } from '@/stores/onlineServices';
 import { AddServiceButton, NoServices } from './NoServices';
 import { Notice } from './Notice';
 

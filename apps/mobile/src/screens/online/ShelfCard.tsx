@@ -1,12 +1,13 @@
 import type { OnlineService } from '@daisy/library';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { askToReturn, downloadRow } from '@/actions/shelf';
 import { Card } from '@/components/Card';
 import { Words } from '@/components/Words';
 import { listOf } from '@/i18n/quantities';
 import { attempt } from '@/stores/announcer';
 import { getLibrary } from '@/stores/books';
-import { askToReturn, downloadRow, useShelf, type ShelfRow } from '@/stores/shelf';
+import { useShelf, type ShelfRow } from '@/stores/shelf';
 
 export function ShelfCard({ service, row }: { service: OnlineService; row: ShelfRow }) {
   const { t } = useTranslation();

@@ -2,6 +2,10 @@ import { unitsFor, type Book, type Direction, type Mode } from '@daisy/book';
 import { speedSteps } from '@daisy/playback';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { addBookmark } from '@/actions/bookmarks';
+import { startMinuteCounter } from '@/actions/minuteCounter';
+import { minuteJumpLabel, showMinuteJumps, showMoreMenu, showSleepTimer } from '@/actions/playerMenus';
+import { announceSpeed, setSpeed, toggleFavourite, useSpeed } from '@/actions/speed';
 import { Button } from '@/components/Button';
 import { choiceProps } from '@/components/choice';
 import { IconButton } from '@/components/IconButton';
@@ -9,13 +13,9 @@ import { PlayButton } from '@/components/PlayButton';
 import { themed } from '@/hooks/useTheme';
 import { describeSpeed, describeUnit } from '@/i18n/describePlace';
 import { attempt } from '@/stores/announcer';
-import { addBookmark } from '@/stores/bookmarks';
 import { getPlayer } from '@/stores/engine';
-import { startMinuteCounter } from '@/stores/minuteCounter';
 import { changeBookSettings, selectUnit, usePlayer, withPlayerState } from '@/stores/player';
-import { announceSpeed, setSpeed, toggleFavourite, useSpeed } from '@/stores/speed';
 import { RADIUS, SPACE } from '@/utils/theme';
-import { minuteJumpLabel, showMinuteJumps, showMoreMenu, showSleepTimer } from './menus';
 
 /** The largest text scale at which the longest value fits its pill on one line, on a 320 point screen. */
 const MAX_SCALE = 1.8;

@@ -1,6 +1,7 @@
 import type { Book, Mode } from '@daisy/book';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { modeSwitch } from '@/actions/playerMenus';
 import { BookTile } from '@/components/BookTile';
 import { Button } from '@/components/Button';
 import { Scroller } from '@/components/Scroller';
@@ -11,7 +12,6 @@ import { listOf } from '@/i18n/quantities';
 import { SCROLL_AREA_PROPS } from '@/services/accessibility/screenReader';
 import { usePlayer } from '@/stores/player';
 import { RADIUS, SPACE } from '@/utils/theme';
-import { modeSwitch } from './menus';
 
 /** Below this window height the tile would push the words out of sight. */
 const TILE_FROM_HEIGHT = 760;

@@ -3,6 +3,7 @@ import type { PlayerState } from '@daisy/playback';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { askForPage, sayWhereAmI } from '@/actions/playerMenus';
 import { Control } from '@/components/Control';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Words } from '@/components/Words';
@@ -11,7 +12,6 @@ import { describePage, describePosition, describeProgress } from '@/i18n/describ
 import { shownTime } from '@/i18n/quantities';
 import { usePlayer } from '@/stores/player';
 import { SPACE, TARGET } from '@/utils/theme';
-import { askForPage, sayWhereAmI } from './menus';
 
 const MAX_SCALE = 2;
 

@@ -1,9 +1,9 @@
 import { toggleFavouriteSpeed } from '@daisy/playback';
 import { t } from '@/i18n';
 import { describeSpeed } from '@/i18n/describePlace';
-import { announce } from './announcer';
-import { changeBookSettings, currentOptions, selectBookSettings, usePlayer } from './player';
-import { changeSettings, useSettings } from './settings';
+import { announce } from '@/stores/announcer';
+import { changeBookSettings, currentOptions, selectBookSettings, usePlayer } from '@/stores/player';
+import { changeSettings, useSettings } from '@/stores/settings';
 
 // The Speed control sets the book's audio speed or, in text mode, the speech rate.
 

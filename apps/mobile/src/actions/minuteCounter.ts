@@ -1,8 +1,8 @@
 import type { Direction } from '@daisy/book';
 import { MINUTE_STEPS } from '@daisy/playback';
 import { t } from '@/i18n';
-import { announceAloud, attempt } from './announcer';
-import { getPlayer } from './engine';
+import { announceAloud, attempt } from '@/stores/announcer';
+import { getPlayer } from '@/stores/engine';
 
 const FIRST_STEP_MS = 500;
 const STEP_MS = 1000;

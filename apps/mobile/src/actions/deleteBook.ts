@@ -1,10 +1,10 @@
 import { t } from '@/i18n';
 import { wholePercent } from '@/i18n/quantities';
-import { showLibrary } from '@/navigation/handle';
-import { announce } from './announcer';
-import { getLibrary, refreshBooks } from './books';
-import { confirm } from './dialogs';
-import { closeIfOpen } from './player';
+import { announce } from '@/stores/announcer';
+import { getLibrary, refreshBooks } from '@/stores/books';
+import { confirm } from '@/stores/dialogs';
+import { closeIfOpen } from '@/stores/player';
+import { showLibrary } from './navigation';
 
 export async function askToDeleteBook(bookId: string): Promise<void> {
   const book = await getLibrary().details(bookId);

@@ -1,9 +1,9 @@
 import type { Bookmark } from '@daisy/book';
 import type { PlayerState } from '@daisy/playback';
 import { t } from '@/i18n';
-import { announce } from './announcer';
-import { getLibrary } from './books';
-import { confirm, showDialog } from './dialogs';
+import { announce } from '@/stores/announcer';
+import { getLibrary } from '@/stores/books';
+import { confirm, showDialog } from '@/stores/dialogs';
 
 const labelField = () => ({ label: t('player.bookmarks.label'), hint: t('player.bookmarks.labelHint') });
 const saveButton = () => ({ label: t('common.save'), hint: t('player.bookmarks.saveHint') });
