@@ -4,12 +4,13 @@ import { defineConfig } from 'eslint/config';
 
 /** Each package, and the packages that it may import. */
 const ARROWS = {
+  support: [],
   book: [],
-  formats: ['book'],
-  library: ['book', 'formats'],
-  playback: ['book'],
-  'daisy-online': [],
-  'wifi-import': [],
+  formats: ['support', 'book'],
+  library: ['support', 'book', 'formats'],
+  playback: ['support', 'book'],
+  'daisy-online': ['support'],
+  'wifi-import': ['support'],
 };
 
 const NATIVE_MODULES = ['expo-*', 'react-native-zip-archive', 'react-native-http-bridge-*', '@react-native-async-*/*'];
@@ -74,6 +75,14 @@ export default defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `CatchClause[param=null], CallExpression[callee.property.name='catch'] > :function[params.length=0],
+            CallExpression[callee.property.name='then'] > :function:nth-child(2)[params.length=0]`,
+          message: 'Keep the cause: pass it on, or report it.',
+        },
+      ],
     },
   },
   ...packageRules,

@@ -9,6 +9,8 @@ export default defineConfig(({ mode }) => ({
   test: {
     include: mode === 'corpus' ? [CORPUS] : ['{packages,tools,apps}/**/*.test.ts'],
     exclude: ['**/node_modules/**', '.cache/**', ...(mode === 'corpus' ? [] : [CORPUS])],
+    // Many tests provoke a failure, which the app logs.
+    silent: 'passed-only',
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

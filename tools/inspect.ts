@@ -49,7 +49,6 @@ async function inspect(file: string, full: boolean): Promise<void> {
       }
       if (!error) continue;
       console.log(JSON.stringify({ file, ok: false, error: error.code, message: describeError(error) }));
-      if (error.cause) console.error(`${file}: ${String(error.cause)}`);
       process.exitCode = 1;
     }
   } finally {

@@ -1,12 +1,9 @@
+import { unescaped } from '@daisy/support';
 import { OnlineError } from './errors';
 
 export function parseAddress(address: string, base?: string): URL | null {
-  try {
-    const url = new URL(address, base);
-    return url.protocol === 'https:' || url.protocol === 'http:' ? url : null;
-  } catch {
-    return null;
-  }
+  const url = URL.canParse(address, base) ? new URL(address, base) : null;
+  return url?.protocol === 'https:' || url?.protocol === 'http:' ? url : null;
 }
 
 /** A password is sent, and phones refuse plain HTTP anyway. Loopback never leaves the device. */
@@ -19,14 +16,6 @@ export function secureAddress(address: string, base?: string): URL {
   if (!url) throw new OnlineError('unsupported');
   if (!isSecure(url)) throw new OnlineError('insecure');
   return url;
-}
-
-export function unescaped(text: string): string {
-  try {
-    return decodeURIComponent(text);
-  } catch {
-    return text;
-  }
 }
 
 /** A resource's path inside the book's folder. One that could lead out of it makes the service `unsupported`. */

@@ -1,4 +1,5 @@
-import { localPath, secureAddress, unescaped } from './address';
+import { isDiskFull, report, unescaped } from '@daisy/support';
+import { localPath, secureAddress } from './address';
 import { OnlineError } from './errors';
 import { detailsOf, resourcesOf, resultOf, type Resource } from './replies';
 import type { ServiceSession } from './session';
@@ -30,9 +31,6 @@ export interface Download {
   /** 0 to 1. */
   onProgress(fraction: number): void;
 }
-
-/** Below this much free room, a download that broke off is put down to a full disk. */
-const FULL_BYTES = 4 * 2 ** 20;
 
 /** The service takes these three calls only in this order, and all in one session. */
 async function borrow(
@@ -109,7 +107,8 @@ export async function downloadBook(
   try {
     return await session.run(fetchAll);
   } catch (error) {
-    const full = /quota|ENOSPC|no space/i.test(String(error)) || (await downloader.freeBytes()) < FULL_BYTES;
+    report('Downloading a book', error);
+    const full = isDiskFull(error, await downloader.freeBytes());
     await downloader.remove(folder);
     if (signal.aborted) throw new OnlineError('cancelled');
     throw error instanceof OnlineError ? error : new OnlineError(full ? 'noStorage' : 'downloadFailed');

@@ -1,3 +1,4 @@
+import { createQueue, report } from '@daisy/support';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { parseSetCookie } from 'set-cookie-parser';
 import { secureAddress } from './address';
@@ -24,7 +25,7 @@ export class ServiceSession {
   readonly address: URL;
   private readonly cookies = new Map<string, string>();
   private handshake: Promise<void> | null = null;
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createQueue();
 
   constructor(
     private readonly account: Account,
@@ -64,15 +65,12 @@ export class ServiceSession {
   /** It follows no redirect, which could carry a password or cookie to another host. */
   async request(config: AxiosRequestConfig): Promise<AxiosResponse<string>> {
     const fixed = { maxRedirects: 0, responseType: 'text', validateStatus: null } as const;
-    return axios.request<string>({ timeout: TIMEOUT_MS, ...this.device.http, ...config, ...fixed }).catch(() => {
-      throw new OnlineError('unreachable');
-    });
-  }
-
-  private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.turn.then(task);
-    this.turn = result.catch(() => {});
-    return result;
+    return axios
+      .request<string>({ timeout: TIMEOUT_MS, ...this.device.http, ...config, ...fixed })
+      .catch((error: unknown) => {
+        report('Reaching a service', error);
+        throw new OnlineError('unreachable');
+      });
   }
 
   private async post(operation: Operation, fields: Fields): Promise<Reply> {

@@ -1,5 +1,5 @@
 import { BookError } from '@daisy/book';
-import { NCC_NAME } from './daisy/readDaisy';
+import { NCC_NAME, PROTECTED_FILE } from './daisy/readDaisy';
 import { folderOf, nameOf } from './folder';
 import type { FileEntry } from './source';
 
@@ -60,6 +60,6 @@ export function findBooks(entries: readonly FileEntry[]): string[] {
 
   const books = [...containers, ...nccs.values(), ...packages].sort();
   if (books.length > 0) return books;
-  if (paths.some((path) => /\.(pdtb|ppf|pncx|lkf)$/i.test(path))) throw new BookError('protected');
+  if (paths.some((path) => PROTECTED_FILE.test(path))) throw new BookError('protected');
   throw new BookError(paths.some((path) => /\.(smil|ncx)$/i.test(path)) ? 'damaged' : 'unsupported');
 }

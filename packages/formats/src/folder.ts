@@ -1,4 +1,5 @@
 import { checkLimit } from '@daisy/book';
+import { unescaped } from '@daisy/support';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import type { FileEntry, SourceFiles } from './source';
 
@@ -14,14 +15,6 @@ export function folderOf(path: string): string {
 
 export function nameOf(path: string): string {
   return path.slice(folderOf(path).length);
-}
-
-function unescaped(reference: string): string {
-  try {
-    return decodeURIComponent(reference);
-  } catch {
-    return reference;
-  }
 }
 
 function join(folder: string, reference: string): string {

@@ -74,8 +74,6 @@ export interface OnlineItem {
   contentId: string;
   title: string;
   author: string | null;
-  /** Whether the library holds a copy. */
-  downloaded: boolean;
   fetchedAt: number;
 }
 
@@ -88,6 +86,8 @@ export interface OnlineRecords {
   removeService(id: string): Promise<void>;
   items(serviceId: string): Promise<OnlineItem[]>;
   replaceItems(serviceId: string, items: Pick<OnlineItem, 'contentId' | 'title' | 'author'>[]): Promise<void>;
+  /** The content ids of which the library holds a copy. */
+  downloadedIds(serviceId: string): Promise<Set<string>>;
   copiesOf(serviceId: string, contentId: string): Promise<BookDetails[]>;
 }
 

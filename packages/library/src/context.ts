@@ -1,5 +1,6 @@
 import { BookError, type BookContents } from '@daisy/book';
 import { readBook, READER_VERSION, stage, type FileEntry, type Pace } from '@daisy/formats';
+import { reporting } from '@daisy/support';
 import { createIndex, fillIndex, removeIndex } from './indexRows';
 import type { LibraryPorts } from './ports';
 import { Store } from './store';
@@ -65,7 +66,7 @@ export class Context {
   /** Removes what nothing names any more. What it cannot remove is swept away at the next start. */
   async tidy({ paths = [], indexIds = [] }: { paths?: string[]; indexIds?: number[] }): Promise<void> {
     // Files go first, because a full disk has no room to delete rows.
-    for (const path of paths) await this.ports.files.remove(path).catch(() => {});
-    for (const indexId of indexIds) await removeIndex(this.store, indexId).catch(() => {});
+    for (const path of paths) await this.ports.files.remove(path).catch(reporting('Removing files'));
+    for (const indexId of indexIds) await removeIndex(this.store, indexId).catch(reporting('Removing an index'));
   }
 }

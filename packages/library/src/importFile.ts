@@ -1,11 +1,12 @@
 import { BookError, type Book } from '@daisy/book';
 import { bookRoot, stage, type FileEntry } from '@daisy/formats';
+import { isDiskFull, report, reporting } from '@daisy/support';
 import { INCOMING_FOLDER, type IncomingFile } from './api';
 import { indexedColumns, selectBooks } from './bookRows';
 import { BOOKS_FOLDER, type Context } from './context';
 import type { Files } from './ports';
 import { insertion, newId, type Statement, type Store } from './store';
-import { checkRoom, RESERVE_BYTES, totalSize, unpack } from './unpack';
+import { checkRoom, totalSize, unpack } from './unpack';
 
 /** The share of an import's progress that unpacking takes. */
 const UNPACKING = 0.4;
@@ -24,13 +25,13 @@ async function freeTitle(store: Store, title: string, taken: Set<string>): Promi
   }
 }
 
-/** The unpacking libraries have no code for a full disk, so it is told by the words or by what is left. */
 async function explain(files: Files, failure: unknown, signal: AbortSignal): Promise<BookError> {
   if (signal.aborted) return new BookError('cancelled');
+  report('Importing', failure);
   if (failure instanceof BookError && failure.code !== 'damaged' && failure.code !== 'unreadable') return failure;
   const cause = failure instanceof BookError ? failure.cause : failure;
-  const free = await files.freeBytes().catch(() => Infinity);
-  if (/quota|ENOSPC|no space|is full/i.test(String(cause)) || (cause && free < RESERVE_BYTES / 8)) {
+  const free = await files.freeBytes().catch(reporting('Measuring free storage', Infinity));
+  if (cause && isDiskFull(cause, free)) {
     return new BookError('no-storage', { cause });
   }
   return failure instanceof BookError ? failure : new BookError('damaged', { cause });
@@ -131,7 +132,8 @@ export async function importFile(
     return { books: [], error: explained };
   } finally {
     await context.tidy({ paths: [arrival] });
-    if ('uri' in location && location.temporary) await files.discard(location.uri).catch(() => {});
+    if ('uri' in location && location.temporary)
+      await files.discard(location.uri).catch(reporting('Discarding a copy'));
   }
   return { books: await selectBooks(store, 'WHERE folderPath = ?', folderPath), error };
 }

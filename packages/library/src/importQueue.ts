@@ -1,4 +1,5 @@
 import { BookError } from '@daisy/book';
+import { createQueue } from '@daisy/support';
 import type { ImportJob, ImportQueue, IncomingFile } from './api';
 import type { Context } from './context';
 import { importFile } from './importFile';
@@ -8,7 +9,8 @@ import { newId } from './store';
 export function createImportQueue(context: Context, swept: Promise<void>): ImportQueue {
   const listeners = new Set<(jobs: ImportJob[]) => void>();
   const unfinished = new Map<string, ImportJob>();
-  let turn: Promise<unknown> = swept;
+  const inTurn = createQueue();
+  void inTurn(() => swept);
   let controller = new AbortController();
 
   function publish(): void {
@@ -43,9 +45,7 @@ export function createImportQueue(context: Context, swept: Promise<void>): Impor
           books: [],
         };
         unfinished.set(job.id, job);
-        const ended = turn.then(() => run(job, file, signal));
-        turn = ended;
-        return ended;
+        return inTurn(() => run(job, file, signal));
       });
       publish();
       const jobs = await Promise.all(runs);

@@ -1,4 +1,5 @@
 import type { BookSettings, OpenBook } from '@daisy/book';
+import { reporting } from '@daisy/support';
 import { INCOMING_FOLDER, type BookDetails, type Library } from './api';
 import { createBookmarks } from './bookmarks';
 import { findBook, selectBooks, type StoredBook } from './bookRows';
@@ -20,7 +21,7 @@ export async function openLibrary(ports: LibraryPorts): Promise<Library> {
   const { store } = context;
   await context.tidy({ paths: [INCOMING_FOLDER] });
   const orphans = await store.all<{ id: number }>('SELECT id FROM indexes EXCEPT SELECT indexId FROM books');
-  const swept = sweep(context, orphans).catch(() => {});
+  const swept = sweep(context, orphans).catch(reporting('Sweeping leftovers'));
 
   /** Held in memory alone, so that a kill brings them back. */
   const setAside = new Set<string>();

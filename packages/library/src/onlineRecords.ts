@@ -19,14 +19,8 @@ export function createOnlineRecords(
     async removeService(id) {
       await store.write('DELETE FROM onlineServices WHERE id = ?', id);
     },
-    async items(serviceId) {
-      const rows = await store.all<Omit<OnlineItem, 'downloaded'> & { downloaded: number }>(
-        `SELECT *, EXISTS (SELECT 1 FROM books WHERE onlineServiceId = serviceId AND onlineContentId = contentId) AS downloaded
-         FROM onlineItems WHERE serviceId = ? ORDER BY rowid`,
-        serviceId,
-      );
-      return rows.map((row) => ({ ...row, downloaded: row.downloaded === 1 }));
-    },
+    items: (serviceId) =>
+      store.all<OnlineItem>('SELECT * FROM onlineItems WHERE serviceId = ? ORDER BY rowid', serviceId),
     replaceItems: (serviceId, items) =>
       store.writeTogether([
         ['DELETE FROM onlineItems WHERE serviceId = ?', serviceId],
@@ -38,6 +32,10 @@ export function createOnlineRecords(
           ),
         ),
       ]),
+    async downloadedIds(serviceId) {
+      const sql = 'SELECT onlineContentId AS id FROM books WHERE onlineServiceId = ?';
+      return new Set((await store.all<{ id: string }>(sql, serviceId)).map(({ id }) => id));
+    },
     async copiesOf(serviceId, contentId) {
       const books = await selectBooks(store, 'WHERE onlineServiceId = ? AND onlineContentId = ?', serviceId, contentId);
       return Promise.all(books.map(detailsOf));

@@ -1,4 +1,5 @@
 import { BookError, type OpenBook } from '@daisy/book';
+import { reporting } from '@daisy/support';
 import { findBook, type StoredBook } from './bookRows';
 import type { Context } from './context';
 import { readIndex } from './indexRows';
@@ -15,7 +16,7 @@ async function currentBook(context: Context, bookId: string): Promise<StoredBook
   if (!book || (await filesAreGone(context, book))) throw new BookError('files-gone');
   if (book.readerVersion >= context.reader.version) return book;
   // If that fails the old index still plays, and the next opening tries again.
-  await reindex(context, book).catch(() => {});
+  await reindex(context, book).catch(reporting('Indexing a book again'));
   return (await findBook(context.store, bookId)) ?? book;
 }
 
@@ -23,7 +24,9 @@ export async function openBook(context: Context, bookId: string): Promise<OpenBo
   const { store } = context;
   let book = await currentBook(context, bookId);
   // A full disk must not keep a book shut.
-  await store.write(...update('books', bookId, { lastOpenedAt: Date.now() })).catch(() => {});
+  await store
+    .write(...update('books', bookId, { lastOpenedAt: Date.now() }))
+    .catch(reporting('Marking a book as opened'));
 
   return {
     book,

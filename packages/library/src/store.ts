@@ -1,3 +1,4 @@
+import { createQueue, reporting } from '@daisy/support';
 import type { Database, SqlValue } from './ports';
 
 export type { SqlValue };
@@ -9,7 +10,7 @@ export type Statement = [sql: string, ...parameters: SqlValue[]];
  * and never joins a transaction that might roll back.
  */
 export class Store {
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createQueue();
 
   constructor(private readonly database: Database) {}
 
@@ -34,16 +35,10 @@ export class Store {
         await this.database.exec('COMMIT');
       } catch (error) {
         // After some errors, a full disk among them, SQLite has rolled back by itself.
-        await this.database.exec('ROLLBACK').catch(() => {});
+        await this.database.exec('ROLLBACK').catch(reporting('Rolling back'));
         throw error;
       }
     });
-  }
-
-  private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.turn.then(task);
-    this.turn = result.catch(() => {});
-    return result;
   }
 }
 

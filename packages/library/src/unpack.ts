@@ -3,7 +3,7 @@ import { detectFile, findBooks, HEAD_BYTES, isMacLeftover, type FileEntry } from
 import type { Files, LibraryPorts } from './ports';
 
 /** Kept free, so that the index fits and the listener's place can still be saved. */
-export const RESERVE_BYTES = 32 * 2 ** 20;
+const RESERVE_BYTES = 32 * 2 ** 20;
 
 export const totalSize = (entries: FileEntry[]) => entries.reduce((sum, { size }) => sum + size, 0);
 

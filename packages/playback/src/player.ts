@@ -1,3 +1,4 @@
+import { reporting } from '@daisy/support';
 import type { Notice, Player, PlayerState } from './api';
 import * as moves from './moves';
 import type { PlayerPorts } from './ports';
@@ -41,7 +42,7 @@ export function createPlayer(ports: PlayerPorts): Player {
     const target = session;
     const ended = turn.then(async () => {
       if (!target || target !== session) return null;
-      const notice = await move(target).catch((): Notice => ({ type: 'read-failed' }));
+      const notice = await move(target).catch(reporting<Notice>('A move', { type: 'read-failed' }));
       if (notice && target === session) notices.emit(notice);
       return notice;
     });

@@ -1,4 +1,5 @@
 import type { OpenBook, Place } from '@daisy/book';
+import { createQueue, report } from '@daisy/support';
 import type { Clock } from './ports';
 
 const SAVE_EVERY_MS = 5000;
@@ -7,7 +8,7 @@ const SAVE_EVERY_MS = 5000;
 export class Saver {
   private stored: Place;
   private lastTryAt: number;
-  private turn = Promise.resolve();
+  private readonly inTurn = createQueue();
   private failing = false;
   private closed = false;
 
@@ -24,7 +25,7 @@ export class Saver {
   /** It never rejects. */
   save(): Promise<void> {
     this.lastTryAt = this.clock.now();
-    return (this.turn = this.turn.then(() => this.write()));
+    return this.inTurn(() => this.write());
   }
 
   onTick(): void {
@@ -43,10 +44,14 @@ export class Saver {
     if (this.closed || (place.position === position && place.mode === mode && place.backPosition === backPosition))
       return;
     try {
-      await this.book.savePlace(place).catch(() => this.book.savePlace(place));
+      await this.book.savePlace(place).catch((error: unknown) => {
+        report('Saving the place at the first try', error);
+        return this.book.savePlace(place);
+      });
       this.stored = place;
       this.failing = false;
-    } catch {
+    } catch (error) {
+      report('Saving the place', error);
       if (!this.failing) this.onFailure();
       this.failing = true;
       this.clock.remind(SAVE_EVERY_MS, () => this.onTick());

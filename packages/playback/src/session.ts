@@ -10,6 +10,7 @@ import {
   type Position,
   type Reading,
 } from '@daisy/book';
+import { reporting } from '@daisy/support';
 import type { Notice, PlayerOptions, PlayerState } from './api';
 import { Narrator } from './narrator';
 import { CANCELLED, Run, type Output, type Stage } from './output';
@@ -74,7 +75,7 @@ export class Session {
       volume: () => fadeVolume(this.state.sleepTimer, around.ports.clock.now()),
       move: (to, entered) => {
         this.change({ position: to });
-        if (entered) this.relocate().catch(() => {});
+        if (entered) this.relocate().catch(reporting('Naming the place'));
       },
       halt: (notice) => {
         this.pause();
@@ -203,7 +204,7 @@ export class Session {
     // The timer is cleared first, because stopping reports one more tick.
     this.change({ sleepTimer: null });
     this.mayResume = false;
-    this.land(fadeFrom, { playing: false }).catch(() => {});
+    this.land(fadeFrom, { playing: false }).catch(reporting('Ending the fade'));
     audio.setVolume(1);
   }
 

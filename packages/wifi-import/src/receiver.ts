@@ -1,3 +1,4 @@
+import { reporting } from '@daisy/support';
 import type { HttpReply, HttpRequest, Receiver, ReceiverOptions } from './api';
 import { renderPage } from './page/markup';
 import { IDLE_MS, messageSchema, signedSchema, UPLOAD_PATH, type Message } from './protocol';
@@ -73,5 +74,5 @@ export function createReceiver(options: ReceiverOptions): Receiver {
     return message.success ? act(message.data) : refusal(400);
   }
 
-  return { handle: (request) => handle(request).catch(() => refusal(500)), close };
+  return { handle: (request) => handle(request).catch(reporting('Answering a request', refusal(500))), close };
 }

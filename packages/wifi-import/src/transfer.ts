@@ -1,3 +1,4 @@
+import { createQueue, report } from '@daisy/support';
 import type { Upload, UploadPorts, UploadProblem } from './api';
 import { decodedLength } from './protocol';
 
@@ -15,7 +16,7 @@ export class Transfer {
   private readonly ports: UploadPorts;
   private path = '';
   /** Steps run in turn: a retry or a stop can come while a chunk is being written. */
-  private lastStep = Promise.resolve();
+  private readonly inTurn = createQueue();
 
   constructor({ id, name, size }: { id: string; name: string; size: number }, ports: UploadPorts) {
     this.upload = { id, name, state: 'receiving', percent: 0, message: '' };
@@ -60,10 +61,18 @@ export class Transfer {
   }
 
   private step(run: () => void | Promise<void>): Promise<void> {
-    this.lastStep = this.lastStep
-      .then(() => (this.upload.state === 'receiving' ? run() : undefined))
-      .catch(() => this.fail('unsaved'));
-    return this.lastStep;
+    return this.inTurn(async () => {
+      try {
+        if (this.upload.state === 'receiving') await run();
+      } catch (error) {
+        this.failToSave(error);
+      }
+    });
+  }
+
+  private failToSave(error: unknown): void {
+    report('Saving an upload', error);
+    this.fail('unsaved');
   }
 
   private hasRoom(promisedBytes = 0): boolean {
@@ -78,7 +87,7 @@ export class Transfer {
         this.activeAt = Date.now();
         this.update({ state: added ? 'done' : 'failed', message });
       },
-      () => this.fail('unsaved'),
+      (error: unknown) => this.failToSave(error),
     );
   }
 

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { describeError } from '@/i18n/describe';
-import { announce } from '@/stores/announcer';
+import { announceFailure } from '@/stores/announcer';
 
 interface Loaded<Value> {
   /** Undefined until the first load has ended. */
@@ -16,10 +15,7 @@ export function useLoaded<Value>(load: () => Promise<Value>): Loaded<Value> & { 
   const reload = useCallback(() => {
     load().then(
       (value) => setLoaded({ value }),
-      (error: unknown) => {
-        setLoaded({ failure: describeError(error) });
-        announce(describeError(error));
-      },
+      (error: unknown) => setLoaded({ failure: announceFailure(error) }),
     );
   }, [load]);
   useFocusEffect(reload);

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { t } from '@/i18n';
-import { describeError } from '@/i18n/describe';
-import { announce } from '@/stores/announcer';
+import { announce, explainFailure } from '@/stores/announcer';
 import { savedPasswordUrl, saveService, testLogOn, useServices } from '@/stores/onlineServices';
 import { checkServiceForm, SERVICE_FIELDS, type ServiceFields } from '@/utils/serviceForm';
 
@@ -30,7 +29,7 @@ export function useServiceForm(serviceId: string | undefined) {
       await testLogOn(stored);
       return true;
     } catch (error) {
-      announce(t('online.form.savedBut', { reason: describeError(error) }));
+      announce(t('online.form.savedBut', { reason: explainFailure(error) }));
       return false;
     }
   }

@@ -1,10 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
 import { confirmCopy, importShared } from '@/actions/imports';
 import { watchPlayer } from '@/actions/player';
-import { describeError } from '@/i18n/describe';
 import { onSharedFiles } from '@/services/incoming/share';
 import { hideSplash } from '@/services/system/launch';
-import { attempt, watchScreenReader } from '@/stores/announcer';
+import { attempt, explainFailure, watchScreenReader } from '@/stores/announcer';
 import { openBooks } from '@/stores/books';
 import { watchImports } from '@/stores/imports';
 import { useSettings } from '@/stores/settings';
@@ -19,7 +18,7 @@ export function useStartUp(): StartUp & { retry(): void } {
     void Promise.all([openBooks({ confirmCopy }), useSettings.persist.rehydrate()])
       .then(
         () => setStartUp({ state: 'ready' }),
-        (error: unknown) => setStartUp({ state: 'failed', reason: describeError(error) }),
+        (error: unknown) => setStartUp({ state: 'failed', reason: explainFailure(error) }),
       )
       .finally(hideSplash);
   }, []);

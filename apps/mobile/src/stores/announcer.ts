@@ -1,3 +1,4 @@
+import { report } from '@daisy/support';
 import { create } from 'zustand';
 import { describeError } from '@/i18n/describe';
 import {
@@ -86,9 +87,22 @@ export function clearAnnouncement(): void {
   useAnnouncer.setState({ latest: null });
 }
 
+/** Logs a failure, and gives the listener's words for it. */
+export function explainFailure(error: unknown): string {
+  report('A command', error);
+  return describeError(error);
+}
+
+/** Gives the words that it announced. */
+export function announceFailure(error: unknown): string {
+  const words = explainFailure(error);
+  announce(words);
+  return words;
+}
+
 /** Runs on from an event handler. A failure is announced. */
 export function attempt(task: Promise<unknown>): void {
-  task.catch((error: unknown) => announce(describeError(error)));
+  task.catch(announceFailure);
 }
 
 export function watchScreenReader(): () => void {

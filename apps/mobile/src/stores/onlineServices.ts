@@ -1,5 +1,6 @@
 import { hasCode, OnlineError, ServiceSession } from '@daisy/daisy-online';
 import { newId, type OnlineService } from '@daisy/library';
+import { reporting } from '@daisy/support';
 import { create } from 'zustand';
 import { HTTP } from '@/services/online/http';
 import { passwords } from '@/services/online/passwords';
@@ -42,7 +43,8 @@ export async function withService<Result>(
   task: (session: ServiceSession) => Promise<Result>,
 ): Promise<Result> {
   // The task's outcome stands even if there is no room to note it.
-  const note = (status: OnlineService['lastStatus']) => recordStatus(service.id, status).catch(() => {});
+  const note = (status: OnlineService['lastStatus']) =>
+    recordStatus(service.id, status).catch(reporting('Noting a service’s status'));
   try {
     const result = await task(await sessionFor(service));
     await note('ok');

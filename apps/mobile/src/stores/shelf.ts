@@ -1,12 +1,14 @@
 import { fetchDetails, listShelf, type ServiceSession, type ShelfItem } from '@daisy/daisy-online';
 import type { OnlineItem, OnlineService } from '@daisy/library';
+import { reporting } from '@daisy/support';
 import { create } from 'zustand';
-import { describeError } from '@/i18n/describe';
-import { announce } from './announcer';
+import { announceFailure } from './announcer';
 import { getLibrary } from './books';
 import { withService } from './onlineServices';
 
-export interface ShelfRow extends ShelfItem, Pick<OnlineItem, 'author' | 'downloaded'> {
+export interface ShelfRow extends ShelfItem, Pick<OnlineItem, 'author'> {
+  /** Whether the library holds a copy. */
+  downloaded: boolean;
   /** False until the service has said that the book is a loan. */
   returnable: boolean;
 }
@@ -37,7 +39,7 @@ async function fillInDetails(
   isStale: () => boolean,
 ): Promise<void> {
   for (const row of rows) {
-    const details = await fetchDetails(session, row.contentId).catch(() => null);
+    const details = await fetchDetails(session, row.contentId).catch(reporting('Fetching a loan’s details', null));
     if (isStale()) return;
     if (details)
       changeRow(serviceId, row.contentId, {
@@ -63,22 +65,20 @@ export async function refreshShelf(service: OnlineService): Promise<boolean> {
     return await withService(service, async (session) => {
       const items = await listShelf(session);
       const cached = new Map((await online.items(service.id)).map((item) => [item.contentId, item]));
-      const rows: ShelfRow[] = [];
-      for (const item of items) {
+      const copied = await online.downloadedIds(service.id);
+      const rows = items.map((item): ShelfRow => {
         const { title, author = null } = { ...item, ...cached.get(item.contentId) };
-        const downloaded = (await online.copiesOf(service.id, item.contentId)).length > 0;
-        rows.push({ ...item, title, author, downloaded, returnable: false });
-      }
+        return { ...item, title, author, downloaded: copied.has(item.contentId), returnable: false };
+      });
       if (isStale()) return false;
       useShelf.setState({ rows });
       // The cache only spares a wait, so a failure to write it is not worth a word.
-      fillInDetails(session, service.id, rows, isStale).catch(() => {});
+      fillInDetails(session, service.id, rows, isStale).catch(reporting('Caching the shelf'));
       return true;
     });
   } catch (error) {
     if (isStale()) return false;
-    useShelf.setState({ rows: null, failure: describeError(error) });
-    announce(describeError(error));
+    useShelf.setState({ rows: null, failure: announceFailure(error) });
     return false;
   }
 }

@@ -14,7 +14,7 @@ import { readSmil, type Phrase, type Smil } from './smil';
 import { planText } from './textPlan';
 
 /** The encrypted parts of PDTB 1, PDTB 2 and LKF books. What lies open beside them is only a notice. */
-const PROTECTED_FILE = /\.(pdtb|ppf|pncx|ao|lkf)$/i;
+export const PROTECTED_FILE = /\.(pdtb|ppf|pncx|ao|lkf)$/i;
 
 export const NCC_NAME = /^ncc\.html?$/i;
 

@@ -1,4 +1,5 @@
 import { checkLimit, LIMITS } from '@daisy/book';
+import { report } from '@daisy/support';
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { Parser } from 'htmlparser2';
@@ -63,7 +64,8 @@ export function parseXml(text: string): Element {
   try {
     const nodes = new XMLParser(OPTIONS).parse(text) as RawNode[];
     return { name: '', attributes: NO_ATTRIBUTES, children: adopt(nodes) };
-  } catch {
+  } catch (error) {
+    report('Strict parsing', error);
     return parseForgivingly(text, true);
   }
 }

@@ -1,4 +1,5 @@
 import { BookError, checkLimit, type BookContents } from '@daisy/book';
+import { report, reporting } from '@daisy/support';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { buildFlow } from '../flow';
 import { tidy } from '../markup/decode';
@@ -27,7 +28,10 @@ async function headingsOf(pdf: PDFDocumentProxy, items: OutlineItem[], level = 1
   const headings: { label: string; level: number; page: number }[] = [];
   for (const { title, dest, items: below } of items) {
     const [place] = (typeof dest === 'string' ? await pdf.getDestination(dest) : dest) ?? [];
-    const page: unknown = typeof place === 'object' && place ? await pdf.getPageIndex(place).catch(() => null) : place;
+    const page: unknown =
+      typeof place === 'object' && place
+        ? await pdf.getPageIndex(place).catch(reporting('Finding a PDF heading', null))
+        : place;
     if (typeof page === 'number') headings.push({ label: tidy(title), level, page });
     headings.push(...(await headingsOf(pdf, below, level + 1)));
   }
@@ -46,7 +50,11 @@ async function readPages(
 
   for (let index = 0; index < pdf.numPages; index++) {
     await pace((0.9 * index) / pdf.numPages);
-    const lines = await linesOf(pdf, index + 1).catch(() => (unreadable++, []));
+    const lines = await linesOf(pdf, index + 1).catch((error: unknown) => {
+      report('Reading a PDF page', error);
+      unreadable++;
+      return [];
+    });
     const pageStart = out.length;
     const lineStarts: number[] = [];
     out.pages.push({ label: labels?.[index] || String(index + 1), offset: pageStart });

@@ -1,8 +1,7 @@
 import { useRef, useState } from 'react';
 import type { TextInputProps } from 'react-native';
-import { describeError } from '@/i18n/describe';
 import { tellScreenReader } from '@/services/accessibility/screenReader';
-import { announce, noteSceneChange } from '@/stores/announcer';
+import { announce, explainFailure, noteSceneChange } from '@/stores/announcer';
 import type { Prompt } from '@/stores/dialogs';
 import { Button } from '../Button';
 import { Field } from '../Field';
@@ -30,7 +29,7 @@ export function PromptBody({ prompt, close }: { prompt: Prompt; close(): void })
     setError(null);
     // What the submission itself announces waits for the dialog to go.
     noteSceneChange();
-    const outcome = await prompt.onSubmit(text.trim()).catch((failure) => ({ refused: describeError(failure) }));
+    const outcome = await prompt.onSubmit(text.trim()).catch((failure) => ({ refused: explainFailure(failure) }));
     busy.current = false;
     if ('refused' in outcome) {
       setError(outcome.refused);

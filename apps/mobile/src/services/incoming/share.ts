@@ -1,4 +1,5 @@
 import type { IncomingFile } from '@daisy/library';
+import { report } from '@daisy/support';
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { getScheme, getShareExtensionKey, ShareIntentModule } from 'expo-share-intent';
 import { AppState, Platform } from 'react-native';
@@ -35,7 +36,10 @@ export function onSharedFiles(listener: (files: IncomingFile[]) => void): () => 
   const native = ShareIntentModule;
   if (!native) return () => {};
 
-  const onFailure = () => listener([]);
+  const onFailure = (error: unknown) => {
+    report('Receiving a share', error);
+    listener([]);
+  };
   // The native side answers with an event, and only if a share is waiting.
   const collect = (link: string) => void Promise.resolve(native.getShareIntent(link)).catch(onFailure);
 
@@ -56,7 +60,7 @@ export function onSharedFiles(listener: (files: IncomingFile[]) => void): () => 
 
   const subscriptions = [
     native.addListener('onChange', onShare),
-    native.addListener('onError', onFailure),
+    native.addListener('onError', ({ value }) => onFailure(new Error(value))),
     addEventListener('url', ({ url }) => onLink(url)),
     AppState.addEventListener('change', (state) => state === 'active' && check()),
   ];

@@ -1,4 +1,5 @@
 import { SILENCE, type AudioEvent, type AudioOutput, type Cued } from '@daisy/playback';
+import { report, reporting } from '@daisy/support';
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 import * as device from './audioDevice';
 import { SILENCE_MS } from './silence';
@@ -30,7 +31,7 @@ type Status = AudioStatus & { remoteEvent?: 'skipForward' | 'skipBackward' | 'au
  */
 export class ExpoAudioOutput implements AudioOutput {
   private readonly player = createAudioPlayer(null, { updateInterval: TICK_MS, keepAudioSessionActive: true });
-  private readonly session = device.startAudioSession().catch(() => {});
+  private readonly session = device.startAudioSession().catch(reporting('Starting the audio session'));
   private emit: (event: AudioEvent) => void = () => {};
   private phase: 'paused' | 'cueing' | 'starting' | 'playing' = 'paused';
   private phaseAt = 0;
@@ -63,12 +64,13 @@ export class ExpoAudioOutput implements AudioOutput {
     let ready = this.loaded?.source === source;
     // A second try, because an error can be a late word from the file before.
     for (let tries = 0; !ready && tries < 2 && !superseded(); tries++) {
-      ready = await this.load(source, superseded).catch(() => false);
+      ready = await this.load(source, superseded).catch(reporting('Loading audio', false));
     }
     const aheadMs = this.player.currentTime * 1000 - fileMs;
     if (ready && !superseded() && source !== SILENCE && !(aheadMs > -1 - device.LEAD_MS && aheadMs <= NEAR_MS)) {
       // Without the zeros iOS lands anywhere near.
-      await this.player.seekTo(Math.max(0, fileMs - device.LEAD_MS) / 1000, 0, 0).catch(() => (ready = false));
+      const seek = this.player.seekTo(Math.max(0, fileMs - device.LEAD_MS) / 1000, 0, 0);
+      ready = await seek.then(() => true, reporting('Seeking', false));
     }
     if (superseded()) return { status: 'superseded' };
     this.lastMs = fileMs;
@@ -166,6 +168,7 @@ export class ExpoAudioOutput implements AudioOutput {
     if (remoteEvent === 'autoResume') this.resumesAutomatically = true;
     else if (remoteEvent) this.emit({ type: 'skip', direction: remoteEvent === 'skipForward' ? 1 : -1 });
 
+    if (error) report('Playing audio', new Error(error));
     if (error && !this.player.isLoaded) return this.fail();
     const stepMs = currentTime * 1000 - this.lastMs;
     const isPlainTick =
@@ -206,7 +209,8 @@ export class ExpoAudioOutput implements AudioOutput {
       this.resumesAutomatically = false;
       if (this.phase === 'starting') this.enter('playing');
       if (status.playbackRate > 0 && Math.abs(status.playbackRate - this.rate) > 0.01) this.setRate(this.rate);
-      if (this.loaded?.source === SILENCE && fileMs > SILENCE_MS / 2) this.player.seekTo(0).catch(() => {});
+      if (this.loaded?.source === SILENCE && fileMs > SILENCE_MS / 2)
+        this.player.seekTo(0).catch(reporting('Rewinding the silence'));
       this.lastMs = fileMs;
       this.emit({ type: 'tick', fileMs });
     } else if (status.playbackState === 'ended' || (status.duration > 0 && fileMs >= status.duration * 1000 - END_MS)) {
@@ -214,10 +218,7 @@ export class ExpoAudioOutput implements AudioOutput {
       this.player.pause();
       this.enter('paused');
       if (this.loaded?.source !== SILENCE) return this.emit({ type: 'ended', fileMs });
-      this.player.seekTo(0).then(
-        () => this.phase === 'paused' && this.play(),
-        () => {},
-      );
+      this.player.seekTo(0).then(() => this.phase === 'paused' && this.play(), reporting('Rewinding the silence'));
     } else if (this.phase === 'playing' || waitedMs > START_MS) {
       this.enter('paused');
       this.emit({ type: 'tick', fileMs });

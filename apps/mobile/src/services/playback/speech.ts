@@ -1,4 +1,5 @@
 import type { SpeechEvent, TextToSpeech, Utterance, Voice } from '@daisy/playback';
+import { reporting } from '@daisy/support';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
@@ -25,7 +26,9 @@ export class ExpoTextToSpeech implements TextToSpeech {
 
   async voices(): Promise<Voice[]> {
     const none = new Promise<[]>((resolve) => setTimeout(() => resolve([]), VOICES_WAIT_MS));
-    const voices = (await Promise.race([Speech.getAvailableVoicesAsync().catch(() => []), none])).map(toVoice);
+    const voices = (
+      await Promise.race([Speech.getAvailableVoicesAsync().catch(reporting('Listing voices', [])), none])
+    ).map(toVoice);
     return [false, true].flatMap((novelty) => voices.filter(({ id }) => NOVELTY.test(id) === novelty));
   }
 
@@ -51,7 +54,7 @@ export class ExpoTextToSpeech implements TextToSpeech {
   }
 
   stop(): void {
-    if (this.current) Speech.stop().catch(() => {});
+    if (this.current) Speech.stop().catch(reporting('Stopping speech'));
     this.current = null;
   }
 }

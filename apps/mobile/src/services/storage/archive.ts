@@ -1,4 +1,5 @@
 import type { Archive } from '@daisy/library';
+import { reporting } from '@daisy/support';
 import { Platform } from 'react-native';
 import { cancel, listContents, subscribe, unzip } from 'react-native-zip-archive';
 import { fileAt, folderAt } from './paths';
@@ -27,7 +28,7 @@ export async function openArchive(path: string): Promise<Archive> {
       target.create({ intermediates: true, idempotent: true });
       const progress = subscribe((event) => onProgress(event.progress));
       // Given the signal itself, `unzip` would reject while native code is still writing.
-      const stop = () => void cancel().catch(() => {});
+      const stop = () => void cancel().catch(reporting('Cancelling an extraction'));
       signal.addEventListener('abort', stop);
       try {
         await unzip(source, nativePath(target), {

@@ -1,3 +1,4 @@
+import { report } from '@daisy/support';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createJSONStorage, type PersistStorage } from 'zustand/middleware';
 
@@ -5,7 +6,11 @@ import { createJSONStorage, type PersistStorage } from 'zustand/middleware';
 export function preferences(onWriteError: () => void): PersistStorage<unknown> | undefined {
   return createJSONStorage(() => ({
     getItem: (key) => AsyncStorage.getItem(key),
-    setItem: (key, value) => AsyncStorage.setItem(key, value).catch(onWriteError),
+    setItem: (key, value) =>
+      AsyncStorage.setItem(key, value).catch((error: unknown) => {
+        report('Saving the settings', error);
+        onWriteError();
+      }),
     removeItem: (key) => AsyncStorage.removeItem(key),
   }));
 }

@@ -1,3 +1,5 @@
+import { report } from '@daisy/support';
+
 /** A page that is being reloaded holds the lock a moment longer. */
 const WAIT_MS = 2000;
 
@@ -6,6 +8,9 @@ export function isSoleInstance(): Promise<boolean> {
   return new Promise((resolve) => {
     navigator.locks
       .request('library', { signal: AbortSignal.timeout(WAIT_MS) }, () => new Promise(() => resolve(true)))
-      .catch(() => resolve(false));
+      .catch((error: unknown) => {
+        report('Locking the library', error);
+        resolve(false);
+      });
   });
 }

@@ -1,3 +1,4 @@
+import { reporting } from '@daisy/support';
 import { addNetworkStateListener, getIpAddressAsync, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import type { NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
@@ -20,7 +21,7 @@ export function watchWifiAddress(listener: (address: string | null) => void): ()
 
   async function check(state?: NetworkState): Promise<void> {
     const thisCheck = ++latestCheck;
-    const address = await wifiAddress(state).catch(() => null);
+    const address = await wifiAddress(state).catch(reporting('Finding the Wi-Fi address', null));
     if (thisCheck !== latestCheck || address === reported) return;
     reported = address;
     listener(address);

@@ -1,3 +1,4 @@
+import { report } from '@daisy/support';
 import { refusal, type HttpReply, type HttpRequest } from '@daisy/wifi-import';
 import type * as Bridge from 'react-native-http-bridge-refurbished';
 
@@ -12,7 +13,8 @@ function toRequest({ type, url, postData }: Bridge.RawRequest): HttpRequest {
   const request = { method: type, path: url.replace(/\?.*/, '') };
   try {
     return { ...request, body: typeof postData === 'string' ? JSON.parse(postData) : postData };
-  } catch {
+  } catch (error) {
+    report('Reading an upload message', error);
     return { ...request, body: undefined };
   }
 }

@@ -1,4 +1,5 @@
 import { INCOMING_FOLDER, newId } from '@daisy/library';
+import { report } from '@daisy/support';
 import type { UploadStore } from '@daisy/wifi-import';
 import { Paths } from 'expo-file-system';
 import { fileAt } from '../storage/paths';
@@ -17,8 +18,9 @@ export const uploadStore: UploadStore = {
   remove(path) {
     try {
       fileAt(path).delete();
-    } catch {
+    } catch (error) {
       // It is gone already, or goes when the folder is emptied at the next start.
+      report('Removing an upload', error);
     }
   },
   freeBytes: () => Paths.availableDiskSpace,

@@ -1,3 +1,4 @@
+import { report } from '@daisy/support';
 import { createReceiver, type Receiver } from '@daisy/wifi-import';
 import { uuid } from 'expo';
 import { watchWifiAddress } from './network';
@@ -43,7 +44,10 @@ export function startWifiImport({ port, importFile, onStatus, ...options }: Wifi
         if (outcome === 'listening') onStatus({ state: 'serving', host, port });
         if (outcome === 'portInUse') end('portInUse');
       },
-      () => end('failed'),
+      (error: unknown) => {
+        report('Starting the Wi-Fi server', error);
+        end('failed');
+      },
     );
   }
 

@@ -1,0 +1,4 @@
+export * from './queue';
+export * from './report';
+export * from './storage';
+export * from './unescaped';

@@ -1,0 +1,7 @@
+/** With less room than this, any failed write is put down to a full disk. */
+const FULL_BYTES = 4 * 2 ** 20;
+
+/** No library has a code for a full disk, so it is told by the error's words or by the room that is left. */
+export function isDiskFull(error: unknown, freeBytes: number): boolean {
+  return /quota|ENOSPC|no space|is full/i.test(String(error)) || freeBytes < FULL_BYTES;
+}
