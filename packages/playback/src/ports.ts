@@ -15,7 +15,7 @@ export type AudioEvent =
 /** Endless, so that speech has ticks, lock-screen controls and call handling too. */
 export const SILENCE = Symbol('silence');
 
-export type Cued = { status: 'ready'; durationMs: number } | { status: 'undecodable' | 'superseded' };
+export type Cued = { status: 'ready'; durationMs: number } | { status: 'missing' | 'undecodable' | 'superseded' };
 
 /** One audio player. No event that belongs to an older load or seek gets through. */
 export interface AudioOutput {

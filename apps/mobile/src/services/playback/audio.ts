@@ -1,6 +1,7 @@
 import { SILENCE, type AudioEvent, type AudioOutput, type Cued } from '@daisy/playback';
 import { report, reporting } from '@daisy/support';
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
+import { files } from '../storage/files';
 import * as device from './audioDevice';
 import { SILENCE_MS } from './silence';
 
@@ -62,8 +63,10 @@ export class ExpoAudioOutput implements AudioOutput {
     this.enter('cueing');
 
     let ready = this.loaded?.source === source;
+    const missing =
+      !ready && source !== SILENCE && (await files.stat(source).catch(reporting('Finding audio'))) === null;
     // A second try, because an error can be a late word from the file before.
-    for (let tries = 0; !ready && tries < 2 && !superseded(); tries++) {
+    for (let tries = 0; !ready && !missing && tries < 2 && !superseded(); tries++) {
       ready = await this.load(source, superseded).catch(reporting('Loading audio', false));
     }
     const aheadMs = this.player.currentTime * 1000 - fileMs;
@@ -77,7 +80,7 @@ export class ExpoAudioOutput implements AudioOutput {
     this.enter('paused');
     return ready
       ? { status: 'ready', durationMs: Math.round(this.player.duration * 1000) || 0 }
-      : { status: 'undecodable' };
+      : { status: missing ? 'missing' : 'undecodable' };
   }
 
   play(): void {
