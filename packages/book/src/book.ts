@@ -31,8 +31,19 @@ export type NavigationUnit =
 export interface BookSettings {
   voiceId: string | null;
   audioSpeed: number | null;
-  unit: NavigationUnit | null;
+  /** The favourite speed, while a long press has put it in place of `audioSpeed`. */
+  heldSpeed: number | null;
+  audioUnit: NavigationUnit | null;
+  textUnit: NavigationUnit | null;
 }
+
+export const DEFAULT_BOOK_SETTINGS: BookSettings = {
+  voiceId: null,
+  audioSpeed: null,
+  heldSpeed: null,
+  audioUnit: null,
+  textUnit: null,
+};
 
 export interface Bookmark extends Position {
   id: string;

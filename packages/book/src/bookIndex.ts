@@ -34,6 +34,6 @@ export interface OpenBook {
   place: Place;
   /** Resolves once the place is on disk. A rejection leaves the stored place as it was. */
   savePlace(place: Place): Promise<void>;
-  /** Stores the true length of a book whose `durationIsEstimate`, and gives the book as it then is. */
-  correctDuration(durationMs: number): Promise<Book>;
+  /** Gives a book whose `durationIsEstimate` with its true length, which is stored as soon as it can be. */
+  correctDuration(durationMs: number): Book;
 }

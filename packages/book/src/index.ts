@@ -1,3 +1,4 @@
+export * from './book';
 export * from './errors';
 export * from './navigation';
 export * from './pageKey';
@@ -5,6 +6,5 @@ export * from './position';
 export * from './progress';
 export * from './track';
 export * from './units';
-export type * from './book';
 export type * from './bookIndex';
 export type * from './contents';

@@ -41,7 +41,16 @@ export class Track<Row extends Clip | TextSegment> {
 }
 
 export function clipTrack(book: Book, index: BookIndex): Track<Clip> {
-  return new Track('bookMs', lengthOf(book, 'audio'), index.clipsFrom, (clip) => clip.durationMs);
+  const length = lengthOf(book, 'audio');
+  // The one clip of such a book is as long as the book, whose corrected length may not be stored yet.
+  const asLongAsBook: BookIndex['clipsFrom'] = async (at, limit) =>
+    (await index.clipsFrom(at, limit)).map((clip) => ({ ...clip, durationMs: length }));
+  return new Track(
+    'bookMs',
+    length,
+    book.durationIsEstimate ? asLongAsBook : index.clipsFrom,
+    (clip) => clip.durationMs,
+  );
 }
 
 export function sentenceTrack(book: Book, index: BookIndex): Track<TextSegment> {

@@ -1,4 +1,4 @@
-import { positionOf, type BookContents, type Position, type Section } from '@daisy/book';
+import { movedTo, type BookContents, type Position, type Section } from '@daisy/book';
 import { readIndex } from './indexRows';
 import type { Store } from './store';
 
@@ -54,18 +54,12 @@ export function anchorResolver({ metadata, sections, clips, segments }: BookCont
 
   function atTime(bookMs: number): Position | undefined {
     const clip = lastUpTo(clips, (each) => each.bookMs > bookMs);
-    return clip && { ...positionOf(clip), bookMs, offsetMs: (clip.offsetMs ?? 0) + bookMs - clip.bookMs };
+    return clip && movedTo(clip, { bookMs });
   }
 
   function atChar(bookChar: number): Position | undefined {
     const segment = lastUpTo(segments, (each) => each.bookChar > bookChar);
-    return (
-      segment && {
-        ...positionOf(segment),
-        bookChar,
-        charOffset: (segment.charOffset ?? 0) + bookChar - segment.bookChar,
-      }
-    );
+    return segment && movedTo(segment, { bookChar });
   }
 
   function findAudio({ file, fileMs }: NonNullable<Anchor['audio']>, expected: number): number | undefined {

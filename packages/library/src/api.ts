@@ -95,8 +95,10 @@ export interface Library {
   /** The book opened or added last comes first. */
   listBooks(limit?: number): Promise<ListedBook[]>;
   details(bookId: string): Promise<BookDetails | null>;
-  /** Marks the book as opened, and first indexes it again if an older reader indexed it. Rejects as `files-gone`. */
+  /** First indexes the book again if an older reader indexed it. Rejects as `files-gone`. */
   openBook(bookId: string): Promise<OpenBook>;
+  /** Puts the book first in the list. It never rejects. */
+  markOpened(bookId: string): Promise<void>;
   /** Removes its files, place, bookmarks and settings. */
   deleteBook(bookId: string): Promise<void>;
   /** Hides the books while `task` runs and deletes them if it resolves. A rejection or a kill restores them. */

@@ -1,4 +1,4 @@
-import type { BookSettings, OpenBook } from '@daisy/book';
+import { DEFAULT_BOOK_SETTINGS, type BookSettings, type OpenBook } from '@daisy/book';
 import { reporting } from '@daisy/support';
 import { INCOMING_FOLDER, type BookDetails, type Library } from './api';
 import { createBookmarks } from './bookmarks';
@@ -10,9 +10,7 @@ import { filesAreGone, openBook } from './openBook';
 import type { LibraryPorts } from './ports';
 import { deleteBook, sweep } from './removal';
 import { migrate } from './schema';
-import { upsertion } from './store';
-
-const DEFAULT_SETTINGS: BookSettings = { voiceId: null, audioSpeed: null, unit: null };
+import { update, upsertion } from './store';
 
 /** Rejects as `newer-library`, leaving the database as it is, if a later release wrote it. */
 export async function openLibrary(ports: LibraryPorts): Promise<Library> {
@@ -54,6 +52,10 @@ export async function openLibrary(ports: LibraryPorts): Promise<Library> {
       opening.set(bookId, opened);
       return opened;
     },
+    async markOpened(bookId) {
+      // A full disk must not keep a book shut.
+      await store.write(...update('books', bookId, { lastOpenedAt: Date.now() })).catch(reporting('Marking a book'));
+    },
     deleteBook: (bookId) => deleteBook(context, bookId),
     async deleteBooksAfter(bookIds, task) {
       bookIds.forEach((id) => setAside.add(id));
@@ -65,8 +67,8 @@ export async function openLibrary(ports: LibraryPorts): Promise<Library> {
       }
     },
     async bookSettings(bookId) {
-      const sql = 'SELECT voiceId, audioSpeed, unit FROM bookSettings WHERE bookId = ?';
-      return (await store.first<BookSettings>(sql, bookId)) ?? DEFAULT_SETTINGS;
+      const sql = `SELECT ${Object.keys(DEFAULT_BOOK_SETTINGS).join()} FROM bookSettings WHERE bookId = ?`;
+      return (await store.first<BookSettings>(sql, bookId)) ?? DEFAULT_BOOK_SETTINGS;
     },
     async saveBookSettings(bookId, changes) {
       await store.write(...upsertion('bookSettings', { bookId, ...changes }));

@@ -1,11 +1,11 @@
-import { BookError, type OpenBook } from '@daisy/book';
+import { BookError, lengthOf, type OpenBook } from '@daisy/book';
 import { reporting } from '@daisy/support';
 import { findBook, type StoredBook } from './bookRows';
 import type { Context } from './context';
 import { readIndex } from './indexRows';
 import { placeStatements, readPlace } from './places';
 import { durationStatements, reindex } from './reindex';
-import { update } from './store';
+import type { Statement } from './store';
 
 export async function filesAreGone({ ports }: Context, { folderPath, entryPath }: StoredBook): Promise<boolean> {
   return (await ports.files.stat(`${folderPath}/${entryPath}`)) === null;
@@ -23,19 +23,25 @@ async function currentBook(context: Context, bookId: string): Promise<StoredBook
 export async function openBook(context: Context, bookId: string): Promise<OpenBook> {
   const { store } = context;
   let book = await currentBook(context, bookId);
-  // A full disk must not keep a book shut.
-  await store
-    .write(...update('books', bookId, { lastOpenedAt: Date.now() }))
-    .catch(reporting('Marking a book as opened'));
+  let storedDurationSec = book.durationSec;
+
+  /** A corrected length that could not be stored goes along with the next place, which may lie past the old end. */
+  async function save(statements: Statement[]): Promise<void> {
+    const { durationSec } = book;
+    const correction = durationSec === storedDurationSec ? [] : durationStatements(book, lengthOf(book, 'audio'));
+    await store.writeTogether([...correction, ...statements]);
+    storedDurationSec = durationSec;
+  }
 
   return {
     book,
     index: readIndex(store, book.indexId),
     place: await readPlace(store, book),
-    savePlace: async (place) => store.writeTogether(await placeStatements(store, book, place)),
-    async correctDuration(durationMs) {
-      await store.writeTogether(durationStatements(book, durationMs));
-      return (book = { ...book, durationSec: durationMs / 1000 });
+    savePlace: async (place) => save(await placeStatements(store, book, place)),
+    correctDuration(durationMs) {
+      book = { ...book, durationSec: durationMs / 1000 };
+      save([]).catch(reporting('Saving a corrected length'));
+      return book;
     },
   };
 }

@@ -87,6 +87,7 @@ test('bookmarks are in book order with their page, books in order of use, and a 
   const [first, second] = [await importBook(filesOf(PLAN)), await importBook('Words.', 'b.txt')];
   await new Promise((resolve) => setTimeout(resolve, 5));
   const { index, savePlace, place } = await library.openBook(first.id);
+  await library.markOpened(first.id);
   expect((await library.listBooks()).map(({ id }) => id)).toEqual([first.id, second.id]);
 
   const pages = await index.pages();
@@ -95,8 +96,14 @@ test('bookmarks are in book order with their page, books in order of use, and a 
   expect(await library.bookmarks.list(first.id)).toMatchObject([{ label: 'Early', page: null }, { page: '5' }]);
   await savePlace({ ...place, position: positionOf(pages[1]) });
   await library.saveBookSettings(first.id, { audioSpeed: 2 });
-  await library.saveBookSettings(first.id, { unit: 'page' });
-  expect(await library.bookSettings(first.id)).toEqual({ voiceId: null, audioSpeed: 2, unit: 'page' });
+  await library.saveBookSettings(first.id, { textUnit: 'page' });
+  expect(await library.bookSettings(first.id)).toEqual({
+    voiceId: null,
+    audioSpeed: 2,
+    heldSpeed: null,
+    audioUnit: null,
+    textUnit: 'page',
+  });
   for (const { id } of [first, second]) await library.deleteBook(id);
   expect(await leftovers()).toEqual([]);
 });

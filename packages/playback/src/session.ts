@@ -217,7 +217,7 @@ export class Session {
 
   private async correctDuration(durationMs: number): Promise<void> {
     if (durationMs <= 0 || Math.abs(durationMs - this.tracks.clips.length) < LENGTH_TOLERANCE_MS) return;
-    const book = await this.opened.correctDuration(durationMs);
+    const book = this.opened.correctDuration(durationMs);
     this.tracks = { ...this.tracks, clips: clipTrack(book, this.opened.index) };
     this.change({ book });
   }

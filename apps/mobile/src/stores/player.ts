@@ -1,12 +1,17 @@
-import { unitsFor, type BookIndex, type BookSettings, type Heading, type NavigationUnit } from '@daisy/book';
+import {
+  DEFAULT_BOOK_SETTINGS,
+  unitsFor,
+  type BookIndex,
+  type BookSettings,
+  type Heading,
+  type NavigationUnit,
+} from '@daisy/book';
 import type { PlayerOptions, PlayerState } from '@daisy/playback';
 import { create } from 'zustand';
 import { attempt } from './announcer';
 import { getLibrary } from './books';
 import { getPlayer } from './engine';
 import { useSettings, type AppSettings } from './settings';
-
-const NO_SETTINGS: BookSettings = { voiceId: null, audioSpeed: null, unit: null };
 
 interface Opened {
   settings: BookSettings;
@@ -25,19 +30,19 @@ interface Live {
 export const usePlayer = create<Live>(() => ({ now: null, opened: {}, gapAtMs: null }));
 
 export function selectBookSettings({ now, opened }: Live): BookSettings {
-  return (now && opened[now.book.id]?.settings) ?? NO_SETTINGS;
+  return (now && opened[now.book.id]?.settings) ?? DEFAULT_BOOK_SETTINGS;
 }
 
-/** The unit that the listener chose for this book, or the first if the present mode lacks it. */
+/** The unit that the listener chose for this book in its present mode, or else the first. */
 export function selectUnit(live: Live): NavigationUnit {
-  const { unit } = selectBookSettings(live);
+  const unit = live.now && selectBookSettings(live)[`${live.now.mode}Unit`];
   return unit && live.now && unitsFor(live.now.book, live.now.mode).includes(unit) ? unit : 'seconds30';
 }
 
 function optionsFor(app: AppSettings, book: BookSettings): PlayerOptions {
   const { speechRate, sentencePauseMs, readPageNumbers, readNotes, defaultVoiceId, autoVoiceByLanguage } = app;
   return {
-    audioSpeed: book.audioSpeed ?? app.defaultAudioSpeed,
+    audioSpeed: book.heldSpeed ?? book.audioSpeed ?? app.defaultAudioSpeed,
     bookVoiceId: book.voiceId,
     speechRate,
     sentencePauseMs,
@@ -56,12 +61,13 @@ function keep(bookId: string, entry: Opened): void {
   usePlayer.setState(({ opened }) => ({ opened: { ...opened, [bookId]: entry } }));
 }
 
-export function openInPlayer(bookId: string): Promise<void> {
-  return getPlayer().open(bookId, async () => {
+export async function openInPlayer(bookId: string): Promise<void> {
+  await getPlayer().open(bookId, async () => {
     const [book, settings] = await Promise.all([getLibrary().openBook(bookId), getLibrary().bookSettings(bookId)]);
     keep(bookId, { settings, index: book.index });
     return { book, options: optionsFor(useSettings.getState(), settings) };
   });
+  await getLibrary().markOpened(bookId);
 }
 
 /** For before a book's files are removed. */

@@ -14,8 +14,8 @@ const mockSay = jest.fn();
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('@/services/wifi/wifiImport', () => ({ startWifiImport: jest.fn() }));
 jest.mock('@/stores/engine', () => ({ getPlayer: () => ({ say: mockSay }) }));
-jest.mock('@/stores/imports', () => ({}));
-jest.mock('@/stores/player', () => ({}));
+jest.mock('@/actions/imports', () => ({}));
+jest.mock('@/actions/player', () => ({}));
 
 const Stack = createNativeStackNavigator();
 const SERVING = { state: 'serving', host: '192.168.1.20', port: 8080 };

@@ -55,7 +55,7 @@ export function Controls({ book, mode }: { book: Book; mode: Mode }) {
             values: unitsFor(book, mode),
             current: unit,
             describe: describeUnit,
-            onChange: (chosen) => changeBookSettings({ unit: chosen }),
+            onChange: (chosen) => changeBookSettings({ [`${mode}Unit`]: chosen }),
           })}
           hint={t('player.unitHint')}
           text={describeUnit(unit).shown}
