@@ -64,9 +64,26 @@ export interface BookWarning {
   count: number;
 }
 
+/** One part of a set, which is a book of its own. */
+export interface Volume {
+  /** From 1 to `of`. */
+  number: number;
+  of: number;
+  /** The title of the whole set. */
+  setTitle: string;
+  /** The set's pages that lie in other volumes. `volume` is null where the book does not say in which. */
+  otherPages: { label: string; volume: number | null }[];
+}
+
 export interface BookMetadata {
   title: string;
   author: string | null;
+  /** The producer's own, which other books may share. */
+  identifier: string | null;
+  /** As the book gives it: as a rule `2004`, `2004-04` or `2004-04-13`. */
+  date: string | null;
+  publisher: string | null;
+  volume: Volume | null;
   /** BCP 47. */
   language: string | null;
   kind: BookKind;

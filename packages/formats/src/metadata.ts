@@ -4,16 +4,27 @@ export interface Credits {
   title?: string;
   authors?: string[];
   language?: string;
+  identifier?: string;
+  date?: string;
+  publisher?: string;
 }
 
+/** Production tools fill in a word of their own where the producer gave none. */
+const stated = (value = '') => (/^(unknown|none|n\/a|)$/i.test(value.trim()) ? null : value.trim());
+
 /** Cleans up what a book says about itself. With no title it goes by its file's name. */
-export function creditsOf({ title, authors = [], language = '' }: Credits, fileName: string) {
-  const named = [...new Set(authors)].filter((author) => author && !/^unknown$/i.test(author));
+export function creditsOf(credits: Credits, fileName: string) {
+  const { title, authors = [], language = '' } = credits;
+  const named = [...new Set(authors)].filter(stated);
   const tag = language.trim().replaceAll('_', '-');
   return {
     title: title?.trim() || fileName.replace(/(.)\.\w{1,5}$/, '$1'),
     author: named.join(', ') || null,
     language: /^[a-z]{2,3}(-[a-z\d]+)*$/i.test(tag) && tag !== 'und' ? tag : null,
+    identifier: stated(credits.identifier),
+    date: stated(credits.date),
+    publisher: stated(credits.publisher),
+    volume: null,
   };
 }
 

@@ -6,6 +6,8 @@ export interface NavigationEntry {
   /** Of a heading. */
   level?: number;
   link: Link;
+  /** The volume that holds what it leads to, where a set says so. */
+  volume?: number;
 }
 
 export interface Navigation {

@@ -66,6 +66,8 @@ export async function readPackage(folder: BookFolder, entry: FileEntry): Promise
   const about = descendants(descendants(opf, 'metadata')[0]);
   if (about.some((meta) => /^pdtb2?:/i.test(attribute(meta, 'name')))) throw new BookError('protected');
   const values = (name: string) => about.filter((element) => element.name === name).map(textOf);
+  const uniqueId = descendants(opf, 'package').map((root) => attribute(root, 'unique-identifier'))[0];
+  const identifier = about.find((element) => element.name === 'identifier' && attribute(element, 'id') === uniqueId);
 
   const items = descendants(opf, 'item');
   const linkOf = (item: Element) => folder.follow(entry.path, attribute(item, 'href'));
@@ -83,7 +85,14 @@ export async function readPackage(folder: BookFolder, entry: FileEntry): Promise
 
   return {
     ...(navFile ? readNavDocument(parseHtml(contents), follow) : readNcx(parseXml(contents), follow)),
-    credits: { title: values('title').find(Boolean), authors: values('creator'), language: values('language')[0] },
+    credits: {
+      title: values('title').find(Boolean),
+      authors: values('creator'),
+      language: values('language')[0],
+      identifier: textOf(identifier) || values('identifier').find(Boolean),
+      date: values('date').find(Boolean),
+      publisher: values('publisher').find(Boolean),
+    },
     spine: spine.map(linkOf),
     incomplete: !isWhole(text, 'package') || !isWhole(contents, 'ncx|html'),
   };

@@ -149,6 +149,53 @@ test('a volume of a set has its number in its title', async () => {
   expect((await read(distributed)).title).toBe('Book, volume 1 of 2');
 });
 
+test('a volume knows in which other volume a page lies', async () => {
+  const page = (label, href, rel = '') => `<span class="page-normal"><a href="${href}" ${rel}>${label}</a></span>`;
+  const pages = page(1, 's.smil#h') + page(7, 't.smil#p', 'rel="3 of 3"') + page(8, 'u.smil#p');
+  const set = ncc(h1('s.smil#h') + pages, '<meta name="ncc:setInfo" content="2 of 3"/>');
+  expect((await read(book(ONE, 'One', { 'ncc.html': set }))).volume).toEqual({
+    number: 2,
+    of: 3,
+    setTitle: 'Book',
+    otherPages: [
+      { label: '7', volume: 3 },
+      { label: '8', volume: null },
+    ],
+  });
+  const distributed = await read({
+    'b.opf': opf(['s.smil', 't.smil'], ['s.smil', 't.smil']),
+    'b.ncx': '<ncx><pageList><pageTarget value="7"><content src="t.smil#p"/></pageTarget></pageList></ncx>',
+    'distInfo.dinf':
+      '<distInfo><book media="1:3"><distMap><smilRef file="t.smil" mediaRef="1:2"/></distMap></book></distInfo>',
+    's.smil': smil(ONE),
+    'a.mp3': '',
+  });
+  expect(distributed.volume.otherPages).toEqual([{ label: '7', volume: 2 }]);
+});
+
+test('the headings of a whole set are not the text of one of its volumes', async () => {
+  const labels = Array.from({ length: 40 }, (_, number) => `Chapter ${number} of the set`);
+  const set = ncc(
+    h1('s.smil#h') + labels.map((label) => h1('other.smil#h', label)).join(''),
+    '<meta name="ncc:setInfo" content="1 of 2"/>',
+  );
+  const text = `<h1 id="h">One</h1>${labels.map((label) => `<h1>${label}</h1>`).join('')}`;
+  expect((await read(book(ONE, text, { 'ncc.html': set }))).kind).toBe('daisyAudio');
+});
+
+test('a book gives its identifier, date and publisher, and a filler word is none', async () => {
+  const metas = (values) =>
+    Object.entries(values).map(([name, value]) => `<meta name="dc:${name}" content="${value}"/>`);
+  const about = (values) => read(book(ONE, 'One', { 'ncc.html': ncc(h1('s.smil#h'), metas(values).join('')) }));
+  const given = { identifier: 'X-1', date: '2004-04-13', publisher: 'A & B' };
+  expect(await about(given)).toMatchObject({ ...given, volume: null });
+  expect(await about({ identifier: 'Unknown', publisher: 'N/A' })).toMatchObject({ identifier: null, publisher: null });
+  const listed = `<package unique-identifier="uid"><metadata><dc:Identifier>978</dc:Identifier>
+    <dc:Identifier id="uid">X-1</dc:Identifier><dc:Date>2004-04-13</dc:Date><dc:Publisher>A &amp; B</dc:Publisher>
+    </metadata><manifest><item id="s" href="s.smil"/></manifest><spine><itemref idref="s"/></spine></package>`;
+  expect(await read({ 'b.opf': listed, 's.smil': smil(ONE), 'a.mp3': '' })).toMatchObject(given);
+});
+
 test('a SMIL or NCC that was cut short is read as far as it goes, with a warning', async () => {
   const cut = smil(ONE + par('i', audio(60, 70))).slice(0, -50);
   expect(await read(book('', 'One', { 's.smil': cut }))).toMatchObject({

@@ -14,7 +14,7 @@ export interface StoredBook extends ListedBook {
 }
 
 type Flag = 'hasAudio' | 'hasText' | 'durationIsEstimate';
-type Json = 'headingLevels' | 'warnings';
+type Json = 'headingLevels' | 'warnings' | 'volume';
 type BookRow = Omit<StoredBook, Flag | Json> & Record<Flag, number> & Record<Json, string>;
 
 export async function selectBooks(store: Store, clauses: string, ...parameters: SqlValue[]): Promise<StoredBook[]> {
@@ -29,6 +29,7 @@ export async function selectBooks(store: Store, clauses: string, ...parameters: 
     durationIsEstimate: row.durationIsEstimate === 1,
     headingLevels: JSON.parse(row.headingLevels) as Book['headingLevels'],
     warnings: JSON.parse(row.warnings) as Book['warnings'],
+    volume: JSON.parse(row.volume) as Book['volume'],
   }));
 }
 
@@ -41,6 +42,10 @@ export function indexedColumns({ metadata, sections, headings, pages }: BookCont
   const last = sections.at(-1);
   return {
     author: metadata.author,
+    identifier: metadata.identifier,
+    date: metadata.date,
+    publisher: metadata.publisher,
+    volume: JSON.stringify(metadata.volume),
     language: metadata.language,
     kind: metadata.kind,
     hasAudio: Number(metadata.hasAudio),

@@ -1,10 +1,11 @@
 import { BookError } from '@daisy/book';
 import { firstRelease } from './migrations/firstRelease';
+import { identity } from './migrations/identity';
 import { settingsByMode } from './migrations/settingsByMode';
 import type { Database } from './ports';
 
 /** Each takes the database to the next version. A released one is never edited. */
-export const MIGRATIONS = [firstRelease, settingsByMode];
+export const MIGRATIONS = [firstRelease, settingsByMode, identity];
 
 /** Brings the database up to date, one whole version at a time. One from a newer release is not written to. */
 export async function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {

@@ -29,6 +29,9 @@ export async function readNcc(folder: BookFolder, entry: FileEntry, pace: Pace):
       title: values(/^dc[:.]title$/i).find(Boolean) ?? textOf(elements.find(({ name }) => name === 'title')),
       authors: values(/^dc[:.]creator$/i),
       language: values(/^dc[:.]language$/i)[0],
+      identifier: values(/^(dc|ncc)[:.]identifier$/i).find(Boolean),
+      date: values(/^dc[:.]date$/i).find(Boolean),
+      publisher: values(/^dc[:.]publisher$/i).find(Boolean),
     },
     volume: parseVolume(values(/^ncc:setinfo$/i)[0] ?? ''),
     spine: [],
@@ -49,7 +52,8 @@ export async function readNcc(folder: BookFolder, entry: FileEntry, pace: Pace):
     const anchor = [element, ...descendants(element, 'a')].find((each) => attribute(each, 'href'));
     if (!anchor) continue;
     const link = folder.follow(entry.path, attribute(anchor, 'href'));
-    (level ? outline.headings : outline.pages).push({ label: textOf(anchor) || textOf(element), level, link });
+    const volume = outline.volume && parseVolume(attribute(anchor, 'rel'))?.number;
+    (level ? outline.headings : outline.pages).push({ label: textOf(anchor) || textOf(element), level, link, volume });
   }
 
   // Old HTML need not close its body, so an NCC was cut short only if sections are left over too.

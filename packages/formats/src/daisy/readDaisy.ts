@@ -1,8 +1,7 @@
 import { BookError, type BookContents, type BookMetadata } from '@daisy/book';
 import { BookFolder, folderOf, nameOf, type Link } from '../folder';
-import { decodeMarkup } from '../markup/decode';
 import { creditsOf, warningsOf } from '../metadata';
-import { parseVolume, type NavigationEntry, type Outline } from '../outline';
+import type { NavigationEntry, Outline } from '../outline';
 import { readPackage } from '../packageFile';
 import { readSpineText } from '../readers/spineText';
 import { stage, type FileEntry, type Pace, type ReadOptions, type SourceFiles } from '../source';
@@ -12,6 +11,7 @@ import { durationOf, layOut, type Stop } from './layOut';
 import { readNcc } from './ncc';
 import { readSmil, type Phrase, type Smil } from './smil';
 import { planText } from './textPlan';
+import { volumeOf, withDistribution } from './volumes';
 
 /** The encrypted parts of PDTB 1, PDTB 2 and LKF books. What lies open beside them is only a notice. */
 export const PROTECTED_FILE = /\.(pdtb|ppf|pncx|ao|lkf)$/i;
@@ -25,9 +25,7 @@ async function readOutline(folder: BookFolder, entry: FileEntry, pace: Pace): Pr
   if (folder.matching(PROTECTED_FILE).some(({ path }) => folderOf(path) === folder.root))
     throw new BookError('protected');
   if (NCC_NAME.test(nameOf(entry.path))) return readNcc(folder, entry, pace);
-  const [distribution] = folder.matching(/^distinfo\b|\.dinf$/i);
-  const media = distribution && /media\s*=\s*["'](\d+:\d+)/.exec(decodeMarkup(await folder.readMarkup(distribution)));
-  return { ...(await readPackage(folder, entry)), volume: parseVolume(media?.[1] ?? '') };
+  return withDistribution(folder, await readPackage(folder, entry));
 }
 
 /** Reads each file once, and paces by size. */
@@ -88,8 +86,8 @@ function countCutShort(links: Link[], documents: Map<FileEntry, TextDocument & {
 }
 
 /** Audio-only books point at a file of their headings, so text counts only if there is a letter a second beyond those. */
-function hasFullText(documents: Iterable<TextDocument>, stops: Stop[], audioMs: number): boolean {
-  const needed = audioMs === 0 ? 1 : audioMs / 1000 + countNonSpace(stops.map(({ label }) => label).join(''));
+function hasFullText(documents: Iterable<TextDocument>, entries: NavigationEntry[], audioMs: number): boolean {
+  const needed = audioMs === 0 ? 1 : audioMs / 1000 + countNonSpace(entries.map(({ label }) => label).join(''));
   let found = 0;
   for (const { text } of documents) {
     for (let start = 0; start < text.length && found < needed; start += 65_536) {
@@ -127,15 +125,18 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
     clips.some(({ audio, beginMs, endMs }) => audio.file && (endMs ?? 0) > beginMs),
   );
   const audioMs = hasAudio ? phrases.reduce((sum, phrase) => sum + durationOf(phrase), 0) : 0;
-  const hasText = hasFullText(documents.values(), [...headings.stops, ...pages.stops], audioMs);
+  // A volume's file of headings may be that of the whole set.
+  const labelled = outline.volume ? navigation : [...headings.stops, ...pages.stops];
+  const hasText = hasFullText(documents.values(), labelled, audioMs);
   if (!hasAudio && !hasText) throw new BookError('damaged');
 
-  const { volume } = outline;
   const credits = creditsOf(outline.credits, fileName);
+  const volume = volumeOf(outline, credits.title);
   const broken = [...smils.values()].filter(({ whole }) => !whole).length + Number(outline.incomplete);
   const metadata: BookMetadata = {
     ...credits,
     title: volume ? `${credits.title}, volume ${volume.number} of ${volume.of}` : credits.title,
+    volume,
     kind: hasAudio && hasText ? 'daisyDual' : hasAudio ? 'daisyAudio' : 'daisyText',
     hasAudio,
     hasText,
