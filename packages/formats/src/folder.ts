@@ -86,7 +86,8 @@ export class BookFolder {
   private listGuesses(): Map<string, FileEntry | null> {
     const guesses = new Map<string, FileEntry | null>();
     for (const entry of this.matching(/./)) {
-      const name = nameOf(entry.path);
+      // iOS stores an accented letter as two characters, which hides the byte that it stood for.
+      const name = nameOf(entry.path).normalize('NFC');
       const names = [keyOf(name)];
       const codes = Array.from(name, (letter) => letter.charCodeAt(0));
       if (codes.some((code) => code > 0x7f) && codes.every((code) => code <= 0xff)) {
