@@ -9,6 +9,8 @@ export default defineConfig(({ mode }) => ({
   test: {
     include: mode === 'corpus' ? [CORPUS] : ['{packages,tools,apps}/**/*.test.ts'],
     exclude: ['**/node_modules/**', '.cache/**', ...(mode === 'corpus' ? [] : [CORPUS])],
+    // Its JavaScript runs over the simulated phone's native half, so its imports must be open to mocking.
+    server: { deps: { inline: ['expo-file-system'] } },
     // Many tests provoke a failure, which the app logs.
     silent: 'passed-only',
     testTimeout: 120_000,

@@ -9,7 +9,7 @@ import { build } from 'esbuild';
 import { chromiumOptions } from '../../tools/browser';
 
 const here = (path) => join(__dirname, path);
-const NATIVE_MODULES = ['expo', 'expo-file-system', 'expo-network', 'react-native'];
+const NATIVE_MODULES = ['expo', 'expo-modules-core', 'expo-network', 'react-native'];
 
 async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');

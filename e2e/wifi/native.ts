@@ -1,16 +1,17 @@
 // Stands in for the other native modules that the Wi-Fi service calls.
 import { randomUUID } from 'node:crypto';
 import { dirname } from 'node:path';
-import { disk } from '../../apps/mobile/test/phone/fileSystem';
-
-export { Directory, File, Paths } from '../../apps/mobile/test/phone/fileSystem';
+import { disk, nativeFileSystem } from '../../apps/mobile/test/phone/fileSystem';
 
 disk.root = dirname(process.env.PHONE_FOLDER);
 
 const subscribe = () => ({ remove() {} });
 
+export const requireNativeModule = () => nativeFileSystem;
+export const UnavailabilityError = Error;
 export const uuid = { v4: randomUUID };
 export const AppState = { addEventListener: subscribe };
+export const Platform = { OS: process.env.PHONE_OS };
 
 export const NetworkStateType = { WIFI: 'WIFI', ETHERNET: 'ETHERNET' };
 export const addNetworkStateListener = subscribe;

@@ -1,38 +1,40 @@
 import fs from 'node:fs';
-import { basename, dirname, join } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 
-// expo-file-system on a folder of this machine, with the refusals of its native code.
+// The native half of expo-file-system, on a folder of this machine. The library's own JavaScript runs on top of it.
 
-/** `providers` maps a `content://` address to the file behind it. */
+/** `providers` maps a `content://` address to the file behind it. A provider knows an address only as it gave it out. */
 export const disk = { root: '', freeBytes: 2 ** 40, providers: new Map() };
 
 const statOf = (path) => fs.statSync(path, { throwIfNoEntry: false });
+const uriOf = (path) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
 class Entry {
-  constructor(base, ...rest) {
-    const uri = base.uri ?? base;
+  constructor(uri) {
+    this.uri = uri;
+  }
+  get isContent() {
+    return this.uri.startsWith('content://');
+  }
+  get path() {
+    if (this.isContent) return disk.providers.get(this.uri) ?? '/absent';
     // Android parses an address strictly, and the JavaScript side does not escape these.
-    if (/[[\]|]/.test(uri + rest.join())) throw new Error('Illegal character in path');
-    this.isContent = uri.startsWith('content://');
-    this.path = this.isContent ? (disk.providers.get(uri) ?? '/absent') : join(fileURLToPath(uri), ...rest);
+    if (/[[\]|]/.test(this.uri)) throw new Error('Illegal character in path');
+    return fileURLToPath(this.uri);
   }
-  get uri() {
-    return `file://${this.path.split('/').map(encodeURIComponent).join('/')}`;
-  }
-  get name() {
-    return basename(this.path);
-  }
+  validatePath() {}
   delete() {
     fs.rmSync(this.path, { recursive: true });
   }
-  async move(target) {
-    if (this.isContent || statOf(target.path)) throw new Error('Unable to move');
+  async move(target, { overwrite = false } = {}) {
+    if (this.isContent || (statOf(target.path) && !overwrite)) throw new Error('Unable to move');
     fs.renameSync(this.path, target.path);
+    this.uri = target.uri;
   }
 }
 
-export class Directory extends Entry {
+class FileSystemDirectory extends Entry {
   get exists() {
     return statOf(this.path)?.isDirectory() ?? false;
   }
@@ -40,14 +42,15 @@ export class Directory extends Entry {
     if (this.exists && !idempotent) throw new Error('Directory already exists');
     if (!this.exists) fs.mkdirSync(this.path, { recursive: intermediates });
   }
-  list() {
-    return fs
-      .readdirSync(this.path, { withFileTypes: true })
-      .map((entry) => new (entry.isFile() ? File : Directory)(`${this.uri}/${encodeURIComponent(entry.name)}`));
+  listAsRecords() {
+    return fs.readdirSync(this.path, { withFileTypes: true }).map((entry) => ({
+      isDirectory: entry.isDirectory(),
+      uri: uriOf(join(this.path, entry.name, entry.isDirectory() ? '/' : '')),
+    }));
   }
 }
 
-export class File extends Entry {
+class FileSystemFile extends Entry {
   get exists() {
     return statOf(this.path)?.isFile() ?? false;
   }
@@ -60,6 +63,9 @@ export class File extends Entry {
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
+  }
+  async text() {
+    return fs.readFileSync(this.path, 'utf8');
   }
   async write(content, { encoding, append } = {}) {
     fs.writeFileSync(this.path, content, { encoding, flag: append ? 'a' : 'w' });
@@ -81,19 +87,20 @@ export class File extends Entry {
   }
 }
 
-export const FileMode = { ReadOnly: 'r' };
-
-function folderNamed(name) {
+/** One of the folders that the system gives the app: `app` for its documents, or `cache`. */
+export function systemFolder(name) {
   fs.mkdirSync(join(disk.root, name), { recursive: true });
-  return new Directory(pathToFileURL(join(disk.root, name)).href);
+  return join(disk.root, name);
 }
 
-export const Paths = {
-  get document() {
-    return folderNamed('app');
+export const nativeFileSystem = {
+  FileSystemDirectory,
+  FileSystemFile,
+  get documentDirectory() {
+    return `${uriOf(systemFolder('app'))}/`;
   },
-  get cache() {
-    return folderNamed('cache');
+  get cacheDirectory() {
+    return `${uriOf(systemFolder('cache'))}/`;
   },
   get availableDiskSpace() {
     return disk.freeBytes;

@@ -4,7 +4,10 @@ import { vi } from 'vitest';
 
 vi.mock('expo-audio', async () => (await import('./phone')).phone.expoAudio);
 vi.mock('expo-speech', async () => (await import('./phone')).phone.expoSpeech);
-vi.mock('expo-file-system', () => import('./fileSystem'));
+vi.mock('expo-modules-core', async () => {
+  const { nativeFileSystem } = await import('./fileSystem');
+  return { requireNativeModule: (name) => ({ FileSystem: nativeFileSystem })[name] };
+});
 vi.mock('react-native-zip-archive', () => import('./zipArchive'));
 vi.mock('react-native', async () => {
   const { phone } = await import('./phone');

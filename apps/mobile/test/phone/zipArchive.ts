@@ -55,8 +55,10 @@ export async function unzip(source, target, { charset, entries: wanted }) {
     if (cancelled) return refuse('ERR_CANCELLED');
     if (phone.os === 'android' && /^\.?\/$/.test(path)) return refuse('ERR_UNSAFE_PATH');
     if (isDirectory) continue;
-    fs.mkdirSync(dirname(join(plain(target), path)), { recursive: true });
-    await fs.promises.writeFile(join(plain(target), path), read());
+    // iOS takes accented letters apart as it hands a name to the file system.
+    const file = join(plain(target), phone.os === 'ios' ? path.normalize('NFD') : path);
+    fs.mkdirSync(dirname(file), { recursive: true });
+    await fs.promises.writeFile(file, read());
     listeners.forEach((listener) => listener({ progress: (index + 1) / entries.length, filePath: path }));
   }
   return target;

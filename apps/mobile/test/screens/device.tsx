@@ -12,7 +12,10 @@ import { phone } from '../phone/phone';
 
 jest.mock('expo-audio', () => jest.requireActual('../phone/phone').phone.expoAudio);
 jest.mock('expo-speech', () => jest.requireActual('../phone/phone').phone.expoSpeech);
-jest.mock('expo-file-system', () => jest.requireActual('../phone/fileSystem'));
+jest.mock('../../../../node_modules/expo-file-system/build/ExpoFileSystem', () => ({
+  __esModule: true,
+  default: jest.requireActual('../phone/fileSystem').nativeFileSystem,
+}));
 jest.mock('expo-sqlite', () => jest.requireActual('../phone/sqlite'));
 jest.mock('react-native-zip-archive', () => jest.requireActual('../phone/zipArchive'));
 jest.mock('@react-native-async-storage/async-storage', () =>

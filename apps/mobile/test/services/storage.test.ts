@@ -26,7 +26,7 @@ describe.each(['ios', 'android'])('the storage services on %s', (os) => {
     async function pick(name, bytes) {
       const path = join(disk.root, 'picked');
       writeFileSync(path, bytes);
-      const uri = os === 'ios' ? `file://${encodeURI(path)}` : 'content://drive/1';
+      const uri = os === 'ios' ? `file://${encodeURI(path)}` : 'content://mail/parts//7/Book#1.zip';
       disk.providers.set(uri, path);
       picker.mockResolvedValue({ canceled: false, assets: [{ name, uri, size: os === 'ios' ? bytes.length : null }] });
       return (await shelf.library.imports.add(await pickFiles()))[0];
@@ -45,6 +45,20 @@ describe.each(['ios', 'android'])('the storage services on %s', (os) => {
     expect(job).toMatchObject({ error: null, books: [{ kind: 'daisyAudio', warnings: [] }] });
     await library.deleteBook(job.books[0].id);
     expect(await leftovers()).toEqual([]);
+  });
+
+  test.each([
+    ['GBK', '第一章', '\xb5\xda\xd2\xbb\xd5\xc2'],
+    ['EUC-KR', '제일장', '\xc1\xa6\xc0\xcf\xc0\xe5'],
+    ['CP866', 'часть', '\xe7\xa0\xe1\xe2\xec'],
+  ])('find audio whose name is in %s', async (_, name, bytes) => {
+    const { pick } = await phoneLibrary();
+    const book = filesOf(planOf([[phrase('heading', 'One', [`${name}.mp3`, 0, 2])]], { fullText: false }));
+    const standIn = `${'X'.repeat(bytes.length)}.mp3`;
+    book.set(standIn, book.get(`${name}.mp3`)).delete(`${name}.mp3`);
+    const zip = Buffer.from(await zipFiles(book)).toString('latin1');
+    const job = await pick('book.zip', Buffer.from(zip.replaceAll(standIn, `${bytes}.mp3`), 'latin1'));
+    expect(job).toMatchObject({ error: null, books: [{ kind: 'daisyAudio', warnings: [] }] });
   });
 
   test('read an audio file in ranges', async () => {

@@ -1,7 +1,7 @@
 import type { FileEntry } from '@daisy/formats';
 import type { Files } from '@daisy/library';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { fileAt, folderAt, makeParentOf } from './paths';
+import { Directory, FileMode, Paths, type File } from 'expo-file-system';
+import { fileAt, folderAt, foreignFile, makeParentOf } from './paths';
 
 /** `exists` is false for an entry of the other kind. */
 function entryAt(path: string): File | Directory | null {
@@ -52,10 +52,10 @@ export const files: Files = {
   async copyIn(uri, path, temporary) {
     makeParentOf(path);
     const target = fileAt(path);
-    await (temporary ? new File(uri).move(target) : new File(uri).copy(target));
+    await (temporary ? foreignFile(uri).move(target) : foreignFile(uri).copy(target));
   },
   async discard(uri) {
-    const file = new File(uri);
+    const file = foreignFile(uri);
     if (file.exists) file.delete();
   },
 };

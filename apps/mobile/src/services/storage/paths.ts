@@ -20,3 +20,14 @@ export function folderAt(path: string): Directory {
 export function makeParentOf(path: string): void {
   folderAt(path.slice(0, path.lastIndexOf('/') + 1)).create({ intermediates: true, idempotent: true });
 }
+
+type NativeFile = Pick<File, 'exists' | 'copy' | 'move' | 'delete'>;
+
+/**
+ * A file that another app or the system handed over. `new File` tidies an address as if it were a path, merging `//`
+ * and cutting at `#`, and an Android provider then does not know it. The native class that it extends takes it as it is.
+ */
+export function foreignFile(uri: string): NativeFile {
+  const Native: new (uri: string) => NativeFile = Object.getPrototypeOf(File);
+  return uri.startsWith('content://') ? new Native(uri) : new File(uri);
+}
