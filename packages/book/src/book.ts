@@ -56,6 +56,8 @@ export interface Bookmark extends Position {
 export interface Place {
   position: Position;
   mode: Mode;
-  /** Where Go back leads. */
-  backPosition: Position | null;
+  /** The places left by jumps, newest first and at most `MAX_RECENT_PLACES`. The first is where Go back leads. */
+  recentPlaces: Position[];
 }
+
+export const MAX_RECENT_PLACES = 10;

@@ -1,13 +1,16 @@
 import { percentAt, positionOf, type Book, type Place, type Position } from '@daisy/book';
-import { anchorOf } from './anchor';
+import { anchorOf, type Anchor } from './anchor';
 import type { StoredBook } from './bookRows';
 import { update, upsertion, type Statement, type Store } from './store';
 
 export interface PlaceRow extends Position {
   anchor: string;
   /** JSON. */
-  backPosition: string | null;
-  backAnchor: string | null;
+  recentPlaces: string;
+}
+
+export function recentOf(row: PlaceRow | null): { position: Position; anchor: Anchor }[] {
+  return JSON.parse(row?.recentPlaces ?? '[]') as ReturnType<typeof recentOf>;
 }
 
 export function findPlaceRow(store: Store, bookId: string): Promise<PlaceRow | null> {
@@ -23,8 +26,7 @@ export async function readPlace(store: Store, { id, mode, hasAudio, hasText }: B
     bookMs: 0,
     bookChar: 0,
   };
-  const backPosition = row?.backPosition ? (JSON.parse(row.backPosition) as Position) : null;
-  return { position: row ? positionOf(row) : start, mode, backPosition };
+  return { position: row ? positionOf(row) : start, mode, recentPlaces: recentOf(row).map(({ position }) => position) };
 }
 
 type Extent = Pick<StoredBook, 'id' | 'indexId' | 'durationSec' | 'charLength'>;
@@ -33,12 +35,19 @@ type Extent = Pick<StoredBook, 'id' | 'indexId' | 'durationSec' | 'charLength'>;
 export async function placeStatements(
   store: Store,
   book: Extent,
-  { position, mode, backPosition }: Place,
+  { position, mode, recentPlaces }: Place,
 ): Promise<Statement[]> {
-  const [anchor, backAnchor] = await Promise.all([
-    anchorOf(store, book.indexId, position),
-    backPosition && anchorOf(store, book.indexId, backPosition),
-  ]);
+  const stored = recentOf(await findPlaceRow(store, book.id));
+  const anchor = await anchorOf(store, book.indexId, position);
+  const recent = await Promise.all(
+    recentPlaces.map(
+      async (at) =>
+        stored.find((each) => each.position.bookMs === at.bookMs && each.position.bookChar === at.bookChar) ?? {
+          position: positionOf(at),
+          anchor: JSON.parse(await anchorOf(store, book.indexId, at)) as Anchor,
+        },
+    ),
+  );
   return [
     upsertion('positions', {
       bookId: book.id,
@@ -46,8 +55,7 @@ export async function placeStatements(
       percent: percentAt(book, mode, position),
       updatedAt: Date.now(),
       anchor,
-      backPosition: backPosition && JSON.stringify(backPosition),
-      backAnchor,
+      recentPlaces: JSON.stringify(recent),
     }),
     update('books', book.id, { mode }),
   ];

@@ -2,7 +2,7 @@ import { lengthOf, positionOf } from '@daisy/book';
 import { anchorResolver } from './anchor';
 import { indexedColumns, type StoredBook } from './bookRows';
 import type { Context } from './context';
-import { findPlaceRow, placeStatements } from './places';
+import { findPlaceRow, placeStatements, recentOf } from './places';
 import { update, type Statement } from './store';
 
 /** The statements that give a book of one clip the length that the player found. */
@@ -40,7 +40,7 @@ export async function reindex(context: Context, book: StoredBook): Promise<void>
       const place = {
         position: resolve(saved.anchor),
         mode,
-        backPosition: saved.backAnchor ? resolve(saved.backAnchor) : null,
+        recentPlaces: recentOf(saved).map(({ anchor }) => resolve(JSON.stringify(anchor))),
       };
       statements.push(...(await placeStatements(store, { ...columns, id: book.id, indexId }, place)));
     }

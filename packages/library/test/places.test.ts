@@ -58,7 +58,7 @@ test.each([
     .slice(4)
     .map((segment) => movedTo(segment, hasAudio ? { bookMs: segment.bookMs + 1234 } : {}));
   for (const position of positions) await shelf.library.bookmarks.add(id, position, 'Mark');
-  await before.savePlace({ position: positions[40], mode: 'text', backPosition: positions[7] });
+  await before.savePlace({ position: positions[40], mode: 'text', recentPlaces: [positions[7]] });
   const meaning = (book, list) =>
     Promise.all(list.map(async (at) => [await wordsAt(book, at), await soundAt(book, at)]));
   const expected = await meaning(before, [...positions, positions[40], positions[7]]);
@@ -68,7 +68,7 @@ test.each([
   expect((await after.index.segmentsFrom(0, -1)).length).toBeGreaterThan(segments.length + 20);
   expect(after.place.position.bookChar).not.toBe(positions[40].bookChar);
   expect(
-    await meaning(after, [...(await library.bookmarks.list(id)), after.place.position, after.place.backPosition]),
+    await meaning(after, [...(await library.bookmarks.list(id)), after.place.position, ...after.place.recentPlaces]),
   ).toEqual(expected);
   expect(after.place.mode).toBe('text');
 });

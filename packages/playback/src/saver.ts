@@ -40,8 +40,11 @@ export class Saver {
 
   private async write(): Promise<void> {
     const place = this.current();
-    const { position, mode, backPosition } = this.stored;
-    if (this.closed || (place.position === position && place.mode === mode && place.backPosition === backPosition))
+    const { position, mode, recentPlaces } = this.stored;
+    if (
+      this.closed ||
+      (place.position === position && place.mode === mode && place.recentPlaces[0] === recentPlaces[0])
+    )
       return;
     try {
       await this.book.savePlace(place).catch((error: unknown) => {

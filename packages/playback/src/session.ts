@@ -61,9 +61,13 @@ export class Session {
     const { book, index, place } = opened;
     const { position, mode } = place;
     this.state = { book, mode, position, heading: null, page: null, sentence: null, playing: false, sleepTimer: null };
-    this.backPosition = place.backPosition;
+    this.backPosition = place.recentPlaces[0] ?? null;
     this.tracks = { clips: clipTrack(book, index), sentences: sentenceTrack(book, index) };
-    const current = () => ({ position: this.state.position, mode: this.state.mode, backPosition: this.backPosition });
+    const current = () => ({
+      position: this.state.position,
+      mode: this.state.mode,
+      recentPlaces: this.backPosition ? [this.backPosition] : [],
+    });
     this.saver = new Saver(opened, around.ports.clock, current, () => around.tell({ type: 'save-failed' }));
 
     const stage: Stage = {

@@ -110,7 +110,7 @@ describe.each(['ios', 'android'].flatMap((os) => ['audio', 'text'].map((mode) =>
       expect([sounding(), state().sleepTimer, phone.audio.volume, notices]).toEqual([false, null, 1, []]);
       const place = await saved();
       expect(Math.abs(place.position.bookMs - fadeFrom)).toBeLessThanOrEqual(100);
-      expect(place.backPosition).toEqual(setAt);
+      expect(place.recentPlaces).toEqual([setAt]);
     });
   },
 );
