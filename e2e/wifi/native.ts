@@ -8,6 +8,7 @@ disk.root = dirname(process.env.PHONE_FOLDER);
 const subscribe = () => ({ remove() {} });
 
 export const requireNativeModule = () => nativeFileSystem;
+export class NativeModule {}
 export const UnavailabilityError = Error;
 export const uuid = { v4: randomUUID };
 export const AppState = { addEventListener: subscribe };
