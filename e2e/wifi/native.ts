@@ -8,6 +8,7 @@ disk.root = dirname(process.env.PHONE_FOLDER);
 const subscribe = () => ({ remove() {} });
 
 export const requireNativeModule = () => nativeFileSystem;
+export const requireOptionalNativeModule = requireNativeModule;
 export class NativeModule {}
 export const UnavailabilityError = Error;
 export const uuid = { v4: randomUUID };

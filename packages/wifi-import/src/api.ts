@@ -21,7 +21,10 @@ export interface UploadStore {
   append(path: string, base64: string): Promise<number>;
   /** Never throws. */
   remove(path: string): void;
-  freeBytes(): number;
+  /** Counts what the system would clear to make room. It can be slow. */
+  freeBytes(): Promise<number>;
+  /** Only what is empty at this moment. */
+  emptyBytes(): number;
 }
 
 export type UploadProblem = 'too-large' | 'no-storage' | 'broken-off' | 'unsaved';

@@ -30,9 +30,10 @@ export class Transfer {
 
   /** `promisedBytes` is the room that other uploads still need. */
   begin(promisedBytes: number): Promise<void> {
-    return this.step(() => {
+    return this.step(async () => {
       if (this.size > this.ports.maxBytes) return this.fail('too-large');
-      if (!this.hasRoom(promisedBytes)) return this.fail('no-storage');
+      if (this.size + promisedBytes + SPARE_BYTES > (await this.ports.store.freeBytes()))
+        return this.fail('no-storage');
       this.path = this.ports.store.create();
       this.update({});
       this.importIfWhole();
@@ -46,7 +47,7 @@ export class Transfer {
       const end = offset + decodedLength(base64);
       if (end > this.size) return this.fail('broken-off');
       // Checked each time, since an append to a full disk raises an Objective-C exception on iOS.
-      if (!this.hasRoom()) return this.fail('no-storage');
+      if (end - offset + SPARE_BYTES > this.ports.store.emptyBytes()) return this.fail('no-storage');
       if ((await this.ports.store.append(this.path, base64)) !== end) return this.fail('unsaved');
       this.received = end;
       const percent = 10 * Math.floor((10 * end) / this.size);
@@ -73,10 +74,6 @@ export class Transfer {
   private failToSave(error: unknown): void {
     report('Saving an upload', error);
     this.fail('unsaved');
-  }
-
-  private hasRoom(promisedBytes = 0): boolean {
-    return this.awaitedBytes + promisedBytes + SPARE_BYTES <= this.ports.store.freeBytes();
   }
 
   private importIfWhole(): void {

@@ -25,7 +25,8 @@ function setUp({ words = {}, ...overrides } = {}) {
       return disk.files.get(path).length;
     },
     remove: (path) => disk.files.delete(path),
-    freeBytes: () => disk.free,
+    freeBytes: async () => disk.free,
+    emptyBytes: () => disk.free,
   };
   const options = {
     store,

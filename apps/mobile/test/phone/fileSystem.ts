@@ -4,8 +4,11 @@ import { fileURLToPath } from 'node:url';
 
 // The native half of expo-file-system, on a folder of this machine. The library's own JavaScript runs on top of it.
 
-/** `providers` maps a `content://` address to the file behind it. A provider knows an address only as it gave it out. */
-export const disk = { root: '', freeBytes: 2 ** 40, providers: new Map() };
+/**
+ * `providers` maps a `content://` address to the file behind it. A provider knows an address only as it gave it out.
+ * `purgeableBytes` is what iOS would clear on demand, beyond `freeBytes`.
+ */
+export const disk = { root: '', freeBytes: 2 ** 40, purgeableBytes: 0, providers: new Map() };
 
 const statOf = (path) => fs.statSync(path, { throwIfNoEntry: false });
 const uriOf = (path) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
@@ -93,7 +96,9 @@ export function systemFolder(name) {
   return join(disk.root, name);
 }
 
+/** Serves as the library's legacy module too. */
 export const nativeFileSystem = {
+  getFreeDiskStorageAsync: async () => disk.freeBytes + disk.purgeableBytes,
   FileSystemDirectory,
   FileSystemFile,
   get documentDirectory() {

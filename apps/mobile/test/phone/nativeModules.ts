@@ -6,7 +6,8 @@ vi.mock('expo-audio', async () => (await import('./phone')).phone.expoAudio);
 vi.mock('expo-speech', async () => (await import('./phone')).phone.expoSpeech);
 vi.mock('expo-modules-core', async () => {
   const { nativeFileSystem } = await import('./fileSystem');
-  return { requireNativeModule: (name) => ({ FileSystem: nativeFileSystem })[name] };
+  const find = (name) => ({ FileSystem: nativeFileSystem, ExponentFileSystem: nativeFileSystem })[name];
+  return { requireNativeModule: find, requireOptionalNativeModule: find, NativeModule: class {} };
 });
 vi.mock('react-native-zip-archive', () => import('./zipArchive'));
 vi.mock('react-native', async () => {

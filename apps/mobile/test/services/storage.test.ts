@@ -5,6 +5,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { openArchive } from '@/services/storage/archive';
 import { files } from '@/services/storage/files';
 import { pickFiles } from '@/services/incoming/picker';
+import { uploadStore } from '@/services/wifi/uploadStore';
 import { zipFiles } from '../../../../tools/daisy/zip';
 import { silentMp3 } from '../../../../tools/documents';
 import { filesOf, phrase, planOf } from '../../../../tools/testing/books';
@@ -21,7 +22,11 @@ describe.each(['ios', 'android'])('the storage services on %s', (os) => {
   async function phoneLibrary() {
     phone.reset(os);
     // A space, which addresses escape and the ZIP library does not unescape.
-    Object.assign(disk, { root: join(temporaryFolder(), 'Application Support'), freeBytes: 2 ** 40 });
+    Object.assign(disk, {
+      root: join(temporaryFolder(), 'Application Support'),
+      freeBytes: 2 ** 40,
+      purgeableBytes: 0,
+    });
     const shelf = await testLibrary(() => ({ files, openArchive }), disk.root);
     async function pick(name, bytes) {
       const path = join(disk.root, 'picked');
@@ -79,6 +84,13 @@ describe.each(['ios', 'android'])('the storage services on %s', (os) => {
     disk.freeBytes = 1000;
     expect((await pick('book.zip', zip)).error.code).toBe('no-storage');
     expect(await leftovers()).toEqual([]);
+  });
+
+  test('count the space that the system would clear', async () => {
+    const { pick } = await phoneLibrary();
+    Object.assign(disk, { freeBytes: 1000, purgeableBytes: 2 ** 30 });
+    expect((await pick('book.zip', await zipFiles(BOOK()))).error).toBeNull();
+    expect([await uploadStore.freeBytes(), uploadStore.emptyBytes()]).toEqual([2 ** 30 + 1000, 1000]);
   });
 
   test('a cancelled picker gives no files', async () => {

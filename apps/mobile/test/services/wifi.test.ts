@@ -11,7 +11,13 @@ vi.mock('react-native-http-bridge-refurbished', () => bridge);
 vi.mock('expo', () => ({ uuid: { v4: () => 'uuid' } }));
 vi.mock('react-native', () => ({ AppState: { addEventListener: () => ({ remove() {} }) } }));
 vi.mock('@/services/wifi/uploadStore', () => ({
-  uploadStore: { create: () => 'incoming/1', append: async () => 1, remove() {}, freeBytes: () => 2 ** 30 },
+  uploadStore: {
+    create: () => 'incoming/1',
+    append: async () => 1,
+    remove() {},
+    freeBytes: async () => 2 ** 30,
+    emptyBytes: () => 2 ** 30,
+  },
 }));
 vi.mock('expo-network', () => ({
   NetworkStateType: { WIFI: 'WIFI', ETHERNET: 'ETHERNET' },

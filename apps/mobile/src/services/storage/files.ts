@@ -1,7 +1,7 @@
 import type { FileEntry } from '@daisy/formats';
 import type { Files } from '@daisy/library';
-import { Directory, FileMode, Paths, type File } from 'expo-file-system';
-import { fileAt, folderAt, foreignFile, makeParentOf } from './paths';
+import { Directory, FileMode, type File } from 'expo-file-system';
+import { fileAt, folderAt, foreignFile, freeBytes, makeParentOf } from './paths';
 
 /** `exists` is false for an entry of the other kind. */
 function entryAt(path: string): File | Directory | null {
@@ -19,7 +19,7 @@ function filesUnder(folder: Directory, prefix: string): FileEntry[] {
 }
 
 export const files: Files = {
-  freeBytes: async () => Paths.availableDiskSpace,
+  freeBytes,
   async stat(path) {
     const entry = entryAt(path);
     return entry && (entry instanceof Directory ? 'folder' : entry.size);

@@ -1,5 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+// `Paths.availableDiskSpace` leaves out the caches and cloud copies that iOS clears when an app needs the room.
+export { getFreeDiskStorageAsync as freeBytes } from 'expo-file-system/legacy';
+
 /**
  * Stored paths are relative, because iOS moves the app's folder at each update. They are escaped here, because
  * expo-file-system leaves square brackets and bars as they are, and Android then refuses the address.

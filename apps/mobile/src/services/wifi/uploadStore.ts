@@ -2,7 +2,7 @@ import { INCOMING_FOLDER, newId } from '@daisy/library';
 import { report } from '@daisy/support';
 import type { UploadStore } from '@daisy/wifi-import';
 import { Paths } from 'expo-file-system';
-import { fileAt } from '../storage/paths';
+import { fileAt, freeBytes } from '../storage/paths';
 
 export const uploadStore: UploadStore = {
   create() {
@@ -23,5 +23,6 @@ export const uploadStore: UploadStore = {
       report('Removing an upload', error);
     }
   },
-  freeBytes: () => Paths.availableDiskSpace,
+  freeBytes,
+  emptyBytes: () => Paths.availableDiskSpace,
 };
