@@ -32,7 +32,7 @@ export function choiceProps<Value>({ label, values, current, describe, onChange,
     onAdjust(direction: 1 | -1) {
       const value = values[values.indexOf(current) + direction] ?? current;
       onChange(value);
-      announceAdjusted(describe(value).spoken);
+      announceAdjusted(label, describe(value).spoken);
     },
   };
 }

@@ -2,9 +2,9 @@ import { report } from '@daisy/support';
 import { create } from 'zustand';
 import { describeError } from '@/i18n/describe';
 import {
+  adjustedWords,
   isScreenReaderOn,
   onScreenReaderChange,
-  READS_ADJUSTED_VALUE,
   SETTLE_MS,
   tellScreenReader,
 } from '@/services/accessibility/screenReader';
@@ -78,9 +78,10 @@ export function announceAloud(text: string, manner: Manner = {}): void {
 }
 
 /** For the new value of an adjustable control. */
-export function announceAdjusted(text: string): void {
-  if (READS_ADJUSTED_VALUE) show(text, false);
-  else announce(text, { interrupt: true });
+export function announceAdjusted(label: string, value: string): void {
+  const words = adjustedWords(label, value);
+  if (words === null) show(value, false);
+  else announce(words, { interrupt: true, shown: value });
 }
 
 export function clearAnnouncement(): void {

@@ -16,6 +16,7 @@ jest.mock('../../../../node_modules/expo-file-system/build/ExpoFileSystem', () =
   __esModule: true,
   default: jest.requireActual('../phone/fileSystem').nativeFileSystem,
 }));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('../phone/fileSystem').nativeFileSystem);
 jest.mock('expo-sqlite', () => jest.requireActual('../phone/sqlite'));
 jest.mock('react-native-zip-archive', () => jest.requireActual('../phone/zipArchive'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -98,10 +99,18 @@ export async function swipe(name, actionName) {
   await fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
-/** One of VoiceOver's gestures, made while a control has the focus. */
+/** The prop that iOS's native view looks for before it sends each gesture. */
+const NATIVE_PROPS = { onMagicTap: 'onAccessibilityMagicTap', onAccessibilityEscape: 'onAccessibilityEscape' };
+const { validAttributes } = jest.requireActual(
+  '../../../../node_modules/react-native/Libraries/NativeComponent/BaseViewConfig.ios',
+).default;
+
+/** One of VoiceOver's gestures, made while a control has the focus. It climbs through the views that are not flattened. */
 export async function gesture(name, handler) {
+  const prop = NATIVE_PROPS[handler];
+  if (Platform.OS === 'ios') expect(validAttributes).toHaveProperty(prop);
   let element = await control(name);
-  while (!element.props[handler]) element = element.parent;
+  while (!element.props[prop] || element.props.collapsable !== false) element = element.parent;
   await act(() => element.props[handler]());
 }
 

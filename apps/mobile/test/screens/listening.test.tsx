@@ -57,7 +57,7 @@ test('a screen-reader user does the core job and visits every screen, and every 
   await swipe('Navigation unit', 'increment');
   expect([await valueOf('Navigation unit'), announced()]).toEqual([
     'Heading level 1',
-    Platform.OS === 'ios' ? [] : ['Heading level 1'],
+    Platform.OS === 'ios' ? [] : ['Navigation unit, Heading level 1'],
   ]);
   await doubleTap('Next');
   await hears('Moving around');
@@ -79,6 +79,9 @@ test('a screen-reader user does the core job and visits every screen, and every 
 
   await doubleTap('More');
   await visit('Go back');
+  await escapeFrom('Cancel');
+  expect(screen.queryByLabelText('Cancel')).toBeNull();
+  await doubleTap('More');
   await doubleTap('Go to page');
   await visit('Go');
   await fireEvent.changeText(await control('Page'), '5');

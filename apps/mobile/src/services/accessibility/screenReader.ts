@@ -7,8 +7,13 @@ export type FocusTarget = ComponentRef<typeof View>;
 /** A screen reader ignores a move of focus, and cuts an announcement short, until a screen or dialog has slid in. */
 export const SETTLE_MS = 500;
 
-/** Whether the screen reader says an adjustable control's new value unasked. TalkBack does not for a text value. */
-export const READS_ADJUSTED_VALUE = Platform.OS === 'ios';
+/**
+ * What to announce when an adjustable control changes, or null if the screen reader says it unasked. TalkBack may read
+ * the control's new description, "label, value", and drops that as a repeat only after the very same words.
+ */
+export function adjustedWords(label: string, value: string): string | null {
+  return Platform.OS === 'ios' ? null : `${label}, ${value}`;
+}
 
 /** Whether a screen reader offers a control's `actions`, so that it needs no button for them. */
 export const OFFERS_ACTIONS: boolean = true;
@@ -43,7 +48,10 @@ export function describeControl(_target: FocusTarget, _hint: string): void {}
 
 /** Binds the two-finger double tap and the scrub gesture of VoiceOver. */
 export function gestureProps({ onToggle, onEscape }: { onToggle(): void; onEscape?(): void }): ViewProps {
-  return { onMagicTap: onToggle, onAccessibilityEscape: onEscape };
+  // React Native delivers the double tap under one name, and only to a view that has the other. See its patch.
+  const magicTap = { onMagicTap: onToggle, onAccessibilityMagicTap: onToggle };
+  // A gesture climbs from the focused view through its native parents, and a flattened view is nobody's parent.
+  return { ...magicTap, onAccessibilityEscape: onEscape, collapsable: false };
 }
 
 export function controlProps(spoken: Spoken): PressableProps {

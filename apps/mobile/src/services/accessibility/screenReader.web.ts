@@ -4,7 +4,9 @@ import type { Spoken } from '@/utils/spoken';
 const ARROWS: Record<string, 1 | -1> = { ArrowUp: 1, ArrowRight: 1, ArrowDown: -1, ArrowLeft: -1 };
 
 export const SETTLE_MS = 50;
-export const READS_ADJUSTED_VALUE = false;
+export function adjustedWords(_label: string, value: string): string | null {
+  return value;
+}
 export const OFFERS_ACTIONS = false;
 
 /**
