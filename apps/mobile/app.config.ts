@@ -5,6 +5,9 @@ const ID = 'org.daisyplayer.app';
 // The type that a sharing app gives is often wrong or missing, so every file is offered and detection decides.
 const SHARED_TYPES = ['*/*'];
 
+/** The App Store wants a reason for each private resource that linked code refers to. The app asks for neither. */
+const unused = (resource: string) => `Daisy Player does not use ${resource}, and never asks for access.`;
+
 const config: ExpoConfig = {
   name: 'Daisy Player',
   slug: 'daisy-player',
@@ -18,6 +21,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Wi-Fi import receives books from a computer on your network.',
+      NSPhotoLibraryUsageDescription: unused('your photos'),
       ITSAppUsesNonExemptEncryption: false,
     },
   },
@@ -39,7 +43,10 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'en', favicon: './assets/icon.png' },
   plugins: [
-    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
+    [
+      'expo-audio',
+      { microphonePermission: unused('the microphone'), recordAudioAndroid: false, enableBackgroundPlayback: true },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: '#1B5394' }],
     [
