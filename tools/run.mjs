@@ -19,7 +19,7 @@ try {
     splitting: true,
     platform: 'node',
     format: 'esm',
-    external: ['pdfjs-dist', '@playwright/test'],
+    external: ['pdfjs-dist', 'web-tree-sitter', '@playwright/test'],
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
