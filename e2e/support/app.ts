@@ -10,7 +10,7 @@ import { startSoundSystem } from './sound';
 
 export { expect };
 
-/** Runs in the page. It notes what the status line shows and what the real speech engine is given. */
+/** Runs in the page. It notes what the status line shows and what the real speech engine starts to say. */
 function watchPage() {
   Object.assign(window, { announced: [], spoken: [] });
   new MutationObserver((changes) => {
@@ -20,7 +20,8 @@ function watchPage() {
   }).observe(document, { childList: true, subtree: true });
   const speak = speechSynthesis.speak.bind(speechSynthesis);
   speechSynthesis.speak = (utterance) => {
-    window.spoken.push({ text: utterance.text, voice: utterance.voice?.name, rate: utterance.rate });
+    const { text, voice, rate } = utterance;
+    utterance.addEventListener('start', () => window.spoken.push({ text, voice: voice?.name, rate }));
     speak(utterance);
   };
 }

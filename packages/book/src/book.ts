@@ -1,5 +1,6 @@
 import type { BookMetadata } from './contents';
 import type { Mode, Position } from './position';
+import type { NavigationUnit } from './units';
 
 export type BookSource = 'files' | 'wifi' | 'share' | 'online';
 
@@ -22,10 +23,6 @@ export interface Book extends BookMetadata {
   onlineServiceId: string | null;
   onlineContentId: string | null;
 }
-
-/** `heading1` to `heading6` stop at that level and above; `heading` stops at all. */
-export type NavigationUnit =
-  'seconds30' | `heading${1 | 2 | 3 | 4 | 5 | 6}` | 'sentence' | 'heading' | 'page' | 'phrase';
 
 /** Null means the app's default. */
 export interface BookSettings {

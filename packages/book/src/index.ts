@@ -1,10 +1,13 @@
 export * from './book';
 export * from './errors';
+export * from './gaps';
 export * from './navigation';
 export * from './pageKey';
 export * from './position';
 export * from './progress';
+export * from './reading';
 export * from './track';
 export * from './units';
+export * from './whereabouts';
 export type * from './bookIndex';
 export type * from './contents';

@@ -1,91 +1,84 @@
-import type { NavigationUnit } from './book';
-import type { BookIndex, Search } from './bookIndex';
-import type { Clip, Heading, Page, Skippable, TextSegment } from './contents';
+import type { Search } from './bookIndex';
+import type { Heading, Page } from './contents';
+import { isInNotableGap, otherModeAfter } from './gaps';
 import { pageKey } from './pageKey';
-import { axisOf, positionOf, type Mode, type Position } from './position';
-import { movedTo, type Track } from './track';
-import { charsIn } from './units';
-
-export type Direction = 1 | -1;
+import { axisOf, positionOf, type Position } from './position';
+import { inOtherMode, trackOf, type Direction, type Reading, type Row } from './reading';
+import { movedTo } from './track';
+import { charsIn, type Stops } from './units';
 
 /** A jump back that lands in something switched off ends this long before it. */
 const LEAD_IN_MS = 5000;
 
-/** The most sentences shown for one stretch of narration. */
-const MAX_NARRATED = 12;
+/** No narrator reads faster than a voice at this speech rate. */
+const FASTEST_NARRATION = 1.5;
 
-/** A book as one listener moves through it. */
-export interface Reading {
-  index: BookIndex;
-  clips: Track<Clip>;
-  sentences: Track<TextSegment>;
-  mode: Mode;
-  speechRate: number;
-  /** Whether the listener has switched this kind of item off. */
-  skips(kind: Skippable | null): boolean;
-}
+export type Stop = Row | Heading | Page;
 
-/** A position, and what the listener would call it. */
-export interface Whereabouts {
-  position: Position;
-  heading: Heading | null;
-  page: Page | null;
-  /** The sentence there, or all that the narrator reads in one go there. Null in a book with no text. */
-  sentence: string | null;
-}
+type Items = Exclude<Stops, { kind: 'time' }>;
 
-type Row = Clip | TextSegment;
-
-const trackOf = ({ mode, clips, sentences }: Reading) => (mode === 'audio' ? clips : sentences) as Track<Row>;
-
-/** `row`, or the nearest one past it that the listener has not switched off. */
+/** `row`, or the nearest one past it that is not skipped. */
 async function audible(reading: Reading, row: Row | null, direction: Direction): Promise<Row | null> {
   let found = row;
-  while (found && reading.skips(found.skippable)) found = await trackOf(reading).neighbour(found, direction);
+  while (found && reading.skips(found)) found = await trackOf(reading).neighbour(found, direction);
   return found;
 }
 
-async function nearestStop(
-  reading: Reading,
-  unit: NavigationUnit,
-  at: number,
-  side: Search['side'],
-): Promise<Position | null> {
+async function nearestStop(reading: Reading, items: Items, at: number, side: Search['side']): Promise<Stop | null> {
   const search = { axis: axisOf(reading.mode), at, side };
-  if (unit === 'page') return reading.index.nearestPage(search);
-  if (unit.startsWith('heading'))
-    return reading.index.nearestHeading(search, Number(unit.slice('heading'.length) || 6));
+  if (items.kind === 'page') return reading.index.nearestPage(search);
+  if (items.kind === 'heading') return reading.index.nearestHeading(search, items.level);
   const track = trackOf(reading);
-  if (side === 'atOrBefore') return audible(reading, await track.rowAt(Math.min(at, track.length - 1)), -1);
   const current = await track.rowAt(at);
+  if (side === 'atOrBefore') return audible(reading, current, -1);
   return audible(reading, current && (await track.neighbour(current, 1)), 1);
 }
 
-/** Stops that share a point along the mode's axis are one stop, so this always moves forward. */
-export async function nextStop(reading: Reading, unit: NavigationUnit, from: Position): Promise<Position | null> {
-  const stop = await nearestStop(reading, unit, from[axisOf(reading.mode)], 'after');
-  return stop && positionOf(stop);
+/** Stops that share a point along the mode's axis are one stop, so this always moves forward. Null after the last. */
+export async function nextStop(reading: Reading, items: Items, from: Position): Promise<Stop | null> {
+  const track = trackOf(reading);
+  if (!(await isInNotableGap(reading, from))) return nearestStop(reading, items, from[track.axis], 'after');
+  // The stop that follows a gap shares its point, and must not be passed over.
+  if (items.kind === 'row') return audible(reading, await track.rowAt(from[track.axis]), 1);
+  const other = inOtherMode(reading);
+  return nearestStop(other, items, from[axisOf(other.mode)], 'after');
 }
 
-/** The start of the current item or, if `from` is at most `grace` past that along the mode's axis, of the one before. */
+/**
+ * The start of the current item or, if `from` is at most `grace` past that along the mode's axis, of the one before.
+ * The end of the book and a gap lie in no item, so from there it is the last one before. Null before the first.
+ */
 export async function previousStop(
   reading: Reading,
-  unit: NavigationUnit,
+  items: Items,
   from: Position,
   grace: number,
-): Promise<Position | null> {
-  const axis = axisOf(reading.mode);
-  let stop = await nearestStop(reading, unit, from[axis], 'atOrBefore');
-  if (stop && from[axis] - stop[axis] <= grace) stop = await nearestStop(reading, unit, stop[axis] - 1, 'atOrBefore');
-  return stop && positionOf(stop);
+): Promise<Stop | null> {
+  const { axis, length } = trackOf(reading);
+  const before = (at: number) => nearestStop(reading, items, at - 1, 'atOrBefore');
+  if (from[axis] >= length || (await isInNotableGap(reading, from))) return before(Math.min(from[axis], length));
+  const stop = await nearestStop(reading, items, from[axis], 'atOrBefore');
+  return stop && from[axis] - stop[axis] <= grace ? before(stop[axis]) : stop;
 }
 
-export async function bookEdge(reading: Reading, edge: 'start' | 'end'): Promise<Position> {
+export function bookStart({ clips, sentences }: Reading): Position {
+  const [offsetMs, charOffset] = [clips.length > 0 ? 0 : null, sentences.length > 0 ? 0 : null];
+  return { sectionIndex: 0, offsetMs, charOffset, bookMs: 0, bookChar: 0 };
+}
+
+/** The end along the mode's axis. In the other mode it leads to whatever this mode lacks at the end. */
+export async function bookEnd(reading: Reading): Promise<Position> {
+  const { clips, sentences, mode } = reading;
   const track = trackOf(reading);
-  const row = await track.rowAt(edge === 'start' ? 0 : track.length - 1);
-  if (!row) throw new Error('The book has lost its index');
-  if (edge === 'end') return movedTo(row, { bookMs: reading.clips.length, bookChar: reading.sentences.length });
-  return { sectionIndex: 0, offsetMs: row.offsetMs && 0, charOffset: row.charOffset && 0, bookMs: 0, bookChar: 0 };
+  const last = await track.rowAt(track.length - 1);
+  if (!last) throw new Error('The book has lost its index');
+  const end =
+    (await otherModeAfter(reading, last)) ?? movedTo(last, { bookMs: clips.length, bookChar: sentences.length });
+
+  // Text that no clip points at is filed under the clip before it, so it shows only as more than could have been read.
+  const passage = mode === 'audio' ? await sentences.rowAt(last.bookChar) : null;
+  const unread = passage && end.bookChar - last.bookChar > charsIn(clips.length - passage.bookMs, FASTEST_NARRATION);
+  return unread ? movedTo(last, { bookMs: clips.length }) : end;
 }
 
 /** Negative goes back. In text it is an estimate that lands on a sentence start, at least one sentence away. */
@@ -105,30 +98,8 @@ export async function jumpByTime(reading: Reading, from: Position, ms: number): 
 }
 
 /** Where numbering starts again a label comes twice, and asking again leads to the next. */
-export async function findPage({ index, mode }: Reading, label: string, from: Position): Promise<Position | null> {
+export async function findPage({ index, mode }: Reading, label: string, from: Position): Promise<Page | null> {
   const axis = axisOf(mode);
   const pages = await index.pagesByKey(pageKey(label));
-  const page = pages.find((each) => each[axis] > from[axis]) ?? pages[0];
-  return page ? positionOf(page) : null;
-}
-
-async function sentenceAt({ mode, sentences }: Reading, { bookMs, bookChar }: Position): Promise<string | null> {
-  const texts: string[] = [];
-  let row = await sentences.rowAt(Math.min(bookChar, sentences.length - 1));
-  while (row && (texts.length === 0 || row.bookMs <= bookMs)) {
-    texts.push(row.sentenceText);
-    row = mode === 'audio' && texts.length < MAX_NARRATED ? await sentences.neighbour(row, 1) : null;
-  }
-  return texts.length > 0 ? texts.join('').trim() : null;
-}
-
-export async function locate(reading: Reading, position: Position): Promise<Whereabouts> {
-  const axis = axisOf(reading.mode);
-  const search = { axis, at: position[axis], side: 'atOrBefore' } as const;
-  const [heading, page, sentence] = await Promise.all([
-    reading.index.nearestHeading(search, 6),
-    reading.index.nearestPage(search),
-    sentenceAt(reading, position),
-  ]);
-  return { position, heading, page, sentence };
+  return pages.find((each) => each[axis] > from[axis]) ?? pages[0] ?? null;
 }

@@ -27,3 +27,7 @@ export function axisOf(mode: Mode): Axis {
 export function positionOf({ sectionIndex, offsetMs, charOffset, bookMs, bookChar }: Position): Position {
   return { sectionIndex, offsetMs, charOffset, bookMs, bookChar };
 }
+
+export function isSamePosition(a: Position, b: Position): boolean {
+  return a.bookMs === b.bookMs && a.bookChar === b.bookChar;
+}

@@ -1,4 +1,4 @@
-import type { Book, Direction, Mode, NavigationUnit, OpenBook, Position, Whereabouts } from '@daisy/book';
+import type { Book, Direction, Heading, Mode, NavigationUnit, OpenBook, Position, Whereabouts } from '@daisy/book';
 
 export interface Voice {
   id: string;
@@ -30,7 +30,7 @@ export interface SleepTimer {
 export interface PlayerState extends Whereabouts {
   book: Book;
   mode: Mode;
-  /** The listener's wish. It holds through loads, seeks and sentence pauses, whether or not sound is coming out. */
+  /** Whether the listener wants it to play. It holds through loads, seeks and sentence pauses, whether or not sound is coming out. */
   playing: boolean;
   sleepTimer: SleepTimer | null;
 }
@@ -39,11 +39,13 @@ export interface PlayerState extends Whereabouts {
 export type Notice =
   /** After a jump made while paused, and after a typed page. `unit` is null unless the jump was a step. */
   | { type: 'landed'; at: Whereabouts; unit: NavigationUnit | null }
-  | { type: 'start-of-book' | 'end-of-book' }
+  | { type: 'start-of-book' }
+  /** `otherModeGoesOn`: the last part of a dual book has only text, or only audio. */
+  | { type: 'end-of-book'; otherModeGoesOn: boolean }
   | { type: 'no-next' | 'no-previous'; unit: NavigationUnit }
   | { type: 'nowhere-to-go-back' }
-  /** `skipped`: playback went on after the gap. `stopped`: a jump ended in it, and the player is paused there. */
-  | { type: 'audio-missing'; outcome: 'skipped' | 'stopped' }
+  /** `skipped`: playback went on after the missing part. `stopped`: the player is paused in it. */
+  | { type: `${Mode}-missing`; outcome: 'skipped' | 'stopped' }
   | { type: 'audio-undecodable' }
   | { type: 'voice-gone' | 'no-voice' | 'speech-failed' }
   | { type: 'save-failed' | 'read-failed' };
@@ -57,21 +59,24 @@ export interface Player {
 
   /**
    * Saves and stops any other book, and waits, paused, at this one's place. For the book that is already open it does
-   * nothing and does not call `load`. Of overlapping calls the last wins. Rejects as `load` does.
+   * nothing and does not call `load`. Of overlapping calls the last wins. If `load` rejects, so does this, and the
+   * other book stays open.
    */
   open(bookId: string, load: () => Promise<{ book: OpenBook; options: PlayerOptions }>): Promise<void>;
-  /** Saves, stops and lets go of the book's files. */
-  close(): Promise<void>;
+  /** If this book is open or opening: saves, stops and lets go of its files. */
+  close(bookId: string): Promise<void>;
   configure(options: PlayerOptions): void;
 
   play(): void;
   pause(): void;
+  /** Plays or pauses, by the state that the earlier commands leave. */
+  toggle(): void;
   step(unit: NavigationUnit, direction: Direction): Promise<void>;
   /** Negative goes back. */
   jumpMinutes(minutes: number): Promise<void>;
   /** To a heading or bookmark. */
-  jumpTo(position: Position): Promise<void>;
-  /** Resolves with whether the book has such a page. */
+  jumpTo(target: Position | Heading): Promise<void>;
+  /** Resolves with false if the book has no such page. */
   goToPage(label: string): Promise<boolean>;
   goBack(): Promise<void>;
   setMode(mode: Mode): Promise<void>;

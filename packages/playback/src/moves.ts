@@ -1,114 +1,104 @@
 import {
-  bookEdge,
   charsIn,
   findPage,
   jumpByTime,
   nextStop,
   previousStop,
+  UNITS,
   type Direction,
-  type Mode,
+  type Heading,
   type NavigationUnit,
   type Position,
+  type Reading,
+  type Stop,
+  type Whereabouts,
 } from '@daisy/book';
 import type { Notice } from './api';
-import type { Session } from './session';
+import type { History, JumpKind } from './history';
 
 /** Within this long of an item's start, Previous goes to the one before. */
 const RESTART_AFTER_MS = 3000;
 
-/** Jumps with less listening than this between them are one jump to Go back. */
-const SAME_JUMP_MS = 30_000;
+/** Where a move starts from. */
+export interface Origin {
+  reading: Reading;
+  position: Position;
+  history: Pick<History, 'places' | 'repeatedLanding'>;
+  audioSpeed: number;
+  /** How long the present sentence has been sounding. */
+  soundedMs: number;
+}
 
-/** Each move gives what the listener is to be told, if anything. */
-export type Move = (session: Session) => Promise<Notice | null>;
-
-interface Jump {
+export interface Jump {
+  to: Position | 'start' | 'end';
+  kind: JumpKind;
+  /** Of a step. */
   unit?: NavigationUnit;
-  /** Go back can undo it. */
-  marked: boolean;
-  /** Its landing is named even while playing. */
-  named?: boolean;
+  /** The time of the press, for a Previous. */
+  previousAt?: number;
+  /** What was chosen, where several headings or pages share the position. */
+  names?: Partial<Pick<Whereabouts, 'heading' | 'page'>>;
+  /** The landing is named even while the book plays. */
+  announced?: boolean;
+  /** Told in place of the landing's name. */
+  notice?: Notice;
 }
 
-function markForGoBack(session: Session): void {
-  if (session.listenedMs >= SAME_JUMP_MS) session.backPosition = session.state.position;
-  session.listenedMs = 0;
-}
+/** Finds where a command leads, or else what to tell the listener. It changes nothing. Null is no move and no word. */
+export type Move = (origin: Origin) => Promise<Jump | Notice | null>;
 
-async function jump(
-  session: Session,
-  to: Position | 'start' | 'end',
-  { unit, marked, named }: Jump,
-): Promise<Notice | null> {
-  const { reading } = session;
-  const position = typeof to === 'string' ? await bookEdge(reading, to) : to;
-  const track = reading.mode === 'audio' ? reading.clips : reading.sentences;
-  const atEnd = position[track.axis] >= track.length;
-  const inGap = reading.mode === 'audio' && (await reading.clips.rowAt(position.bookMs))?.file === null;
-  if (marked) markForGoBack(session);
-  await session.land(position, atEnd || inGap ? { playing: false } : {});
-
-  if (atEnd) return { type: 'end-of-book' };
-  if (inGap) return { type: 'audio-missing', outcome: 'stopped' };
-  if (to === 'start') return { type: 'start-of-book' };
-  return named || !session.state.playing
-    ? { type: 'landed', at: { ...session.state, position }, unit: unit ?? null }
-    : null;
-}
+const namesOf = (stop: Position | Stop): Jump['names'] => ('level' in stop ? { heading: stop } : {});
 
 /** How far along the mode's axis the listener may be into an item for Previous to pass it. */
-function graceOf({ state, options, output }: Session): number {
-  if (state.mode === 'audio') return RESTART_AFTER_MS * options.audioSpeed;
-  return charsIn(RESTART_AFTER_MS - output.soundedMs(), options.speechRate);
+function graceOf({ reading, audioSpeed, soundedMs }: Origin): number {
+  if (reading.mode === 'audio') return RESTART_AFTER_MS * audioSpeed;
+  return charsIn(RESTART_AFTER_MS - soundedMs, reading.speechRate);
 }
 
-export function step(unit: NavigationUnit, direction: Direction): Move {
-  return async (session) => {
-    const { reading } = session;
-    const from = session.state.position;
-    if (unit === 'seconds30')
-      return jump(session, await jumpByTime(reading, from, direction * 30_000), { unit, marked: false });
-    const stop = await (direction > 0
-      ? nextStop(reading, unit, from)
-      : previousStop(reading, unit, from, graceOf(session)));
-    if (!stop) return { type: direction > 0 ? 'no-next' : 'no-previous', unit };
-    return jump(session, stop, { unit, marked: unit !== 'sentence' && unit !== 'phrase' });
+export function step(unit: NavigationUnit, direction: Direction, pressedAt: number): Move {
+  const { stops } = UNITS[unit];
+  return async (origin) => {
+    const { reading, position, history } = origin;
+    if (stops.kind === 'time')
+      return { to: await jumpByTime(reading, position, direction * stops.ms), kind: 'nudge', unit };
+    const jumpTo = (stop: Stop): Jump => ({
+      to: stop,
+      kind: stops.kind === 'row' ? 'nudge' : 'browse',
+      unit,
+      names: namesOf(stop),
+    });
+
+    if (direction > 0) {
+      const stop = await nextStop(reading, stops, position);
+      return stop ? jumpTo(stop) : { type: 'no-next', unit };
+    }
+    const landing = history.repeatedLanding(pressedAt);
+    const from = landing ?? position;
+    const stop = await previousStop(reading, stops, from, landing ? 0 : graceOf(origin));
+    if (stop) return { ...jumpTo(stop), previousAt: pressedAt };
+    // In the first item there is none before, but it can still be restarted.
+    const notice = { type: 'no-previous', unit } as const;
+    const first = await previousStop(reading, stops, from, -1);
+    return first ? { ...jumpTo(first), previousAt: pressedAt, notice } : notice;
   };
 }
 
 export function jumpMinutes(minutes: number): Move {
-  return async (session) =>
-    jump(session, await jumpByTime(session.reading, session.state.position, minutes * 60_000), { marked: true });
+  return async ({ reading, position }) => ({ to: await jumpByTime(reading, position, minutes * 60_000), kind: 'leap' });
 }
 
-export function jumpTo(position: Position): Move {
-  return (session) => jump(session, position, { marked: true });
+export function jumpTo(target: Position | Heading): Move {
+  return async () => ({ to: target, kind: 'leap', names: namesOf(target) });
 }
 
-/** Gives null only when there is no such page. */
 export function goToPage(label: string): Move {
-  return async (session) => {
-    const page = await findPage(session.reading, label, session.state.position);
-    return page && jump(session, page, { marked: true, named: true });
+  return async ({ reading, position }) => {
+    const page = await findPage(reading, label, position);
+    return page && { to: page, kind: 'leap', names: { page }, announced: true };
   };
 }
 
-export const goBack: Move = async (session) => {
-  const { backPosition } = session;
-  if (!backPosition) return { type: 'nowhere-to-go-back' };
-  session.listenedMs = Infinity;
-  const notice = await jump(session, backPosition, { marked: true });
-  session.listenedMs = Infinity;
-  return notice;
+export const goBack: Move = async ({ history }) => {
+  const [place] = history.places;
+  return place ? { to: place, kind: 'return' } : { type: 'nowhere-to-go-back' };
 };
-
-export function setMode(mode: Mode): Move {
-  return async (session) => {
-    const { book } = session.state;
-    if (mode === session.state.mode || !book.hasAudio || !book.hasText) return null;
-    // Stopping the output first brings the place up to date.
-    session.follow({ mode });
-    await Promise.all([session.saver.save(), session.relocate()]);
-    return null;
-  };
-}

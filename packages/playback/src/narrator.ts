@@ -1,135 +1,135 @@
 import { movedTo, type Clip, type Position } from '@daisy/book';
-import { skipper, type Output, type Run, type Stage } from './output';
+import { Cursor, type Cue } from './cursor';
+import { Holes, type HoleCause } from './holes';
 import type { AudioEvent } from './ports';
+import type { Ending, Output, Run } from './run';
 
-/** Clips this close in one file touch. Producers round their times, and a seek would be heard. */
+/** Clips this close in one file are played without a seek. Producers round their times, and a seek would be heard. */
 const TOUCH_MS = 30;
 
 /** A file that ends this long before its clips do has lost words, and the listener is told. */
 const SHORTFALL_MS = 5000;
 
-/** How far a book's estimated length is put back when playback outruns it. */
+/** How much is added to a book's estimated length each time that playback outruns it. */
 const OVERRUN_MS = 30_000;
-
-type Trouble = 'audio-missing' | 'audio-undecodable';
 
 const fileEndOf = (clip: Clip) => clip.beginMs + clip.durationMs;
 
 /** Plays a book's clips, each once and in order. */
 export class Narrator implements Output {
-  private run: Run | null = null;
-  /** The clip that is sounding, and where in the book it began to. */
-  private current: { clip: Clip; fromMs: number } | null = null;
+  readonly soundedMs = 0;
+
+  private readonly holes: Holes;
+  /** The files that would not play. Each gets another try in the next run. */
+  private readonly unplayable = new Map<string, HoleCause>();
   private file = { atMs: 0, state: 'playing' as 'playing' | 'ended' | 'failed' };
-  private readonly undecodable = new Set<string>();
+  /** The clip that is sounding, and the position that it has reached. */
+  private sounding: { clip: Clip; position: Position } | null = null;
+  /** The last clip that was played, if the audio player is still at its end. */
+  private previous: Clip | null = null;
 
-  constructor(private readonly stage: Stage) {}
-
-  async prepare(run: Run, at: Position): Promise<void> {
-    const clip = await run.after(this.stage.reading().clips.rowAt(at.bookMs));
-    if (clip?.file) await this.cue(run, clip, at.bookMs);
+  constructor(private readonly run: Run) {
+    this.holes = new Holes(run);
   }
 
-  async play(run: Run, from: Position): Promise<void> {
-    const { stage } = this;
-    const clipAt = (bookMs: number) => run.after(stage.reading().clips.rowAt(bookMs));
-    this.run = run;
-    // A file gets another try at each Play, and is announced once in a run.
-    this.undecodable.clear();
-    let clip = await clipAt(from.bookMs);
-    const skips = skipper(stage, clip?.skippable ?? null);
-    let previous: Clip | null = null;
-    /** What has kept playback silent since it last sounded. */
-    let trouble: Trouble | null = null;
-    const announced = new Set<string | null>();
-    const noteTrouble = (type: Trouble, file: string | null) => {
-      const isNew = type === 'audio-missing' ? trouble === null : !announced.has(file);
-      announced.add(file);
-      trouble = isNew || trouble ? type : null;
-    };
+  async prepare(at: Position): Promise<void> {
+    const clip = await this.run.playhead.reading.clips.rowAt(at.bookMs);
+    if (clip) await this.cue(clip, at);
+  }
 
-    for (; clip; clip = await clipAt(stage.reading().clips.endOf(clip))) {
-      if (skips(clip.skippable)) continue;
-      const fromMs = Math.max(from.bookMs, clip.bookMs);
-      const touches = previous?.file === clip.file && Math.abs(clip.beginMs - fileEndOf(previous)) <= TOUCH_MS;
-      if (!clip.file || this.undecodable.has(clip.file) || !(touches || (await this.cue(run, clip, fromMs)))) {
-        stage.ports.audio.pause();
-        noteTrouble(clip.file ? 'audio-undecodable' : 'audio-missing', clip.file);
-        previous = null;
-        continue;
-      }
-
-      if (this.file.state === 'playing') {
-        if (trouble)
-          stage.tell(trouble === 'audio-missing' ? { type: trouble, outcome: 'skipped' } : { type: trouble });
-        trouble = null;
-        // The place moves only when there is sound to be had, so a book that will not play keeps it.
-        if (fromMs > from.bookMs) stage.move(movedTo(clip, {}), true);
-        clip = await this.sound(run, clip, fromMs, !touches);
-      }
-      if (this.file.state === 'failed' && clip.file) {
-        this.undecodable.add(clip.file);
-        noteTrouble('audio-undecodable', clip.file);
-      } else if (fileEndOf(clip) - this.file.atMs > SHORTFALL_MS) noteTrouble('audio-missing', clip.file);
-      previous = clip;
+  async play(from: Position): Promise<Ending> {
+    const cursor = new Cursor<Clip>(this.run, from);
+    for (let cue = await cursor.next(); cue; cue = await cursor.next()) {
+      if (cue.gap) this.holes.note('audio-missing', cue.gap);
+      await this.playClip(cue);
+      // Such a book is one clip, however its length has changed meanwhile.
+      if (this.run.playhead.state.book.durationIsEstimate) break;
     }
-
-    if (trouble) stage.halt(trouble === 'audio-missing' ? { type: trouble, outcome: 'stopped' } : { type: trouble });
-    else await stage.reachEnd();
+    return this.holes.ending();
   }
 
   stop(): void {
-    this.stage.ports.audio.pause();
-    this.current = null;
+    const fileMs = this.run.ports.audio.pause();
+    if (fileMs !== null) this.reach(fileMs);
   }
 
   onAudio(event: AudioEvent): void {
-    if (event.type === 'tick' || event.type === 'ended') this.file.atMs = event.fileMs;
     if (event.type === 'ended' || event.type === 'failed') this.file.state = event.type;
-    if (this.current) {
-      const { clip, fromMs } = this.current;
-      const intoClip = Math.min(Math.round(this.file.atMs) - clip.beginMs, clip.durationMs - 1);
-      if (clip.bookMs + intoClip > fromMs) this.stage.move(movedTo(clip, { bookMs: clip.bookMs + intoClip }), false);
+    if (event.type === 'tick' || event.type === 'ended') this.reach(event.fileMs);
+  }
+
+  private reach(fileMs: number): void {
+    this.file.atMs = fileMs;
+    if (!this.sounding) return;
+    const { clip, position } = this.sounding;
+    const bookMs = clip.bookMs + Math.min(Math.round(fileMs) - clip.beginMs, clip.durationMs - 1);
+    if (bookMs > position.bookMs) this.run.playhead.advance((this.sounding.position = movedTo(position, { bookMs })));
+  }
+
+  private async playClip({ row, position }: Cue<Clip>): Promise<void> {
+    const { previous, run } = this;
+    this.previous = null;
+    const touches = previous?.file === row.file && Math.abs(row.beginMs - fileEndOf(previous)) <= TOUCH_MS;
+    const refusal = touches ? null : await this.cue(row, position);
+    if (refusal) return this.holes.note(refusal, position);
+
+    let played = { clip: row, position };
+    if (this.file.state === 'playing') {
+      this.holes.close();
+      // The place moves only when there is sound to be had, so a book that will not play keeps it.
+      run.playhead.enter(position);
+      if (!touches) run.ports.audio.play();
+      played = await this.sound(row, position);
     }
-    this.run?.wake();
+
+    if (this.file.state === 'failed' && row.file) {
+      // Loading it again shows whether the file has gone.
+      const cause = (await this.cue(row, played.position)) ?? 'audio-undecodable';
+      this.unplayable.set(row.file, cause);
+      return this.holes.note(cause, played.position);
+    }
+    if (fileEndOf(played.clip) - this.file.atMs > SHORTFALL_MS) this.holes.note('audio-missing', played.position);
+    this.previous = row;
   }
 
-  soundedMs(): number {
-    return 0;
-  }
-
-  /** Gives false if the file will not decode. */
-  private async cue(run: Run, clip: Clip, bookMs: number): Promise<boolean> {
-    const { stage } = this;
-    const fileMs = clip.beginMs + bookMs - clip.bookMs;
-    stage.ports.audio.setRate(stage.options().audioSpeed);
-    const cued = await run.after(stage.ports.audio.cue(`${stage.book().folderPath}/${clip.file}`, fileMs));
+  /** Pauses, and seeks to a position in a clip. Gives the reason if its file cannot be played. */
+  private async cue({ file, beginMs, bookMs }: Clip, at: Position): Promise<HoleCause | null> {
+    const { run } = this;
+    if (file === null || this.unplayable.has(file)) {
+      run.ports.audio.pause();
+      return this.unplayable.get(file ?? '') ?? 'audio-missing';
+    }
+    const fileMs = beginMs + at.bookMs - bookMs;
+    run.ports.audio.setRate(run.playhead.options.audioSpeed);
+    const cued = await run.ports.audio.cue(`${run.playhead.state.book.folderPath}/${file}`, fileMs);
     if (cued.status !== 'ready') {
-      if (clip.file) this.undecodable.add(clip.file);
-      return false;
+      const cause = cued.status === 'missing' ? 'audio-missing' : 'audio-undecodable';
+      this.unplayable.set(file, cause);
+      return cause;
     }
     const { durationMs } = cued;
     const pastEnd = durationMs > 0 && fileMs >= durationMs;
     this.file = pastEnd ? { atMs: durationMs, state: 'ended' } : { atMs: fileMs, state: 'playing' };
-    if (stage.book().durationIsEstimate && durationMs > fileMs) await run.after(stage.correctDuration(durationMs));
-    return true;
+    if (run.playhead.state.book.durationIsEstimate && durationMs > fileMs) run.playhead.correctDuration(durationMs);
+    return null;
   }
 
-  /** Resolves at the end of the clip or of its file, with the clip as it then is. */
-  private async sound(run: Run, planned: Clip, fromMs: number, start: boolean): Promise<Clip> {
-    const { stage } = this;
-    const estimated = stage.book().durationIsEstimate;
-    const asCorrected = () => (estimated ? { ...planned, durationMs: stage.reading().clips.length } : planned);
-    if (start) stage.ports.audio.play();
-    for (;;) {
-      const clip = asCorrected();
-      this.current = { clip, fromMs };
-      await run.until(() => this.file.state !== 'playing' || this.file.atMs >= fileEndOf(clip));
-      this.current = null;
-      if (!estimated || this.file.state === 'failed') return clip;
-      const ended = this.file.state === 'ended';
-      await run.after(stage.correctDuration(this.file.atMs + (ended ? 0 : OVERRUN_MS)));
-      if (ended) return asCorrected();
-    }
+  /** Resolves at the end of the clip or of its file, with the clip as it then is and the position reached. */
+  private async sound(clip: Clip, position: Position): Promise<{ clip: Clip; position: Position }> {
+    const { run } = this;
+    const sounding = (this.sounding = { clip, position });
+    const isOver = () => this.file.state !== 'playing' || this.file.atMs >= fileEndOf(sounding.clip);
+    if (run.playhead.state.book.durationIsEstimate) {
+      // Only the end of the file tells the true length.
+      for (;;) {
+        sounding.clip = { ...clip, durationMs: run.playhead.reading.clips.length };
+        if (this.file.state !== 'playing') break;
+        await run.until(isOver);
+        const { state, atMs } = this.file as Narrator['file'];
+        if (state !== 'failed') run.playhead.correctDuration(atMs + (state === 'ended' ? 0 : OVERRUN_MS));
+      }
+    } else await run.until(isOver);
+    this.sounding = null;
+    return sounding;
   }
 }

@@ -1,8 +1,10 @@
-import { reporting } from '@daisy/support';
 import type { Notice, Player, PlayerState } from './api';
+import { Interruption } from './interruption';
 import * as moves from './moves';
-import type { PlayerPorts } from './ports';
-import { Session, type Surroundings } from './session';
+import type { AudioEvent, PlayerPorts } from './ports';
+import { Session, type SessionContext } from './session';
+import { Sleep } from './sleep';
+import { VoiceList } from './voiceList';
 
 /** The book goes on after this long, if the engine never says that an app message has ended. */
 const MAX_MESSAGE_MS = 20_000;
@@ -18,126 +20,151 @@ function emitter<Value>() {
   };
 }
 
+/** Passes the listener's and the device's commands to the book that is open. */
 export function createPlayer(ports: PlayerPorts): Player {
   const { audio, speech, clock } = ports;
   const states = emitter<PlayerState | null>();
   const notices = emitter<Notice>();
   const hushes = new Set<object>();
+  const interruption = new Interruption();
   let session: Session | null = null;
   let opening: { bookId: string; done: Promise<void> } | null = null;
   let closing: Promise<unknown> = Promise.resolve();
-  let turn: Promise<unknown> = Promise.resolve();
   let endMessage = () => {};
 
-  const around: Surroundings = {
+  const context: SessionContext = {
     ports,
-    voices: { installed: null, mourned: new Set() },
+    voices: new VoiceList(speech),
+    sleep: new Sleep(clock, () => void command(() => {})),
     isHushed: () => hushes.size > 0,
     publish: () => states.emit(session?.state ?? null),
     tell: notices.emit,
   };
 
-  /** Moves run one after another, each from where the last one landed, and only in the book that they were meant for. */
-  function queue(move: moves.Move): Promise<Notice | null> {
+  /** A command is meant for the book that is open when it is given. */
+  async function command(run: (target: Session) => unknown): Promise<void> {
     const target = session;
-    const ended = turn.then(async () => {
-      if (!target || target !== session) return null;
-      const notice = await move(target).catch(reporting<Notice>('A move', { type: 'read-failed' }));
-      if (notice && target === session) notices.emit(notice);
-      return notice;
-    });
-    turn = ended;
-    return ended;
+    await target?.command(() => run(target));
   }
 
-  const run = async (move: moves.Move) => void (await queue(move));
+  const move = (which: moves.Move) => command((target) => target.move(which));
 
-  function closeSession(): Promise<unknown> {
-    const last = session;
-    if (!last) return closing;
-    // Its last tick reaches it before it stops being the session.
-    closing = Promise.all([closing, last.close()]);
-    session = null;
-    around.publish();
-    return closing;
+  /** The sound stops at once, before any earlier command has had its turn. */
+  function pause(note: (state: PlayerState) => void = () => interruption.notePause()): Promise<void> {
+    if (session?.state.playing) session.silence();
+    return command((target) => {
+      note(target.state);
+      target.pause();
+    });
+  }
+
+  function onDevice(event: AudioEvent): unknown {
+    const now = clock.now();
+    switch (event.type) {
+      case 'skip':
+        return move(moves.step('seconds30', event.direction, now));
+      case 'pause':
+        return pause(({ playing }) => playing && interruption.noteDevicePause(now));
+      case 'resume':
+        session?.silence();
+        return command((target) => target.play());
+      case 'interruption-began':
+        return pause((state) => interruption.begin(state, now));
+      case 'interruption-ended':
+        return command((target) => interruption.end(now) && event.shouldResume && target.play());
+      default:
+        return session?.onAudio(event);
+    }
+  }
+
+  function replaceSession(next: Session | null): void {
+    if (session) closing = Promise.all([closing, session.close()]);
+    session = next;
+    audio.present(next?.state.book ?? null);
+    context.publish();
   }
 
   function hush(): () => void {
     const token = {};
     hushes.add(token);
-    if (hushes.size === 1 && session?.state.playing) session.follow();
+    if (hushes.size === 1) session?.restartSound();
     return () => {
-      if (hushes.delete(token) && hushes.size === 0 && session?.state.playing) session.follow();
+      if (hushes.delete(token) && hushes.size === 0) session?.restartSound();
     };
   }
 
-  audio.listen((event) => {
-    if (event.type === 'skip') void run(moves.step('seconds30', event.direction));
-    else if (session) session.onAudio(event);
-    else if (event.type === 'resume') audio.pause();
-  });
+  audio.listen(onDevice);
 
   return {
     getState: () => session?.state ?? null,
     subscribe: states.on,
     onNotice: notices.on,
 
-    open(bookId, load) {
-      if (session?.state.book.id === bookId) return Promise.resolve();
+    async open(bookId, load) {
       if (opening?.bookId === bookId) return opening.done;
-      const sleepTimer = session?.state.sleepTimer ?? null;
+      opening = null;
+      if (session?.state.book.id === bookId) return;
       const attempt = { bookId, done: Promise.resolve() };
       opening = attempt;
       attempt.done = (async () => {
-        await closeSession();
-        const { book, options } = await load();
-        const next = new Session(book, options, around);
-        await next.relocate();
-        if (opening !== attempt) return;
-        session = next;
-        audio.present(book.book);
-        next.setSleepTimer(sleepTimer);
-        next.follow();
-      })().finally(() => {
-        if (opening === attempt) opening = null;
-      });
+        try {
+          // The last book stays open until this one is ready. A book that was just closed may still be saving.
+          await Promise.all([pause(), closing]);
+          const { book, options } = await load();
+          const next = new Session(book, options, context);
+          await next.load();
+          if (opening !== attempt) return;
+          replaceSession(next);
+          await command(() => {});
+        } catch (error) {
+          if (opening === attempt) throw error;
+        } finally {
+          if (opening === attempt) opening = null;
+        }
+      })();
       return attempt.done;
     },
-    async close() {
-      opening = null;
-      const closed = closeSession();
-      audio.present(null);
-      await closed;
+    async close(bookId) {
+      if (opening?.bookId === bookId) opening = null;
+      if (session?.state.book.id === bookId) {
+        context.sleep.set(null);
+        replaceSession(null);
+      }
+      await closing;
     },
     configure: (options) => session?.configure(options),
 
-    play: () => session?.play(),
-    pause: () => session?.pause(),
-    step: (unit, direction) => run(moves.step(unit, direction)),
-    jumpMinutes: (minutes) => run(moves.jumpMinutes(minutes)),
-    jumpTo: (position) => run(moves.jumpTo(position)),
-    goToPage: async (label) => (await queue(moves.goToPage(label))) !== null,
-    goBack: () => run(moves.goBack),
-    setMode: (mode) => run(moves.setMode(mode)),
-    setSleepTimer(minutes) {
-      if (!session) return;
-      session.setSleepTimer(minutes === null ? null : { minutes, endsAt: clock.now() + minutes * 60_000 });
-      if (minutes === null) return;
-      // A listener who nods off early can go back to here.
-      session.backPosition = session.state.position;
-      session.listenedMs = Infinity;
-      void session.saver.save();
+    play: () => void command((target) => target.play()),
+    pause: () => void pause(),
+    toggle: () =>
+      void command((target) => {
+        interruption.notePause();
+        return target.state.playing ? target.pause() : target.play();
+      }),
+    step: (unit, direction) => move(moves.step(unit, direction, clock.now())),
+    jumpMinutes: (minutes) => move(moves.jumpMinutes(minutes)),
+    jumpTo: (target) => move(moves.jumpTo(target)),
+    async goToPage(label) {
+      const target = session;
+      return (await target?.command(() => target.move(moves.goToPage(label)))) !== false;
     },
+    goBack: () => move(moves.goBack),
+    setMode: (mode) => command((target) => target.setMode(mode)),
+    setSleepTimer: (minutes) => void command((target) => target.setSleepTimer(minutes)),
 
     hush,
     say(text) {
       const release = hush();
       endMessage();
       endMessage = release;
-      speech.speak({ text, voice: null, rate: 1, volume: 1 }, (event) => event !== 'started' && release());
+      speech.stop();
+      speech.speak(
+        { text, voice: null, rate: 1, volume: 1 },
+        ({ type }) => type === 'started' || type === 'word' || release(),
+      );
       clock.remind(MAX_MESSAGE_MS, release);
     },
     save: async () => session?.saver.save(),
-    voices: async () => (around.voices.installed = await speech.voices()),
+    voices: () => context.voices.refresh(),
   };
 }

@@ -6,10 +6,12 @@ export type AudioEvent =
   | { type: 'tick'; fileMs: number }
   | { type: 'ended'; fileMs: number }
   | { type: 'failed' }
-  // What the device does unasked: the lock screen, a headset, a call. It has already paused or resumed.
+  // What the device does unasked: the lock screen, a headset, a call. After any but a skip the player is paused.
   | { type: 'pause' }
-  /** `automatic` is the system's doing, after a call. */
-  | { type: 'resume'; automatic: boolean }
+  | { type: 'resume' }
+  | { type: 'interruption-began' }
+  /** `shouldResume` is the system's permission. The engine decides. */
+  | { type: 'interruption-ended'; shouldResume: boolean }
   | { type: 'skip'; direction: Direction };
 
 /** Endless, so that speech has ticks, lock-screen controls and call handling too. */
@@ -23,8 +25,8 @@ export interface AudioOutput {
   /** Pauses, loads a file of the app's storage unless it is loaded, and seeks. An unknown length is 0. */
   cue(source: string | typeof SILENCE, fileMs: number): Promise<Cued>;
   play(): void;
-  /** Reports a last tick first, if it was playing. */
-  pause(): void;
+  /** Gives the time that it had reached in its file, if it was playing. It reports nothing. */
+  pause(): number | null;
   /** Reports at once whatever the device has done and not yet told. */
   refresh(): void;
   setRate(rate: number): void;
@@ -42,14 +44,21 @@ export interface Utterance {
   volume: number;
 }
 
-/** `interrupted` is any end that was neither asked for nor the end of the text. */
-export type SpeechEvent = 'started' | 'done' | 'interrupted';
+export type SpeechEvent =
+  | { type: 'started' }
+  /** The voice has reached the word at this offset in the text. Not every engine says. */
+  | { type: 'word'; offset: number }
+  | { type: 'done' }
+  /** Something else has stopped it, as TalkBack does whenever it speaks. */
+  | { type: 'stopped' }
+  | { type: 'failed' };
 
 export interface TextToSpeech {
   /** Best first. Empty when there is no engine. */
   voices(): Promise<Voice[]>;
-  /** Takes the place of any earlier utterance, which reports nothing more. An engine may never report at all. */
+  /** Queues an utterance behind any earlier ones. An engine may never report at all. */
   speak(utterance: Utterance, listener: (event: SpeechEvent) => void): void;
+  /** Ends every utterance. They report nothing more. */
   stop(): void;
 }
 

@@ -4,7 +4,7 @@ import type { Clock } from './ports';
 
 const SAVE_EVERY_MS = 5000;
 
-/** Saves the place, one write at a time and always the latest, so that a slow or failed write never puts back an old one. */
+/** Saves the place. Writes take turns and each stores the latest place, so a slow one never puts back an old one. */
 export class Saver {
   private stored: Place;
   private lastTryAt: number;
@@ -41,10 +41,7 @@ export class Saver {
   private async write(): Promise<void> {
     const place = this.current();
     const { position, mode, recentPlaces } = this.stored;
-    if (
-      this.closed ||
-      (place.position === position && place.mode === mode && place.recentPlaces[0] === recentPlaces[0])
-    )
+    if (this.closed || (place.position === position && place.mode === mode && place.recentPlaces === recentPlaces))
       return;
     try {
       await this.book.savePlace(place).catch((error: unknown) => {

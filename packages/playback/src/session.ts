@@ -1,228 +1,229 @@
-import {
-  axisOf,
-  bookEdge,
-  clipTrack,
-  lengthOf,
-  locate,
-  sentenceTrack,
-  type Mode,
-  type OpenBook,
-  type Position,
-  type Reading,
-} from '@daisy/book';
-import { reporting } from '@daisy/support';
+import { gapLeftMs, isAudioMissing, type Mode, type OpenBook, type Position, type Whereabouts } from '@daisy/book';
+import { createQueue, report, reporting } from '@daisy/support';
 import type { Notice, PlayerOptions, PlayerState } from './api';
-import { Narrator } from './narrator';
-import { CANCELLED, Run, type Output, type Stage } from './output';
+import { History } from './history';
+import { endNotice, findLanding, isAtEnd, missingNotice } from './landing';
+import type { Jump, Move } from './moves';
+import { Playhead } from './playhead';
 import type { AudioEvent, PlayerPorts } from './ports';
+import type { Ending } from './run';
 import { Saver } from './saver';
-import { fadeVolume } from './sleep';
-import { Speaker, type VoiceMemory } from './speaker';
+import type { Sleep } from './sleep';
+import { Sound } from './sound';
+import type { VoiceList } from './voiceList';
 
-/** A length this near to the stored one is not worth correcting. */
-const LENGTH_TOLERANCE_MS = 200;
-
-/** The longest gap between two ticks that counts as listening. */
-const MAX_TICK_MS = 1000;
-
-export interface Surroundings {
+/** What the player shares with each book that it opens. */
+export interface SessionContext {
   ports: PlayerPorts;
-  voices: VoiceMemory;
+  voices: VoiceList;
+  sleep: Sleep;
   isHushed(): boolean;
   publish(): void;
   tell(notice: Notice): void;
 }
 
-/** One open book. It holds the listener's wish, which is the place and whether to play, and makes the outputs follow it. */
-export class Session {
-  state: PlayerState;
-  /** Where Go back leads. */
-  backPosition: Position | null;
-  /** Since the last jump that Go back would undo. */
-  listenedMs = Infinity;
-  readonly saver: Saver;
+/** What to tell the listener once the place has its names. */
+type Outcome = (at: Whereabouts) => Notice | null;
 
-  private tracks: Pick<Reading, 'clips' | 'sentences'>;
-  private readonly outputs: Record<Mode, Output>;
-  private run = new Run();
+/**
+ * One open book, and the only owner of its place, its mode and whether it plays. Commands change those in the order in
+ * which they were given. Sound, saving, naming and notices follow once no command is waiting, so a run of quick
+ * presses costs them once.
+ */
+export class Session {
+  readonly saver: Saver;
+  private readonly playhead: Playhead;
+  private readonly history: History;
+  private readonly sound: Sound;
+  private readonly inTurn = createQueue();
+  private waiting = 0;
+  private outcome: Outcome | null = null;
   private closed = false;
-  private lastTickAt = 0;
-  private locating = 0;
-  /** Where the sleep timer's fade began. */
-  private fadeFrom: Position | null = null;
-  /** The device paused the book, and nobody has since. */
-  private mayResume = false;
 
   constructor(
-    private readonly opened: OpenBook,
-    public options: PlayerOptions,
-    private readonly around: Surroundings,
+    opened: OpenBook,
+    options: PlayerOptions,
+    private readonly context: SessionContext,
   ) {
-    const { book, index, place } = opened;
-    const { position, mode } = place;
-    this.state = { book, mode, position, heading: null, page: null, sentence: null, playing: false, sleepTimer: null };
-    this.backPosition = place.recentPlaces[0] ?? null;
-    this.tracks = { clips: clipTrack(book, index), sentences: sentenceTrack(book, index) };
-    const current = () => ({
-      position: this.state.position,
-      mode: this.state.mode,
-      recentPlaces: this.backPosition ? [this.backPosition] : [],
+    this.playhead = new Playhead(opened, options, () => this.waiting === 0 && context.publish());
+    this.history = new History(opened.place.recentPlaces);
+    const place = () => ({ position: this.state.position, mode: this.state.mode, recentPlaces: this.history.places });
+    this.saver = new Saver(opened, context.ports.clock, place, () => context.tell({ type: 'save-failed' }));
+    const markSkipped = (position: Position) => this.history.mark(position);
+    const host = { playhead: this.playhead, sleep: context.sleep, tell: context.tell, markSkipped };
+    this.sound = new Sound(context, host, (ending, stands) => {
+      void this.command(() => (stands() ? this.end(ending) : undefined));
     });
-    this.saver = new Saver(opened, around.ports.clock, current, () => around.tell({ type: 'save-failed' }));
-
-    const stage: Stage = {
-      ports: around.ports,
-      tell: around.tell,
-      book: () => this.state.book,
-      reading: () => this.reading,
-      options: () => this.options,
-      volume: () => fadeVolume(this.state.sleepTimer, around.ports.clock.now()),
-      move: (to, entered) => {
-        this.change({ position: to });
-        if (entered) this.relocate().catch(reporting('Naming the place'));
-      },
-      halt: (notice) => {
-        this.pause();
-        around.tell(notice);
-      },
-      reachEnd: async () => {
-        await this.land(await this.run.after(bookEdge(this.reading, 'end')), { playing: false });
-        around.tell({ type: 'end-of-book' });
-      },
-      correctDuration: (durationMs) => this.correctDuration(Math.round(durationMs)),
-    };
-    this.outputs = { audio: new Narrator(stage), text: new Speaker(stage, around.voices) };
   }
 
-  get reading(): Reading {
-    const { speechRate } = this.options;
-    const skips: Reading['skips'] = (kind) =>
-      kind !== null && !(kind === 'note' ? this.options.readNotes : this.options.readPageNumbers);
-    return { ...this.tracks, index: this.opened.index, mode: this.state.mode, speechRate, skips };
+  get state(): PlayerState {
+    return this.playhead.state;
   }
 
-  get output(): Output {
-    return this.outputs[this.state.mode];
+  /** Names the saved place, and touches nothing. */
+  async load(): Promise<void> {
+    await this.playhead.relocate();
   }
 
-  play(): void {
-    const { book, mode, position, playing } = this.state;
+  /** Runs after every earlier command, unless the book has been closed. It never rejects. */
+  async command<Result>(run: () => Result | Promise<Result>): Promise<Result | undefined> {
+    this.waiting++;
+    const result = await this.inTurn(async () => {
+      try {
+        return this.closed ? undefined : await run();
+      } catch (error) {
+        report('A command of the player', error);
+        this.outcome = () => ({ type: 'read-failed' });
+      }
+    });
+    if (--this.waiting === 0 && !this.closed) await this.settle();
+    return result;
+  }
+
+  // The next five are for use inside a command.
+
+  async play(): Promise<void> {
+    const { reading } = this.playhead;
+    const { position, playing } = this.state;
     if (playing) return;
-    this.endSleepIfDue();
-    const atEnd = position[axisOf(mode)] >= lengthOf(book, mode);
-    this.follow({ playing: !atEnd });
-    if (atEnd) this.around.tell({ type: 'end-of-book' });
+    this.clearSleepIfDue();
+    if (!isAtEnd(reading, position)) return this.setPlaying(true);
+    const notice = await endNotice(reading, position);
+    this.outcome = () => notice;
   }
 
   pause(): void {
-    this.mayResume = false;
-    this.follow({ playing: false });
-    this.endSleepIfDue();
-    void this.saver.save();
+    this.setPlaying(false);
   }
 
-  /** Moves the place, saves it, and resolves once it has a name. */
-  async land(position: Position, changes: Partial<Pick<PlayerState, 'playing' | 'mode'>> = {}): Promise<void> {
-    this.fadeFrom = null;
-    this.follow({ ...changes, position });
-    void this.saver.save();
-    await this.relocate();
-  }
-
-  /** Changes the wish, and starts the output anew from it. */
-  follow(changes: Partial<PlayerState> = {}): void {
-    if (this.closed) return;
-    this.run.cancel();
-    this.output.stop();
-    this.change(changes);
-    const run = (this.run = new Run());
-    const { playing, position } = this.state;
-    const sounding = playing && !this.around.isHushed();
-    (sounding ? this.output.play(run, position) : this.output.prepare(run, position)).catch((error: unknown) => {
-      if (error === CANCELLED || run !== this.run || !sounding) return;
-      this.pause();
-      this.around.tell({ type: 'read-failed' });
+  /** Gives whether the move led anywhere or had anything to say. */
+  async move(move: Move): Promise<boolean> {
+    const { reading, options, state } = this.playhead;
+    const { history, sound } = this;
+    const result = await move({
+      reading,
+      history,
+      position: state.position,
+      audioSpeed: options.audioSpeed,
+      soundedMs: sound.soundedMs,
     });
+    if (result && 'to' in result) await this.jump(result);
+    else if (result) this.outcome = () => result;
+    return result !== null;
   }
 
-  async relocate(): Promise<void> {
-    const turn = ++this.locating;
-    const { heading, page, sentence } = await locate(this.reading, this.state.position);
-    if (turn === this.locating) this.change({ heading, page, sentence });
+  async setMode(mode: Mode): Promise<void> {
+    const { book } = this.state;
+    if (mode === this.state.mode || !book.hasAudio || !book.hasText) return;
+    this.sound.stop();
+    this.playhead.change({ mode });
+    const { reading, state } = this.playhead;
+    this.history.noteJump('nudge', state.position, state.position);
+    // However short a gap is, playing on from it would pass something unheard.
+    const missing = (await gapLeftMs(reading, state.position)) > 0 || (await isAudioMissing(reading, state.position));
+    if (missing) this.pause();
+    this.outcome = () => (missing ? missingNotice(reading) : null);
+  }
+
+  setSleepTimer(minutes: number | null): void {
+    this.context.sleep.set(minutes);
+    // A listener who nods off early can go back to here.
+    if (minutes !== null) this.history.mark(this.state.position);
+  }
+
+  /** Falls silent at once. The sound starts again, if it should, when the commands have settled. */
+  silence(): void {
+    this.sound.stop();
   }
 
   configure(options: PlayerOptions): void {
-    const before = this.options;
-    this.options = options;
-    const voiceKeys = ['speechRate', 'bookVoiceId', 'defaultVoiceId', 'autoVoiceByLanguage'] as const;
-    if (this.state.mode === 'audio') this.around.ports.audio.setRate(options.audioSpeed);
-    else if (this.state.playing && voiceKeys.some((key) => options[key] !== before[key])) this.follow();
+    const before = this.playhead.options;
+    this.playhead.options = options;
+    const keys = Object.keys(options) as (keyof PlayerOptions)[];
+    if (this.state.mode === 'audio') this.context.ports.audio.setRate(options.audioSpeed);
+    else if (keys.some((key) => key !== 'audioSpeed' && options[key] !== before[key])) this.restartSound();
   }
 
-  setSleepTimer(sleepTimer: PlayerState['sleepTimer']): void {
-    const { audio, clock } = this.around.ports;
-    this.fadeFrom = null;
-    audio.setVolume(1);
-    this.change({ sleepTimer });
-    if (sleepTimer) clock.remind(sleepTimer.endsAt - clock.now(), () => this.state.playing || this.endSleepIfDue());
+  restartSound(): void {
+    if (!this.state.playing) return;
+    this.sound.stop();
+    void this.command(() => {});
   }
 
   onAudio(event: AudioEvent): void {
-    if (event.type === 'pause') {
-      if (!this.state.playing) return;
-      this.pause();
-      this.mayResume = true;
-    } else if (event.type === 'resume') {
-      this.endSleepIfDue();
-      if (this.state.playing || (event.automatic && !this.mayResume)) this.follow();
-      else this.play();
-    } else {
-      this.output.onAudio(event);
-      if (event.type === 'tick') this.onTick();
-    }
+    this.sound.onAudio(event);
+    if (event.type !== 'tick' || !this.state.playing) return;
+    this.history.noteTick(this.context.ports.clock.now());
+    this.saver.onTick();
+    this.fade();
   }
 
   async close(): Promise<void> {
-    this.run.cancel();
-    this.output.stop();
+    this.sound.stop();
     this.closed = true;
     await this.saver.close();
   }
 
-  private change(changes: Partial<PlayerState>): void {
-    this.state = { ...this.state, ...changes };
-    this.around.publish();
+  private setPlaying(playing: boolean): void {
+    if (playing === this.state.playing) return;
+    this.sound.stop();
+    this.playhead.change({ playing });
   }
 
-  private onTick(): void {
-    const { audio, clock } = this.around.ports;
-    const now = clock.now();
-    if (now - this.lastTickAt <= MAX_TICK_MS) this.listenedMs += now - this.lastTickAt;
-    this.lastTickAt = now;
-    this.saver.onTick();
+  private async jump({ to, kind, unit, previousAt, names, announced, notice }: Jump): Promise<void> {
+    const { position, obstacle } = await findLanding(this.playhead.reading, to);
+    if (this.closed) return;
+    this.sound.stop();
+    this.history.noteJump(kind, this.state.position, position, previousAt);
+    this.context.sleep.noteJump();
+    this.playhead.land(position, names);
+    if (obstacle) this.pause();
+    const told = obstacle ?? notice ?? (to === 'start' ? { type: 'start-of-book' } : null);
+    // A playing book is its own feedback.
+    this.outcome = (at) =>
+      told ?? (announced || !this.state.playing ? { type: 'landed', at, unit: unit ?? null } : null);
+  }
 
-    const volume = fadeVolume(this.state.sleepTimer, now);
+  private async end(ending: Ending | 'failed'): Promise<void> {
+    this.pause();
+    if (ending === 'failed') this.outcome = () => ({ type: 'read-failed' });
+    else await this.jump({ ...ending, kind: 'nudge' });
+  }
+
+  private fade(): void {
+    const { sleep, ports } = this.context;
+    const { volume } = sleep;
     if (volume === 1) return;
-    const fadeFrom = (this.fadeFrom ??= this.state.position);
-    if (volume > 0) return audio.setVolume(volume);
-    // The timer is cleared first, because stopping reports one more tick.
-    this.change({ sleepTimer: null });
-    this.mayResume = false;
-    this.land(fadeFrom, { playing: false }).catch(reporting('Ending the fade'));
-    audio.setVolume(1);
+    sleep.returnPlace(this.state.position);
+    if (volume > 0) return ports.audio.setVolume(volume);
+    this.sound.stop();
+    void this.command(() => {
+      // The listener may have set the timer anew meanwhile.
+      if (!sleep.isDue) return;
+      this.pause();
+      this.playhead.land(sleep.returnPlace(this.state.position), {});
+    });
   }
 
   /** A timer that ends while the book is paused only clears. */
-  private endSleepIfDue(): void {
-    if (!this.state.sleepTimer || this.around.ports.clock.now() < this.state.sleepTimer.endsAt) return;
-    this.mayResume = false;
-    this.setSleepTimer(null);
+  private clearSleepIfDue(): void {
+    if (!this.state.playing && this.context.sleep.isDue) this.context.sleep.set(null);
   }
 
-  private async correctDuration(durationMs: number): Promise<void> {
-    if (durationMs <= 0 || Math.abs(durationMs - this.tracks.clips.length) < LENGTH_TOLERANCE_MS) return;
-    const book = this.opened.correctDuration(durationMs);
-    this.tracks = { ...this.tracks, clips: clipTrack(book, this.opened.index) };
-    this.change({ book });
+  private async settle(): Promise<void> {
+    const { sleep, ports, isHushed, tell } = this.context;
+    const { outcome } = this;
+    this.clearSleepIfDue();
+    ports.audio.setVolume(sleep.volume);
+    this.sound.start(this.state.position, this.state.playing && !isHushed());
+    this.playhead.change({ sleepTimer: sleep.timer });
+
+    const named = this.playhead.relocate().catch(reporting('Naming the place'));
+    void this.saver.save();
+    const at = await named;
+    if (outcome !== this.outcome || this.closed) return;
+    this.outcome = null;
+    const notice = outcome && (at ? outcome(at) : ({ type: 'read-failed' } as const));
+    if (notice) tell(notice);
   }
 }

@@ -1,121 +1,148 @@
-import { positionOf, type Position, type TextSegment } from '@daisy/book';
+import { charsIn, type Position, type TextSegment } from '@daisy/book';
 import type { Voice } from './api';
-import { skipper, type Output, type Run, type Stage } from './output';
-import { SILENCE, type AudioEvent, type SpeechEvent } from './ports';
-import { chooseVoice } from './voices';
+import { Cursor, type Cue } from './cursor';
+import { SILENCE } from './ports';
+import type { Ending, Output, Run } from './run';
+import { Speaking } from './speaking';
+import type { VoiceList } from './voiceList';
 
-/** An engine gets this long to start, and this long again plus the slowest reading of the text to finish. */
-const PATIENCE_MS = 8000;
+/** An engine gets this long to start an utterance, and this long plus the slowest reading of its text to finish. */
+const PATIENCE_MS = 10_000;
 const SLOWEST_MS_PER_CHAR = 500;
+
+/** The wait for a start once a screen reader is known to share the engine. The book queues behind all that it says. */
+const SHARED_PATIENCE_MS = 180_000;
+
+/** An utterance keeps the volume that it starts with, so a fade is made of utterances of about this length. */
+const FADE_PIECE_MS = 600;
 
 /** A voice that does not know a script ends each sentence at once, and would race to the end of the book. */
 const RUSH = { withinMs: 100, chars: 20, sentences: 5 };
 
-/** What outlasts one book. */
-export interface VoiceMemory {
-  installed: Voice[] | null;
-  /** The ids that the listener has been told are gone. */
-  mourned: Set<string>;
-}
+const textOf = ({ row }: Cue<TextSegment>) => row.sentenceText.trim();
 
 /** Speaks a book's sentences. Silence plays beside it, for its ticks and for the phone's handling of calls. */
 export class Speaker implements Output {
-  private run: Run | null = null;
-  private startedAt: number | null = null;
-  private speaking = false;
+  private voice: Voice | null = null;
+  /** The next sentence. It waits in the engine's own queue, so that no silence comes before it. */
+  private queued: Speaking | null = null;
+  private sentenceStartedAt: number | null = null;
+  private hasSpoken = false;
+  private sharesEngine = false;
 
   constructor(
-    private readonly stage: Stage,
-    private readonly voices: VoiceMemory,
+    private readonly run: Run,
+    private readonly voices: VoiceList,
   ) {}
 
-  async prepare(run: Run): Promise<void> {
-    this.stage.ports.audio.setRate(1);
-    await run.after(this.stage.ports.audio.cue(SILENCE, 0));
+  get soundedMs(): number {
+    return this.sentenceStartedAt === null ? 0 : this.run.ports.clock.now() - this.sentenceStartedAt;
   }
 
-  async play(run: Run, from: Position): Promise<void> {
-    const { stage } = this;
-    const { audio, clock } = stage.ports;
-    const { sentences } = stage.reading();
-    this.run = run;
-    let voice = await this.findVoice(run);
-    if (voice === undefined) return stage.halt({ type: 'no-voice' });
-    await this.prepare(run);
-    audio.play();
+  prepare(): Promise<unknown> {
+    this.run.ports.audio.setRate(1);
+    return this.run.ports.audio.cue(SILENCE, 0);
+  }
 
-    let segment = await run.after(sentences.rowAt(from.bookChar));
-    const skips = skipper(stage, segment?.skippable ?? null);
+  async play(from: Position): Promise<Ending> {
+    const { run } = this;
+    if (!(await this.chooseVoice())) return { to: from, notice: { type: 'no-voice' } };
+    await this.prepare();
+    run.ports.audio.play();
+
+    const cursor = new Cursor<TextSegment>(run, from);
     let rushed: Position[] = [];
-    for (; segment; segment = await run.after(sentences.neighbour(segment, 1))) {
-      // Some engines never answer when there is nothing to say.
-      if (skips(segment.skippable) || !/[\p{L}\p{N}\p{S}]/u.test(segment.sentenceText)) continue;
-      const position = segment.bookChar > from.bookChar ? positionOf(segment) : from;
-      stage.move(position, true);
+    for (let cue = await cursor.next(), next; cue; cue = next) {
+      next = await cursor.next();
+      if (cue.gap) {
+        run.host.tell({ type: 'text-missing', outcome: 'skipped' });
+        run.host.markSkipped(cue.gap);
+      }
+      run.playhead.enter(cue.position);
 
-      const askedAt = clock.now();
-      if (!(await this.utter(run, segment, voice))) {
-        this.voices.installed = null;
-        voice = await this.findVoice(run);
-        if (voice === undefined || !(await this.utter(run, segment, voice)))
-          return stage.halt({ type: 'speech-failed' });
-      }
-      const doneAt = clock.now();
+      const askedAt = run.ports.clock.now();
+      const spoken = await this.speak(textOf(cue), next && textOf(next));
+      const doneAt = run.ports.clock.now();
       if (doneAt - askedAt >= RUSH.withinMs) rushed = [];
-      else if (segment.sentenceText.length >= RUSH.chars && rushed.push(position) >= RUSH.sentences) {
-        stage.move(rushed[0] ?? position, true);
-        return stage.halt({ type: 'speech-failed' });
-      }
-      await run.until(() => Math.abs(clock.now() - doneAt) >= stage.options().sentencePauseMs);
+      else if (textOf(cue).length >= RUSH.chars) rushed.push(cue.position);
+      if (!spoken || rushed.length >= RUSH.sentences)
+        return { to: rushed[0] ?? cue.position, notice: { type: 'speech-failed' } };
+      await run.until(() => Math.abs(run.ports.clock.now() - doneAt) >= run.playhead.options.sentencePauseMs);
     }
-    await stage.reachEnd();
+    return { to: 'end' };
   }
 
   stop(): void {
-    if (this.speaking) this.stage.ports.speech.stop();
-    this.speaking = false;
-    this.startedAt = null;
-    this.stage.ports.audio.pause();
+    // A run that only prepared leaves the engine alone, which may be saying a message of the app.
+    if (this.hasSpoken) this.run.ports.speech.stop();
+    this.run.ports.audio.pause();
   }
 
-  onAudio(_event: AudioEvent): void {
-    this.run?.wake();
+  onAudio(): void {}
+
+  /** Gives false if no voice can be used. */
+  private async chooseVoice(): Promise<boolean> {
+    const { state, options } = this.run.playhead;
+    const choice = await this.voices.choose(state.book.language, options);
+    const { host } = this.run;
+    if (choice && this.voices.noteGone(choice.gone)) host.tell({ type: 'voice-gone' });
+    this.voice = choice?.voice ?? null;
+    return choice !== null;
   }
 
-  soundedMs(): number {
-    return this.startedAt === null ? 0 : this.stage.ports.clock.now() - this.startedAt;
-  }
+  /** Speaks one sentence to its end, however often it is stopped. Gives false if the engine fails at it twice. */
+  private async speak(sentence: string, following: string | null): Promise<boolean> {
+    const { run } = this;
+    this.sentenceStartedAt = null;
+    for (let rest = sentence, failures = 0; rest !== '';) {
+      const { volume } = run.host.sleep;
+      const { options } = run.playhead;
+      const current = this.queued ?? this.enqueue(volume < 1 ? firstWords(rest, options.speechRate) : rest);
+      const queuesNext = following !== null && options.sentencePauseMs === 0 && volume === 1;
+      this.queued = queuesNext ? this.enqueue(following) : null;
 
-  /** Null is the system's voice, and undefined is none. */
-  private async findVoice(run: Run): Promise<Voice | null | undefined> {
-    const { stage, voices } = this;
-    if (!voices.installed?.length) voices.installed = await run.after(stage.ports.speech.voices());
-    const choice = chooseVoice(voices.installed, stage.book().language, stage.options());
-    if (choice?.gone.some((id) => !voices.mourned.has(id))) stage.tell({ type: 'voice-gone' });
-    choice?.gone.forEach((id) => voices.mourned.add(id));
-    return choice?.voice;
-  }
-
-  /** Gives whether the sentence was spoken to its end. */
-  private async utter(run: Run, { sentenceText }: TextSegment, voice: Voice | null): Promise<boolean> {
-    const { audio, speech, clock } = this.stage.ports;
-    const rate = this.stage.options().speechRate;
-    let deadline = clock.now() + PATIENCE_MS;
-    let last: SpeechEvent | undefined;
-    this.startedAt = null;
-    this.speaking = true;
-    speech.speak({ text: sentenceText.trim(), voice, rate, volume: this.stage.volume() }, (event) => {
-      last = event;
-      if (event === 'started') {
-        this.startedAt = clock.now();
-        deadline = clock.now() + PATIENCE_MS + (sentenceText.length * SLOWEST_MS_PER_CHAR) / rate;
-      } else {
-        // A call can end an utterance as if it were done, before the player has told of its own pause.
-        audio.refresh();
+      const outcome = await this.outcomeOf(current);
+      if (outcome === 'done') {
+        rest = rest.slice(current.utterance.text.length).trim();
+        continue;
       }
-      run.wake();
-    });
-    await run.until(() => last === 'done' || last === 'interrupted' || clock.now() > deadline);
-    return last === 'done';
+      run.ports.speech.stop();
+      this.queued = null;
+      // After a fade the place goes back to this sentence, so a guess can lose nothing.
+      rest = rest.slice(outcome === 'fading' ? current.guessOffset() : (current.wordAt ?? 0));
+      this.sharesEngine ||= outcome === 'stopped';
+      if (outcome !== 'failed') continue;
+      this.voices.forget();
+      if (++failures > 1 || !(await this.chooseVoice())) return false;
+    }
+    return true;
   }
+
+  private enqueue(text: string): Speaking {
+    const { volume } = this.run.host.sleep;
+    this.hasSpoken = true;
+    return new Speaking(this.run, { text, voice: this.voice, rate: this.run.playhead.options.speechRate, volume });
+  }
+
+  private outcomeOf(speaking: Speaking): Promise<'done' | 'stopped' | 'failed' | 'fading'> {
+    const { run } = this;
+    const { text, rate, volume } = speaking.utterance;
+    const startBy = run.ports.clock.now() + (this.sharesEngine ? SHARED_PATIENCE_MS : PATIENCE_MS);
+    return run.until(() => {
+      const { startedAt, end } = speaking;
+      this.sentenceStartedAt ??= startedAt;
+      if (end) return end;
+      // The engine has gone on to the next without a word about this one.
+      if (this.queued?.startedAt) return startedAt === null ? 'failed' : 'done';
+      if (volume === 1 && run.host.sleep.volume < 1) return 'fading';
+      const deadline =
+        startedAt === null ? startBy : startedAt + PATIENCE_MS + (text.length * SLOWEST_MS_PER_CHAR) / rate;
+      return run.ports.clock.now() > deadline ? 'failed' : null;
+    });
+  }
+}
+
+/** One piece of a fade. It ends with a word, unless the script has no spaces. */
+function firstWords(text: string, rate: number): string {
+  return new RegExp(`^[^]{1,${Math.ceil(charsIn(FADE_PIECE_MS, rate))}}\\S{0,12}`, 'u').exec(text)?.[0] ?? text;
 }

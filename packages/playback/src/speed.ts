@@ -3,17 +3,17 @@ import type { PlayerOptions, PlayerState } from './api';
 
 export const MINUTE_STEPS = [1, 2, 5, 10, 20, 30, 40, 50, 60] as const;
 
-const SPEEDS = { audio: { min: 0.75, max: 3 }, text: { min: 0.5, max: 2 } };
+export const SPEED_LIMITS = { audio: { min: 0.75, max: 3 }, text: { min: 0.5, max: 2 } };
 const SPEED_STEP = 0.25;
 
 export function speedSteps(mode: Mode): number[] {
-  const { min, max } = SPEEDS[mode];
+  const { min, max } = SPEED_LIMITS[mode];
   return Array.from({ length: (max - min) / SPEED_STEP + 1 }, (_, index) => min + index * SPEED_STEP);
 }
 
 /** Goes to the favourite speed, or back from it. Null when there is no other speed to go back to. */
 export function toggleFavouriteSpeed(speeds: { current: number; favourite: number; previous: number; mode: Mode }) {
-  const { min, max } = SPEEDS[speeds.mode];
+  const { min, max } = SPEED_LIMITS[speeds.mode];
   const allowed = (speed: number) => Math.min(max, Math.max(min, speed));
   const [favourite, previous] = [allowed(speeds.favourite), allowed(speeds.previous)];
   if (speeds.current !== favourite) return { speed: favourite, previous: speeds.current };

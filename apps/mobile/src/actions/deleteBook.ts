@@ -3,7 +3,7 @@ import { wholePercent } from '@/i18n/quantities';
 import { announce } from '@/stores/announcer';
 import { getLibrary, refreshBooks } from '@/stores/books';
 import { confirm } from '@/stores/dialogs';
-import { closeIfOpen } from '@/stores/player';
+import { getPlayer } from '@/stores/engine';
 import { showLibrary } from './navigation';
 
 export async function askToDeleteBook(bookId: string): Promise<void> {
@@ -17,7 +17,7 @@ export async function askToDeleteBook(bookId: string): Promise<void> {
   });
   if (!agreed) return;
   showLibrary();
-  await closeIfOpen(bookId);
+  await getPlayer().close(bookId);
   await getLibrary().deleteBook(bookId);
   await refreshBooks();
   announce(t('library.deleted', { title }));

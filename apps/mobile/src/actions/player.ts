@@ -1,4 +1,4 @@
-import { positionOf, type Position } from '@daisy/book';
+import type { Heading, Position } from '@daisy/book';
 import type { Notice } from '@daisy/playback';
 import { AppState } from 'react-native';
 import { describeNotice } from '@/i18n/describePlace';
@@ -8,25 +8,20 @@ import { currentOptions, usePlayer } from '@/stores/player';
 import { useSettings } from '@/stores/settings';
 
 /** For a row of a list that the Player opened. */
-export function jumpAndReturn(row: Position, navigation: { goBack(): void }): void {
+export function jumpAndReturn(row: Position | Heading, navigation: { goBack(): void }): void {
   noteSceneChange();
   navigation.goBack();
-  attempt(getPlayer().jumpTo(positionOf(row)));
+  attempt(getPlayer().jumpTo(row));
 }
 
 export function togglePlaying(): void {
   const player = getPlayer();
-  if (player.getState()?.playing) return player.pause();
-  clearAnnouncement();
-  player.play();
+  if (!player.getState()?.playing) clearAnnouncement();
+  player.toggle();
 }
 
 function tell(notice: Notice): void {
-  const now = getPlayer().getState();
-  if (notice.type === 'audio-missing' && notice.outcome === 'stopped') {
-    usePlayer.setState({ gapAtMs: now?.position.bookMs ?? null });
-  }
-  const text = describeNotice(notice, now);
+  const text = describeNotice(notice, getPlayer().getState());
   // After quick presses only the last landing is worth hearing.
   if (text) announce(text, { interrupt: notice.type === 'landed' && notice.unit !== null });
 }

@@ -7,8 +7,8 @@ import { files } from '@/services/storage/files';
 import { announce } from '@/stores/announcer';
 import { getLibrary, refreshBooks } from '@/stores/books';
 import { confirm } from '@/stores/dialogs';
+import { getPlayer } from '@/stores/engine';
 import { withService } from '@/stores/onlineServices';
-import { closeIfOpen } from '@/stores/player';
 import { changeRow, refreshShelf, useShelf, type ShelfRow } from '@/stores/shelf';
 import { importFiles } from './imports';
 
@@ -50,7 +50,7 @@ export async function askToReturn(service: OnlineService, { contentId, title }: 
   });
   if (!agreed) return;
   const ids = copies.map(({ id }) => id);
-  for (const id of ids) await closeIfOpen(id);
+  for (const id of ids) await getPlayer().close(id);
   await library
     .deleteBooksAfter(ids, () => withService(service, (session) => returnBook(session, contentId)))
     .finally(refreshBooks);

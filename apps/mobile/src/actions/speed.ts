@@ -7,29 +7,25 @@ import { changeSettings, useSettings } from '@/stores/settings';
 
 // The Speed control sets the book's audio speed or, in text mode, the speech rate.
 
-export function useSpeed(): number {
-  const inText = usePlayer((live) => live.now?.mode === 'text');
-  const bookSpeed = usePlayer((live) => selectBookSettings(live).audioSpeed);
-  return useSettings((app) => (inText ? app.speechRate : (bookSpeed ?? app.defaultAudioSpeed)));
-}
-
-/** A speed that the listener sets leaves nothing to go back to, unless `previousSpeed` says so. */
-export function setSpeed(speed: number, previousSpeed = speed): void {
-  if (usePlayer.getState().now?.mode === 'text') return changeSettings({ speechRate: speed, previousSpeed });
-  changeBookSettings({ audioSpeed: speed });
-  changeSettings({ previousSpeed });
+/** A speed that the listener sets leaves nothing to go back to. */
+export function setSpeed(speed: number): void {
+  if (usePlayer.getState().now?.mode === 'text') changeSettings({ speechRate: speed, previousSpeed: speed });
+  else changeBookSettings({ audioSpeed: speed, heldSpeed: null });
 }
 
 export function announceSpeed(speed: number): void {
   announce(t('player.speedNow', { speed: describeSpeed(speed).spoken }));
 }
 
+/** In audio the favourite lies over the book's own speed, so a book that follows the default still does afterwards. */
 export function toggleFavourite(): void {
   const mode = usePlayer.getState().now?.mode ?? 'audio';
-  const { audioSpeed, speechRate } = currentOptions();
-  const { favouriteSpeed: favourite, previousSpeed: previous } = useSettings.getState();
-  const next = toggleFavouriteSpeed({ current: mode === 'text' ? speechRate : audioSpeed, favourite, previous, mode });
+  const { favouriteSpeed: favourite, previousSpeed, speechRate, defaultAudioSpeed } = useSettings.getState();
+  const ownSpeed = selectBookSettings(usePlayer.getState()).audioSpeed ?? defaultAudioSpeed;
+  const [current, previous] = mode === 'text' ? [speechRate, previousSpeed] : [currentOptions().audioSpeed, ownSpeed];
+  const next = toggleFavouriteSpeed({ current, favourite, previous, mode });
   if (!next) return announce(t('player.alreadyFavourite'));
-  setSpeed(next.speed, next.previous);
+  if (mode === 'text') changeSettings({ speechRate: next.speed, previousSpeed: next.previous });
+  else changeBookSettings({ heldSpeed: next.speed === ownSpeed ? null : next.speed });
   announceSpeed(next.speed);
 }

@@ -1,6 +1,7 @@
 import {
   lengthOf,
   percentAt,
+  UNITS,
   type Book,
   type Mode,
   type NavigationUnit,
@@ -19,18 +20,13 @@ export interface Worded {
 }
 
 export function describeUnit(unit: NavigationUnit): Worded {
-  switch (unit) {
-    case 'seconds30':
-    case 'sentence':
-    case 'heading':
-    case 'page':
-    case 'phrase':
-      return { shown: t(`player.units.${unit}`), spoken: t(`player.units.${unit}`) };
-    default: {
-      const level = unit.slice(-1);
-      return { shown: t('player.headingUnitShort', { level }), spoken: t('player.headingUnit', { level }) };
-    }
+  const { stops } = UNITS[unit];
+  if (stops.kind === 'heading' && unit !== 'heading') {
+    const { level } = stops;
+    return { shown: t('player.headingUnitShort', { level }), spoken: t('player.headingUnit', { level }) };
   }
+  const name = t(`player.units.${unit as Exclude<NavigationUnit, `heading${number}`>}`);
+  return { shown: name, spoken: name };
 }
 
 export function describeSpeed(value: number): Worded {
@@ -74,13 +70,15 @@ function describeLanding({ book, mode }: PlayerState, at: Whereabouts, unit: Nav
   const position = describePosition(book, mode, at.position).spoken;
   const page = describePage(at.page?.label);
   if (unit === null) return listOf([page, at.heading?.label, position]);
-  if (unit === 'page') return page ?? position;
-  if (unit.startsWith('heading')) return at.heading?.label ?? position;
-  return mode === 'audio' && unit === 'seconds30' ? position : (at.sentence ?? position);
+  const { kind } = UNITS[unit].stops;
+  if (kind === 'page') return page ?? position;
+  if (kind === 'heading') return at.heading?.label ?? position;
+  return mode === 'audio' && kind === 'time' ? position : (at.sentence ?? position);
 }
 
 export function describeNotice(notice: Notice, state: PlayerState | null): string | null {
-  const withOffer = (text: string) => listOf([text, state?.book.hasText && t('player.notice.offerText')], '. ');
+  const offer = state?.book.hasAudio && state.book.hasText && t(`player.notice.offerOtherMode.${state.mode}`);
+  const withOffer = (text: string) => listOf([text, offer], '. ');
   switch (notice.type) {
     case 'landed':
       return state && describeLanding(state, notice.at, notice.unit);
@@ -92,9 +90,14 @@ export function describeNotice(notice: Notice, state: PlayerState | null): strin
     case 'audio-undecodable':
       return withOffer(t('player.notice.audio-undecodable'));
     case 'audio-missing':
-      return notice.outcome === 'skipped'
-        ? t('player.notice.audioSkipped')
-        : withOffer(t('player.notice.audioStopped'));
+    case 'text-missing': {
+      const text = t(`player.notice.${notice.type}.${notice.outcome}`);
+      return notice.outcome === 'stopped' ? withOffer(text) : text;
+    }
+    case 'end-of-book':
+      return notice.otherModeGoesOn && state
+        ? withOffer(t(`player.notice.endOfMode.${state.mode}`))
+        : t('player.notice.end-of-book');
     default:
       return t(`player.notice.${notice.type}`);
   }

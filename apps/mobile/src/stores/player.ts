@@ -23,11 +23,9 @@ interface Live {
   now: PlayerState | null;
   /** By id, because a book that was slow to open must not lend its settings or contents to the next. */
   opened: Record<string, Opened>;
-  /** The time at which a jump last ended in missing audio. */
-  gapAtMs: number | null;
 }
 
-export const usePlayer = create<Live>(() => ({ now: null, opened: {}, gapAtMs: null }));
+export const usePlayer = create<Live>(() => ({ now: null, opened: {} }));
 
 export function selectBookSettings({ now, opened }: Live): BookSettings {
   return (now && opened[now.book.id]?.settings) ?? DEFAULT_BOOK_SETTINGS;
@@ -39,7 +37,7 @@ export function selectUnit(live: Live): NavigationUnit {
   return unit && live.now && unitsFor(live.now.book, live.now.mode).includes(unit) ? unit : 'seconds30';
 }
 
-function optionsFor(app: AppSettings, book: BookSettings): PlayerOptions {
+export function optionsFor(app: AppSettings, book: BookSettings): PlayerOptions {
   const { speechRate, sentencePauseMs, readPageNumbers, readNotes, defaultVoiceId, autoVoiceByLanguage } = app;
   return {
     audioSpeed: book.heldSpeed ?? book.audioSpeed ?? app.defaultAudioSpeed,
@@ -68,11 +66,6 @@ export async function openInPlayer(bookId: string): Promise<void> {
     return { book, options: optionsFor(useSettings.getState(), settings) };
   });
   await getLibrary().markOpened(bookId);
-}
-
-/** For before a book's files are removed. */
-export async function closeIfOpen(bookId: string): Promise<void> {
-  if (getPlayer().getState()?.book.id === bookId) await getPlayer().close();
 }
 
 export function changeBookSettings(changes: Partial<BookSettings>): void {

@@ -1,3 +1,4 @@
+import { SPEED_LIMITS } from '@daisy/playback';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import * as z from 'zod/mini';
@@ -7,8 +8,8 @@ import { announce } from './announcer';
 
 export const SENTENCE_PAUSES_MS = [0, 300, 600] as const;
 
-const between = (min: number, max: number) => z.number().check(z.gte(min), z.lte(max));
-const audioSpeed = between(0.75, 3);
+const between = ({ min, max }: { min: number; max: number }) => z.number().check(z.gte(min), z.lte(max));
+const audioSpeed = between(SPEED_LIMITS.audio);
 const optionalId = z.catch(z.nullable(z.string()), null);
 
 /** Each field that is absent or unreadable falls back to its default alone. */
@@ -16,10 +17,11 @@ const schema = z.object({
   defaultVoiceId: optionalId,
   autoVoiceByLanguage: z.catch(z.boolean(), true),
   sentencePauseMs: z.catch(z.literal(SENTENCE_PAUSES_MS), 0),
-  speechRate: z.catch(between(0.5, 2), 1),
+  speechRate: z.catch(between(SPEED_LIMITS.text), 1),
   defaultAudioSpeed: z.catch(audioSpeed, 1),
   favouriteSpeed: z.catch(audioSpeed, 2),
-  previousSpeed: z.catch(between(0.5, 3), 1),
+  /** The speech rate before a long press went to the favourite. In audio each book keeps its own. */
+  previousSpeed: z.catch(between({ min: SPEED_LIMITS.text.min, max: SPEED_LIMITS.audio.max }), 1),
   readPageNumbers: z.catch(z.boolean(), true),
   readNotes: z.catch(z.boolean(), true),
   libraryView: z.catch(z.enum(['local', 'online']), 'local'),

@@ -34,7 +34,7 @@ export async function listenTo(os, library, bookId, { mode, adapt = (book) => bo
   const player = createDevicePlayer();
   const notices = [];
   player.onNotice((notice) =>
-    notices.push(notice.type === 'audio-missing' ? `missing, ${notice.outcome}` : notice.type),
+    notices.push(notice.outcome ? `${notice.type.replace('audio-', '')}, ${notice.outcome}` : notice.type),
   );
   const open = (id) =>
     player.open(id, async () => ({ book: adapt(await library.openBook(id)), options: { ...OPTIONS, ...options } }));

@@ -11,12 +11,22 @@ export class FakeSpeech {
   ];
   /** Every utterance asked for. One that was spoken to its end is `finished`. */
   asked = [];
-  /** What goes wrong with each of the next utterances: 'silent', 'stops' or 'instant'. */
-  faults = [];
+  /** Each word that was spoken to its end, with its volume and time. */
+  words = [];
+  /** By text, what goes wrong with its next utterances: 'error', 'silent' or 'instant'. */
+  faults = {};
+  /** Not every engine reports word boundaries. */
+  reportsWords = true;
+  /** On Android the screen reader's utterances share it. They have no `options`. */
   queue = [];
 
   constructor(phone) {
     this.phone = phone;
+  }
+
+  /** The utterances that have had their turn, as against those that only wait in the queue. */
+  get begun() {
+    return this.asked.filter(({ startedAt }) => startedAt !== undefined);
   }
 
   get finished() {
@@ -28,40 +38,70 @@ export class FakeSpeech {
   }
 
   speak(text, options) {
-    const fault = this.faults.shift();
-    const utterance = { text, options, fault, askedAt: this.phone.now, spentMs: 0 };
+    const utterance = { text, options, askedAt: this.phone.now, spentMs: 0, wordsBegun: 0 };
     this.asked.push(utterance);
     // These throw in native code, where `speak` drops the promise.
     const unknownVoice = options.voice && !this.voices.some(({ identifier }) => identifier === options.voice);
-    if (fault === 'silent' || (this.phone.os === 'ios' ? unknownVoice : text.length > ANDROID_MAX_LENGTH)) return;
+    if (this.phone.os === 'ios' ? unknownVoice : text.length > ANDROID_MAX_LENGTH) return;
     this.queue.push(utterance);
   }
 
   async stop() {
-    // Some versions of iOS report a stop as done.
-    for (const utterance of this.queue.splice(0))
-      this.tell(utterance, this.phone.os === 'ios' ? 'onDone' : 'onStopped');
+    const ours = this.queue.filter(({ options }) => options);
+    this.queue = this.queue.filter(({ options }) => !options);
+    // Some versions of iOS report a stop as done, and say nothing of what was only queued.
+    if (this.phone.os === 'android') ours.forEach((utterance) => this.tell(utterance, 'onStopped'));
+    else if (ours[0]) this.tell(ours[0], 'onDone');
+  }
+
+  /** TalkBack flushes every app's speech before it speaks. VoiceOver has a synthesizer of its own. */
+  screenReaderSpeaks(ms) {
+    if (this.phone.os === 'ios') return;
+    void this.stop();
+    this.queue = [{ leftMs: ms }];
   }
 
   async getAvailableVoicesAsync() {
     return this.voices;
   }
 
-  tell({ options }, callback) {
-    this.phone.send(() => options[callback]?.(), { vital: true });
+  tell({ options }, callback, event = undefined) {
+    this.phone.send(() => options[callback]?.(event), { vital: true });
+  }
+
+  /** Gives false if the engine drops the utterance without a word. */
+  begin(utterance) {
+    utterance.startedAt = this.phone.now;
+    utterance.fault = this.faults[utterance.text]?.shift();
+    if (utterance.fault !== 'silent') this.tell(utterance, 'onStart');
+    return utterance.fault !== 'silent';
+  }
+
+  speakWords(utterance, upToChar) {
+    const words = (utterance.words ??= [...utterance.text.matchAll(/\S+/g)]);
+    for (; utterance.wordsBegun <= words.length; utterance.wordsBegun++) {
+      const [last, word] = [words[utterance.wordsBegun - 1], words[utterance.wordsBegun]];
+      if ((word?.index ?? utterance.text.length) > upToChar) return;
+      if (last) this.words.push({ text: last[0], volume: utterance.options.volume, at: this.phone.now });
+      if (word && this.reportsWords)
+        this.tell(utterance, 'onBoundary', { charIndex: word.index, charLength: word[0].length });
+    }
   }
 
   step(ms) {
     const [utterance] = this.queue;
     if (!utterance) return;
+    if (!utterance.options) return void ((utterance.leftMs -= ms) <= 0 && this.queue.shift());
+    if (utterance.spentMs === 0 && !this.begin(utterance)) return void this.queue.shift();
+
     const { text, options, fault } = utterance;
-    if (utterance.spentMs === 0) this.tell(utterance, 'onStart');
     utterance.spentMs += ms;
-    const lengthMs = fault === 'instant' ? 0 : START_MS + (1000 * text.length) / 15 / options.rate;
-    if (utterance.spentMs < (fault === 'stops' ? lengthMs / 2 : lengthMs)) return;
+    const chars = ((utterance.spentMs - START_MS) * 15 * options.rate) / 1000;
+    if (!fault) this.speakWords(utterance, chars);
+    if (fault !== 'instant' && chars < (fault === 'error' ? text.length / 2 : text.length)) return;
     this.queue.shift();
     utterance.finished = !fault;
     utterance.endedAt = this.phone.now;
-    this.tell(utterance, fault === 'stops' ? 'onStopped' : 'onDone');
+    this.tell(utterance, fault === 'error' ? 'onError' : 'onDone', new Error('The engine failed'));
   }
 }

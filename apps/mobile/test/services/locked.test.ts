@@ -25,7 +25,7 @@ describe.each(['ios', 'android'].flatMap((os) => ['audio', 'text'].map((mode) =>
       await phone.wait(10 * MINUTE + 10_000);
       if (mode === 'audio')
         expect(heard().slice(0, 10)).toEqual(Array.from({ length: 10 }, (_, index) => [`a${index + 1}.mp3`, 0, 60]));
-      else expect(phone.speech.finished).toEqual(TEXTS.slice(0, phone.speech.asked.length - 1));
+      else expect(phone.speech.finished).toEqual(TEXTS.slice(0, phone.speech.begun.length - 1));
       expect(atMs()).toBeGreaterThan(9 * MINUTE);
       expect(atMs() - (await saved()).position.bookMs).toBeLessThanOrEqual(mode === 'audio' ? 5100 : 8000);
       expect(notices).toEqual([]);

@@ -106,7 +106,7 @@ describe.each(['ios', 'android'])('narration on %s', (os) => {
     expect([atMs(), notices.at(-1)]).toEqual([0, 'start-of-book']);
   });
 
-  test('Go back swaps places, counts near jumps as one, and outlives a restart', async () => {
+  test('Go back swaps places, takes each jump by minutes on its own, and outlives a restart', async () => {
     const { player, play, atMs, library, book } = await listen(
       os,
       audioBook([phrase('heading', 'One', ['a.mp3', 0, 900])]),
@@ -120,7 +120,7 @@ describe.each(['ios', 'android'])('narration on %s', (os) => {
     await phone.wait(0);
     const again = await listenTo(os, library, book.id);
     await again.player.goBack();
-    expect(again.atMs()).toBe(left);
+    expect(again.atMs()).toBe(left + 300_000);
     await again.player.goBack();
     expect(again.atMs()).toBe(left + 420_000);
   });

@@ -39,12 +39,12 @@ describe.each(['ios', 'android'])('speech on %s', (os) => {
     expect(phone.speech.finished).toEqual(TEXTS.slice(0, 2));
   });
 
-  test.each(['stops', 'silent'])(
-    'an engine that %s once gets the sentence again; twice, the book pauses there',
+  test.each(['error', 'silent'])(
+    'after one %s fault the engine gets the sentence again; after two, the book pauses there',
     async (fault) => {
       const { player, play, notices } = await listen(os, book());
       phone.locked = true;
-      phone.speech.faults = [undefined, fault, undefined, fault, fault];
+      phone.speech.faults = { [TEXTS[1]]: [fault], [TEXTS[2]]: [fault, fault] };
       await play(40_000);
       expect(phone.speech.finished).toEqual(TEXTS.slice(0, 2));
       expect(player.getState()).toMatchObject({ playing: false, sentence: TEXTS[2] });
@@ -54,7 +54,7 @@ describe.each(['ios', 'android'])('speech on %s', (os) => {
 
   test('a voice that cannot say the text does not race through the book', async () => {
     const { player, play, notices } = await listen(os, book());
-    phone.speech.faults = TEXTS.map(() => 'instant');
+    phone.speech.faults = Object.fromEntries(TEXTS.map((text) => [text, ['instant']]));
     await play(5000);
     expect([player.getState().sentence, notices]).toEqual([TEXTS[1], ['speech-failed']]);
   });
@@ -102,7 +102,7 @@ describe.each(['ios', 'android'])('speech on %s', (os) => {
 
     await player.setMode('text');
     await play(2500);
-    expect(phone.speech.asked.map(({ text }) => text)).toEqual(TEXTS.slice(2, 4));
+    expect(phone.speech.begun.map(({ text }) => text)).toEqual(TEXTS.slice(2, 4));
     await player.setMode('audio');
     await phone.wait(500);
     expect([phone.speech.sounding, phone.audio.heard.at(-1).fromMs]).toEqual([null, 6000]);

@@ -25,7 +25,7 @@ export function NowReading({ book, mode }: { book: Book; mode: Mode }) {
   const page = usePlayer(({ now }) => now?.page?.label);
   const sentence = usePlayer(({ now }) => now?.sentence ?? undefined);
   const sleeping = usePlayer(({ now }) => Boolean(now?.sleepTimer));
-  const inGap = usePlayer(({ now, gapAtMs }) => now?.position.bookMs === gapAtMs);
+  const missing = usePlayer(({ now }) => now?.missing && !now.playing);
 
   const notes = listOf([
     book.hasAudio && book.hasText && t(`player.modeNow.${mode}`),
@@ -51,7 +51,7 @@ export function NowReading({ book, mode }: { book: Book; mode: Mode }) {
           </Words>
         )}
       </View>
-      {inGap && mode === 'audio' && book.hasText && <Button {...modeSwitch(mode)} />}
+      {missing && book.hasAudio && book.hasText && <Button {...modeSwitch(mode)} />}
       {sentence !== undefined && (
         <Words selectable size="lead" style={styles.sentence}>
           {sentence}

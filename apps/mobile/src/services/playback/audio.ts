@@ -88,11 +88,11 @@ export class ExpoAudioOutput implements AudioOutput {
     this.player.play();
   }
 
-  pause(): void {
+  pause(): number | null {
     const wasPlaying = this.phase === 'playing';
     this.halt();
     if (this.phase !== 'cueing') this.enter('paused');
-    if (wasPlaying) this.emit({ type: 'tick', fileMs: this.player.currentTime * 1000 });
+    return wasPlaying ? this.player.currentTime * 1000 : null;
   }
 
   refresh(): void {
@@ -204,7 +204,7 @@ export class ExpoAudioOutput implements AudioOutput {
       this.resumesAutomatically = false;
       // The engine decides whether to go on, and from where.
       this.player.pause();
-      return this.emit({ type: 'resume', automatic });
+      return this.emit(automatic ? { type: 'interruption-ended', shouldResume: true } : { type: 'resume' });
     }
 
     const fileMs = status.currentTime * 1000;
@@ -225,7 +225,7 @@ export class ExpoAudioOutput implements AudioOutput {
     } else if (this.phase === 'playing' || waitedMs > START_MS) {
       this.enter('paused');
       this.emit({ type: 'tick', fileMs });
-      this.emit({ type: 'pause' });
+      this.emit({ type: 'interruption-began' });
     }
   }
 }

@@ -1,5 +1,5 @@
 import type { SpeechEvent, TextToSpeech, Utterance, Voice } from '@daisy/playback';
-import { reporting } from '@daisy/support';
+import { report, reporting } from '@daisy/support';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
@@ -21,8 +21,8 @@ function toVoice(voice: Speech.Voice & { localService?: boolean }): Voice {
 }
 
 export class ExpoTextToSpeech implements TextToSpeech {
-  /** Stands for the utterance that may still report. */
-  private current: object | null = null;
+  /** One token for each utterance that may still report. */
+  private readonly unfinished = new Set<object>();
 
   async voices(): Promise<Voice[]> {
     const none = new Promise<[]>((resolve) => setTimeout(() => resolve([]), VOICES_WAIT_MS));
@@ -33,28 +33,30 @@ export class ExpoTextToSpeech implements TextToSpeech {
   }
 
   speak({ text, voice, rate, volume }: Utterance, listener: (event: SpeechEvent) => void): void {
-    this.stop();
-    const token = (this.current = {});
-    const report = (event: SpeechEvent) => () => {
-      if (this.current !== token) return;
-      if (event !== 'started') this.current = null;
-      listener(event);
-    };
+    const token = {};
+    this.unfinished.add(token);
+    const tell = (event: SpeechEvent) => void (this.unfinished.has(token) && listener(event));
+    const end = (event: SpeechEvent) => void (this.unfinished.delete(token) && listener(event));
     Speech.speak(text, {
       voice: voice?.id,
       // Android takes no region. With no voice no language is given, since the engine might pick a network voice for it.
       language: Platform.OS === 'android' ? voice?.language.split(/[-_]/)[0] : voice?.language,
       rate: deviceRate(rate),
       volume,
-      onStart: report('started'),
-      onDone: report('done'),
-      onStopped: report('interrupted'),
-      onError: report('interrupted'),
+      onStart: () => tell({ type: 'started' }),
+      onBoundary: ({ charIndex }: { charIndex: number }) => tell({ type: 'word', offset: charIndex }),
+      onDone: () => end({ type: 'done' }),
+      onStopped: () => end({ type: 'stopped' }),
+      onError: (error) => {
+        // A browser reports our own stop as an error.
+        if (this.unfinished.has(token)) report('Speaking', error);
+        end({ type: 'failed' });
+      },
     });
   }
 
   stop(): void {
-    if (this.current) Speech.stop().catch(reporting('Stopping speech'));
-    this.current = null;
+    if (this.unfinished.size > 0) Speech.stop().catch(reporting('Stopping speech'));
+    this.unfinished.clear();
   }
 }

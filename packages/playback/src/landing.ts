@@ -1,0 +1,39 @@
+import {
+  bookEnd,
+  bookStart,
+  isAudioMissing,
+  isInNotableGap,
+  positionOf,
+  trackOf,
+  type Position,
+  type Reading,
+} from '@daisy/book';
+import type { Notice } from './api';
+import type { Jump } from './moves';
+
+export interface Landing {
+  position: Position;
+  /** Why the book cannot play on from there. */
+  obstacle: Notice | null;
+}
+
+export function isAtEnd(reading: Reading, position: Position): boolean {
+  const { axis, length } = trackOf(reading);
+  return position[axis] >= length;
+}
+
+export async function endNotice(reading: Reading, position: Position): Promise<Notice> {
+  return { type: 'end-of-book', otherModeGoesOn: await isInNotableGap(reading, position) };
+}
+
+export function missingNotice({ mode }: Reading): Notice {
+  return { type: `${mode}-missing`, outcome: 'stopped' };
+}
+
+export async function findLanding(reading: Reading, to: Jump['to']): Promise<Landing> {
+  const position = to === 'start' ? bookStart(reading) : to === 'end' ? await bookEnd(reading) : positionOf(to);
+  const missing =
+    to !== 'end' && ((await isAudioMissing(reading, position)) || (await isInNotableGap(reading, position)));
+  if (missing) return { position, obstacle: missingNotice(reading) };
+  return { position, obstacle: isAtEnd(reading, position) ? await endNotice(reading, position) : null };
+}

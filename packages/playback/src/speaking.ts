@@ -1,0 +1,38 @@
+import { charsIn } from '@daisy/book';
+import type { SpeechEvent, Utterance } from './ports';
+import type { Run } from './run';
+
+/** An utterance that the speech engine has been given, and what the engine has reported of it. */
+export class Speaking {
+  startedAt: number | null = null;
+  end: Exclude<SpeechEvent['type'], 'started' | 'word'> | null = null;
+  /** Where in the text the last word that was begun starts. Null with an engine that does not say. */
+  wordAt: number | null = null;
+
+  constructor(
+    private readonly run: Run,
+    readonly utterance: Utterance,
+  ) {
+    run.ports.speech.speak(utterance, (event) => this.onEvent(event));
+  }
+
+  /** Where in the text the voice probably is. */
+  guessOffset(): number {
+    const { text, rate } = this.utterance;
+    const spokenMs = this.startedAt === null ? 0 : this.run.ports.clock.now() - this.startedAt;
+    return this.wordAt ?? text.lastIndexOf(' ', charsIn(spokenMs, rate)) + 1;
+  }
+
+  private onEvent(event: SpeechEvent): void {
+    if (this.run.cancelled) return;
+    const { audio, clock } = this.run.ports;
+    if (event.type === 'started') this.startedAt = clock.now();
+    else if (event.type === 'word') this.wordAt = event.offset;
+    else {
+      this.end = event.type;
+      // A call can end an utterance as if it were done, before the audio player has told of its own pause.
+      audio.refresh();
+    }
+    this.run.wake();
+  }
+}
