@@ -32,8 +32,8 @@ export function missingNotice({ mode }: Reading): Notice {
 
 export async function findLanding(reading: Reading, to: Jump['to']): Promise<Landing> {
   const position = to === 'start' ? bookStart(reading) : to === 'end' ? await bookEnd(reading) : positionOf(to);
-  const missing =
-    to !== 'end' && ((await isAudioMissing(reading, position)) || (await isInNotableGap(reading, position)));
-  if (missing) return { position, obstacle: missingNotice(reading) };
+  // The book's own edges are named as such, also where a gap lies at one.
+  const inGap = typeof to !== 'string' && (await isInNotableGap(reading, position));
+  if (inGap || (await isAudioMissing(reading, position))) return { position, obstacle: missingNotice(reading) };
   return { position, obstacle: isAtEnd(reading, position) ? await endNotice(reading, position) : null };
 }

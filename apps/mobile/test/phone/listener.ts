@@ -19,13 +19,13 @@ export const OPTIONS = {
 
 /** A real library with these books in it, on the simulated phone's disk and time. */
 export async function shelve(...contents) {
-  const { library, root, importBook } = await testLibrary();
+  const { library, root, ports, importBook } = await testLibrary();
   const books = [];
   for (const content of contents)
     books.push(await (Array.isArray(content) ? importBook(...content) : importBook(content)));
   disk.root = dirname(root);
   onTestFinished(phone.takeOverTime());
-  return { library, books, root };
+  return { library, books, root, ports };
 }
 
 /** The real engine and phone services, with a book open. `adapt` may change the book that the library hands over. */

@@ -1,0 +1,72 @@
+import { testLibrary } from '../../../tools/testing/library';
+import { createPlayer } from '../src';
+
+export const OPTIONS = {
+  audioSpeed: 1,
+  speechRate: 1,
+  sentencePauseMs: 0,
+  readPageNumbers: true,
+  readNotes: true,
+  bookVoiceId: null,
+  defaultVoiceId: null,
+  autoVoiceByLanguage: true,
+};
+
+export const settled = () => new Promise(setImmediate);
+
+/** The engine on ports that do only what a test tells them to, and that note every call. */
+export async function rig(...contents) {
+  const { library, importBook } = await testLibrary();
+  const ids = [];
+  for (const content of contents) ids.push((await importBook(...[content].flat())).id);
+
+  const device = {
+    now: 1e6,
+    calls: [],
+    queue: [],
+    emit: () => {},
+    cue: async () => ({ status: 'ready', durationMs: 0 }),
+  };
+  const noted =
+    (name, run = () => null) =>
+    (...args) => (device.calls.push([name, ...args]), run(...args));
+  const player = createPlayer({
+    audio: {
+      ...Object.fromEntries(
+        ['play', 'pause', 'refresh', 'setRate', 'setVolume', 'present'].map((name) => [name, noted(name)]),
+      ),
+      listen: (listener) => (device.emit = listener),
+      cue: noted('cue', (...args) => device.cue(...args)),
+    },
+    speech: {
+      voices: async () => [{ id: 'en', name: 'English', language: 'en', needsNetwork: false }],
+      speak: noted('speak', ({ text }, report) => device.queue.push({ text, report })),
+      stop: noted('stop', () => (device.queue = [])),
+    },
+    clock: { now: () => device.now, remind() {} },
+  });
+  const notices = [];
+  player.onNotice((notice) => notices.push(notice));
+
+  return {
+    player,
+    device,
+    library,
+    ids,
+    notices,
+    state: player.getState,
+    open: (id, { adapt = (book) => book, ...options } = {}) =>
+      player.open(id, async () => ({ book: adapt(await library.openBook(id)), options: { ...OPTIONS, ...options } })),
+    /** The voice starts the first utterance of its queue and, unless told otherwise, ends it a second later. */
+    async utter({ ms = 1000, ends = true } = {}) {
+      await settled();
+      const { text, report } = ends ? device.queue.shift() : device.queue[0];
+      report({ type: 'started' });
+      await settled();
+      device.now += ms;
+      if (ends) report({ type: 'done' });
+      await settled();
+      return text;
+    },
+  };
+}

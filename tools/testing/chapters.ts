@@ -1,0 +1,27 @@
+import { filesOf, phrase, planOf } from './books';
+
+export const sentenceOf = (chapter, number) => `This is sentence ${number} of chapter ${chapter}, told at some length.`;
+
+/**
+ * A dual book of one chapter for each entry: a heading and nine sentences, of 4 s each. An entry is 'whole', 'no text',
+ * 'no audio' (its SMIL has no clips), 'no file' (its MP3 is absent) or 'no SMIL' (nothing points at its text).
+ */
+export function chaptersBook(...kinds) {
+  const sections = kinds.map((kind, index) =>
+    Array.from({ length: 10 }, (_, at) => {
+      const clips = ['no audio', 'no SMIL'].includes(kind) ? [] : [[`a${index + 1}.mp3`, 4 * at, 4 * at + 4]];
+      return at === 0
+        ? phrase('heading', `Chapter ${index + 1}`, ...clips)
+        : phrase('sentence', sentenceOf(index + 1, at), ...clips);
+    }),
+  );
+  const files = filesOf(planOf(sections));
+  const drop = (name, pattern) => files.set(name, files.get(name).replace(pattern, ''));
+  kinds.forEach((kind, index) => {
+    const heading = `<h1[^\\n]*Chapter ${index + 1}<.*\\n`;
+    if (kind === 'no text') drop('content.html', new RegExp(`${heading}(<p>.*\\n)*`));
+    if (kind === 'no file') files.delete(`a${index + 1}.mp3`);
+    if (kind === 'no SMIL') drop('ncc.html', new RegExp(heading)).delete(`s${index + 1}.smil`);
+  });
+  return files;
+}
