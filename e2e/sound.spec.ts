@@ -49,7 +49,7 @@ for (const speed of [1, 3]) {
         100,
         () => toChapter(2).then(() => app.press('More', 'Jump by minutes', 'Jump forward by minutes', '1 minute')),
       ],
-      'go back': [0, () => app.press('More', 'Go back')],
+      'go back': [40, () => app.press('More', 'Go back')],
     };
     const errors = {};
     for (const [kind, [seconds, jump]] of Object.entries(jumps)) {
