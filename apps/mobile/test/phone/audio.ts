@@ -6,10 +6,14 @@ const LOAD_MS = 60;
 const SEEK_MS = 20;
 const MAX_RATE = 3;
 
-/** A test's audio file holds its length in milliseconds, as text. Anything else will not decode. */
-function lengthOf(path) {
-  if (basename(path) === 'silence.wav') return 60_000;
-  return existsSync(path) ? Number(readFileSync(path, 'utf8')) : NaN;
+/**
+ * A test's audio file holds its length in milliseconds, as text. Anything else will not decode. A word may follow:
+ * `mp2` for a coding that Android has no decoder for, or `unseekable` for a file in which every seek ends at the start.
+ */
+function contentsOf(path) {
+  if (basename(path) === 'silence.wav') return { lengthMs: 60_000 };
+  const [length, quirk] = existsSync(path) ? readFileSync(path, 'utf8').split(' ') : [];
+  return { lengthMs: Number(length), quirk };
 }
 
 /** expo-audio's player with this project's patch, as its iOS and Android source behaves. */
@@ -23,7 +27,9 @@ export class FakeAudioPlayer {
   chosenRate = 1;
   rate = 1;
   volume = 1;
-  owedResume = false;
+  quirk = undefined;
+  /** Android fills its buffer again after each seek. */
+  buffering = false;
   lockScreen = null;
   activations = 0;
   seeks = 0;
@@ -41,10 +47,13 @@ export class FakeAudioPlayer {
     return this.phone.os === 'ios';
   }
   get isLoaded() {
-    return this.state === 'ready' || (this.ios && this.state === 'ended');
+    return (this.state === 'ready' && !this.buffering) || (this.ios && this.state === 'ended');
   }
   get playing() {
-    return this.wantsToPlay && this.state === 'ready';
+    return this.wantsToPlay && this.state === 'ready' && !this.buffering;
+  }
+  get undecodable() {
+    return !this.ios && this.quirk === 'mp2';
   }
   get currentTime() {
     return this.atMs / 1000;
@@ -53,10 +62,12 @@ export class FakeAudioPlayer {
     return ['ready', 'ended'].includes(this.state) ? this.lengthMs / 1000 : 0;
   }
   get currentStatus() {
-    const { currentTime, duration, playing, isLoaded, rate, state } = this;
-    const waiting = this.ios && this.wantsToPlay && state === 'loading';
+    const { currentTime, duration, isLoaded, rate, state, undecodable } = this;
+    const buffering = this.buffering || state === 'loading';
+    const playing = !this.ios && buffering ? this.wantsToPlay : this.playing;
+    const waiting = this.ios && this.wantsToPlay && buffering;
     const timeControlStatus = playing ? 'playing' : waiting ? 'waitingToPlayAtSpecifiedRate' : 'paused';
-    const playbackState = this.ios ? 'readyToPlay' : state;
+    const playbackState = this.ios ? 'readyToPlay' : buffering ? 'buffering' : state;
     return {
       currentTime,
       duration,
@@ -65,6 +76,7 @@ export class FakeAudioPlayer {
       playbackRate: rate,
       timeControlStatus,
       playbackState,
+      undecodable,
       didJustFinish: false,
       error: null,
     };
@@ -86,36 +98,41 @@ export class FakeAudioPlayer {
     const item = ++this.item;
     const path = source && fileURLToPath(source.uri);
     Object.assign(this, { file: path && basename(path), atMs: 0, state: source ? 'loading' : 'idle' });
+    Object.assign(this, { quirk: undefined, buffering: false });
     if (!this.ios) this.report();
     if (!source) return;
     this.phone.after(LOAD_MS, () => {
       if (item !== this.item) return;
-      this.lengthMs = lengthOf(path);
+      Object.assign(this, contentsOf(path));
       this.state = this.lengthMs > 0 ? 'ready' : 'idle';
       this.report(this.state === 'ready' ? {} : { error: 'Cannot open' });
     });
   }
 
   play() {
-    if (this.phone.inCall) {
-      this.owedResume ||= !this.ios;
-      return;
-    }
+    if (this.phone.inCall) return;
     this.wantsToPlay = true;
     this.rate = this.chosenRate;
     this.report();
   }
 
   pause() {
-    // Only Android forgets the resume that it owes after a call.
-    if (!this.ios) this.owedResume = false;
-    this.stopUnasked();
-  }
-
-  stopUnasked() {
     const was = this.playing;
     this.wantsToPlay = false;
     if (was) this.report();
+  }
+
+  /** Android's Stop key. The player keeps its position and its wish to play, but lets go of its file. */
+  stop() {
+    this.item++;
+    Object.assign(this, { state: 'idle', buffering: false });
+    this.report();
+  }
+
+  /** Android's media session does this before a Play from outside the app. */
+  prepare() {
+    if (this.state === 'idle' && this.lengthMs > 0) this.state = 'ready';
+    else if (this.state === 'ended') this.land(0);
   }
 
   setPlaybackRate(rate) {
@@ -128,9 +145,19 @@ export class FakeAudioPlayer {
     if (this.ios) await new Promise((resolve) => this.phone.after(SEEK_MS, resolve));
     if (item !== this.item) return;
     const sloppyMs = this.ios && (before !== 0 || after !== 0) ? 700 : 0;
-    this.atMs = Math.min(this.lengthMs, Math.max(0, Math.round(seconds * 1000) - sloppyMs));
+    this.land(this.quirk === 'unseekable' ? 0 : Math.round(seconds * 1000) - sloppyMs);
+  }
+
+  land(atMs) {
+    this.atMs = Math.min(this.lengthMs, Math.max(0, atMs));
     if (this.state === 'ended' && this.atMs < this.lengthMs) this.state = 'ready';
+    this.buffering = !this.ios && this.state === 'ready';
     this.report();
+    if (!this.buffering) return;
+    this.phone.after(SEEK_MS, () => {
+      this.buffering = false;
+      this.report();
+    });
   }
 
   setActiveForLockScreen(_active, metadata, options) {
@@ -149,7 +176,7 @@ export class FakeAudioPlayer {
     const toMs = Math.min(this.lengthMs, this.atMs + ms * this.rate);
     const last = this.heard.at(-1);
     if (last?.file === this.file && last.toMs === this.atMs) last.toMs = toMs;
-    else this.heard.push({ file: this.file, fromMs: this.atMs, toMs });
+    else if (!this.undecodable) this.heard.push({ file: this.file, fromMs: this.atMs, toMs });
     this.atMs = toMs;
     if (toMs === this.lengthMs) {
       this.state = 'ended';

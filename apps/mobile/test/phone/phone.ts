@@ -2,6 +2,7 @@ import { FakeAudioPlayer } from './audio';
 import { FakeSpeech } from './speech';
 
 const STEP_MS = 25;
+const NOTICE_MS = 100;
 const { setImmediate } = globalThis;
 
 /** A simulated phone: its audio, its speech, its clock, and what happens to it from outside. */
@@ -102,34 +103,42 @@ class Phone {
 
   // What the lock screen, a headset and the system do. All of it acts on the native player.
 
+  /** `play`, `pause`, `stop`, `skipForward` or `skipBackward`. The patch makes skips of a headset's Next and Previous. */
   pressRemote(button) {
-    if (!this.audio.lockScreen) throw new Error('The lock screen has no controls');
-    if (button === 'play') this.audio.play();
-    else if (button === 'pause') this.audio.stopUnasked();
-    else this.audio.report({ remoteEvent: button });
+    const { audio } = this;
+    if (!audio.lockScreen) throw new Error('The lock screen has no controls');
+    if (button === 'play') {
+      if (this.os === 'android') audio.prepare();
+      audio.play();
+    } else if (button === 'stop' && this.os === 'android') audio.stop();
+    else if (button === 'pause' || button === 'stop') audio.pause();
+    else audio.report({ remoteEvent: button });
+  }
+
+  /** As an assistant, a car or a watch may, inside the one file that the player holds. */
+  seekUnasked(fileMs) {
+    this.audio.land(fileMs);
   }
 
   unplugHeadphones() {
-    this.audio.stopUnasked();
+    this.audio.pause();
   }
 
   startCall() {
+    const { audio } = this;
+    const notify = () => audio.report({ remoteEvent: 'interruptionBegan' });
     this.inCall = true;
-    this.audio.owedResume = this.audio.playing;
-    // iOS ends the utterance, and may say so before it says that the player has paused. Android speaks on.
-    if (this.os === 'ios') void this.speech.stop();
-    this.audio.stopUnasked();
+    // iOS ends the utterance and pauses the player, and only then says why. Android speaks on.
+    if (this.os === 'ios') {
+      void this.speech.stop();
+      this.after(NOTICE_MS, notify);
+    } else notify();
+    audio.pause();
   }
 
   endCall({ systemResumes = true } = {}) {
     this.inCall = false;
-    const { audio } = this;
-    if (audio.owedResume && systemResumes) {
-      audio.report({ remoteEvent: 'autoResume' });
-      audio.play();
-      if (this.os === 'ios') audio.rate = 1;
-    }
-    audio.owedResume = false;
+    this.audio.report({ remoteEvent: systemResumes ? 'interruptionEnded' : 'interruptionEndedWithoutResume' });
   }
 }
 

@@ -1,8 +1,10 @@
 import { SILENCE, type AudioEvent, type AudioOutput, type Cued } from '@daisy/playback';
 import { report, reporting } from '@daisy/support';
-import { createAudioPlayer, type AudioStatus } from 'expo-audio';
+import { createAudioPlayer } from 'expo-audio';
 import { files } from '../storage/files';
 import * as device from './audioDevice';
+import { hasFinished, hasLetGo, REMOTE_EVENTS, type Status } from './audioStatus';
+import { FileTime } from './fileTime';
 import { SILENCE_MS } from './silence';
 
 const TICK_MS = 50;
@@ -10,11 +12,8 @@ const TICK_MS = 50;
 /** A player this little past the target is not sought, since a seek takes time and can be heard. */
 const NEAR_MS = 30;
 
-/** A tick further on than this is checked against the player, as it may be from before a seek. */
-const MAX_STEP_MS = 1000;
-
-/** A player that stops this near the end of its file has finished it. */
-const END_MS = 100;
+/** For this long after a start, a report from before the seek may still be on its way. */
+const STALE_MS = 1000;
 
 /** A player that has not started by now was refused the audio, as during a call. */
 const START_MS = 3000;
@@ -22,9 +21,6 @@ const START_MS = 3000;
 const LOAD_MS = 30_000;
 
 type Source = Parameters<AudioOutput['cue']>[0];
-
-/** `remoteEvent` comes from this project's patch of expo-audio. */
-type Status = AudioStatus & { remoteEvent?: 'skipForward' | 'skipBackward' | 'autoResume' };
 
 /**
  * The audio port on one long-lived expo-audio player. Its reports carry no sign of the load or seek that they belong to,
@@ -41,11 +37,10 @@ export class ExpoAudioOutput implements AudioOutput {
   private loaded: { source: Source; uri: string } | null = null;
   private endLoad: ((ready: boolean) => void) | null = null;
   private poll: ReturnType<typeof setInterval> | undefined;
-  private lastMs = 0;
+  private readonly time = new FileTime();
   private rate = 1;
   private volume = 1;
   private shown = false;
-  private resumesAutomatically = false;
 
   constructor() {
     this.player.addListener('playbackStatusUpdate', (status) => this.onStatus(status));
@@ -62,7 +57,7 @@ export class ExpoAudioOutput implements AudioOutput {
     this.halt();
     this.enter('cueing');
 
-    let ready = this.loaded?.source === source;
+    let ready = this.loaded?.source === source && !hasLetGo(this.player.currentStatus);
     const missing =
       !ready && source !== SILENCE && (await files.stat(source).catch(reporting('Finding audio'))) === null;
     // A second try, because an error can be a late word from the file before.
@@ -76,7 +71,7 @@ export class ExpoAudioOutput implements AudioOutput {
       ready = await seek.then(() => true, reporting('Seeking', false));
     }
     if (superseded()) return { status: 'superseded' };
-    this.lastMs = fileMs;
+    this.time.read(fileMs);
     this.enter('paused');
     return ready
       ? { status: 'ready', durationMs: Math.round(this.player.duration * 1000) || 0 }
@@ -85,6 +80,7 @@ export class ExpoAudioOutput implements AudioOutput {
 
   play(): void {
     this.enter('starting');
+    this.time.read(this.time.ms);
     this.player.play();
   }
 
@@ -92,7 +88,9 @@ export class ExpoAudioOutput implements AudioOutput {
     const wasPlaying = this.phase === 'playing';
     this.halt();
     if (this.phase !== 'cueing') this.enter('paused');
-    return wasPlaying ? this.player.currentTime * 1000 : null;
+    if (!wasPlaying) return null;
+    const fileMs = this.player.currentTime * 1000;
+    return this.time.allows(fileMs) ? fileMs : this.time.ms;
   }
 
   refresh(): void {
@@ -124,7 +122,6 @@ export class ExpoAudioOutput implements AudioOutput {
     this.shown = book !== null;
   }
 
-  /** On Android a pause cancels the resume that the system owes after a call, so a paused player is left alone. */
   private halt(): void {
     if (this.phase === 'starting' || this.phase === 'playing') this.player.pause();
   }
@@ -168,64 +165,69 @@ export class ExpoAudioOutput implements AudioOutput {
 
   private onStatus(status: Status): void {
     const { remoteEvent, error, currentTime } = status;
-    if (remoteEvent === 'autoResume') this.resumesAutomatically = true;
-    else if (remoteEvent) this.emit({ type: 'skip', direction: remoteEvent === 'skipForward' ? 1 : -1 });
+    // A Play during the call was refused.
+    if (remoteEvent === 'interruptionEnded' && this.phase === 'starting') this.play();
+    if (remoteEvent) this.emit(REMOTE_EVENTS[remoteEvent]);
 
     if (error) report('Playing audio', new Error(error));
     if (error && !this.player.isLoaded) return this.fail();
-    const stepMs = currentTime * 1000 - this.lastMs;
-    const isPlainTick =
-      this.phase === 'playing' && status.playing && stepMs >= 0 && stepMs <= MAX_STEP_MS && this.trusted;
-    this.settle(isPlainTick ? status : this.player.currentStatus);
-  }
-
-  /** For a while after a start, a report from before the seek may still be on its way. */
-  private get trusted(): boolean {
-    return Date.now() - this.phaseAt > MAX_STEP_MS;
+    const isSteady = this.phase === 'playing' && status.playing && Date.now() - this.phaseAt > STALE_MS;
+    if (isSteady && this.time.step(currentTime * 1000)) this.tick(status);
+    else this.refresh();
   }
 
   private fail(): void {
     if (this.endLoad) return this.endLoad(false);
     this.unload();
-    if (this.phase === 'cueing' || this.phase === 'paused') return;
+    if (this.phase === 'starting' || this.phase === 'playing') this.stopFor({ type: 'failed' });
+  }
+
+  /** Android still wants to play after an end, an error or a Stop key, and would by itself after the next seek or load. */
+  private stopFor(...events: AudioEvent[]): void {
+    this.player.pause();
     this.enter('paused');
-    this.emit({ type: 'failed' });
+    events.forEach((event) => this.emit(event));
   }
 
   /** Works out what has happened, from the player's true status. */
-  private settle(status: AudioStatus): void {
+  private settle(status: Status): void {
     const paused = device.isPaused(this.player, status);
     const waitedMs = Date.now() - this.phaseAt;
-    if (this.endLoad && (this.player.isLoaded || waitedMs > LOAD_MS)) this.endLoad(this.player.isLoaded);
+    if (status.undecodable || hasLetGo(status)) this.endLoad?.(false);
+    else if (this.endLoad && (this.player.isLoaded || waitedMs > LOAD_MS)) this.endLoad(this.player.isLoaded);
 
     if (this.phase === 'paused' || this.phase === 'cueing') {
       if (paused) return;
-      const automatic = this.resumesAutomatically;
-      this.resumesAutomatically = false;
       // The engine decides whether to go on, and from where.
       this.player.pause();
-      return this.emit(automatic ? { type: 'interruption-ended', shouldResume: true } : { type: 'resume' });
+      return this.emit({ type: 'resume' });
     }
 
-    const fileMs = status.currentTime * 1000;
-    if (!paused) {
-      this.resumesAutomatically = false;
+    const isSilence = this.loaded?.source === SILENCE;
+    const strayed = !isSilence && !this.time.allows(status.currentTime * 1000);
+    if (!strayed) this.time.read(status.currentTime * 1000);
+    const fileMs = this.time.ms;
+
+    if (paused && !hasFinished(status)) {
+      if (this.phase === 'playing' || waitedMs > START_MS || hasLetGo(status))
+        this.stopFor({ type: 'tick', fileMs }, { type: 'pause' });
+    } else if (strayed) {
+      // Something else has sought in the file. A resume makes the engine start again from its own place.
+      this.stopFor({ type: this.time.noteStray() ? 'resume' : 'failed' });
+    } else if (!paused) {
       if (this.phase === 'starting') this.enter('playing');
-      if (status.playbackRate > 0 && Math.abs(status.playbackRate - this.rate) > 0.01) this.setRate(this.rate);
-      if (this.loaded?.source === SILENCE && fileMs > SILENCE_MS / 2)
-        this.player.seekTo(0).catch(reporting('Rewinding the silence'));
-      this.lastMs = fileMs;
-      this.emit({ type: 'tick', fileMs });
-    } else if (status.playbackState === 'ended' || (status.duration > 0 && fileMs >= status.duration * 1000 - END_MS)) {
-      // Android would play on by itself after the next seek.
-      this.player.pause();
-      this.enter('paused');
-      if (this.loaded?.source !== SILENCE) return this.emit({ type: 'ended', fileMs });
+      this.tick(status);
+    } else if (isSilence) {
+      this.stopFor();
       this.player.seekTo(0).then(() => this.phase === 'paused' && this.play(), reporting('Rewinding the silence'));
-    } else if (this.phase === 'playing' || waitedMs > START_MS) {
-      this.enter('paused');
-      this.emit({ type: 'tick', fileMs });
-      this.emit({ type: 'interruption-began' });
-    }
+    } else this.stopFor({ type: 'ended', fileMs });
+  }
+
+  private tick({ playbackRate }: Status): void {
+    const fileMs = this.time.ms;
+    if (playbackRate > 0 && Math.abs(playbackRate - this.rate) > 0.01) this.setRate(this.rate);
+    if (this.loaded?.source === SILENCE && fileMs > SILENCE_MS / 2)
+      this.player.seekTo(0).catch(reporting('Rewinding the silence'));
+    this.emit({ type: 'tick', fileMs });
   }
 }

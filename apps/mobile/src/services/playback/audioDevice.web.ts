@@ -39,6 +39,8 @@ export function showControls(
   onSkip: (direction: Direction) => void,
 ): void {
   navigator.mediaSession.metadata = new MediaMetadata(metadata);
-  navigator.mediaSession.setActionHandler('seekforward', () => onSkip(1));
-  navigator.mediaSession.setActionHandler('seekbackward', () => onSkip(-1));
+  for (const action of ['seekforward', 'nexttrack'] as const)
+    navigator.mediaSession.setActionHandler(action, () => onSkip(1));
+  for (const action of ['seekbackward', 'previoustrack'] as const)
+    navigator.mediaSession.setActionHandler(action, () => onSkip(-1));
 }
