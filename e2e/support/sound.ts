@@ -1,50 +1,13 @@
 import { spawn } from 'node:child_process';
-import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { expect } from '@playwright/test';
+import { SAMPLE_RATE as RATE, startSoundServers } from '../../tools/soundServers';
 import { momentOf } from './books';
 
-const RATE = 48_000;
 const FRAME = RATE / 200;
 const AUDIBLE = 0.002;
 
-/** A private sound server with a speech server on it. `env` points a browser at both. */
+/** The sound servers, with a recorder on their output. */
 export async function startSoundSystem() {
-  const folder = mkdtempSync(join(tmpdir(), 'daisy-sound-'));
-  const [pulse, speech, config] = ['pulse.sock', 'speech.sock', 'config'].map((name) => join(folder, name));
-  const env = {
-    ...process.env,
-    HOME: folder,
-    XDG_RUNTIME_DIR: folder,
-    PULSE_SERVER: `unix:${pulse}`,
-    SPEECHD_ADDRESS: `unix_socket:${speech}`,
-  };
-  mkdirSync(config);
-  writeFileSync(
-    join(config, 'speechd.conf'),
-    'AudioOutputMethod "pulse"\nAddModule "espeak-ng" "sd_espeak-ng" "/etc/speech-dispatcher/modules/espeak-ng.conf"\nDefaultModule espeak-ng\n',
-  );
-
-  const servers = [];
-  async function start(socket, program, ...args) {
-    servers.push(spawn(program, args, { env, stdio: 'ignore' }));
-    await expect.poll(() => existsSync(socket), { message: `${program} starts`, timeout: 20_000 }).toBe(true);
-  }
-  const modules = [
-    `module-native-protocol-unix auth-anonymous=1 socket=${pulse}`,
-    `module-null-sink rate=${RATE} norewinds=1`,
-  ];
-  await start(
-    pulse,
-    'pulseaudio',
-    '-n',
-    '--daemonize=no',
-    '--exit-idle-time=-1',
-    '--use-pid-file=no',
-    ...modules.flatMap((module) => ['-L', module]),
-  );
-  await start(speech, 'speech-dispatcher', '-s', '-t', '0', '-c', 'unix_socket', '-S', speech, '-C', config);
+  const { env, stop } = await startSoundServers();
 
   // One recorder runs throughout, so that the sink's latency never changes under a test.
   const format = ['--format=s16le', `--rate=${RATE}`, '--channels=1', '--latency-msec=20'];
@@ -61,8 +24,8 @@ export async function startSoundSystem() {
       return () => new Recording(Buffer.concat(mine));
     },
     stop() {
-      for (const child of [recorder, ...servers.reverse()]) child.kill();
-      rmSync(folder, { recursive: true, force: true, maxRetries: 5 });
+      recorder.kill();
+      stop();
     },
   };
 }
