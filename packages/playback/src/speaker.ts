@@ -98,10 +98,9 @@ export class Speaker implements Output {
       const { volume } = run.host.sleep;
       const { options } = run.playhead;
       const current = this.queued ?? this.enqueue(volume < 1 ? firstWords(rest, options.speechRate) : rest);
-      const queuesNext = following !== null && options.sentencePauseMs === 0 && volume === 1;
-      this.queued = queuesNext ? this.enqueue(following) : null;
+      this.queued = null;
 
-      const outcome = await this.outcomeOf(current);
+      const outcome = await this.outcomeOf(current, options.sentencePauseMs === 0 && volume === 1 ? following : null);
       if (outcome === 'done') {
         rest = rest.slice(current.utterance.text.length).trim();
         continue;
@@ -124,7 +123,8 @@ export class Speaker implements Output {
     return new Speaking(this.run, { text, voice: this.voice, rate: this.run.playhead.options.speechRate, volume });
   }
 
-  private outcomeOf(speaking: Speaking): Promise<'done' | 'stopped' | 'failed' | 'fading'> {
+  /** Queues `following` once the utterance has started. Sooner, the work would delay that start in a browser. */
+  private outcomeOf(speaking: Speaking, following: string | null): Promise<'done' | 'stopped' | 'failed' | 'fading'> {
     const { run } = this;
     const { text, rate, volume } = speaking.utterance;
     const startBy = run.ports.clock.now() + (this.sharesEngine ? SHARED_PATIENCE_MS : PATIENCE_MS);
@@ -132,8 +132,9 @@ export class Speaker implements Output {
       const { startedAt, end } = speaking;
       this.sentenceStartedAt ??= startedAt;
       if (end) return end;
+      if (startedAt !== null && following !== null) this.queued ??= this.enqueue(following);
       // The engine has gone on to the next without a word about this one.
-      if (this.queued?.startedAt) return startedAt === null ? 'failed' : 'done';
+      if (this.queued?.startedAt) return 'done';
       if (volume === 1 && run.host.sleep.volume < 1) return 'fading';
       const deadline =
         startedAt === null ? startBy : startedAt + PATIENCE_MS + (text.length * SLOWEST_MS_PER_CHAR) / rate;

@@ -60,9 +60,9 @@ test.each([
   [0, 2],
   [300, 1],
 ])('with a pause of %i ms, %i sentences are with the engine', async (sentencePauseMs, count) => {
-  const { player, device } = await opened(PAGED(), { sentencePauseMs });
+  const { player, device, utter } = await opened(PAGED(), { sentencePauseMs });
   player.play();
-  await settled();
+  await utter({ ends: false });
   expect(device.queue.map(({ text }) => text)).toEqual(['One', 'First.'].slice(0, count));
 });
 
