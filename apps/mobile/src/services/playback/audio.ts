@@ -79,9 +79,10 @@ export class ExpoAudioOutput implements AudioOutput {
   }
 
   play(): void {
-    this.enter('starting');
     this.time.read(this.time.ms);
     this.player.play();
+    // Waiting for a report would miss a pause that came before it.
+    this.enter(device.isPaused(this.player, this.player.currentStatus) ? 'starting' : 'playing');
   }
 
   pause(): number | null {
