@@ -7,6 +7,8 @@ export interface Voice {
   language: string;
   /** It may send text to a server, so it is used only when chosen by name. */
   needsNetwork: boolean;
+  /** The listener chose it in the device's own settings. */
+  isSystem?: boolean;
 }
 
 export interface PlayerOptions {

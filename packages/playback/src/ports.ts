@@ -59,6 +59,8 @@ export interface TextToSpeech {
   /** Queues an utterance behind any earlier ones. An engine may never report at all. */
   speak(utterance: Utterance, listener: (event: SpeechEvent) => void): void;
   /** Ends every utterance. They report nothing more. */
+  /** Whether it is speaking for anyone, where a screen reader can share it. */
+  isBusy?(): Promise<boolean>;
   stop(): void;
 }
 

@@ -111,6 +111,11 @@ export class Speaker implements Output {
       rest = rest.slice(outcome === 'fading' ? current.guessOffset() : (current.wordAt ?? 0));
       this.sharesEngine ||= outcome === 'stopped';
       if (outcome !== 'failed') continue;
+      // A screen reader that was speaking first stops nothing, and shows only as a busy engine.
+      if (!this.sharesEngine && current.startedAt === null && (await run.ports.speech.isBusy?.())) {
+        this.sharesEngine = true;
+        continue;
+      }
       this.voices.forget();
       if (++failures > 1 || !(await this.chooseVoice())) return false;
     }

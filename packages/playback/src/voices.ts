@@ -43,11 +43,11 @@ export function chooseVoice(voices: Voice[], language: string | null, options: P
   const defaultVoice = chosen(options.defaultVoiceId);
   const local = voices.filter(({ needsNetwork }) => !needsNetwork);
   const match = matcher(options.autoVoiceByLanguage ? language : null);
-  // Of the voices that speak the book's language, the listener's own choice is the first.
+  // Of the voices that speak the book's language, the listener's own come first: in this app, then in the system.
   const automatic =
-    defaultVoice && match(defaultVoice) > 0
-      ? defaultVoice
-      : (local.find((voice) => match(voice) === 2) ?? local.find((voice) => match(voice) === 1));
+    [defaultVoice, local.find(({ isSystem }) => isSystem)].find((voice) => voice && match(voice) > 0) ??
+    local.find((voice) => match(voice) === 2) ??
+    local.find((voice) => match(voice) === 1);
   const voice = automatic ?? defaultVoice ?? null;
   return voice || local.length > 0 ? { voice, gone } : null;
 }

@@ -39,6 +39,7 @@ class Phone {
   expoSpeech = {
     speak: (text, options) => this.speech.speak(text, options),
     stop: () => this.speech.stop(),
+    isSpeakingAsync: async () => this.speech.queue.length > 0,
     getAvailableVoicesAsync: () => this.speech.getAvailableVoicesAsync(),
   };
 

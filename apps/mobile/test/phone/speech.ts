@@ -19,6 +19,7 @@ export class FakeSpeech {
   reportsWords = true;
   /** On Android the screen reader's utterances share it. They have no `options`. */
   queue = [];
+  isDead = false;
 
   constructor(phone) {
     this.phone = phone;
@@ -40,6 +41,7 @@ export class FakeSpeech {
   speak(text, options) {
     const utterance = { text, options, askedAt: this.phone.now, spentMs: 0, wordsBegun: 0 };
     this.asked.push(utterance);
+    if (this.isDead) return;
     // These throw in native code, where `speak` drops the promise.
     const unknownVoice = options.voice && !this.voices.some(({ identifier }) => identifier === options.voice);
     if (this.phone.os === 'ios' ? unknownVoice : text.length > ANDROID_MAX_LENGTH) return;
@@ -61,7 +63,14 @@ export class FakeSpeech {
     this.queue = [{ leftMs: ms }];
   }
 
+  /** Android has killed or updated the engine. It says nothing more, until listing the voices starts a new one. */
+  die() {
+    this.isDead = true;
+    this.queue = [];
+  }
+
   async getAvailableVoicesAsync() {
+    this.isDead = false;
     return this.voices;
   }
 

@@ -116,3 +116,14 @@ test('audio that Android has no decoder for is reported, and the place stays', a
   const { notices, atMs, playing } = await pocket('android', { files });
   expect([notices.at(-1), atMs(), playing()]).toEqual(['audio-undecodable', 0, false]);
 });
+
+test('a book that is started while TalkBack reads a long passage waits its turn', async () => {
+  const { play, notices, playing } = await pocket('android', { mode: 'text', ms: 1000 });
+  phone.pressRemote('pause');
+  await phone.wait(500);
+  phone.speech.screenReaderSpeaks(60_000);
+  const before = phone.speech.words.length;
+  await play(65_000);
+  expect([notices, playing()]).toEqual([[], true]);
+  expect(phone.speech.words.length).toBeGreaterThan(before);
+});

@@ -2,22 +2,14 @@ import type { SpeechEvent, TextToSpeech, Utterance, Voice } from '@daisy/playbac
 import { report, reporting } from '@daisy/support';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
+import { rankVoices } from './deviceVoices';
 
 /** With no engine, Android and browsers never answer. */
 const VOICES_WAIT_MS = 4000;
 
-/** Apple's joke and retro voices, and eSpeak's variants: nobody should get one unasked. */
-const NOVELTY = /^com\.apple\.(speech\.synthesis|eloquence)\.|\+/;
-
 /** iOS's scale is far steeper above normal speed: its 2 is about four times as fast. */
 function deviceRate(rate: number): number {
   return Platform.OS === 'ios' && rate > 1 ? 1 + (rate - 1) / 4 : rate;
-}
-
-function toVoice(voice: Speech.Voice & { localService?: boolean }): Voice {
-  const { identifier, name, language, localService } = voice;
-  // Android does not pass on its flag for this, but Google's engine says it in the name.
-  return { id: identifier, name, language, needsNetwork: localService === false || /network/i.test(identifier) };
 }
 
 export class ExpoTextToSpeech implements TextToSpeech {
@@ -26,10 +18,9 @@ export class ExpoTextToSpeech implements TextToSpeech {
 
   async voices(): Promise<Voice[]> {
     const none = new Promise<[]>((resolve) => setTimeout(() => resolve([]), VOICES_WAIT_MS));
-    const voices = (
-      await Promise.race([Speech.getAvailableVoicesAsync().catch(reporting('Listing voices', [])), none])
-    ).map(toVoice);
-    return [false, true].flatMap((novelty) => voices.filter(({ id }) => NOVELTY.test(id) === novelty));
+    // On Android this also replaces an engine that has died.
+    const listed = await Promise.race([Speech.getAvailableVoicesAsync().catch(reporting('Listing voices', [])), none]);
+    return rankVoices(listed, Intl.DateTimeFormat().resolvedOptions().locale);
   }
 
   speak({ text, voice, rate, volume }: Utterance, listener: (event: SpeechEvent) => void): void {
@@ -53,6 +44,10 @@ export class ExpoTextToSpeech implements TextToSpeech {
         end({ type: 'failed' });
       },
     });
+  }
+
+  async isBusy(): Promise<boolean> {
+    return Platform.OS === 'android' && Speech.isSpeakingAsync().catch(reporting('Asking the speech engine', false));
   }
 
   stop(): void {
