@@ -27,16 +27,12 @@ function tell(notice: Notice): void {
 }
 
 /** Ties the player to the stores and to the app's life. */
-export function watchPlayer(): () => void {
+export function watchPlayer(): void {
   const player = getPlayer();
-  const appState = AppState.addEventListener('change', (state) => {
+  AppState.addEventListener('change', (state) => {
     if (state !== 'active') attempt(player.save());
   });
-  const stops = [
-    player.subscribe((now) => usePlayer.setState({ now })),
-    player.onNotice(tell),
-    useSettings.subscribe(() => player.configure(currentOptions())),
-    () => appState.remove(),
-  ];
-  return () => stops.forEach((stop) => stop());
+  player.subscribe((now) => usePlayer.setState({ now }));
+  player.onNotice(tell);
+  useSettings.subscribe(() => player.configure(currentOptions()));
 }

@@ -10,6 +10,17 @@ import { useSettings } from '@/stores/settings';
 
 type StartUp = { state: 'starting' | 'ready' } | { state: 'failed'; reason: string };
 
+let tied = false;
+
+/** Once and for good, because Android may destroy the screens and build them again while the book plays on. */
+function tieStoresToDevice(): void {
+  if (tied) return;
+  tied = true;
+  watchScreenReader();
+  watchPlayer();
+  watchImports();
+}
+
 /** Opens the library and the settings, and then keeps the stores tied to the device. */
 export function useStartUp(): StartUp & { retry(): void } {
   const [startUp, setStartUp] = useState<StartUp>({ state: 'starting' });
@@ -26,13 +37,8 @@ export function useStartUp(): StartUp & { retry(): void } {
 
   useEffect(() => {
     if (startUp.state !== 'ready') return;
-    const stops = [
-      watchScreenReader(),
-      watchPlayer(),
-      watchImports(),
-      onSharedFiles((files) => attempt(importShared(files))),
-    ];
-    return () => stops.forEach((stop) => stop());
+    tieStoresToDevice();
+    return onSharedFiles((files) => attempt(importShared(files)));
   }, [startUp.state]);
 
   return { ...startUp, retry: start };

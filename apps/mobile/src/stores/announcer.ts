@@ -1,5 +1,4 @@
 import { report } from '@daisy/support';
-import { create } from 'zustand';
 import { describeError } from '@/i18n/describe';
 import {
   adjustedWords,
@@ -8,6 +7,7 @@ import {
   SETTLE_MS,
   tellScreenReader,
 } from '@/services/accessibility/screenReader';
+import { create } from './create';
 import { getPlayer } from './engine';
 
 /** A message this fresh is about the change of scene that follows it, and stays on the status line. */
@@ -106,8 +106,8 @@ export function attempt(task: Promise<unknown>): void {
   task.catch(announceFailure);
 }
 
-export function watchScreenReader(): () => void {
+export function watchScreenReader(): void {
   const record = (screenReaderOn: boolean) => useAnnouncer.setState({ screenReaderOn });
   attempt(isScreenReaderOn().then(record));
-  return onScreenReaderChange(record);
+  onScreenReaderChange(record);
 }

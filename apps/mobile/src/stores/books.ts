@@ -1,6 +1,6 @@
 import type { Library, LibraryPorts, ListedBook } from '@daisy/library';
-import { create } from 'zustand';
 import { openDeviceLibrary } from '@/services/storage/library';
+import { create } from './create';
 
 /** Enough to fill a screen while the rest load. */
 const FIRST_ROWS = 12;

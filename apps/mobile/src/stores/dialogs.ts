@@ -1,6 +1,6 @@
-import { create } from 'zustand';
 import type { IconName } from '@/utils/theme';
 import { noteSceneChange } from './announcer';
+import { create } from './create';
 
 export interface MenuItem {
   label: string;

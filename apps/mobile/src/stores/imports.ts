@@ -1,6 +1,6 @@
 import type { ImportJob } from '@daisy/library';
-import { create } from 'zustand';
 import { getLibrary } from './books';
+import { create } from './create';
 
 interface Imports {
   /** The jobs of every unfinished batch. */
@@ -10,6 +10,6 @@ interface Imports {
 
 export const useImports = create<Imports>(() => ({ running: [], lastBatch: [] }));
 
-export function watchImports(): () => void {
-  return getLibrary().imports.subscribe((running) => useImports.setState({ running }));
+export function watchImports(): void {
+  getLibrary().imports.subscribe((running) => useImports.setState({ running }));
 }

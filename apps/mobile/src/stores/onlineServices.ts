@@ -1,12 +1,12 @@
 import { hasCode, OnlineError, ServiceSession } from '@daisy/daisy-online';
 import { newId, type OnlineService } from '@daisy/library';
 import { reporting } from '@daisy/support';
-import { create } from 'zustand';
 import { HTTP } from '@/services/online/http';
 import { passwords } from '@/services/online/passwords';
 import { APP_VERSION } from '@/services/system/launch';
 import type { ServiceFields } from '@/utils/serviceForm';
 import { getLibrary } from './books';
+import { create } from './create';
 import { changeSettings } from './settings';
 
 /** Null until they have loaded. */

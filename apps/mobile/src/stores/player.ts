@@ -7,9 +7,9 @@ import {
   type NavigationUnit,
 } from '@daisy/book';
 import type { PlayerOptions, PlayerState } from '@daisy/playback';
-import { create } from 'zustand';
 import { attempt } from './announcer';
 import { getLibrary } from './books';
+import { create } from './create';
 import { getPlayer } from './engine';
 import { useSettings, type AppSettings } from './settings';
 

@@ -1,9 +1,9 @@
 import { fetchDetails, listShelf, type ServiceSession, type ShelfItem } from '@daisy/daisy-online';
 import type { OnlineItem, OnlineService } from '@daisy/library';
 import { reporting } from '@daisy/support';
-import { create } from 'zustand';
 import { announceFailure } from './announcer';
 import { getLibrary } from './books';
+import { create } from './create';
 import { withService } from './onlineServices';
 
 export interface ShelfRow extends ShelfItem, Pick<OnlineItem, 'author'> {

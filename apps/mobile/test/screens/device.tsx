@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, jest } from '@jest/globals';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { Profiler } from 'react';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { App } from '@/App';
 import { disk } from '../phone/fileSystem';
 import { phone } from '../phone/phone';
@@ -54,9 +55,25 @@ afterAll(() => {
   rmSync(disk.root, { recursive: true });
 });
 
+/** Called each time that React hands a change to the native side. */
+export const onCommit = jest.fn();
+
+/** `active` or `background`. */
+export async function moveAppTo(state) {
+  const { calls, results } = AppState.addEventListener.mock;
+  AppState.currentState = state;
+  await act(() =>
+    calls.forEach(([, listener], index) => results[index].value.remove.mock.calls.length === 0 && listener(state)),
+  );
+}
+
 export async function launch() {
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
-  await render(<App />);
+  await render(
+    <Profiler id="app" onRender={onCommit}>
+      <App />
+    </Profiler>,
+  );
   await control('Switch to DAISY Online');
 }
 
