@@ -3,7 +3,16 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { lengthOf, type OpenBook, type Position } from '@daisy/book';
+import {
+  lengthOf,
+  passageFrom,
+  sentenceTrack,
+  SpanTrack,
+  utterancesOf,
+  type OpenBook,
+  type Position,
+  type Utterance,
+} from '@daisy/book';
 import { openLibrary } from '@daisy/library';
 import { describeError, describeWarning } from '../apps/mobile/src/i18n/describe';
 import { nodePorts, pickedFile } from './node/ports';
@@ -11,7 +20,21 @@ import { nodePorts, pickedFile } from './node/ports';
 const PREVIEW_CHARS = 80;
 const ALL = -1;
 
-async function describeBook({ book, index }: OpenBook, full: boolean) {
+/** What the speaker gives the voice with nothing switched off, and a voice for every language. */
+async function allUtterances({ book, index }: OpenBook): Promise<Utterance[]> {
+  const tracks = { sentences: sentenceTrack(book, index), spans: new SpanTrack(index.spansIn) };
+  const settings = { language: book.language, isOff: () => false, switchesTo: () => true };
+  const utterances: Utterance[] = [];
+  for (let row = await tracks.sentences.rowAt(0); row;) {
+    const { rows, spans, end } = await passageFrom(tracks, row, settings.isOff);
+    utterances.push(...utterancesOf(rows, spans, settings));
+    row = await tracks.sentences.rowAt(end);
+  }
+  return utterances;
+}
+
+async function describeBook(open: OpenBook, full: boolean) {
+  const { book, index } = open;
   const sentencesFrom = async (bookChar: number, count: number) =>
     (await index.segmentsFrom(bookChar, count)).map(({ sentenceText }) => sentenceText.trim());
   const landing = async ({ bookMs, bookChar }: Position) => {
@@ -33,6 +56,7 @@ async function describeBook({ book, index }: OpenBook, full: boolean) {
     ),
     pages: await Promise.all((await index.pages()).map(async (row) => ({ label: row.label, ...(await landing(row)) }))),
     sentences: full ? await sentencesFrom(0, ALL) : undefined,
+    utterances: full ? await allUtterances(open) : undefined,
   };
 }
 

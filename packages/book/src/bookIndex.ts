@@ -1,6 +1,7 @@
 import type { Book, Place } from './book';
 import type { Clip, Heading, Page, TextSegment } from './contents';
-import type { Axis } from './position';
+import type { Axis, Position } from './position';
+import type { Span, SpanKind } from './spans';
 
 /**
  * The nearest row to `at` along `axis`. Of several rows at one point, `after` gives the first by `order`,
@@ -20,6 +21,14 @@ export interface BookIndex {
   segmentsFrom(bookChar: number, limit: number): Promise<TextSegment[]>;
   nearestHeading(search: Search, maxLevel: number): Promise<Heading | null>;
   nearestPage(search: Search): Promise<Page | null>;
+  /** The first sentence of the nearest paragraph, heading, list item or table row. */
+  nearestParagraph(bookChar: number, side: Search['side']): Promise<Position | null>;
+  /** The spans that hold some point from `from` up to `to`, by their starts, and outermost first. */
+  spansIn(axis: Axis, from: number, to: number): Promise<Span[]>;
+  /** The note that a reference leads to: the next or last of its name, or else one that follows it at once. */
+  noteOf(reference: Span): Promise<Span | null>;
+  /** The kinds of which the book has any. */
+  spanKinds(): Promise<SpanKind[]>;
   /** The pages whose label has this `pageKey`, by `order`. */
   pagesByKey(key: string): Promise<Page[]>;
   /** The table of contents, by `order`. */

@@ -1,4 +1,6 @@
+import type { Mark } from './marks';
 import type { Position } from './position';
+import type { Span } from './spans';
 
 export type BookKind = 'daisyAudio' | 'daisyText' | 'daisyDual' | 'audioFile' | 'epub' | 'pdf' | 'docx' | 'txt';
 
@@ -31,7 +33,7 @@ export interface Clip extends Position {
 }
 
 /**
- * One utterance. A book's segments are never blank, each starts where the one before ends, and one starts at every
+ * One sentence in the book's own words, or the part of one that a page or a note cuts off. A book's segments are never blank, each starts where the one before ends, and one starts at every
  * heading and page. In a dual book `offsetMs` is the start of the narration that holds the segment's first word.
  */
 export interface TextSegment extends Position {
@@ -40,6 +42,10 @@ export interface TextSegment extends Position {
   page: string | null;
   /** `order` of the clip at `offsetMs`. */
   audioClipRef: number | null;
+  /** `nothing` is the rest of a sentence that was cut off. A page number opens no paragraph. */
+  opens: 'paragraph' | 'sentence' | 'nothing';
+  /** In order, with offsets into `sentenceText`. Null for plain words in the book's language. */
+  marks: Mark[] | null;
   skippable: Skippable | null;
 }
 
@@ -102,4 +108,5 @@ export interface BookContents {
   segments: TextSegment[];
   headings: Heading[];
   pages: Page[];
+  spans: Span[];
 }

@@ -1,5 +1,6 @@
 import type { BookContents, BookMetadata } from '@daisy/book';
-import { BookBuilder, type Target } from './builder';
+import { BookBuilder } from './build/builder';
+import type { Target } from './build/landmarks';
 import type { Pace } from './source';
 import type { Landmark, TextDocument } from './text/document';
 
@@ -40,7 +41,7 @@ export async function buildFlow(
     for (const landmark of landmarks.sort((a, b) => a.offset - b.offset)) {
       builder.addText(document, offset, landmark.offset);
       offset = landmark.offset;
-      targets.set(landmark, { label: landmark.label, level: landmark.level, at: builder.mark({ target: true }) });
+      targets.set(landmark, { label: landmark.label, level: landmark.level, at: builder.point({ target: true }) });
     }
     builder.addText(document, offset, document.text.length);
     const fraction = done++ / sections.length;

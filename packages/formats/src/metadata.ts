@@ -1,4 +1,4 @@
-import type { BookKind, BookMetadata, BookWarning } from '@daisy/book';
+import { languageTag, type BookKind, type BookMetadata, type BookWarning } from '@daisy/book';
 
 export interface Credits {
   title?: string;
@@ -16,11 +16,10 @@ const stated = (value = '') => (/^(unknown|none|n\/a|)$/i.test(value.trim()) ? n
 export function creditsOf(credits: Credits, fileName: string) {
   const { title, authors = [], language = '' } = credits;
   const named = [...new Set(authors)].filter(stated);
-  const tag = language.trim().replaceAll('_', '-');
   return {
     title: title?.trim() || fileName.replace(/(.)\.\w{1,5}$/, '$1'),
     author: named.join(', ') || null,
-    language: /^[a-z]{2,3}(-[a-z\d]+)*$/i.test(tag) && tag !== 'und' ? tag : null,
+    language: languageTag(language),
     identifier: stated(credits.identifier),
     date: stated(credits.date),
     publisher: stated(credits.publisher),

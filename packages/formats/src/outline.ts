@@ -1,3 +1,4 @@
+import type { SpanKind } from '@daisy/book';
 import type { Link } from './folder';
 import type { Credits } from './metadata';
 
@@ -5,6 +6,8 @@ export interface NavigationEntry {
   label: string;
   /** Of a heading. */
   level?: number;
+  /** Of an aside. */
+  kind?: SpanKind;
   link: Link;
   /** The volume that holds what it leads to, where a set says so. */
   volume?: number;
@@ -13,6 +16,10 @@ export interface NavigationEntry {
 export interface Navigation {
   headings: NavigationEntry[];
   pages: NavigationEntry[];
+  /** The sidebars, producer's notes and note references that it lists. */
+  asides: NavigationEntry[];
+  /** What each of the SMIL's custom tests stands for, by its id. */
+  tests?: Map<string, string>;
 }
 
 /** What an NCC, or a package file with its contents, says about a book. */

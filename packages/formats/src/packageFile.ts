@@ -40,6 +40,13 @@ function readNcx(root: Element, follow: Follow): Navigation {
   return {
     headings: pointsIn(childrenNamed(ncx, 'navmap')[0], 1),
     pages: (pages.length > 0 ? pages : descendants(oldPages[0], 'navtarget')).flatMap((page) => entryOf(page)),
+    asides: [],
+    tests: new Map(
+      childrenNamed(childrenNamed(ncx, 'head')[0], 'smilcustomtest').map((test) => [
+        attribute(test, 'id'),
+        attribute(test, 'bookStruct'),
+      ]),
+    ),
   };
 }
 
@@ -57,7 +64,7 @@ function readNavDocument(root: Element, follow: Follow): Navigation {
       descendants(root, 'nav').find((nav) => attribute(nav, 'epub:type').split(' ').includes(type)),
       1,
     );
-  return { headings: listOf('toc'), pages: listOf('page-list') };
+  return { headings: listOf('toc'), pages: listOf('page-list'), asides: [] };
 }
 
 export async function readPackage(folder: BookFolder, entry: FileEntry): Promise<Outline> {

@@ -40,7 +40,7 @@ test('clips keep their order through nesting, links, gaps and repeats', async ()
     ['b.mp3', 30_000, 31_000],
     ['a.mp3', 5000, 6000],
   ]);
-  expect(result.contents.clips.map(({ skippable }) => skippable)).toEqual([null, null, 'note', null]);
+  expect(result.clipKinds).toEqual([null, null, 'note', null]);
 });
 
 test('a clip with no end runs to the end of its file', async () => {
@@ -131,7 +131,7 @@ test('the 2002 edition: an unlisted NCX, pages in a navList, and headings deeper
   });
   expect(result).toMatchObject({ kind: 'daisyAudio', pages: [['iv', 5000]], warnings: [] });
   expect(result.headings.map(([level]) => level)).toEqual([1, 2, 3, 4, 5, 6, 6]);
-  expect(result.contents.clips.map(({ skippable }) => skippable)).toEqual([null, 'pageNumber']);
+  expect(result.clipKinds).toEqual([null, 'pageNumber']);
 });
 
 test('a volume of a set has its number in its title', async () => {

@@ -1,4 +1,6 @@
+import { interrupts, spansOver } from '@daisy/book';
 import { expect } from 'vitest';
+import { ncc } from '../../../tools/testing/markup';
 import { detectFile, findBooks, readBook } from '../src';
 
 export const bytesOf = (data) => (typeof data === 'string' ? new TextEncoder().encode(data) : data);
@@ -14,7 +16,7 @@ export function sourceOf(files) {
 }
 
 /** What everything after the readers relies on. */
-function expectSound({ metadata, sections, clips, segments, headings, pages }) {
+function expectSound({ metadata, sections, clips, segments, headings, pages, spans }) {
   const faults = [];
   let [ms, char, lastChar, lastMs] = [0, 0, 0, 0];
   for (const clip of clips) {
@@ -32,6 +34,14 @@ function expectSound({ metadata, sections, clips, segments, headings, pages }) {
     if (row.charOffset !== (metadata.hasText ? row.bookChar - section.bookChar : null)) faults.push(row);
     if (row.label !== undefined && !starts.has(row.bookChar)) faults.push(row);
   }
+  for (const span of spans) {
+    const { startMs, endMs, startChar, endChar } = span;
+    if (startMs > endMs || endMs > ms || startChar > endChar || endChar > char) faults.push(span);
+    if (interrupts(span.kind) && !(starts.has(startChar) && starts.has(endChar))) faults.push(span);
+  }
+  for (const { sentenceText, marks } of segments) {
+    if (marks?.some(({ at }) => at < 0 || at >= sentenceText.length)) faults.push(marks);
+  }
   expect(faults).toEqual([]);
 }
 
@@ -42,22 +52,30 @@ async function readEntry(source, entryPath, fileName) {
     characterMap: () => Promise.reject(new Error('none')),
   });
   expectSound(contents);
-  const { metadata, clips, segments, headings, pages } = contents;
+  const { metadata, clips, segments, headings, pages, spans } = contents;
   const textAt = ({ bookChar }) => segments.find((segment) => segment.bookChar === bookChar)?.sentenceText.trim();
   return {
     ...metadata,
     contents,
     warnings: metadata.warnings.map(({ code }) => code),
     clips: clips.map(({ file, beginMs, durationMs }) => [file, beginMs, beginMs + durationMs]),
-    sentences: segments.map(({ sentenceText, skippable }) =>
-      skippable ? `[${sentenceText.trim()}]` : sentenceText.trim(),
+    sentences: segments.map(({ sentenceText, bookChar }) =>
+      spansOver(spans, 'bookChar', bookChar).some(({ kind }) => interrupts(kind))
+        ? `[${sentenceText.trim()}]`
+        : sentenceText.trim(),
+    ),
+    clipKinds: clips.map(
+      ({ bookMs }) =>
+        spansOver(spans, 'bookMs', bookMs)
+          .map(({ kind }) => kind)
+          .join(' ') || null,
     ),
     headings: headings.map((row) => [row.level, row.label, metadata.hasAudio ? row.bookMs : textAt(row)]),
     pages: pages.map((row) => [row.label, metadata.hasAudio ? row.bookMs : textAt(row)]),
   };
 }
 
-/** Reads the first book among some files. Skippable sentences come in square brackets. */
+/** Reads the first book among some files. Page numbers, notes and sidebars come in square brackets. */
 export async function read(files) {
   const source = sourceOf(files);
   return readEntry(source, findBooks(source.entries)[0], 'name.zip');
@@ -75,8 +93,7 @@ export const codeOf = (task) =>
   );
 
 // Pieces of a DAISY 2.02 book.
-export const ncc = (body, head = '') =>
-  `<html><head><meta name="dc:title" content="Book"/>${head}</head><body>${body}</body></html>`;
+export { ncc };
 export const smil = (body) => `<smil><body><seq>${body}</seq></body></smil>`;
 export const audio = (begin, end, src = 'a.mp3') =>
   `<audio src="${src}" clip-begin="npt=${begin}s" clip-end="npt=${end}s"/>`;

@@ -1,5 +1,5 @@
 import { movedTo, type BookContents, type Position, type Section } from '@daisy/book';
-import { readIndex } from './indexRows';
+import { readIndex } from './indexReading';
 import type { Store } from './store';
 
 const ANCHOR_CHARS = 60;

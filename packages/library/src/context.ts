@@ -1,7 +1,7 @@
 import { BookError, type BookContents } from '@daisy/book';
 import { readBook, READER_VERSION, stage, type FileEntry, type Pace } from '@daisy/formats';
 import { reporting } from '@daisy/support';
-import { createIndex, fillIndex, removeIndex } from './indexRows';
+import { createIndex, fillIndex, removeIndex } from './indexWriting';
 import type { LibraryPorts } from './ports';
 import { Store } from './store';
 

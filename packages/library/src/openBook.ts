@@ -2,7 +2,7 @@ import { BookError, lengthOf, type OpenBook } from '@daisy/book';
 import { reporting } from '@daisy/support';
 import { findBook, type StoredBook } from './bookRows';
 import type { Context } from './context';
-import { readIndex } from './indexRows';
+import { readIndex } from './indexReading';
 import { placeStatements, readPlace } from './places';
 import { durationStatements, reindex } from './reindex';
 import type { Statement } from './store';

@@ -3,10 +3,11 @@ import { firstRelease } from './migrations/firstRelease';
 import { identity } from './migrations/identity';
 import { recentPlaces } from './migrations/recentPlaces';
 import { settingsByMode } from './migrations/settingsByMode';
+import { spans } from './migrations/spans';
 import type { Database } from './ports';
 
 /** Each takes the database to the next version. A released one is never edited. */
-export const MIGRATIONS = [firstRelease, settingsByMode, identity, recentPlaces];
+export const MIGRATIONS = [firstRelease, settingsByMode, identity, recentPlaces, spans];
 
 /** Brings the database up to date, one whole version at a time. One from a newer release is not written to. */
 export async function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {

@@ -135,14 +135,23 @@ test('no query of opening, jumping, saving or listing scans or sorts a table', a
     ['after', 'atOrBefore'].map((side) => ({ axis, side, at: 9 })),
   )) {
     await Promise.all([index.nearestHeading(search, 2), index.nearestPage(search)]);
+    await Promise.all([index.nearestParagraph(9, search.side), index.spansIn(search.axis, 9, 10)]);
   }
-  await Promise.all([index.pagesByKey('2'), savePlace(place), library.listBooks(12)]);
+  await Promise.all([
+    index.spanKinds(),
+    index.noteOf({ order: 0, noteName: 'n', startChar: 1, endChar: 2 }),
+    index.pagesByKey('2'),
+    savePlace(place),
+    library.listBooks(12),
+  ]);
   const steps = await Promise.all(
     [...queries].map(([sql, values]) => ports.database.all(`EXPLAIN QUERY PLAN ${sql}`, values)),
   );
   const slow = steps
     .flat()
     .map(({ detail }) => detail)
-    .filter((detail) => /SCAN|TEMP|\(indexId=\?\)/.test(detail));
+    .filter((detail) => /SCAN|TEMP|\(indexId=\?\)/.test(detail))
+    // These are short lists in the query itself.
+    .filter((detail) => !/VALUES CLAUSE|json_each/.test(detail));
   expect(slow).toEqual(['SCAN books USING INDEX booksByUse']);
 });

@@ -5,6 +5,7 @@ import { decodeMarkup, tidy } from '../markup/decode';
 import { attribute, descendants, isWhole, parseHtml, textOf } from '../markup/tree';
 import { parseVolume, type Outline } from '../outline';
 import type { FileEntry, Pace } from '../source';
+import { isRequired, kindOfRole } from '../text/roles';
 
 /** DAISY 2.02 has its own way to name an encoding, and some books use no other. */
 function declaredCharset(bytes: Uint8Array): string | undefined {
@@ -37,6 +38,7 @@ export async function readNcc(folder: BookFolder, entry: FileEntry, pace: Pace):
     spine: [],
     headings: [],
     pages: [],
+    asides: [],
     incomplete: false,
   };
 
@@ -48,12 +50,15 @@ export async function readNcc(folder: BookFolder, entry: FileEntry, pace: Pace):
       mentioned.add(link.file ?? link.name);
     }
     const level = /^h[1-6]$/.test(element.name) ? Number(element.name[1]) : undefined;
-    if (level === undefined && !/\bpage-(normal|front|special)\b/i.test(attribute(element, 'class'))) continue;
+    const kind = level ? null : kindOfRole(attribute(element, 'class'));
+    if (!level && (!kind || isRequired(element.attributes))) continue;
     const anchor = [element, ...descendants(element, 'a')].find((each) => attribute(each, 'href'));
     if (!anchor) continue;
     const link = folder.follow(entry.path, attribute(anchor, 'href'));
     const volume = outline.volume && parseVolume(attribute(anchor, 'rel'))?.number;
-    (level ? outline.headings : outline.pages).push({ label: textOf(anchor) || textOf(element), level, link, volume });
+    const label = textOf(anchor) || textOf(element);
+    if (kind && kind !== 'pageNumber') outline.asides.push({ label, kind, link });
+    else (level ? outline.headings : outline.pages).push({ label, level, link, volume });
   }
 
   // Old HTML need not close its body, so an NCC was cut short only if sections are left over too.

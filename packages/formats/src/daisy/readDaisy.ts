@@ -7,9 +7,9 @@ import { readSpineText } from '../readers/spineText';
 import { stage, type FileEntry, type Pace, type ReadOptions, type SourceFiles } from '../source';
 import { countNonSpace, type TextDocument } from '../text/document';
 import { readMarkupText } from '../text/markupText';
-import { durationOf, layOut, type Stop } from './layOut';
+import { layOut, type Stop } from './layOut';
 import { readNcc } from './ncc';
-import { readSmil, type Phrase, type Smil } from './smil';
+import { durationOf, readSmil, type Phrase, type Smil } from './smil';
 import { planText } from './textPlan';
 import { volumeOf, withDistribution } from './volumes';
 
@@ -107,19 +107,24 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
 
   const navigation = [...outline.headings, ...outline.pages];
   const targets = new Map<FileEntry | null, Set<string>>();
-  for (const { link } of navigation) {
+  for (const { link } of [...navigation, ...outline.asides]) {
     targets.set(link.file, (targets.get(link.file) ?? new Set<string>()).add(link.id));
   }
-  const smils = await readEach(spine, stage(pace, 0, 0.6), (file) => readSmil(folder, file, targets.get(file)));
+  const smils = await readEach(spine, stage(pace, 0, 0.6), (file) =>
+    readSmil(folder, file, targets.get(file), outline.tests),
+  );
   const phrases = [...smils.values()].flatMap((smil) => smil.phrases);
   await measureOpenClips(files, phrases, stage(pace, 0.6, 0.62));
   const textLinks = phrases.flatMap(({ text }) => (text && text.file !== entry ? text : []));
   const documents = await readEach(textLinks, stage(pace, 0.62, 0.82), async (file, filePace) =>
-    readMarkupText(await folder.readMarkup(file), filePace),
+    readMarkupText(await folder.readMarkup(file), file.path, filePace),
   );
 
   await pace(0.82);
   const [headings, pages] = [findStops(outline.headings, smils), findStops(outline.pages, smils)];
+  // The start of a file is a fair guess at a heading, and none at a sidebar.
+  const isLive = ({ link }: NavigationEntry) => link.file && smils.get(link.file)?.ids.has(link.id);
+  const asides = findStops(outline.asides.filter(isLive), smils).stops;
   const audioLinks = phrases.flatMap(({ clips }) => clips.map(({ audio }) => audio));
   const hasAudio = phrases.some(({ clips }) =>
     clips.some(({ audio, beginMs, endMs }) => audio.file && (endMs ?? 0) > beginMs),
@@ -156,7 +161,7 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
     metadata,
     [...smils.values()],
     passageOf,
-    { headings: headings.stops, pages: pages.stops },
+    { headings: headings.stops, pages: pages.stops, asides },
     stage(pace, 0.85, 1),
   );
 }

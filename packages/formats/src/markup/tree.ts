@@ -1,4 +1,4 @@
-import { checkLimit, LIMITS } from '@daisy/book';
+import { checkLimit, inScript, LIMITS } from '@daisy/book';
 import { report } from '@daisy/support';
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
@@ -103,7 +103,9 @@ export function descendants(element: Element | undefined, name?: string, found: 
 function joinText({ name, children }: Element): string {
   if (name === 'rt' || name === 'rp') return '';
   if (name === 'br') return ' ';
-  return children.map((child) => (typeof child === 'string' ? child : joinText(child))).join('');
+  const text = children.map((child) => (typeof child === 'string' ? child : joinText(child))).join('');
+  // In a label, 10³ must not turn into 103.
+  return ((name === 'sup' || name === 'sub') && inScript(text, name === 'sup' ? 'superscript' : 'subscript')) || text;
 }
 
 /** With its white space as written. */

@@ -1,5 +1,5 @@
 import { BookError, type BookContents } from '@daisy/book';
-import { BookBuilder } from '../builder';
+import { BookBuilder } from '../build/builder';
 import { creditsOf } from '../metadata';
 import type { FileEntry, ReadOptions, SourceFiles } from '../source';
 import { readAudioTags } from './audioTags';
@@ -24,7 +24,7 @@ export async function readAudioFile(
     durationIsEstimate: true,
     warnings: [],
   });
-  builder.addClip(file.path, 0, tags.durationMs || Math.ceil(file.size / TYPICAL_BYTES_PER_MS), null);
+  builder.addClip(file.path, 0, tags.durationMs || Math.ceil(file.size / TYPICAL_BYTES_PER_MS));
   await builder.endSection(file.path, () => pace(1));
   return builder.finish([], []);
 }

@@ -14,7 +14,7 @@ import {
 } from '../markup/tree';
 import { textMetadata, warningsOf } from '../metadata';
 import { stage, type FileEntry, type ReadOptions, type SourceFiles } from '../source';
-import { TextCollector } from '../text/document';
+import { TextCollector } from '../text/collector';
 
 /** Tracked removals, ruby readings, second copies of drawings, and properties. */
 const UNSPOKEN = new Set(['del', 'movefrom', 'rt', 'fallback', 'ppr', 'rpr']);
@@ -102,12 +102,14 @@ export async function readDocx(
     if (name !== 'p') return;
 
     const level = levelOf(element);
-    if (level) out.headings.push({ label: out.since(start), offset: start, level });
+    if (level) out.headings.push({ label: out.labelSince(start), offset: start, level });
     out.endBlock();
     // A note is read after the paragraph that cites it.
-    const notesStart = out.length;
-    cited.splice(0).forEach(visit);
-    out.markSkippable(notesStart, 'note');
+    for (const note of cited.splice(0)) {
+      const structure = out.open('note');
+      visit(note);
+      out.close(structure);
+    }
   }
   for (const [index, block] of body.children.entries()) {
     if (typeof block !== 'string') visit(block);

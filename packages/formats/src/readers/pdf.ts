@@ -5,7 +5,7 @@ import { buildFlow } from '../flow';
 import { tidy } from '../markup/decode';
 import { textMetadata, warningsOf } from '../metadata';
 import { stage, type FileEntry, type ReadOptions, type SourceFiles } from '../source';
-import { TextCollector } from '../text/document';
+import { TextCollector } from '../text/collector';
 import { addWrappedLines } from '../text/lines';
 import { loadPdfEngine } from './pdfEngine';
 

@@ -4,7 +4,7 @@ import { detect } from 'chardet';
 import { buildFlow } from '../flow';
 import { textMetadata } from '../metadata';
 import type { FileEntry, ReadOptions, SourceFiles } from '../source';
-import { TextCollector } from '../text/document';
+import { TextCollector } from '../text/collector';
 import { addWrappedLines } from '../text/lines';
 
 const SAMPLE_BYTES = 32_768;

@@ -20,7 +20,10 @@ export async function readSpineText(
   for (const [index, { file }] of spine.entries()) {
     if (!file || sections.has(file)) continue;
     const filePace = stage(pace, (0.7 * index) / spine.length, (0.7 * (index + 1)) / spine.length);
-    sections.set(file, { source: file.path, document: await readMarkupText(await folder.readMarkup(file), filePace) });
+    sections.set(file, {
+      source: file.path,
+      document: await readMarkupText(await folder.readMarkup(file), file.path, filePace),
+    });
   }
   if (sections.size === 0) throw new BookError('damaged');
 

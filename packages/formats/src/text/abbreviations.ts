@@ -1,3 +1,5 @@
+import { primaryLanguage } from '@daisy/book';
+
 /** By language: words that take a full stop and seldom end a sentence. */
 const WORDS: Record<string, string> = {
   en: 'mr mrs ms messrs st sr jr rev gen col capt lt sgt gov sen hon mt vs cf approx',
@@ -30,8 +32,7 @@ export interface LanguageRules {
 }
 
 export function rulesFor(language: string | null): LanguageRules {
-  const tag = language?.toLowerCase().split(/[-_]/)[0] ?? 'en';
-  const primary = tag === 'nb' || tag === 'nn' ? 'no' : tag;
+  const primary = primaryLanguage(language) ?? 'en';
   const words = new Set(`dr prof ${WORDS[primary] ?? WORDS.en}`.split(' '));
   return {
     primary,

@@ -1,5 +1,4 @@
-import type { Skippable } from '@daisy/book';
-import { tidy } from '../markup/decode';
+import type { Mark, SpanKind } from '@daisy/book';
 
 /** UTF-16 offsets into a document's text. `end` is excluded. */
 export interface Range {
@@ -14,89 +13,73 @@ export interface Landmark {
   level?: number;
 }
 
+/** Something that becomes a span wherever it is read. The text, the SMIL or the NCC may name it. */
+export interface Structure {
+  kind: SpanKind;
+  required: boolean;
+  noteName: string | null;
+}
+
+/** It ends with its last word. One with no words is empty, and counts for nothing. */
+export interface TextStructure extends Structure, Range {
+  parent: TextStructure | null;
+}
+
 /** What a document says aloud. A line break ends a block, and so a sentence. */
 export interface TextDocument {
   text: string;
   ids: Map<string, Range>;
-  /** In order, and never overlapping. */
-  skippables: (Range & { kind: Skippable })[];
+  /** By start, and outermost first. */
+  structures: TextStructure[];
+  /** In order. Changes of language are kept apart, since the last one before a stretch bears on it. */
+  marks: Mark[];
+  languages: (Mark & { kind: 'language' })[];
   headings: Landmark[];
   pages: Landmark[];
 }
 
-/** White space but a lone space, control characters, invisible ones, and accents that are not composed. */
-const UNTIDY = /[^\S ]| {2}|[\0-\x1f\u00ad\u200b\u0300-\u036f\u1160-\u11ff\u3099\u309a]/;
+/** A page number or note reference is no longer than this, in characters. */
+export const MAX_LABEL = 30;
 
-/** Gathers a document's text, with white space collapsed. */
-export class TextCollector {
-  length = 0;
-  readonly ids: TextDocument['ids'] = new Map();
-  readonly skippables: TextDocument['skippables'] = [];
-  readonly headings: Landmark[] = [];
-  readonly pages: Landmark[] = [];
-  private readonly parts: string[] = [];
-  private compacted = 0;
-  private last: 'word' | 'space' | 'break' = 'break';
-
-  add(words: string): void {
-    // Soft hyphens and zero-width spaces make voices split words.
-    let text = UNTIDY.test(words)
-      ? words
-          .normalize('NFC')
-          .replace(/[\u00ad\u200b\ufeff]/g, '')
-          .replace(/[\s\0-\x1f]+/g, ' ')
-      : words;
-    if (this.last !== 'word' && text.startsWith(' ')) text = text.slice(1);
-    if (text !== '') this.push(text, text.endsWith(' ') ? 'space' : 'word');
-  }
-
-  endBlock(): void {
-    if (this.last !== 'break') this.push('\n', 'break');
-  }
-
-  /** What has been added from `offset` on, trimmed and on one line. */
-  since(offset: number): string {
-    let text = '';
-    for (let index = this.parts.length - 1; index >= 0 && text.length < this.length - offset; index--) {
-      text = this.parts[index] + text;
-    }
-    return tidy(text.slice(text.length - (this.length - offset)));
-  }
-
-  /** Marks what has been added from `start` on. It takes in any mark inside it. */
-  markSkippable(start: number, kind: Skippable): void {
-    while ((this.skippables.at(-1)?.start ?? -1) >= start) this.skippables.pop();
-    if (this.length > start) this.skippables.push({ start, end: this.length, kind });
-  }
-
-  /** Joins what has been added since the last call, which lets go of the source that it was cut from. */
-  compact(): void {
-    this.parts.push(this.parts.splice(this.compacted).join(''));
-    this.compacted = this.parts.length;
-  }
-
-  finish(): TextDocument {
-    const { ids, skippables, headings, pages } = this;
-    return { text: this.parts.join(''), ids, skippables, headings, pages };
-  }
-
-  private push(text: string, last: TextCollector['last']): void {
-    this.parts.push(text);
-    this.length += text.length;
-    this.last = last;
-  }
-}
-
-/** The index of the first skippable range that ends after `offset`. */
-export function skippableIndexAt({ skippables }: TextDocument, offset: number): number {
+/** How many of some rows, in order of `key`, lie before `offset`. */
+export function countBefore<Key extends string>(rows: Record<Key, number>[], key: Key, offset: number): number {
   let low = 0;
-  let high = skippables.length;
+  let high = rows.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if ((skippables[middle]?.end ?? 0) <= offset) low = middle + 1;
+    if ((rows[middle]?.[key] ?? 0) < offset) low = middle + 1;
     else high = middle;
   }
   return low;
+}
+
+/** The structures that hold some of a stretch, outermost first. */
+export function structuresIn({ structures }: TextDocument, start: number, end: number): TextStructure[] {
+  const found: TextStructure[] = [];
+  let index = countBefore(structures, 'start', start);
+  for (let outer = structures[index - 1] ?? null; outer; outer = outer.parent) {
+    if (outer.end > start) found.unshift(outer);
+  }
+  for (let inner = structures[index]; inner && inner.start < end; inner = structures[++index]) {
+    if (inner.end > inner.start) found.push(inner);
+  }
+  return found;
+}
+
+const isBlank = (character: string | undefined) => character === ' ' || character === '\n';
+
+/** The offset of the first word at or after `offset`. */
+export function skipBlanks(text: string, offset: number): number {
+  let at = offset;
+  while (isBlank(text[at])) at++;
+  return at;
+}
+
+/** Whether the word at or after `offset` is the first of its block. */
+export function startsBlock(text: string, offset: number): boolean {
+  let at = skipBlanks(text, offset) - 1;
+  while (text[at] === ' ') at--;
+  return at < 0 || text[at] === '\n';
 }
 
 export function countNonSpace(text: string): number {

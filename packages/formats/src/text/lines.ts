@@ -1,4 +1,4 @@
-import type { TextCollector } from './document';
+import type { TextCollector } from './collector';
 
 /** Text that was wrapped by hand or by a page is this wide, in characters. Longer lines are whole paragraphs. */
 const WRAP_WIDTHS = { min: 20, max: 140 };

@@ -1,16 +1,14 @@
-import { checkLimit, type Skippable } from '@daisy/book';
+import { checkLimit, languageTag } from '@daisy/book';
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { Parser } from 'htmlparser2';
-import { decodeInChunks, localName, tidy } from '../markup/decode';
+import { decodeInChunks, localName } from '../markup/decode';
 import { isWhole } from '../markup/tree';
 import type { Pace } from '../source';
-import { TextCollector, type Range, type TextDocument } from './document';
-
-type Attributes = Record<string, string | undefined>;
-
-const MAX_PAGE_LABEL = 30;
-
-const names = (list: string) => new Set(list.split(' '));
+import { TextCollector } from './collector';
+import type { Range, TextDocument } from './document';
+import { MarkupStructure, type Ending } from './markupStructure';
+import { addFormula, type Formula } from './maths';
+import { isHidden, kindOf, names, ROOTS, type Attributes } from './roles';
 
 const UNSPOKEN = names('head script style rt rp template annotation-xml');
 const INLINE = names(
@@ -19,51 +17,61 @@ const INLINE = names(
 );
 /** Inside a sentence, but a word of their own. */
 const SET_APART = names('br img image math noteref annoref linenum lic pagenum');
-const NOTES = names('note noteref annotation annoref sidebar prodnote aside');
-const NOTE_ROLE = /(^|[\s:-])((foot|end|rear)note|note(ref|body)|sidebar|prodnote|annotation)(\s|$)/i;
-const PAGE_ROLE = /(^|[\s:-])(page-(normal|front|special)|pagenum|pagebreak)(\s|$)/i;
-
-function skippableOf(name: string, attributes: Attributes): Skippable | null {
-  if (name === 'pagenum') return 'pageNumber';
-  if (NOTES.has(name)) return 'note';
-  const roles = `${attributes.class ?? ''} ${attributes['epub:type'] ?? ''} ${attributes.role ?? ''}`;
-  if (!/page|note|anno|sidebar/i.test(roles)) return null;
-  return PAGE_ROLE.test(roles) ? 'pageNumber' : NOTE_ROLE.test(roles) ? 'note' : null;
-}
+/** They hold nearly all of a book's words, and their names mean nothing more. */
+const PLAIN = names('p span sent w a');
 
 interface Open {
   range: Range;
   name: string;
-  attributes: Attributes;
   /** Its content is not spoken. */
   silent: boolean;
+  /** Run last to first. */
+  endings: Ending[] | null;
 }
 
 /** Turns the events of XHTML, HTML or DTBook into spoken text. */
 class Walker {
   readonly out = new TextCollector();
+  private readonly structure: MarkupStructure;
   private readonly open: Open[] = [];
   private silent = 0;
-  private inMath = 0;
+  /** The open elements of a formula, which is read once it is whole, and the range that its ids lead to. */
+  private formula: { nodes: Formula[]; range: Range } | null = null;
   /** The parser may cut text, and an entity with it, at the end of a chunk. */
   private pending = '';
 
+  constructor(path: string) {
+    this.structure = new MarkupStructure(this.out, path);
+  }
+
   onopentag(tag: string, attributes: Attributes): void {
     this.flush();
+    const { out, formula } = this;
     const name = localName(tag);
     // An unclosed head must not silence the book.
     if (name === 'body' || name === 'book') this.unsilence();
-    this.separate(name);
-    const alternative = attributes.alttext ?? (name === 'img' || name === 'area' ? attributes.alt : undefined);
-    const silent = UNSPOKEN.has(name) || Boolean(alternative) || (name === 'annotation' && this.inMath > 0);
-    const range = { start: this.out.length, end: this.out.length };
-    checkLimit('markupDepth', this.open.push({ name, attributes, silent, range }));
+    const kind = kindOf(name, attributes);
+    // Books hide page numbers from the eye, and notes until they are asked for.
+    const hidden = isHidden(attributes) && kind !== 'pageNumber' && kind !== 'note' && !ROOTS.has(name);
+    const silent = hidden || UNSPOKEN.has(name);
+    if (!silent) this.separate(name);
+    const element: Open = { name, silent, range: { start: out.length, end: out.length }, endings: null };
+    checkLimit('markupDepth', this.open.push(element));
 
     const id = attributes.id ?? attributes['xml:id'] ?? (name === 'a' ? attributes.name : undefined);
-    if (id !== undefined && !this.out.ids.has(id)) this.out.ids.set(id, range);
-    if (alternative && this.silent === 0) this.out.add(decodeHTMLAttribute(alternative));
+    if (id !== undefined && !out.ids.has(id)) out.ids.set(id, formula?.range ?? element.range);
     if (silent) this.silent++;
-    if (name === 'math') this.inMath++;
+    if (this.silent > 0) return;
+    if (formula) return this.atEnd(element, this.openInFormula(formula.nodes, name, attributes));
+
+    const language = attributes['xml:lang'] ?? attributes.lang;
+    if (language !== undefined && !ROOTS.has(name)) this.atEnd(element, this.openLanguage(language));
+    if (kind || id !== undefined || name === 'a')
+      this.atEnd(element, this.structure.openSpan(name, attributes, kind, id));
+    if (name === 'math') this.openFormula(element, attributes);
+    else if (!PLAIN.has(name)) this.atEnd(element, this.structure.openLayout(name, attributes));
+    // A cell starts after the space that sets it off.
+    if (this.structure.isCell(name)) element.range.start = out.length;
   }
 
   ontext(text: string): void {
@@ -74,33 +82,48 @@ class Walker {
     this.flush();
     const element = this.open.pop();
     if (!element) return;
-    const { name, attributes, range } = element;
-    const { start } = range;
-    range.end = this.out.length;
     if (element.silent) this.silent--;
-    if (name === 'math') this.inMath--;
-
-    const skippable = this.inMath > 0 ? null : skippableOf(name, attributes);
-    if (skippable === 'pageNumber') this.notePage(start, attributes);
-    else if (skippable) this.out.markSkippable(start, skippable);
-    else if (name.length === 2 && /h[1-6]/.test(name)) {
-      this.out.headings.push({ label: this.out.since(start), offset: start, level: Number(name[1]) });
-    }
-    this.separate(name);
+    if (element.endings) for (const ending of element.endings.reverse()) ending();
+    element.range.end = this.out.length;
+    if (!element.silent) this.separate(element.name);
   }
 
   flush(): void {
     if (this.pending === '') return;
-    this.out.add(this.pending.includes('&') ? decodeHTML(this.pending) : this.pending);
+    const text = this.pending.includes('&') ? decodeHTML(this.pending) : this.pending;
+    if (this.formula) this.formula.nodes.at(-1)?.children.push(text);
+    else this.out.add(text);
     this.pending = '';
   }
 
-  private notePage(start: number, attributes: Attributes): void {
-    // A marker that was left open holds the page's words, which are no page number.
-    const number = this.out.length - start <= MAX_PAGE_LABEL ? this.out.since(start) : '';
-    if (number) this.out.markSkippable(start, 'pageNumber');
-    const label = number || tidy(attributes.title ?? attributes['aria-label'] ?? '');
-    if (label) this.out.pages.push({ label, offset: start });
+  private atEnd(element: Open, ending: Ending | null): void {
+    if (ending) (element.endings ??= []).push(ending);
+  }
+
+  /** A tag that names no language changes nothing. */
+  private openLanguage(written: string): Ending {
+    const outer = this.out.language;
+    this.out.language = languageTag(written) ?? outer;
+    return () => (this.out.language = outer);
+  }
+
+  private openFormula(element: Open, attributes: Attributes): void {
+    const alternative = decodeHTMLAttribute(attributes.alttext ?? '');
+    const root: Formula = { name: 'math', attributes, children: [] };
+    this.formula = { nodes: [root], range: element.range };
+    this.atEnd(element, () => {
+      this.formula = null;
+      if (alternative.trim()) this.out.add(alternative);
+      else addFormula(this.out, root);
+    });
+  }
+
+  private openInFormula(nodes: Formula[], name: string, written: Attributes): Ending {
+    const decoded = () => Object.entries(written).map(([key, value = '']) => [key, decodeHTMLAttribute(value)]);
+    const node = { name, attributes: name === 'mfenced' ? Object.fromEntries(decoded()) : written, children: [] };
+    nodes.at(-1)?.children.push(node);
+    nodes.push(node);
+    return () => nodes.pop();
   }
 
   private unsilence(): void {
@@ -109,14 +132,19 @@ class Walker {
   }
 
   private separate(name: string): void {
-    if (this.silent > 0 || INLINE.has(name) || UNSPOKEN.has(name)) return;
-    if (this.inMath > 0 || SET_APART.has(name)) this.out.add(' ');
+    if (INLINE.has(name) || this.silent > 0 || this.formula || this.structure.isCell(name)) return;
+    if (SET_APART.has(name)) this.out.add(' ');
     else this.out.endBlock();
   }
 }
 
-export async function readMarkupText(bytes: Uint8Array, pace: Pace): Promise<TextDocument & { whole: boolean }> {
-  const walker = new Walker();
+/** `path` is the file's own, by which links to its notes are known. */
+export async function readMarkupText(
+  bytes: Uint8Array,
+  path: string,
+  pace: Pace,
+): Promise<TextDocument & { whole: boolean }> {
+  const walker = new Walker(path);
   let parser: Parser | undefined;
   let tail = '';
   for (const [text, fraction] of decodeInChunks(bytes)) {

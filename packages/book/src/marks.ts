@@ -1,0 +1,28 @@
+import type { Cue } from './cues';
+
+/** What the page shows by layout and not by words. `at` is an offset into the text that it belongs to. */
+export type Mark = { at: number } &
+  /** The language from here on. Null is the book's. */
+  (
+    | { kind: 'language'; tag: string | null }
+    /** A list item starts, with its number or letter. */
+    | { kind: 'item'; label: string }
+    /** A table cell starts, with its column's header, which may be empty. */
+    | { kind: 'cell'; label: string }
+    | { kind: 'superscript' | 'subscript'; length: number }
+    /** The character is a sign of maths. */
+    | { kind: 'sign' }
+    /** A part of a formula starts at the character, or ends after it. With no cue the voice only pauses. */
+    | { kind: 'part' | 'endOfPart'; cue: Cue | null; shown: string }
+  );
+
+export type Script = 'superscript' | 'subscript';
+
+const PLAIN = '0123456789+-−=()n';
+const SMALL = { superscript: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾ⁿ', subscript: '₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎ₙ' };
+
+/** Text in Unicode's raised or lowered characters. Null if some have none. */
+export function inScript(text: string, script: Script): string | null {
+  const small = Array.from(text, (character) => SMALL[script][PLAIN.indexOf(character)]);
+  return small.includes(undefined) ? null : small.join('');
+}

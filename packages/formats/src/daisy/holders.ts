@@ -1,0 +1,75 @@
+import type { SpanKind } from '@daisy/book';
+import { MAX_LABEL, skipBlanks, structuresIn, type Structure, type TextStructure } from '../text/document';
+import { durationOf, type Phrase } from './smil';
+import type { Passage } from './textPlan';
+
+/** Narration longer than this holds more than a page number or a note reference, whatever points at it. */
+const MAX_LABEL_MS = 6000;
+
+/** The structures that hold all of a phrase's narration, and those that hold its own text and are not the text's own. */
+export interface Holders {
+  audio: Structure[];
+  text: Structure[] | undefined;
+}
+
+/** What the NCC or NCX says that a phrase is. A page has its label. */
+export interface Listed {
+  kind: SpanKind;
+  label?: string;
+}
+
+const NONE: Holders = { audio: [], text: undefined };
+
+const isLabel = (kind: SpanKind) => kind === 'pageNumber' || kind === 'noteReference';
+
+/** DAISY 2.02 has one switch for notes and their references. */
+const isSame = (inSmil: SpanKind, other: SpanKind) =>
+  inSmil === other || (inSmil === 'note' && other === 'noteReference');
+
+/**
+ * Joins what the text, the SMIL and the navigation say of each phrase, so that one thing gives one span.
+ * The text knows best where a thing starts and ends. What it gives is to be called for each phrase, in reading order.
+ */
+export function holderFinder(listed: Map<Phrase, Listed>): (phrase: Phrase, passage: Passage | null) => Holders {
+  /** For each structure of the SMIL, the one in the text that it last stood for. */
+  const twins = new Map<Structure, Structure>();
+
+  return (phrase, passage) => {
+    const near = passage ? structuresIn(passage.document, passage.start, passage.ownEnd) : NONE.audio;
+    const entry = listed.get(phrase);
+    if (near.length === 0 && phrase.structures.length === 0 && !entry) return NONE;
+
+    const text = passage?.document.text ?? '';
+    const words = passage ? text.slice(passage.start, passage.ownEnd).trim() : '';
+    const reaches = (structure: TextStructure, end = 0) => skipBlanks(text, structure.end) >= end;
+    const inText = (near as TextStructure[]).filter(
+      (each) => each.start <= skipBlanks(text, passage?.start ?? 0) && reaches(each, passage?.ownEnd),
+    );
+    const fitsNarration = (kind: SpanKind) => !isLabel(kind) || durationOf(phrase) <= MAX_LABEL_MS;
+    const fitsText = (kind: SpanKind) => !isLabel(kind) || words.length <= MAX_LABEL;
+    // The narration may also be reading text that follows and that no phrase points at.
+    const audio = new Set<Structure>(inText.filter((each) => reaches(each, passage?.end) && fitsNarration(each.kind)));
+    const added: Structure[] = [];
+
+    const unmatched = [...inText];
+    for (const structure of phrase.structures) {
+      const isReference = structure.kind === 'note' && entry?.kind === 'noteReference';
+      const index = unmatched.findIndex(({ kind }) => isSame(structure.kind, kind));
+      const [twin] = index >= 0 ? unmatched.splice(index, 1) : words ? [] : [twins.get(structure)];
+      if (twin) twins.set(structure, twin);
+      else if (isReference) continue;
+      else if (fitsText(structure.kind)) added.push(structure);
+      audio.add(twin ?? structure);
+    }
+
+    const known = [...inText, ...audio];
+    const isPlaced = entry?.kind !== 'pageNumber' || (words !== '' && words === entry.label);
+    if (entry && isPlaced && fitsText(entry.kind) && !known.some(({ kind }) => kind === entry.kind)) {
+      const structure = { kind: entry.kind, required: false, noteName: null };
+      const holdsAll = !passage || skipBlanks(text, passage.ownEnd) >= passage.end;
+      if (holdsAll && fitsNarration(entry.kind)) audio.add(structure);
+      if (!near.some(({ kind }) => kind === entry.kind)) added.push(structure);
+    }
+    return { audio: [...audio], text: added };
+  };
+}

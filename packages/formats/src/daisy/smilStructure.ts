@@ -1,0 +1,42 @@
+import type { SpanKind } from '@daisy/book';
+import type { Element } from '../markup/tree';
+
+/** By the words in a test's name, or in the `bookStruct` that the NCX gives it. */
+const KIND_OF_TEST: [RegExp, SpanKind][] = [
+  [/page/i, 'pageNumber'],
+  [/(note|anno)_?ref/i, 'noteReference'],
+  [/prod/i, 'producerNote'],
+  [/sidebar/i, 'sidebar'],
+  [/note|anno/i, 'note'],
+];
+
+/** A class is the name of the DTBook element that is narrated. */
+const KIND_OF_CLASS = new Map<string, SpanKind>([
+  ['pagenum', 'pageNumber'],
+  ['noteref', 'noteReference'],
+  ['annoref', 'noteReference'],
+  ['note', 'note'],
+  ['annotation', 'note'],
+  ['sidebar', 'sidebar'],
+  ['prodnote', 'producerNote'],
+  ['img', 'image'],
+  ['table', 'table'],
+  ['list', 'list'],
+  ['dl', 'list'],
+]);
+
+/** The classes that mean something, as part of a regular expression. */
+export const KNOWN_CLASSES = [...KIND_OF_CLASS.keys()].join('|');
+
+/** What a `par` or `seq` is. `tests` gives the meaning of the book's own names for its tests. */
+export function kindInSmil(
+  { attributes }: Element,
+  tests: Map<string, string> | undefined,
+): { kind: SpanKind; required: boolean } | null {
+  const test = attributes.customTest ?? attributes['system-required'];
+  if (test === undefined && attributes.class === undefined) return null;
+  const tested = test && KIND_OF_TEST.find(([words]) => words.test(tests?.get(test) || test))?.[1];
+  const kind = tested || KIND_OF_CLASS.get(attributes.class ?? '');
+  // Only an optional producer's note is given a test.
+  return kind ? { kind, required: kind === 'producerNote' && test === undefined } : null;
+}

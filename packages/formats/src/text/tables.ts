@@ -1,0 +1,119 @@
+import type { TextCollector } from './collector';
+import type { TextStructure } from './document';
+import { MAX_SENTENCE } from './sentences';
+
+/** A header is said before every cell of its column, so a long one is cut. In characters. */
+const MAX_HEADER = 120;
+
+/** No cell spans more columns than this. */
+const MAX_COLUMNS = 100;
+
+export interface CellShape {
+  /** Whether it is marked as a header that may head a column. */
+  isHeader: boolean;
+  columns: number;
+  rows: number;
+}
+
+interface Cell extends CellShape {
+  column: number;
+  start: number;
+  /** Null for a cell with no words. */
+  at: number | null;
+  /** Read only for a header. */
+  words: string;
+}
+
+/** Writes one table a row to a line, and marks each cell with its column's header. Rows may be ragged. */
+export class TableWriter {
+  private readonly structure: TextStructure;
+  /** By column, from the top header row down. */
+  private headers: string[][] = [];
+  private afterHeaderRow = false;
+  /** By column, the first row that no cell from above reaches into. */
+  private readonly freeFrom: number[] = [];
+  private rowIndex = 0;
+  private row: Cell[] = [];
+  private cell: Cell | null = null;
+  /** About how many characters the voice has to say for the present line. */
+  private lineLength = 0;
+  private filledCells = 0;
+
+  constructor(private readonly out: TextCollector) {
+    out.endLine();
+    this.structure = out.open('table');
+  }
+
+  startCell(shape: CellShape): void {
+    this.endCell();
+    const previous = this.row.at(-1);
+    let column = previous ? previous.column + previous.columns : 0;
+    while ((this.freeFrom[column] ?? 0) > this.rowIndex) column++;
+    const columns = Math.min(shape.columns, MAX_COLUMNS);
+    for (let each = column; each < column + columns; each++) this.freeFrom[each] = this.rowIndex + shape.rows;
+
+    if (this.lineLength === 0 || this.lineLength > MAX_SENTENCE / 2) {
+      this.out.endLine();
+      this.lineLength = 0;
+    } else this.out.joinBlocks();
+    this.cell = { ...shape, columns, column, start: this.out.length, at: null, words: '' };
+    this.row.push(this.cell);
+  }
+
+  endCell(): void {
+    const { cell, out } = this;
+    this.cell = null;
+    if (!cell) return;
+    cell.at = out.firstWord(cell.start);
+    if (cell.at === null) return;
+    if (cell.isHeader) cell.words = out.labelSince(cell.start, MAX_HEADER);
+    this.lineLength += out.length - cell.start + this.headerOf(cell).length;
+    this.filledCells++;
+  }
+
+  endRow(): void {
+    this.endCell();
+    const { row } = this;
+    if (row.length === 0) return;
+    // The corner of a table with two sets of headers is often a plain, empty cell.
+    const allHeaders = row.every((cell, index) => cell.isHeader || (index === 0 && cell.at === null));
+    const headsColumns = allHeaders && row.some(({ words }) => words);
+    // One cell across the table is a title, and heads no column.
+    const isTitle = row.length === 1 && row[0]?.column === 0 && this.freeFrom.length > 1;
+
+    for (const cell of row) {
+      const label = headsColumns || (isTitle && cell.columns > 1) ? '' : this.headerOf(cell);
+      if (cell.at !== null) this.out.mark({ at: cell.at, kind: 'cell', label }, 'first');
+    }
+    if (headsColumns && !isTitle) this.takeHeaders();
+    this.afterHeaderRow = headsColumns && (this.afterHeaderRow || !isTitle);
+    this.out.endLine();
+    this.rowIndex++;
+    this.row = [];
+    this.lineLength = 0;
+  }
+
+  /** Cells reach no further down than the end of their group of rows. */
+  endRowGroup(): void {
+    this.endRow();
+    this.freeFrom.fill(0);
+  }
+
+  /** A table of one cell is only a frame. */
+  end(): void {
+    this.endRow();
+    this.out.close(this.structure, this.filledCells > 1);
+    this.out.endLine();
+  }
+
+  private takeHeaders(): void {
+    if (!this.afterHeaderRow) this.headers = [];
+    for (const { column, columns, words } of this.row) {
+      for (let each = column; words && each < column + columns; each++) (this.headers[each] ??= []).push(words);
+    }
+  }
+
+  private headerOf({ column, columns }: Cell): string {
+    return [...new Set(this.headers.slice(column, column + columns).flat())].join(', ').slice(0, MAX_HEADER);
+  }
+}

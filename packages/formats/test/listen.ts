@@ -1,0 +1,37 @@
+import {
+  offBy,
+  passageFrom,
+  READING_SWITCHES,
+  shownText,
+  spansOver,
+  SpanTrack,
+  Track,
+  utterancesOf,
+} from '@daisy/book';
+
+export const switchesWithout = (...off) =>
+  Object.fromEntries(Object.keys(READING_SWITCHES).map((name) => [name, !off.includes(name)]));
+
+/** Each sentence of a book as it is heard and shown, with some switches off. */
+export async function listen({ metadata, segments, spans }, { off = [], switchesTo = (_language) => true } = {}) {
+  const last = segments.at(-1);
+  const ordered = [...spans].sort((a, b) => a.startChar - b.startChar || b.endChar - a.endChar || a.order - b.order);
+  const tracks = {
+    sentences: new Track(
+      'bookChar',
+      last.bookChar + last.sentenceText.length,
+      async () => segments,
+      ({ sentenceText }) => sentenceText.length,
+    ),
+    spans: new SpanTrack(async (...range) => spansOver(ordered, ...range)),
+  };
+  const isOff = offBy(switchesWithout(...off));
+  const heard = [];
+  for (let row = segments[0]; row;) {
+    const { rows, spans: near, end } = await passageFrom(tracks, row, isOff);
+    const utterances = utterancesOf(rows, near, { language: metadata.language, isOff, switchesTo });
+    heard.push({ row, utterances, shown: shownText(rows, near, isOff) });
+    row = await tracks.sentences.rowAt(end);
+  }
+  return heard;
+}

@@ -1,0 +1,205 @@
+import { describe, expect, test } from 'vitest';
+import { dtbookOf, htmlBookOf } from '../../../tools/testing/markup';
+import { listen } from './listen';
+import { read } from './support';
+
+const heard = async (files, options) => (await listen((await read(files)).contents, options)).slice(1);
+const utterances = async (files, options) => (await heard(files, options)).flatMap((each) => each.utterances);
+const said = async (files, options) => (await utterances(files, options)).map(({ text }) => text).join(' ¦ ');
+const shown = async (files) => (await heard(files)).map((each) => each.shown).join(' ¦ ');
+
+describe('raised and lowered text', () => {
+  test.each([
+    ['Take 10<sup>3</sup> units.', 'Take 10 superscript 3 units.', 'Take 10³ units.'],
+    ['10<sup>-6</sup>5', '10 superscript minus 6, 5', '10⁻⁶5'],
+    ['On the 3<sup>rd</sup>, CO<sub>2</sub> rose.', 'On the 3rd, CO 2 rose.', 'On the 3rd, CO₂ rose.'],
+    ['101<sub>2</sub> and x<sub>i</sub>', '101 sub 2 and x sub i', '101₂ and x_i'],
+    ['2<sup>k + 1</sup> ways', '2 superscript k + 1, end, ways', '2^(k + 1) ways'],
+    ['2<sup>e</sup>', '2 superscript e', '2^e'],
+    ['It fell.<sup>4</sup> It rose.', 'It fell. Superscript 4 ¦ It rose.', 'It fell.⁴ ¦ It rose.'],
+    ['Acme<sup>®</sup> glue<sup> </sup>', 'Acme ® glue', 'Acme® glue'],
+    ['10⁻³ m²', '10 superscript minus 3 m²', '10⁻³ m²'],
+  ])('%s', async (text, speech, sight) => {
+    const files = dtbookOf(`<p>${text}</p>`);
+    expect([await said(files), await shown(files)]).toEqual([speech, sight]);
+  });
+
+  test('an ordinal ending goes by the language, and a heading keeps its power', async () => {
+    expect(await said(dtbookOf('<p>Le 1<sup>er</sup> mai, x<sup>2</sup></p>', 'fre'))).toBe('Le 1er mai, x exposant 2');
+    const files = htmlBookOf('<p>Words.</p>');
+    files.set('ncc.html', files.get('ncc.html').replace('One', '10<sup>3</sup>'));
+    expect((await read(files)).headings[0][1]).toBe('10³');
+  });
+});
+
+test.each([
+  [
+    '<ol start="6"><li>Tide<li>Wind<ol type="a"><li>Day<li>Night</ol><li>Sun</ol>',
+    '6. Tide ¦ 7. Wind ¦ a. Day ¦ b. Night ¦ 8. Sun',
+  ],
+  ['<ol type="I" start="3"><li>Tide<li value="9">Wind<li></li><li>Sun</ol>', 'III. Tide ¦ IX. Wind ¦ XI. Sun'],
+  ['<ol reversed><li>Tide<li>Wind</ol>', '2. Tide ¦ 1. Wind'],
+  ['<ol type="a" start="26"><li>Tide<li>Wind</ol>', 'z. Tide ¦ aa. Wind'],
+  ['<ol type="?" start="many"><li>Tide</ol><ol type="i" start="-1"><li>Wind</ol>', '1. Tide ¦ -1. Wind'],
+  [
+    '<ol><li>1. Tide<li>(2) Wind<li>3 Sun<li>62. Rain<li>5 eggs<li>6.5 litres</ol>',
+    '1. Tide ¦ (2) Wind ¦ 3 Sun ¦ 62. Rain ¦ 5. 5 eggs ¦ 6. 6.5 litres',
+  ],
+  ['<ol type="A"><li>A cat<li>B. Dog<li>J. Smith</ol>', 'A. A cat ¦ B. Dog ¦ C. J. Smith'],
+  ['<ol><li><p>Tide</p><ul><li>• Rope</ul></ol><li>Loose', '1. Tide ¦ Rope ¦ Loose'],
+  ['<ol style="list-style: none"><li>Tide</ol><ul style="list-style-type:lower-roman"><li>Wind</ul>', 'Tide ¦ i. Wind'],
+  ['<ol><li hidden>Tide<li><span class="page-normal">4</span> Wind</ol>', 'Page 4 ¦ 1. Wind'],
+])('the list %s', async (list, speech) => expect(await said(htmlBookOf(list))).toBe(speech));
+
+test('DTBook lists', async () => {
+  const lists =
+    '<list type="ol" enum="i" start="2"><hd>Do</hd><li>Tide</li></list><list type="pl"><li>Wind</li></list>';
+  expect([await said(dtbookOf(lists)), await shown(dtbookOf(lists))]).toEqual(Array(2).fill('Do ¦ ii. Tide ¦ Wind'));
+});
+
+describe('maths', () => {
+  const tokens = (text) =>
+    text.replace(/\{(.+?)\}/g, (_, token) => {
+      const name = /^\d/.test(token) ? 'mn' : /^\w/.test(token) ? 'mi' : 'mo';
+      return `<${name}>${token}</${name}>`;
+    });
+  test.each([
+    ['<mfrac>{1}{7}</mfrac>', '1 over 7', '1/7'],
+    ['{2}<mfrac>{1}{7}</mfrac>', '2 fraction 1 over 7, end fraction,', '2 (1/7)'],
+    [
+      '<mfrac><mrow>{a}{+}{b}</mrow>{c}</mfrac>{-}{1}',
+      'Fraction a + b over c, end fraction, minus 1',
+      '((a + b)/c) - 1',
+    ],
+    ['<msup>{x}<mrow>{n}{+}{1}</mrow></msup>{y}', 'x to the power n + 1, end superscript, y', 'x^(n + 1) y'],
+    ['<msubsup>{x}{i}{2}</msubsup>', 'x sub i, to the power 2', 'x_i^2'],
+    ['<msqrt>{x}{+}{1}</msqrt>{+}<msqrt>{9}</msqrt>', 'Root, x + 1, end root, + root 9', '√(x + 1) + √9'],
+    ['<mroot>{8}{3}</mroot>', 'Root index 3, 8', '√[3] 8'],
+    ['<msup><mfenced>{a}{b}</mfenced>{2}</msup>', 'Open bracket a, b close bracket to the power 2', '( a , b )^2'],
+    ['{2}{&#x2062;}<msup>{f}{′}</msup><mphantom>{9}</mphantom>', '2 f ′', '2 f ′'],
+    ['<mfrac linethickness="0">{n}{k}</mfrac>', 'n, k', 'n, k'],
+    ['<mtable><mtr><mtd>{1}</mtd><mtd>{2}</mtd></mtr><mtr><mtd>{3}</mtd></mtr></mtable>', '1, 2, 3', '1, 2; 3'],
+    ['<mnew>{1}{2}</mnew><mfrac>{3}</mfrac><msup>{4}loose{5}</msup><msqrt/>', '1 2 3 4 loose 5', '1 2 3 4 loose 5'],
+  ])('%s', async (formula, speech, sight) => {
+    const files = dtbookOf(`<math alttext=" ">${tokens(formula)}</math>`);
+    expect([await said(files), await shown(files)]).toEqual([speech, sight]);
+  });
+});
+
+describe('tables', () => {
+  const HEAD = '<tr><th>Port<th>High<th>Low';
+  test.each([
+    [
+      `<caption>Tides</caption>${HEAD}<tr><td>Leith<td><td>1.2`,
+      'Table. Tides ¦ Port, High, Low ¦ Port: Leith, Low: 1.2',
+    ],
+    ['<caption>Table 3</caption><tr><td><p>1</p><td><p>200</p>', 'Table 3 ¦ 1, 200'],
+    [
+      `${HEAD}<tr><td>Oban<tr><td>Ayr<td>3<td>1<td>more`,
+      'Table. Port, High, Low ¦ Port: Oban ¦ Port: Ayr, High: 3, Low: 1, more',
+    ],
+    [
+      `${HEAD}<tr><td rowspan="2">Ayr<td colspan="2">dry<tr><td>3<td>1`,
+      'Table. Port, High, Low ¦ Port: Ayr, High, Low: dry ¦ High: 3, Low: 1',
+    ],
+    [
+      `${HEAD}<tr><th colspan="3">West<tr><th>Ayr<td colspan="x" rowspan="-2">3`,
+      'Table. Port, High, Low ¦ West ¦ Port: Ayr, High: 3',
+    ],
+    [
+      '<tr><td rowspan="2"><th colspan="2">May<tr><th>High<th>Low<tr><th>Ayr<td>3<td>1',
+      'Table. May ¦ High, Low ¦ Ayr, May, High: 3, May, Low: 1',
+    ],
+    [
+      '<thead><tr><td>Area<td>m<sup>2</sup></thead><tr><td>Hall<td>9',
+      'Table. Area, m superscript 2 ¦ Area: Hall, m²: 9',
+    ],
+    ['<tr><th>Name<td>Ann<tr><th>Age<td><tr><th>Town<td>Ayr', 'Table. Name, Ann ¦ Age ¦ Town, Ayr'],
+    [
+      `${HEAD}<tr><td>Ayr<td><table><tr><td>3<td>4</table><td>1`,
+      'Table. Port, High, Low ¦ Port: Ayr ¦ Table. High: 3, 4, Low: 1',
+    ],
+    ['<tr><td><p>Only a frame.</p><p>Truly.</p>', 'Only a frame. ¦ Truly.'],
+    ['<tr><td><img alt="A tick"><td>Done', 'Table. A tick, Done'],
+  ])('%s', async (rows, speech) => expect(await said(htmlBookOf(`<table>${rows}</table>`))).toBe(speech));
+
+  test('one that lays a page out is read as blocks, and a row is shown with its headers', async () => {
+    expect(await said(htmlBookOf('<table role="presentation"><tr><td>Left<td>Right</table>'))).toBe('Left ¦ Right');
+    expect(await shown(htmlBookOf(`<table>${HEAD}<tr><td>Ayr<td><td>1</table>`))).toBe(
+      'Port | High | Low ¦ Port: Ayr | Low: 1',
+    );
+  });
+
+  test('a long row is divided between its cells', async () => {
+    const row = (tag, words) => `<tr>${Array.from({ length: 90 }, (_, index) => `<${tag}>${words}${index}`).join('')}`;
+    const all = await utterances(htmlBookOf(`<table>${row('th', 'A rather long header ')}${row('td', '')}</table>`));
+    expect(Math.max(...all.map(({ text }) => text.length))).toBeLessThan(600);
+    expect(all.flatMap(({ text }) => text.match(/header (\d+): \1\b/g) ?? [])).toHaveLength(90);
+  });
+});
+
+describe('page numbers, notes and asides', () => {
+  const WAR =
+    '<p>It ended after <pagenum>19</pagenum> 45 days<noteref idref="#n">12</noteref>, or so.<noteref>13</noteref> Peace came.</p><note id="n"><p>Roughly.</p></note>';
+  test('are named, and leave their sentence in one piece when they are off', async () => {
+    expect(await said(dtbookOf(WAR))).toBe(
+      'It ended after ¦ Page 19 ¦ 45 days, note 12, or so. Note 13 ¦ Peace came. ¦ Note: Roughly.',
+    );
+    expect(await shown(dtbookOf(WAR))).toContain('45 days [12]');
+    const off = ['readPageNumbers', 'readNotes'];
+    expect(await said(dtbookOf(WAR), { off })).toBe('It ended after 45 days, or so. ¦ Peace came.');
+  });
+
+  test.each([
+    ['<p>One ends. <pagenum>2</pagenum> Two starts.</p>', 'One ends. ¦ Two starts.'],
+    ['<h2>A heading</h2><pagenum>2</pagenum><p>Two starts.</p>', 'A heading ¦ Two starts.'],
+    ['<p>Over <pagenum>2</pagenum><pagenum>3</pagenum> two pages.</p>', 'Over two pages.'],
+  ])('with page numbers off, %s', async (text, speech) => {
+    expect(await said(dtbookOf(text), { off: ['readPageNumbers'] })).toBe(speech);
+  });
+
+  const BOX = `<sidebar><p>Boxed.</p><pagenum>7</pagenum><prodnote render="required">Needed.</prodnote>
+    <imggroup><img alt="A bay"/><caption>Fig.</caption><prodnote render="optional">Waves.</prodnote></imggroup></sidebar>`;
+  test.each([
+    ['none', "Sidebar: Boxed. ¦ Page 7 ¦ Producer's note: Needed. ¦ Image: A bay ¦ Fig. ¦ Producer's note: Waves."],
+    ['readSidebars', "Producer's note: Needed."],
+    ['readPageNumbers', "Sidebar: Boxed. ¦ Producer's note: Needed. ¦ Image: A bay ¦ Fig. ¦ Producer's note: Waves."],
+    ['readProducerNotes', "Sidebar: Boxed. ¦ Page 7 ¦ Producer's note: Needed. ¦ Image: A bay ¦ Fig."],
+    ['readImages', "Sidebar: Boxed. ¦ Page 7 ¦ Producer's note: Needed. ¦ Fig."],
+  ])('with %s off', async (name, speech) => expect(await said(dtbookOf(BOX), { off: [name] })).toBe(speech));
+
+  test('no cue repeats what the book says, and a note reference is no power', async () => {
+    const text = `<span class="page-normal">Page 3</span><div class="sidebar">Sidebar 1</div><p><img alt="Image of a bay"></p>
+      <p>In 1912<sup><a class="noteref" href="#n">4</a></sup></p><p id="n">Cited.</p>`;
+    expect(await said(htmlBookOf(text))).toBe('Page 3 ¦ Sidebar 1 ¦ Image of a bay ¦ In 1912, note 4 ¦ Note: Cited.');
+  });
+});
+
+test('hidden text is not read, and a file name is no description', async () => {
+  const text = `<p>It costs<b hidden> draft</b> 30<i style="color:red; DISPLAY : none">0</i>.</p>
+    <div style="visibility:hidden"><p>Answer <img alt="B"></p></div><p aria-hidden="true">Ornament</p>
+    <p><img alt="IMG_0042.JPG"><img alt="image"><img alt="Bild 3"><img alt="my scan.png"><img alt=""></p>
+    <span class="page-normal" style="display:none">5</span>`;
+  expect(await said(htmlBookOf(text))).toBe('It costs 30. ¦ Page 5');
+});
+
+describe('languages', () => {
+  const TEXT = `<p>She said <q lang="fra">bonne nuit</q>, and <i lang="en-GB">left</i>.</p>
+    <div xml:lang="ger"><p>Erst. Dann <span lang="!?">so</span> <b lang="und">weiter</b>.</p><span class="page-normal">9</span></div>`;
+  test('each passage has its own, with its own cues, and the root does not overrule the book', async () => {
+    expect((await utterances(htmlBookOf(TEXT, 'eng-US'))).map(({ text, language }) => `${language} ${text}`)).toEqual([
+      'en-US She said',
+      'fr bonne nuit,',
+      'en-US and left.',
+      'de Erst.',
+      'de Dann so weiter.',
+      'de Seite 9',
+    ]);
+  });
+
+  test('with no voice for it, a passage stays in its sentence', async () => {
+    expect(await said(htmlBookOf(TEXT), { switchesTo: () => false })).toBe(
+      'She said bonne nuit, and left. ¦ Erst. ¦ Dann so weiter. ¦ Page 9',
+    );
+  });
+});

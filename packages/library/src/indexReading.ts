@@ -1,0 +1,118 @@
+import {
+  SPAN_KINDS,
+  spansOver,
+  spanStart,
+  type Axis,
+  type BookIndex,
+  type Clip,
+  type Mark,
+  type Search,
+  type Span,
+  type SpanKind,
+  type TextSegment,
+} from '@daisy/book';
+import { columnsOf, KEYS, POSITION, type Table } from './indexTables';
+import type { SqlValue, Store } from './store';
+
+const SPAN_AXES = {
+  bookMs: { start: 'startMs', end: 'endMs', index: 'spansByTime' },
+  bookChar: { start: 'startChar', end: 'endChar', index: 'spansByText' },
+} as const;
+
+/** Each count of digits that a span's length may have, and the length that it then stays below. */
+const SIZES = Array.from({ length: 12 }, (_, index) => `(${index + 1}, ${10 ** (index + 1)})`).join();
+
+export function readIndex(store: Store, indexId: number): BookIndex {
+  const select = (table: Table) => `SELECT ${columnsOf(table)} FROM ${table} WHERE indexId = ?1`;
+
+  function window<Row>(table: 'clips' | 'segments', at: number, limit: number): Promise<Row[]> {
+    const key = KEYS[table];
+    const start = `SELECT max(${key}) FROM ${table} WHERE indexId = ?1 AND ${key} <= ?2`;
+    return store.all<Row>(`${select(table)} AND ${key} >= (${start}) ORDER BY ${key} LIMIT ?3`, indexId, at, limit);
+  }
+
+  function nearest({ axis, side }: Omit<Search, 'at'>, tieBreak = true): string {
+    const [comparison, direction] = side === 'after' ? ['>', 'ASC'] : ['<=', 'DESC'];
+    return `AND ${axis} ${comparison} ?2 ORDER BY ${axis} ${direction}${tieBreak ? `, "order" ${direction}` : ''} LIMIT 1`;
+  }
+
+  async function spans(clauses: string, ...parameters: SqlValue[]): Promise<Span[]> {
+    const sql = `SELECT ${columnsOf('spans')} FROM ${clauses}`;
+    const rows = await store.all<Omit<Span, 'required'> & { required: number }>(sql, indexId, ...parameters);
+    return rows.map((row) => ({ ...row, required: row.required === 1 }));
+  }
+
+  /** Spans are indexed by size and then by start, so of each size only those that start within its reach are read. */
+  async function spansIn(axis: Axis, from: number, to: number): Promise<Span[]> {
+    const { start, end, index } = SPAN_AXES[axis];
+    const found = await spans(
+      `(VALUES ${SIZES}) AS size CROSS JOIN spans INDEXED BY ${index}
+       WHERE indexId = ?1 AND ${end} > ${start} AND length(${end} - ${start}) = size.column1
+         AND ${start} > ?2 - size.column2 AND ${start} < ?3 AND ${end} > ?2`,
+      from,
+      to,
+    );
+    return found.sort((a, b) => a[start] - b[start] || b[end] - a[end] || a.order - b.order);
+  }
+
+  async function noteOf({ order, noteName, startChar, endChar, endMs }: Span): Promise<Span | null> {
+    const [axis, at] = endChar > startChar ? (['bookChar', endChar] as const) : (['bookMs', endMs] as const);
+    const named = await spans(
+      `spans INDEXED BY spansByKind WHERE indexId = ?1 AND kind = 'note' AND noteName = ?2 ORDER BY "order"`,
+      noteName,
+    );
+    const follows = (span: Span) => span.kind === 'note' && spanStart(span, axis) === at;
+    const note = named.find((each) => each.order > order) ?? named.at(-1);
+    return note ?? (await spansIn(axis, at, at + 1)).find(follows) ?? null;
+  }
+
+  async function withSkippable<Row extends Clip | TextSegment>(axis: Axis, rows: Row[]): Promise<Row[]> {
+    const near = await spansIn(axis, rows[0]?.[axis] ?? 0, (rows.at(-1)?.[axis] ?? 0) + 1);
+    return rows.map((row) => {
+      const kinds = spansOver(near, axis, row[axis]).map(({ kind }) => kind);
+      const isNote = kinds.some(
+        (kind) => /note$|sidebar/i.test(kind) || (axis === 'bookMs' && kind === 'noteReference'),
+      );
+      return { ...row, skippable: isNote ? 'note' : kinds.includes('pageNumber') ? 'pageNumber' : null };
+    });
+  }
+
+  return {
+    clipsFrom: async (bookMs, limit) => withSkippable('bookMs', await window<Clip>('clips', bookMs, limit)),
+    async segmentsFrom(bookChar, limit) {
+      const rows = await window<Omit<TextSegment, 'marks'> & { marks: string | null }>('segments', bookChar, limit);
+      return withSkippable(
+        'bookChar',
+        rows.map((row) => ({ ...row, marks: row.marks === null ? null : (JSON.parse(row.marks) as Mark[]) })),
+      );
+    },
+    nearestHeading: (search, maxLevel) =>
+      store.first(`${select('headings')} AND level <= ?3 ${nearest(search)}`, indexId, search.at, maxLevel),
+    nearestPage: (search) => store.first(`${select('pages')} ${nearest(search)}`, indexId, search.at),
+    nearestParagraph: (bookChar, side) =>
+      store.first(
+        `SELECT ${POSITION.join()} FROM segments INDEXED BY paragraphs
+         WHERE indexId = ?1 AND opens = 'paragraph' ${nearest({ axis: 'bookChar', side }, false)}`,
+        indexId,
+        bookChar,
+      ),
+    spansIn,
+    noteOf,
+    async spanKinds() {
+      const rows = await store.all<{ value: SpanKind }>(
+        'SELECT value FROM json_each(?2) WHERE EXISTS (SELECT 1 FROM spans INDEXED BY spansByKind WHERE indexId = ?1 AND kind = value)',
+        indexId,
+        JSON.stringify(SPAN_KINDS),
+      );
+      return rows.map(({ value }) => value);
+    },
+    pagesByKey: (key) =>
+      store.all(
+        `SELECT ${columnsOf('pages')} FROM pages INDEXED BY pagesByKey WHERE indexId = ? AND key = ? ORDER BY "order"`,
+        indexId,
+        key,
+      ),
+    headings: () => store.all(`${select('headings')} ORDER BY "order"`, indexId),
+    pages: () => store.all(`${select('pages')} ORDER BY "order"`, indexId),
+  };
+}
