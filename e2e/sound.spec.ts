@@ -133,7 +133,7 @@ test('a DAISY text book is spoken by the real voice, and Next by sentence restar
     .toEqual([
       'Chapter 1',
       'This is phrase 1 of chapter 1, read slowly and with care.',
-      'xii',
+      'Page xii',
       'This is phrase 3 of chapter 1, read slowly and with care.',
     ]);
 });

@@ -4,9 +4,6 @@ import type { Span } from './spans';
 
 export type BookKind = 'daisyAudio' | 'daisyText' | 'daisyDual' | 'audioFile' | 'epub' | 'pdf' | 'docx' | 'txt';
 
-/** What a listener can choose not to hear. `note` covers notes, sidebars and producer's notes. */
-export type Skippable = 'pageNumber' | 'note';
-
 /** One spine item. Either length may be 0. */
 export interface Section {
   index: number;
@@ -29,7 +26,6 @@ export interface Clip extends Position {
   /** Where the clip starts in its file. */
   beginMs: number;
   durationMs: number;
-  skippable: Skippable | null;
 }
 
 /**
@@ -46,7 +42,6 @@ export interface TextSegment extends Position {
   opens: 'paragraph' | 'sentence' | 'nothing';
   /** In order, with offsets into `sentenceText`. Null for plain words in the book's language. */
   marks: Mark[] | null;
-  skippable: Skippable | null;
 }
 
 /** `order` follows the book's own table of contents, which need not be reading order. */

@@ -12,6 +12,7 @@ export * from './position';
 export * from './progress';
 export * from './reading';
 export * from './shownText';
+export * from './skipping';
 export * from './spanTrack';
 export * from './spans';
 export * from './track';

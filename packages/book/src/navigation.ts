@@ -20,7 +20,7 @@ type Items = Exclude<Stops, { kind: 'time' }>;
 /** `row`, or the nearest one past it that is not skipped. */
 async function audible(reading: Reading, row: Row | null, direction: Direction): Promise<Row | null> {
   let found = row;
-  while (found && reading.skips(found)) found = await trackOf(reading).neighbour(found, direction);
+  while (found && (await reading.skips(found))) found = await trackOf(reading).neighbour(found, direction);
   return found;
 }
 

@@ -48,7 +48,8 @@ async function joins(tracks: TextTracks, earlier: TextSegment, later: TextSegmen
 export async function passageFrom(tracks: TextTracks, first: TextSegment, isOff: IsOff): Promise<Passage> {
   const rows = [first];
   let last = first;
-  while (rows.length < MAX_ROWS) {
+  const starts = isHeard(first, await spansOfRow(tracks, first), isOff);
+  while (starts && rows.length < MAX_ROWS) {
     const more = await rowsToNextHeard(tracks, last, 1, isOff);
     const next = more.at(-1);
     if (!next || !(await joins(tracks, last, next))) break;

@@ -1,6 +1,8 @@
 import type { BookIndex } from './bookIndex';
 import type { Clip, TextSegment } from './contents';
 import type { Mode } from './position';
+import type { IsOff } from './spans';
+import type { SpanTrack } from './spanTrack';
 import type { Track } from './track';
 
 export type Direction = 1 | -1;
@@ -13,10 +15,12 @@ export interface Reading {
   index: BookIndex;
   clips: Track<Clip>;
   sentences: Track<TextSegment>;
+  spans: SpanTrack;
   mode: Mode;
   speechRate: number;
+  isOff: IsOff;
   /** Whether steps and time jumps pass over a row, as they do over a kind that the listener has switched off. */
-  skips(row: Row): boolean;
+  skips(row: Row): Promise<boolean>;
 }
 
 export function trackOf({ mode, clips, sentences }: Reading): Track<Row> {

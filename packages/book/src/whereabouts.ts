@@ -1,7 +1,10 @@
 import type { Heading, Page } from './contents';
 import { gapLeftMs, isAudioMissing, isInNotableGap } from './gaps';
+import { passageFrom } from './passage';
 import { axisOf, type Position } from './position';
 import { inOtherMode, type Reading } from './reading';
+import { shownText } from './shownText';
+import { spansAround, sparing } from './skipping';
 
 /** The most sentences shown for one stretch of narration. */
 const MAX_NARRATED = 12;
@@ -20,13 +23,21 @@ export interface Whereabouts {
 async function sentenceAt(reading: Reading, position: Position): Promise<string | null> {
   const { mode, sentences } = reading;
   if ((await gapLeftMs({ ...reading, mode: 'text' }, position)) > 0) return null;
-  const texts: string[] = [];
-  let row = await sentences.rowAt(Math.min(position.bookChar, sentences.length - 1));
-  while (row && (texts.length === 0 || row.bookMs <= position.bookMs)) {
-    texts.push(row.sentenceText);
-    row = mode === 'audio' && texts.length < MAX_NARRATED ? await sentences.neighbour(row, 1) : null;
+  const first = await sentences.rowAt(Math.min(position.bookChar, sentences.length - 1));
+  if (!first) return null;
+  if (mode === 'text') {
+    const isOff = sparing(reading.isOff, await spansAround(reading, first));
+    const { rows, spans } = await passageFrom(reading, first, isOff);
+    return shownText(rows, spans, isOff) || shownText(rows, spans);
   }
-  return texts.length > 0 ? texts.join('').trim() : null;
+  const rows = [first];
+  let last = first;
+  while (rows.length < MAX_NARRATED) {
+    const next = await sentences.neighbour(last, 1);
+    if (!next || next.bookMs > position.bookMs) break;
+    rows.push((last = next));
+  }
+  return shownText(rows, await reading.spans.over('bookChar', first.bookChar, sentences.endOf(last)));
 }
 
 export async function locate(reading: Reading, position: Position): Promise<Whereabouts> {

@@ -15,6 +15,7 @@ import {
   percentAt,
   previousStop,
   sentenceTrack,
+  SpanTrack,
   UNITS,
   unitsFor,
 } from '../src';
@@ -40,7 +41,20 @@ async function read(mode, { files = filesOf(planOf([PHRASES])), notes = true, sp
   const [clips, sentences] = [clipTrack(book, index), sentenceTrack(book, index)];
   const skips = (row) => !notes && row.bookMs === 30_000;
   const at = async (seconds) => movedTo(await clips.rowAt(1000 * seconds), { bookMs: 1000 * seconds });
-  return { book, at, reading: { index, clips, sentences, mode, speechRate, skips } };
+  return {
+    book,
+    at,
+    reading: {
+      index,
+      clips,
+      sentences,
+      spans: new SpanTrack(index.spansIn),
+      mode,
+      speechRate,
+      isOff: () => false,
+      skips,
+    },
+  };
 }
 
 const secondsOf = (stop) => (stop?.bookMs === undefined ? stop : stop.bookMs / 1000);

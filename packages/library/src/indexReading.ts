@@ -1,10 +1,8 @@
 import {
   SPAN_KINDS,
-  spansOver,
   spanStart,
   type Axis,
   type BookIndex,
-  type Clip,
   type Mark,
   type Search,
   type Span,
@@ -66,25 +64,11 @@ export function readIndex(store: Store, indexId: number): BookIndex {
     return note ?? (await spansIn(axis, at, at + 1)).find(follows) ?? null;
   }
 
-  async function withSkippable<Row extends Clip | TextSegment>(axis: Axis, rows: Row[]): Promise<Row[]> {
-    const near = await spansIn(axis, rows[0]?.[axis] ?? 0, (rows.at(-1)?.[axis] ?? 0) + 1);
-    return rows.map((row) => {
-      const kinds = spansOver(near, axis, row[axis]).map(({ kind }) => kind);
-      const isNote = kinds.some(
-        (kind) => /note$|sidebar/i.test(kind) || (axis === 'bookMs' && kind === 'noteReference'),
-      );
-      return { ...row, skippable: isNote ? 'note' : kinds.includes('pageNumber') ? 'pageNumber' : null };
-    });
-  }
-
   return {
-    clipsFrom: async (bookMs, limit) => withSkippable('bookMs', await window<Clip>('clips', bookMs, limit)),
+    clipsFrom: (bookMs, limit) => window('clips', bookMs, limit),
     async segmentsFrom(bookChar, limit) {
       const rows = await window<Omit<TextSegment, 'marks'> & { marks: string | null }>('segments', bookChar, limit);
-      return withSkippable(
-        'bookChar',
-        rows.map((row) => ({ ...row, marks: row.marks === null ? null : (JSON.parse(row.marks) as Mark[]) })),
-      );
+      return rows.map((row) => ({ ...row, marks: row.marks === null ? null : (JSON.parse(row.marks) as Mark[]) }));
     },
     nearestHeading: (search, maxLevel) =>
       store.first(`${select('headings')} AND level <= ?3 ${nearest(search)}`, indexId, search.at, maxLevel),

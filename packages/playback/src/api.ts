@@ -1,4 +1,14 @@
-import type { Book, Direction, Heading, Mode, NavigationUnit, OpenBook, Position, Whereabouts } from '@daisy/book';
+import type {
+  Book,
+  Direction,
+  Heading,
+  Mode,
+  NavigationUnit,
+  OpenBook,
+  Position,
+  ReadingSwitches,
+  Whereabouts,
+} from '@daisy/book';
 
 export interface Voice {
   id: string;
@@ -11,14 +21,12 @@ export interface Voice {
   isSystem?: boolean;
 }
 
-export interface PlayerOptions {
+export interface PlayerOptions extends ReadingSwitches {
   /** 0.75 to 3. */
   audioSpeed: number;
   /** 0.5 to 2. */
   speechRate: number;
   sentencePauseMs: number;
-  readPageNumbers: boolean;
-  readNotes: boolean;
   bookVoiceId: string | null;
   defaultVoiceId: string | null;
   autoVoiceByLanguage: boolean;

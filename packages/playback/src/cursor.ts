@@ -1,27 +1,42 @@
-import { isInNotableGap, otherModeAfter, positionOf, trackOf, type Position, type Row } from '@daisy/book';
+import {
+  isInNotableGap,
+  otherModeAfter,
+  positionOf,
+  spansAround,
+  sparing,
+  trackOf,
+  type IsOff,
+  type Position,
+  type Reading,
+  type Row,
+  type Span,
+} from '@daisy/book';
 import type { Run } from './run';
 
-/** Whether a sentence is only punctuation, such as `* * *`. Some engines never answer when there is nothing to say. */
-export function isUnspeakable(row: Row): boolean {
-  return 'sentenceText' in row && !/[\p{L}\p{N}\p{S}]/u.test(row.sentenceText);
-}
-
 export interface Cue<Item> {
-  row: Item;
-  /** Where its playing starts: at the row, or inside the first one. */
+  item: Item;
+  /** Where its playing starts: at its row, or inside the first one. */
   position: Position;
   /** The start of a part before it that only the other mode has. */
   gap: Position | null;
 }
 
-/** Gives the rows to play, in order. The item that playing starts in is played even if its kind is switched off. */
-export class Cursor<Item extends Row> {
-  private last: Item | null = null;
-  private inFirstItem = true;
+/** What is to be played from a row on, and the last row that it takes in. A null item is passed over. */
+export type ItemAt<From, Item> = (
+  reading: Reading,
+  row: From,
+  isOff: IsOff,
+) => Promise<{ item: Item | null; last: From }>;
+
+/** Gives what is to be played, in order. The spans that playing starts in are played even if they are switched off. */
+export class Cursor<From extends Row, Item> {
+  private last: From | null = null;
+  private spared: Span[] | null = null;
 
   constructor(
     private readonly run: Run,
     private readonly from: Position,
+    private readonly itemAt: ItemAt<From, Item>,
   ) {}
 
   /** Null at the end of the book. */
@@ -31,17 +46,17 @@ export class Cursor<Item extends Row> {
       const { reading } = this.run.playhead;
       const track = trackOf(reading);
       const { last, from } = this;
-      const row = (await (last ? track.neighbour(last, 1) : track.rowAt(from[track.axis]))) as Item | null;
+      const row = (await (last ? track.neighbour(last, 1) : track.rowAt(from[track.axis]))) as From | null;
       if (!row) return null;
-      this.last = row;
 
       const startsSection = row.sectionIndex > (last ?? from).sectionIndex;
       const between = startsSection && (last ? await otherModeAfter(reading, last) : from);
       if (between && (await isInNotableGap(reading, between))) gap ??= between;
 
-      this.inFirstItem &&= !last || last.skippable === row.skippable;
-      if (isUnspeakable(row) || (!this.inFirstItem && this.run.playhead.isSwitchedOff(row))) continue;
-      return { row, position: last || startsSection ? positionOf(row) : from, gap };
+      this.spared ??= await spansAround(reading, row);
+      const { item, last: taken } = await this.itemAt(reading, row, sparing(reading.isOff, this.spared));
+      this.last = taken;
+      if (item !== null) return { item, position: last || startsSection ? positionOf(row) : from, gap };
     }
   }
 }

@@ -1,4 +1,4 @@
-import { movedTo, type Clip, type Position } from '@daisy/book';
+import { isSwitchedOff, movedTo, type Clip, type Position } from '@daisy/book';
 import { Cursor, type Cue } from './cursor';
 import { Holes, type HoleCause } from './holes';
 import type { AudioEvent } from './ports';
@@ -38,7 +38,10 @@ export class Narrator implements Output {
   }
 
   async play(from: Position): Promise<Ending> {
-    const cursor = new Cursor<Clip>(this.run, from);
+    const cursor = new Cursor<Clip, Clip>(this.run, from, async (reading, clip, isOff) => ({
+      item: (await isSwitchedOff(reading, clip, isOff)) ? null : clip,
+      last: clip,
+    }));
     for (let cue = await cursor.next(); cue; cue = await cursor.next()) {
       if (cue.gap) this.holes.note('audio-missing', cue.gap);
       await this.playClip(cue);
@@ -66,7 +69,7 @@ export class Narrator implements Output {
     if (bookMs > position.bookMs) this.run.playhead.advance((this.sounding.position = movedTo(position, { bookMs })));
   }
 
-  private async playClip({ row, position }: Cue<Clip>): Promise<void> {
+  private async playClip({ item: row, position }: Cue<Clip>): Promise<void> {
     const { previous, run } = this;
     this.previous = null;
     const touches = previous?.file === row.file && Math.abs(row.beginMs - fileEndOf(previous)) <= TOUCH_MS;

@@ -1,7 +1,13 @@
 import {
   clipTrack,
+  isHeard,
+  isRestOfSentence,
+  isSwitchedOff,
   locate,
+  offBy,
   sentenceTrack,
+  spansOfRow,
+  SpanTrack,
   type OpenBook,
   type Position,
   type Reading,
@@ -10,7 +16,6 @@ import {
 } from '@daisy/book';
 import { reporting } from '@daisy/support';
 import type { PlayerOptions, PlayerState } from './api';
-import { isUnspeakable } from './cursor';
 import type { Jump } from './moves';
 
 /** A length this near to the stored one is not worth correcting. */
@@ -19,7 +24,7 @@ const LENGTH_TOLERANCE_MS = 200;
 /** The open book and the listener's place in it, with the names that the place goes by. */
 export class Playhead {
   private current: PlayerState;
-  private tracks: Pick<Reading, 'clips' | 'sentences'>;
+  private tracks: Pick<Reading, 'clips' | 'sentences' | 'spans'>;
   private chosen: { position: Position; names: Jump['names'] } | null = null;
   private lookUps = 0;
 
@@ -31,7 +36,11 @@ export class Playhead {
     const { book, index, place } = opened;
     const names = { heading: null, page: null, sentence: null, missing: false };
     this.current = { ...names, book, mode: place.mode, position: place.position, playing: false, sleepTimer: null };
-    this.tracks = { clips: clipTrack(book, index), sentences: sentenceTrack(book, index) };
+    this.tracks = {
+      clips: clipTrack(book, index),
+      sentences: sentenceTrack(book, index),
+      spans: new SpanTrack(index.spansIn),
+    };
   }
 
   get state(): PlayerState {
@@ -40,13 +49,17 @@ export class Playhead {
 
   get reading(): Reading {
     const { mode, playing } = this.current;
-    // A playing book would leave a sentence of punctuation at once. A paused one can show it.
-    const skips = (row: Row) => this.isSwitchedOff(row) || (playing && isUnspeakable(row));
-    return { ...this.tracks, index: this.opened.index, mode, speechRate: this.options.speechRate, skips };
-  }
-
-  isSwitchedOff({ skippable }: Row): boolean {
-    return skippable !== null && !(skippable === 'note' ? this.options.readNotes : this.options.readPageNumbers);
+    const { speechRate } = this.options;
+    const isOff = offBy(this.options);
+    async function skips(row: Row): Promise<boolean> {
+      if (await isSwitchedOff(reading, row)) return true;
+      if (!('sentenceText' in row)) return false;
+      // A playing book would leave a sentence of punctuation at once. A paused one can show it.
+      if (playing && !isHeard(row, await spansOfRow(reading, row), isOff)) return true;
+      return isRestOfSentence(reading, row, isOff);
+    }
+    const reading = { ...this.tracks, index: this.opened.index, mode, speechRate, isOff, skips };
+    return reading;
   }
 
   change(changes: Partial<PlayerState>): void {

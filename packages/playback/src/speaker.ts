@@ -1,10 +1,11 @@
-import { charsIn, type Position, type TextSegment } from '@daisy/book';
+import { charsIn, passageFrom, utterancesOf, type Position, type TextSegment, type Utterance } from '@daisy/book';
 import type { Voice } from './api';
-import { Cursor, type Cue } from './cursor';
+import { Cursor, type ItemAt } from './cursor';
 import { SILENCE } from './ports';
 import type { Ending, Output, Run } from './run';
 import { Speaking } from './speaking';
 import type { VoiceList } from './voiceList';
+import type { VoiceChoice } from './voices';
 
 /** An engine gets this long to start an utterance, and this long plus the slowest reading of its text to finish. */
 const PATIENCE_MS = 10_000;
@@ -19,12 +20,14 @@ const FADE_PIECE_MS = 600;
 /** A voice that does not know a script ends each sentence at once, and would race to the end of the book. */
 const RUSH = { withinMs: 100, chars: 20, sentences: 5 };
 
-const textOf = ({ row }: Cue<TextSegment>) => row.sentenceText.trim();
+const lengthOf = (utterances: Utterance[]) => utterances.reduce((sum, { text }) => sum + text.length, 0);
 
 /** Speaks a book's sentences. Silence plays beside it, for its ticks and for the phone's handling of calls. */
 export class Speaker implements Output {
-  private voice: Voice | null = null;
-  /** The next sentence. It waits in the engine's own queue, so that no silence comes before it. */
+  private choice: VoiceChoice | null = null;
+  /** The languages whose voices have failed. The book's voice reads them for the rest of the run. */
+  private readonly failed = new Set<string | null>();
+  /** The next utterance. It waits in the engine's own queue, so that no silence comes before it. */
   private queued: Speaking | null = null;
   private sentenceStartedAt: number | null = null;
   private hasSpoken = false;
@@ -50,7 +53,7 @@ export class Speaker implements Output {
     await this.prepare();
     run.ports.audio.play();
 
-    const cursor = new Cursor<TextSegment>(run, from);
+    const cursor = new Cursor(run, from, this.sentenceAt);
     let rushed: Position[] = [];
     for (let cue = await cursor.next(), next; cue; cue = next) {
       next = await cursor.next();
@@ -61,10 +64,10 @@ export class Speaker implements Output {
       run.playhead.enter(cue.position);
 
       const askedAt = run.ports.clock.now();
-      const spoken = await this.speak(textOf(cue), next && textOf(next));
+      const spoken = await this.speakSentence(cue.item, next?.item[0]);
       const doneAt = run.ports.clock.now();
       if (doneAt - askedAt >= RUSH.withinMs) rushed = [];
-      else if (textOf(cue).length >= RUSH.chars) rushed.push(cue.position);
+      else if (lengthOf(cue.item) >= RUSH.chars) rushed.push(cue.position);
       if (!spoken || rushed.length >= RUSH.sentences)
         return { to: rushed[0] ?? cue.position, notice: { type: 'speech-failed' } };
       await run.until(() => Math.abs(run.ports.clock.now() - doneAt) >= run.playhead.options.sentencePauseMs);
@@ -86,21 +89,42 @@ export class Speaker implements Output {
     const choice = await this.voices.choose(state.book.language, options);
     const { host } = this.run;
     if (choice && this.voices.noteGone(choice.gone)) host.tell({ type: 'voice-gone' });
-    this.voice = choice?.voice ?? null;
+    this.choice = choice;
     return choice !== null;
   }
 
-  /** Speaks one sentence to its end, however often it is stopped. Gives false if the engine fails at it twice. */
-  private async speak(sentence: string, following: string | null): Promise<boolean> {
-    const { run } = this;
+  private readonly sentenceAt: ItemAt<TextSegment, Utterance[]> = async (reading, row, isOff) => {
+    const { rows, spans } = await passageFrom(reading, row, isOff);
+    const { language } = this.run.playhead.state.book;
+    const switchesTo = (other: string) => this.ownVoiceOf(other) !== undefined;
+    const utterances = utterancesOf(rows, spans, { language, isOff, switchesTo });
+    return { item: utterances.length > 0 ? utterances : null, last: rows.at(-1) ?? row };
+  };
+
+  private ownVoiceOf(language: string | null): Voice | undefined {
+    return this.failed.has(language) ? undefined : this.choice?.forPassage(language);
+  }
+
+  /** `following` is the start of the next sentence. Gives false if the engine fails. */
+  private async speakSentence(utterances: Utterance[], following: Utterance | undefined): Promise<boolean> {
     this.sentenceStartedAt = null;
-    for (let rest = sentence, failures = 0; rest !== '';) {
+    for (const [index, utterance] of utterances.entries()) {
+      const next = utterances[index + 1] ?? (this.run.playhead.options.sentencePauseMs === 0 ? following : undefined);
+      if (!(await this.speak(utterance, next))) return false;
+    }
+    return true;
+  }
+
+  /** Speaks one utterance to its end, however often it is stopped. Gives false if the engine fails at it twice. */
+  private async speak({ text, language }: Utterance, next: Utterance | undefined): Promise<boolean> {
+    const { run } = this;
+    for (let rest = text, failures = 0; rest !== '';) {
       const { volume } = run.host.sleep;
-      const { options } = run.playhead;
-      const current = this.queued ?? this.enqueue(volume < 1 ? firstWords(rest, options.speechRate) : rest);
+      const piece = volume < 1 ? firstWords(rest, run.playhead.options.speechRate) : rest;
+      const current = this.queued ?? this.enqueue({ text: piece, language });
       this.queued = null;
 
-      const outcome = await this.outcomeOf(current, options.sentencePauseMs === 0 && volume === 1 ? following : null);
+      const outcome = await this.outcomeOf(current, volume === 1 ? next : undefined);
       if (outcome === 'done') {
         rest = rest.slice(current.utterance.text.length).trim();
         continue;
@@ -116,20 +140,22 @@ export class Speaker implements Output {
         this.sharesEngine = true;
         continue;
       }
+      if (language !== run.playhead.state.book.language) this.failed.add(language);
       this.voices.forget();
       if (++failures > 1 || !(await this.chooseVoice())) return false;
     }
     return true;
   }
 
-  private enqueue(text: string): Speaking {
+  private enqueue({ text, language }: Utterance): Speaking {
     const { volume } = this.run.host.sleep;
     this.hasSpoken = true;
-    return new Speaking(this.run, { text, voice: this.voice, rate: this.run.playhead.options.speechRate, volume });
+    const voice = this.ownVoiceOf(language) ?? this.choice?.voice ?? null;
+    return new Speaking(this.run, { text, voice, rate: this.run.playhead.options.speechRate, volume });
   }
 
   /** Queues `following` once the utterance has started. Sooner, the work would delay that start in a browser. */
-  private outcomeOf(speaking: Speaking, following: string | null): Promise<'done' | 'stopped' | 'failed' | 'fading'> {
+  private outcomeOf(speaking: Speaking, following: Utterance | undefined): Promise<'done' | 'stopped' | 'failed' | 'fading'> {
     const { run } = this;
     const { text, rate, volume } = speaking.utterance;
     const startBy = run.ports.clock.now() + (this.sharesEngine ? SHARED_PATIENCE_MS : PATIENCE_MS);
@@ -137,7 +163,7 @@ export class Speaker implements Output {
       const { startedAt, end } = speaking;
       this.sentenceStartedAt ??= startedAt;
       if (end) return end;
-      if (startedAt !== null && following !== null) this.queued ??= this.enqueue(following);
+      if (startedAt !== null && following) this.queued ??= this.enqueue(following);
       // The engine has gone on to the next without a word about this one.
       if (this.queued?.startedAt) return 'done';
       if (volume === 1 && run.host.sleep.volume < 1) return 'fading';

@@ -1,16 +1,14 @@
+import { languageTag, primaryLanguage } from '@daisy/book';
 import type { PlayerOptions, Voice } from './api';
-
-const ALIASES: Record<string, string> = { nb: 'no', nn: 'no', iw: 'he', in: 'id', cmn: 'zh' };
 
 /** 2 for the same tag, 1 for the same language in another region, and else 0. */
 function matcher(language: string | null): (voice: Voice) => number {
-  const tagOf = (tag: string) => tag.toLowerCase().replaceAll('_', '-');
-  const primaryOf = (tag: string) => tag.replace(/^([a-z]+).*/, (_, code: string) => ALIASES[code] ?? code);
-  const wanted = tagOf(language ?? '');
-  const scoreOf = (tag: string) => (!wanted ? 0 : tag === wanted ? 2 : Number(primaryOf(tag) === primaryOf(wanted)));
+  const tagOf = (tag: string | null) => languageTag(tag ?? '')?.toLowerCase();
+  const [wanted, primary] = [tagOf(language), primaryLanguage(language)];
+  const scoreOf = (tag: string) => (!wanted || primaryLanguage(tag) !== primary ? 0 : tagOf(tag) === wanted ? 2 : 1);
   const scores = new Map<string, number>();
   return (voice) => {
-    const score = scores.get(voice.language) ?? scoreOf(tagOf(voice.language));
+    const score = scores.get(voice.language) ?? scoreOf(voice.language);
     scores.set(voice.language, score);
     return score;
   };
@@ -27,6 +25,8 @@ export interface VoiceChoice {
   voice: Voice | null;
   /** The ids of chosen voices that would have been used, had they still been installed. */
   gone: string[];
+  /** The voice for a passage in a language, where voices are switched and one is installed. */
+  forPassage(language: string | null): Voice | undefined;
 }
 
 /** The book's voice, then one of its language, then the default. Null when nothing can speak on the device alone. */
@@ -38,16 +38,22 @@ export function chooseVoice(voices: Voice[], language: string | null, options: P
     return voice;
   };
   const bookVoice = chosen(options.bookVoiceId);
-  if (bookVoice) return { voice: bookVoice, gone };
+  if (bookVoice) return { voice: bookVoice, gone, forPassage: () => undefined };
 
   const defaultVoice = chosen(options.defaultVoiceId);
   const local = voices.filter(({ needsNetwork }) => !needsNetwork);
-  const match = matcher(options.autoVoiceByLanguage ? language : null);
-  // Of the voices that speak the book's language, the listener's own come first: in this app, then in the system.
-  const automatic =
-    [defaultVoice, local.find(({ isSystem }) => isSystem)].find((voice) => voice && match(voice) > 0) ??
-    local.find((voice) => match(voice) === 2) ??
-    local.find((voice) => match(voice) === 1);
-  const voice = automatic ?? defaultVoice ?? null;
-  return voice || local.length > 0 ? { voice, gone } : null;
+  const found = new Map<string | null, Voice | undefined>();
+  function forPassage(tag: string | null): Voice | undefined {
+    if (!options.autoVoiceByLanguage || found.has(tag)) return found.get(tag);
+    const match = matcher(tag);
+    // Of the voices that speak a language, the listener's own come first: in this app, then in the system.
+    const voice =
+      [defaultVoice, local.find(({ isSystem }) => isSystem)].find((each) => each && match(each) > 0) ??
+      local.find((each) => match(each) === 2) ??
+      local.find((each) => match(each) === 1);
+    found.set(tag, voice);
+    return voice;
+  }
+  const voice = forPassage(language) ?? defaultVoice ?? null;
+  return voice || local.length > 0 ? { voice, gone, forPassage } : null;
 }

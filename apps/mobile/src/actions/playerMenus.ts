@@ -8,6 +8,7 @@ import { announce, attempt } from '@/stores/announcer';
 import { showDialog, type MenuItem } from '@/stores/dialogs';
 import { getPlayer } from '@/stores/engine';
 import { currentOptions } from '@/stores/player';
+import { showReadingOptions } from './readingOptions';
 
 export function sayWhereAmI(): void {
   const now = getPlayer().getState();
@@ -99,6 +100,9 @@ export function showMoreMenu({ book, mode }: PlayerState): void {
         navigate('Voices', { scope: 'book' }),
       ),
     book.hasText && book.hasAudio && modeSwitch(mode),
+    item(t('settings.readingOptions'), t('settings.readingOptionsHint'), 'options', () =>
+      attempt(showReadingOptions()),
+    ),
     item(t('library.detailsTitle'), t('player.menu.detailsHint'), 'information-circle', () =>
       navigate('BookDetails', { bookId }),
     ),

@@ -1,7 +1,9 @@
+import { SPAN_KINDS, switchesFor } from '@daisy/book';
 import { speedSteps } from '@daisy/playback';
 import { useTranslation } from 'react-i18next';
 import { choiceProps } from '@/components/choice';
 import { Group } from '@/components/Group';
+import { ReadingSwitchRow } from '@/components/ReadingSwitchRow';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Scroller } from '@/components/Scroller';
@@ -20,16 +22,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const settings = useSettings();
   const { value: voices } = useLoaded(loadVoices);
-
-  const switchRow = (key: KeysOf<boolean>, icon: IconName) => (
-    <Row
-      icon={icon}
-      label={t(`settings.${key}`)}
-      hint={t('common.switchHint')}
-      checked={settings[key]}
-      onPress={() => changeSettings({ [key]: !settings[key] })}
-    />
-  );
 
   const choiceRow = (
     key: Exclude<KeysOf<number>, 'previousSpeed'>,
@@ -74,7 +66,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             hint={t('settings.defaultVoiceHint')}
             onPress={() => navigation.navigate('Voices', { scope: 'default' })}
           />
-          {switchRow('autoVoiceByLanguage', 'language')}
+          <Row
+            icon="language"
+            label={t('settings.autoVoiceByLanguage')}
+            hint={t('common.switchHint')}
+            checked={settings.autoVoiceByLanguage}
+            onPress={() => changeSettings({ autoVoiceByLanguage: !settings.autoVoiceByLanguage })}
+          />
           {choiceRow('sentencePauseMs', 'pause', SENTENCE_PAUSES_MS, describePause)}
           {choiceRow('speechRate', 'speedometer', speedSteps('text'), describeSpeed)}
         </Group>
@@ -83,8 +81,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           {choiceRow('defaultAudioSpeed', 'headset', speedSteps('audio'), describeSpeed)}
         </Group>
         <Group title={t('settings.reading')}>
-          {switchRow('readPageNumbers', 'document')}
-          {switchRow('readNotes', 'reader')}
+          {switchesFor(SPAN_KINDS).map((name) => (
+            <ReadingSwitchRow key={name} name={name} />
+          ))}
         </Group>
         <Group title={t('settings.borrowing')}>
           <Row

@@ -1,3 +1,4 @@
+import type { ReadingSwitch } from '@daisy/book';
 import type { IconName } from '@/utils/theme';
 import { noteSceneChange } from './announcer';
 import { create } from './create';
@@ -30,14 +31,19 @@ export interface Prompt extends Frame {
   onSubmit(text: string): Promise<{ refused: string } | { done: string | null }>;
 }
 
-export type Dialog = (Menu | Prompt) & { id: number };
+/** It stays open while its switches are turned, and each takes effect at once. */
+export interface Switchboard extends Frame {
+  switches: ReadingSwitch[];
+}
+
+export type Dialog = (Menu | Prompt | Switchboard) & { id: number };
 
 /** The first is shown, and the others wait their turn. */
 export const useDialogs = create<{ queue: Dialog[] }>(() => ({ queue: [] }));
 
 let count = 0;
 
-export function showDialog(dialog: Menu | Prompt): void {
+export function showDialog(dialog: Menu | Prompt | Switchboard): void {
   count += 1;
   useDialogs.setState(({ queue }) => ({ queue: [...queue, { ...dialog, id: count }] }));
 }

@@ -5,6 +5,7 @@ import {
   type BookSettings,
   type Heading,
   type NavigationUnit,
+  type SpanKind,
 } from '@daisy/book';
 import type { PlayerOptions, PlayerState } from '@daisy/playback';
 import { attempt } from './announcer';
@@ -38,7 +39,8 @@ export function selectUnit(live: Live): NavigationUnit {
 }
 
 export function optionsFor(app: AppSettings, book: BookSettings): PlayerOptions {
-  const { speechRate, sentencePauseMs, readPageNumbers, readNotes, defaultVoiceId, autoVoiceByLanguage } = app;
+  const { speechRate, sentencePauseMs, defaultVoiceId, autoVoiceByLanguage } = app;
+  const { readPageNumbers, readNotes, readSidebars, readProducerNotes, readImages } = app;
   return {
     audioSpeed: book.heldSpeed ?? book.audioSpeed ?? app.defaultAudioSpeed,
     bookVoiceId: book.voiceId,
@@ -46,6 +48,9 @@ export function optionsFor(app: AppSettings, book: BookSettings): PlayerOptions 
     sentencePauseMs,
     readPageNumbers,
     readNotes,
+    readSidebars,
+    readProducerNotes,
+    readImages,
     defaultVoiceId,
     autoVoiceByLanguage,
   };
@@ -88,4 +93,9 @@ export function withPlayerState(command: (now: PlayerState) => void): () => void
 export async function loadHeadings(): Promise<Heading[]> {
   const { now, opened } = usePlayer.getState();
   return (now && opened[now.book.id]?.index.headings()) ?? [];
+}
+
+export async function loadSpanKinds(): Promise<SpanKind[]> {
+  const { now, opened } = usePlayer.getState();
+  return (now && opened[now.book.id]?.index.spanKinds()) ?? [];
 }

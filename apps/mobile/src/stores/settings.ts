@@ -24,6 +24,9 @@ const schema = z.object({
   previousSpeed: z.catch(between({ min: SPEED_LIMITS.text.min, max: SPEED_LIMITS.audio.max }), 1),
   readPageNumbers: z.catch(z.boolean(), true),
   readNotes: z.catch(z.boolean(), true),
+  readSidebars: z.catch(z.boolean(), true),
+  readProducerNotes: z.catch(z.boolean(), true),
+  readImages: z.catch(z.boolean(), true),
   libraryView: z.catch(z.enum(['local', 'online']), 'local'),
   activeServiceId: optionalId,
 });
@@ -32,13 +35,19 @@ export type AppSettings = z.infer<typeof schema>;
 
 const DEFAULTS = schema.parse({});
 
+/** In version 1, `readNotes` also stood for sidebars, producer's notes and the descriptions of figures. */
+function withSwitchForEachKind(stored: unknown): AppSettings {
+  const settings = z.catch(schema, DEFAULTS).parse(stored);
+  const { readNotes } = settings;
+  return { ...settings, readSidebars: readNotes, readProducerNotes: readNotes, readImages: readNotes };
+}
+
 export const useSettings = create<AppSettings>()(
   persist(() => DEFAULTS, {
     name: 'settings',
-    version: 1,
+    version: 2,
     storage: preferences(() => announce(t('settings.notSaved'))),
-    // Settings from another version are read field by field like any others.
-    migrate: (stored) => stored,
+    migrate: (stored, version) => (version < 2 ? withSwitchForEachKind(stored) : stored),
     merge: (stored) => z.catch(schema, DEFAULTS).parse(stored),
     skipHydration: true,
   }),

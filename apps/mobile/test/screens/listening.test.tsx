@@ -103,7 +103,9 @@ test('a screen-reader user does the core job and visits every screen, and every 
   await doubleTap('German');
   await hears('Voice: German');
   await doubleTap('More', 'Switch to Text mode', 'Play');
-  await eventually(() => expect(phone.speech.asked[0]).toMatchObject({ text: '5', options: { voice: 'de-local' } }));
+  await eventually(() =>
+    expect(phone.speech.asked[0]).toMatchObject({ text: 'Page 5', options: { voice: 'de-local' } }),
+  );
   await escapeFrom('Pause');
   await visit(`Open book: ${TITLE}`);
 

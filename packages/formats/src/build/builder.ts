@@ -74,7 +74,6 @@ export class BookBuilder {
       file,
       beginMs,
       durationMs,
-      skippable: null,
     });
     this.sectionMs += durationMs;
     if (holders.length > 0) for (const holder of holders) this.spans.coverAudio(holder, bookMs, bookMs + durationMs);
@@ -165,7 +164,6 @@ export class BookBuilder {
         audioClipRef: point && point.firstClip < this.clips.length ? point.firstClip : null,
         opens,
         marks,
-        skippable: null,
       });
     };
   }

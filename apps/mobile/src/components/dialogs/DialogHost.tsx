@@ -8,7 +8,9 @@ import { gestureProps } from '@/services/accessibility/screenReader';
 import { closeDialog, useDialogs, type Dialog } from '@/stores/dialogs';
 import { COLUMN, RADIUS, SPACE } from '@/utils/theme';
 import { Button } from '../Button';
+import { Group } from '../Group';
 import { Heading } from '../Heading';
+import { ReadingSwitchRow } from '../ReadingSwitchRow';
 import { MenuBody } from './MenuBody';
 import { PromptBody } from './PromptBody';
 
@@ -44,18 +46,27 @@ function Sheet({ dialog }: { dialog: Dialog }) {
   const { t } = useTranslation();
   const styles = useStyles();
   // A prompt's field takes the focus itself, along with the keyboard.
-  const scope = useFocusScope('items' in dialog);
+  const scope = useFocusScope(!('field' in dialog));
+  const exit = 'switches' in dialog ? 'done' : 'cancel';
   const close = () => closeDialog(dialog.id);
   return (
     <FocusScopeContext value={scope}>
       <View style={styles.sheet} {...gestureProps({ onToggle: togglePlaying, onEscape: () => cancel(dialog) })}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
           <Heading title={dialog.title} message={dialog.message} autoFocus={dialog.message !== undefined} />
-          {'items' in dialog ? <MenuBody menu={dialog} close={close} /> : <PromptBody prompt={dialog} close={close} />}
+          {'items' in dialog && <MenuBody menu={dialog} close={close} />}
+          {'field' in dialog && <PromptBody prompt={dialog} close={close} />}
+          {'switches' in dialog && (
+            <Group>
+              {dialog.switches.map((name, index) => (
+                <ReadingSwitchRow key={name} name={name} autoFocus={index === 0} />
+              ))}
+            </Group>
+          )}
         </ScrollView>
         <Button
-          label={t('common.cancel')}
-          hint={t('common.cancelHint')}
+          label={t(`common.${exit}`)}
+          hint={t(`common.${exit}Hint`)}
           onPress={() => cancel(dialog)}
           style={styles.cancel}
         />

@@ -2,6 +2,8 @@ export const common = {
   appName: 'Daisy Player',
   cancel: 'Cancel',
   cancelHint: 'Closes this without a change',
+  done: 'Done',
+  doneHint: 'Closes this',
   chooseHint: 'Chooses this',
   openChoicesHint: 'Opens the choices',
   switchHint: 'Turns this on or off',
