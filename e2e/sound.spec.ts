@@ -138,6 +138,30 @@ test('a DAISY text book is spoken by the real voice, and Next by sentence restar
     ]);
 });
 
+test('English, French and German passages get three voices, and Reading options turns a sidebar off', async ({
+  app,
+}) => {
+  await app.importAndOpen('mixed.zip', 'Book');
+  await app.press('More', 'Reading options');
+  await expect(app.page.getByRole('switch')).toHaveCount(1);
+  await app.expectAccessible();
+  await app.page.getByRole('switch', { name: 'Read sidebars' }).click();
+  await app.press('Done', 'Play');
+  await expect
+    .poll(async () => (await app.spoken()).map(({ text, voice }) => `${/^\w+/.exec(voice)}: ${text}`), {
+      timeout: 30_000,
+    })
+    .toEqual([
+      'English: One',
+      'English: She said',
+      'French: bonne nuit',
+      'English: twice.',
+      'German: Guten Morgen.',
+      'English: Take 10 superscript 3 units.',
+    ]);
+  await expect(app.page.getByText('Take 10³ units.')).toBeVisible();
+});
+
 test('check 9: a voice chosen for one book is not used for another', async ({ app }) => {
   await app.importBooks('text.zip', 'text2.zip');
   await app.open('Words');

@@ -5,6 +5,7 @@ import { writeDaisy202 } from '../../tools/daisy/daisy202';
 import { writeDaisy3 } from '../../tools/daisy/daisy3';
 import { zipFiles } from '../../tools/daisy/zip';
 import { epubFiles } from '../../tools/documents';
+import { dtbookOf } from '../../tools/testing/markup';
 
 // The narration is one rising tone over three files, so its pitch names the moment.
 const START_HZ = 400;
@@ -80,6 +81,8 @@ export async function writeBooks() {
     'text.zip': writeDaisy3(plan('Words', true, silent(chapters(3)))),
     'text2.zip': writeDaisy202(plan('More words', true, silent(chapters(1)))),
     'contents.zip': writeDaisy202(plan('Many headings', true, [contents])),
+    'mixed.zip': dtbookOf(`<p>She said <q xml:lang="fre">bonne nuit</q> twice.</p><sidebar><p>Boxed.</p></sidebar>
+      <p xml:lang="de">Guten Morgen.</p><p>Take 10<sup>3</sup> units.</p>`),
     'story.epub': epubFiles('A story', [
       ['The first sentence is here. The second one follows it. The third one ends it.'],
     ]),

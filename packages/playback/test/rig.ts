@@ -27,6 +27,7 @@ export async function rig(...contents) {
     now: 1e6,
     calls: [],
     queue: [],
+    voices: [{ id: 'en', name: 'English', language: 'en', needsNetwork: false }],
     emit: () => {},
     cue: async () => ({ status: 'ready', durationMs: 0 }),
   };
@@ -42,8 +43,8 @@ export async function rig(...contents) {
       cue: noted('cue', (...args) => device.cue(...args)),
     },
     speech: {
-      voices: async () => [{ id: 'en', name: 'English', language: 'en', needsNetwork: false }],
-      speak: noted('speak', ({ text }, report) => device.queue.push({ text, report })),
+      voices: async () => device.voices,
+      speak: noted('speak', ({ text, voice }, report) => device.queue.push({ text, voice, report })),
       stop: noted('stop', () => (device.queue = [])),
     },
     clock: { now: () => device.now, remind() {} },

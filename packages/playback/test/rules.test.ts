@@ -14,6 +14,7 @@ test.each([
   ["the book's own", 'en', { bookVoiceId: 'german', defaultVoiceId: 'american' }, 'german'],
   ['a network voice that was chosen', 'en', { bookVoiceId: 'cloud' }, 'cloud'],
   ['a local one of the same region', 'EN-gb', { defaultVoiceId: 'german' }, 'british'],
+  ['one of a language with a three-letter code', 'ger', {}, 'german'],
   ['one of the language under another code', 'no', {}, 'norse'],
   ['the default, if it speaks the language', 'en-GB', { defaultVoiceId: 'american' }, 'american'],
   [

@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, jest } from '@jest/globals';
@@ -129,6 +129,15 @@ export async function gesture(name, handler) {
   let element = await control(name);
   while (!element.props[prop] || element.props.collapsable !== false) element = element.parent;
   await act(() => element.props[handler]());
+}
+
+/** The file picker will give the sample book. */
+export function offerSample() {
+  const path = join(disk.root, 'guide.zip');
+  copyFileSync(join(__dirname, '../../assets/sample.zip'), path);
+  jest
+    .requireMock('expo-document-picker')
+    .getDocumentAsync.mockResolvedValue({ assets: [{ name: 'guide.zip', uri: `file://${path}` }] });
 }
 
 /** The simulated phone decodes nothing, and takes a file's length from its text. */

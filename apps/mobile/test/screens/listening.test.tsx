@@ -1,9 +1,6 @@
-import { copyFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { disk } from '../phone/fileSystem';
 import { phone } from '../phone/phone';
 import {
   announced,
@@ -17,6 +14,7 @@ import {
   hears,
   launch,
   makeAudioPlayable,
+  offerSample,
   swipe,
 } from './device';
 
@@ -33,11 +31,7 @@ async function visit(name) {
 test('a screen-reader user does the core job and visits every screen, and every control speaks', async () => {
   await launch();
   await visit('Add sample book');
-  const path = join(disk.root, 'guide.zip');
-  copyFileSync(join(__dirname, '../../assets/sample.zip'), path);
-  jest
-    .requireMock('expo-document-picker')
-    .getDocumentAsync.mockResolvedValue({ assets: [{ name: 'guide.zip', uri: `file://${path}` }] });
+  offerSample();
   await doubleTap('Import');
   await visit('Wi-Fi transfer');
   await doubleTap('Choose files');

@@ -6,7 +6,7 @@ import { phone } from '../phone/phone';
 
 /** An hour, in files of a minute and phrases of 4 s. */
 const PLAN = syntheticPlan({ hours: 1, sections: 60, phrases: 900, pages: 20 });
-const TEXTS = PLAN.sections.flat().map(({ text }) => text);
+const TEXTS = PLAN.sections.flat().map(({ kind, text }) => (kind === 'page' ? `Page ${text}` : text));
 const MINUTE = 60_000;
 
 describe.each(['ios', 'android'].flatMap((os) => ['audio', 'text'].map((mode) => [os, mode])))(

@@ -1,5 +1,6 @@
 import type { SpanKind } from '@daisy/book';
 import type { Element } from '../markup/tree';
+import { KIND_OF_ELEMENT } from '../text/roles';
 
 /** By the words in a test's name, or in the `bookStruct` that the NCX gives it. */
 const KIND_OF_TEST: [RegExp, SpanKind][] = [
@@ -11,19 +12,7 @@ const KIND_OF_TEST: [RegExp, SpanKind][] = [
 ];
 
 /** A class is the name of the DTBook element that is narrated. */
-const KIND_OF_CLASS = new Map<string, SpanKind>([
-  ['pagenum', 'pageNumber'],
-  ['noteref', 'noteReference'],
-  ['annoref', 'noteReference'],
-  ['note', 'note'],
-  ['annotation', 'note'],
-  ['sidebar', 'sidebar'],
-  ['prodnote', 'producerNote'],
-  ['img', 'image'],
-  ['table', 'table'],
-  ['list', 'list'],
-  ['dl', 'list'],
-]);
+const KIND_OF_CLASS = new Map<string, SpanKind>([...KIND_OF_ELEMENT, ['img', 'image'], ['table', 'table']]);
 
 /** The classes that mean something, as part of a regular expression. */
 export const KNOWN_CLASSES = [...KIND_OF_CLASS.keys()].join('|');

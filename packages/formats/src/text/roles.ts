@@ -10,7 +10,7 @@ export const names = (list: string) => new Set(list.split(' '));
 /** What they say holds for the whole book, and the book's own metadata comes first. */
 export const ROOTS = names('html body dtbook book');
 
-const KIND_OF_ELEMENT = new Map<string, SpanKind>([
+export const KIND_OF_ELEMENT = new Map<string, SpanKind>([
   ['pagenum', 'pageNumber'],
   ['noteref', 'noteReference'],
   ['annoref', 'noteReference'],
