@@ -11,6 +11,8 @@ export interface Search {
   axis: Axis;
   at: number;
   side: 'after' | 'atOrBefore';
+  /** Goes this many points with rows away, or as far as there are any. The default is 1. */
+  count?: number;
 }
 
 /** Reads one stored book. Only `headings` and `pages` take longer in a longer book. */

@@ -24,24 +24,24 @@ async function audible(reading: Reading, row: Row | null, direction: Direction):
   return found;
 }
 
-async function nearestStop(reading: Reading, items: Items, at: number, side: Search['side']): Promise<Stop | null> {
-  const search = { axis: axisOf(reading.mode), at, side };
+async function nearestStop(reading: Reading, items: Items, where: Omit<Search, 'axis'>): Promise<Stop | null> {
+  const search = { ...where, axis: axisOf(reading.mode) };
   if (items.kind === 'page') return reading.index.nearestPage(search);
   if (items.kind === 'heading') return reading.index.nearestHeading(search, items.level);
   const track = trackOf(reading);
-  const current = await track.rowAt(at);
-  if (side === 'atOrBefore') return audible(reading, current, -1);
+  const current = await track.rowAt(where.at);
+  if (where.side === 'atOrBefore') return audible(reading, current, -1);
   return audible(reading, current && (await track.neighbour(current, 1)), 1);
 }
 
 /** Stops that share a point along the mode's axis are one stop, so this always moves forward. Null after the last. */
 export async function nextStop(reading: Reading, items: Items, from: Position): Promise<Stop | null> {
   const track = trackOf(reading);
-  if (!(await isInNotableGap(reading, from))) return nearestStop(reading, items, from[track.axis], 'after');
+  if (!(await isInNotableGap(reading, from))) return nearestStop(reading, items, { at: from[track.axis], side: 'after' });
   // The stop that follows a gap shares its point, and must not be passed over.
   if (items.kind === 'row') return audible(reading, await track.rowAt(from[track.axis]), 1);
   const other = inOtherMode(reading);
-  return nearestStop(other, items, from[axisOf(other.mode)], 'after');
+  return nearestStop(other, items, { at: from[axisOf(other.mode)], side: 'after' });
 }
 
 /**
@@ -55,10 +55,24 @@ export async function previousStop(
   grace: number,
 ): Promise<Stop | null> {
   const { axis, length } = trackOf(reading);
-  const before = (at: number) => nearestStop(reading, items, at - 1, 'atOrBefore');
+  const before = (at: number) => nearestStop(reading, items, { at: at - 1, side: 'atOrBefore' });
   if (from[axis] >= length || (await isInNotableGap(reading, from))) return before(Math.min(from[axis], length));
-  const stop = await nearestStop(reading, items, from[axis], 'atOrBefore');
+  const stop = await nearestStop(reading, items, { at: from[axis], side: 'atOrBefore' });
   return stop && from[axis] - stop[axis] <= grace ? before(stop[axis]) : stop;
+}
+
+/** The stop `count` stops on from another, or the last that there is. */
+export async function furtherStop(reading: Reading, items: Items, from: Stop, direction: Direction, count: number): Promise<Stop> {
+  const axis = axisOf(reading.mode);
+  const beyond = (stop: Stop, points: number) =>
+    direction > 0
+      ? nearestStop(reading, items, { at: stop[axis], side: 'after', count: points })
+      : nearestStop(reading, items, { at: stop[axis] - 1, side: 'atOrBefore', count: points });
+  // The index counts headings and pages itself. Rows are at hand in a window, and some are skipped.
+  const stride = items.kind === 'row' ? 1 : count;
+  let stop = from;
+  for (let left = count; left > 0; left -= stride) stop = (await beyond(stop, stride)) ?? stop;
+  return stop;
 }
 
 export function bookStart({ clips, sentences }: Reading): Position {

@@ -29,10 +29,14 @@ export class Track<Row extends Clip | TextSegment> {
     const holds = (row: Row) => row[this.axis] <= at && at < this.endOf(row);
     const known = this.rows.find(holds);
     if (known) return known;
-    const last = this.rows.at(-1);
-    const rows = await this.load(at, last && this.endOf(last) === at ? MANY : FEW);
-    this.rows = rows;
-    return rows.find(holds) ?? null;
+    const [first, last] = [this.rows[0], this.rows.at(-1)];
+    if (first && last && first[this.axis] - 1 === at) {
+      // Going backwards, the window starts earlier by as many rows of the sizes seen so far as it is likely to hold.
+      const reach = ((this.endOf(last) - first[this.axis]) / this.rows.length) * (MANY / 2);
+      const row = (this.rows = await this.load(Math.max(0, at - reach), MANY)).find(holds);
+      if (row) return row;
+    }
+    return (this.rows = await this.load(at, last && this.endOf(last) === at ? MANY : FEW)).find(holds) ?? null;
   }
 
   neighbour(row: Row, direction: 1 | -1): Promise<Row | null> {

@@ -1,6 +1,7 @@
 import {
   charsIn,
   findPage,
+  furtherStop,
   jumpByTime,
   nextStop,
   previousStop,
@@ -55,31 +56,27 @@ function graceOf({ reading, audioSpeed, soundedMs }: Origin): number {
   return charsIn(RESTART_AFTER_MS - soundedMs, reading.speechRate);
 }
 
-export function step(unit: NavigationUnit, direction: Direction, pressedAt: number): Move {
+/** `count` presses of Previous or Next. `pressedAt` is the time of the first. */
+export function step(unit: NavigationUnit, direction: Direction, pressedAt: number, count = 1): Move {
   const { stops } = UNITS[unit];
   return async (origin) => {
     const { reading, position, history } = origin;
-    if (stops.kind === 'time')
-      return { to: await jumpByTime(reading, position, direction * stops.ms), kind: 'nudge', unit };
-    const jumpTo = (stop: Stop): Jump => ({
-      to: stop,
-      kind: stops.kind === 'row' ? 'nudge' : 'browse',
-      unit,
-      names: namesOf(stop),
-    });
-
-    if (direction > 0) {
-      const stop = await nextStop(reading, stops, position);
-      return stop ? jumpTo(stop) : { type: 'no-next', unit };
+    if (stops.kind === 'time') {
+      return { to: await jumpByTime(reading, position, direction * count * stops.ms), kind: 'nudge', unit };
     }
-    const landing = history.repeatedLanding(pressedAt);
+    const landing = direction < 0 ? history.repeatedLanding(pressedAt) : null;
     const from = landing ?? position;
-    const stop = await previousStop(reading, stops, from, landing ? 0 : graceOf(origin));
-    if (stop) return { ...jumpTo(stop), previousAt: pressedAt };
+    const nearest = await (direction > 0 ? nextStop(reading, stops, from) : previousStop(reading, stops, from, landing ? 0 : graceOf(origin)));
+    const jumpTo = (to: Stop): Jump => {
+      const kind = stops.kind === 'row' ? 'nudge' : 'browse';
+      return { to, kind, unit, names: namesOf(to), previousAt: direction < 0 ? pressedAt : undefined };
+    };
+    if (nearest) return jumpTo(await furtherStop(reading, stops, nearest, direction, count - 1));
+
+    const notice = { type: direction > 0 ? 'no-next' : 'no-previous', unit } as const;
     // In the first item there is none before, but it can still be restarted.
-    const notice = { type: 'no-previous', unit } as const;
-    const first = await previousStop(reading, stops, from, -1);
-    return first ? { ...jumpTo(first), previousAt: pressedAt, notice } : notice;
+    const first = direction < 0 && (await previousStop(reading, stops, from, -1));
+    return first ? { ...jumpTo(first), notice } : notice;
   };
 }
 

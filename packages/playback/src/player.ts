@@ -1,3 +1,4 @@
+import type { Direction, NavigationUnit } from '@daisy/book';
 import type { Notice, Player, PlayerState } from './api';
 import { Interruption } from './interruption';
 import * as moves from './moves';
@@ -30,6 +31,8 @@ export function createPlayer(ports: PlayerPorts): Player {
   let session: Session | null = null;
   let opening: { bookId: string; done: Promise<void> } | null = null;
   let closing: Promise<unknown> = Promise.resolve();
+  /** The last command, if it is a step that is still waiting. More presses of the same button join it. */
+  let waitingStep: { unit: NavigationUnit; direction: Direction; count: number; done: Promise<void> } | null = null;
   let endMessage = () => {};
 
   const context: SessionContext = {
@@ -42,12 +45,30 @@ export function createPlayer(ports: PlayerPorts): Player {
   };
 
   /** A command is meant for the book that is open when it is given. */
-  async function command(run: (target: Session) => unknown): Promise<void> {
+  async function command<Result>(run: (target: Session) => Result | Promise<Result>): Promise<Result | undefined> {
     const target = session;
-    await target?.command(() => run(target));
+    waitingStep = null;
+    return target?.command(() => run(target));
   }
 
-  const move = (which: moves.Move) => command((target) => target.move(which));
+  const move = async (which: moves.Move) => void (await command((target) => target.move(which)));
+
+  function step(unit: NavigationUnit, direction: Direction): Promise<void> {
+    if (waitingStep?.unit === unit && waitingStep.direction === direction) {
+      waitingStep.count++;
+      return waitingStep.done;
+    }
+    const pressedAt = clock.now();
+    const presses = { unit, direction, count: 1, done: Promise.resolve() };
+    presses.done = command(async (target) => {
+      if (waitingStep === presses) waitingStep = null;
+      // The last press is made on its own, so that it says so if there is nothing further.
+      if (presses.count > 1) await target.move(moves.step(unit, direction, pressedAt, presses.count - 1));
+      await target.move(moves.step(unit, direction, pressedAt));
+    });
+    waitingStep = presses;
+    return presses.done;
+  }
 
   /** The sound stops at once, before any earlier command has had its turn. */
   function pause(note: (state: PlayerState) => void = () => interruption.notePause()): Promise<void> {
@@ -62,7 +83,7 @@ export function createPlayer(ports: PlayerPorts): Player {
     const now = clock.now();
     switch (event.type) {
       case 'skip':
-        return move(moves.step('seconds30', event.direction, now));
+        return step('seconds30', event.direction);
       case 'pause':
         return pause(({ playing }) => playing && interruption.noteDevicePause(now));
       case 'resume':
@@ -80,6 +101,7 @@ export function createPlayer(ports: PlayerPorts): Player {
   function replaceSession(next: Session | null): void {
     if (session) closing = Promise.all([closing, session.close()]);
     session = next;
+    waitingStep = null;
     audio.present(next?.state.book ?? null);
     context.publish();
   }
@@ -141,13 +163,10 @@ export function createPlayer(ports: PlayerPorts): Player {
         interruption.notePause();
         return target.state.playing ? target.pause() : target.play();
       }),
-    step: (unit, direction) => move(moves.step(unit, direction, clock.now())),
+    step,
     jumpMinutes: (minutes) => move(moves.jumpMinutes(minutes)),
     jumpTo: (target) => move(moves.jumpTo(target)),
-    async goToPage(label) {
-      const target = session;
-      return (await target?.command(() => target.move(moves.goToPage(label)))) !== false;
-    },
+    goToPage: async (label) => (await command((target) => target.move(moves.goToPage(label)))) !== false,
     goBack: () => move(moves.goBack),
     setMode: (mode) => command((target) => target.setMode(mode)),
     setSleepTimer: (minutes) => void command((target) => target.setSleepTimer(minutes)),

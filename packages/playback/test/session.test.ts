@@ -1,4 +1,6 @@
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { syntheticPlan } from '../../../tools/daisy/synthetic';
 import { filesOf, phrase, planOf } from '../../../tools/testing/books';
 import { chaptersBook, sentenceOf } from '../../../tools/testing/chapters';
 import { rig, settled } from './rig';
@@ -245,4 +247,29 @@ test.each([
   for (const event of events) await settled().then(happen[event]);
   await settled();
   expect(state().playing).toBe(playing);
+});
+
+test.each([
+  ['audio', 'seconds30'],
+  ['audio', 'phrase'],
+  ['audio', 'page'],
+  ['audio', 'heading1'],
+  ['text', 'sentence'],
+  ['text', 'heading'],
+])('in %s, presses by %s that are made together lead where they would one by one', async (mode, unit) => {
+  const { player, state, notices } = await opened(filesOf(syntheticPlan({ hours: 1, sections: 30, phrases: 900, pages: 40 })));
+  await player.setMode(mode);
+  const runs = fc.array(fc.tuple(fc.constantFrom(1, 1, -1), fc.constantFrom(1, 2, 3, 7, 300)), { minLength: 1, maxLength: 3 });
+  const property = fc.asyncProperty(runs, async (list) => {
+    const presses = list.flatMap(([direction, count]) => Array(count).fill(direction));
+    const results = [];
+    for (const together of [true, false]) {
+      await player.jumpMinutes(-1000);
+      if (together) await Promise.all(presses.map((direction) => player.step(unit, direction)));
+      else for (const direction of presses) await player.step(unit, direction);
+      results.push([state().position, notices.at(-1).type]);
+    }
+    expect(results[0]).toEqual(results[1]);
+  });
+  await fc.assert(property, { seed: 3, numRuns: 12 });
 });
