@@ -37,7 +37,8 @@ async function nearestStop(reading: Reading, items: Items, where: Omit<Search, '
 /** Stops that share a point along the mode's axis are one stop, so this always moves forward. Null after the last. */
 export async function nextStop(reading: Reading, items: Items, from: Position): Promise<Stop | null> {
   const track = trackOf(reading);
-  if (!(await isInNotableGap(reading, from))) return nearestStop(reading, items, { at: from[track.axis], side: 'after' });
+  if (!(await isInNotableGap(reading, from)))
+    return nearestStop(reading, items, { at: from[track.axis], side: 'after' });
   // The stop that follows a gap shares its point, and must not be passed over.
   if (items.kind === 'row') return audible(reading, await track.rowAt(from[track.axis]), 1);
   const other = inOtherMode(reading);
@@ -62,7 +63,13 @@ export async function previousStop(
 }
 
 /** The stop `count` stops on from another, or the last that there is. */
-export async function furtherStop(reading: Reading, items: Items, from: Stop, direction: Direction, count: number): Promise<Stop> {
+export async function furtherStop(
+  reading: Reading,
+  items: Items,
+  from: Stop,
+  direction: Direction,
+  count: number,
+): Promise<Stop> {
   const axis = axisOf(reading.mode);
   const beyond = (stop: Stop, points: number) =>
     direction > 0

@@ -66,7 +66,9 @@ export function step(unit: NavigationUnit, direction: Direction, pressedAt: numb
     }
     const landing = direction < 0 ? history.repeatedLanding(pressedAt) : null;
     const from = landing ?? position;
-    const nearest = await (direction > 0 ? nextStop(reading, stops, from) : previousStop(reading, stops, from, landing ? 0 : graceOf(origin)));
+    const nearest = await (direction > 0
+      ? nextStop(reading, stops, from)
+      : previousStop(reading, stops, from, landing ? 0 : graceOf(origin)));
     const jumpTo = (to: Stop): Jump => {
       const kind = stops.kind === 'row' ? 'nudge' : 'browse';
       return { to, kind, unit, names: namesOf(to), previousAt: direction < 0 ? pressedAt : undefined };

@@ -257,9 +257,14 @@ test.each([
   ['text', 'sentence'],
   ['text', 'heading'],
 ])('in %s, presses by %s that are made together lead where they would one by one', async (mode, unit) => {
-  const { player, state, notices } = await opened(filesOf(syntheticPlan({ hours: 1, sections: 30, phrases: 900, pages: 40 })));
+  const { player, state, notices } = await opened(
+    filesOf(syntheticPlan({ hours: 1, sections: 30, phrases: 900, pages: 40 })),
+  );
   await player.setMode(mode);
-  const runs = fc.array(fc.tuple(fc.constantFrom(1, 1, -1), fc.constantFrom(1, 2, 3, 7, 300)), { minLength: 1, maxLength: 3 });
+  const runs = fc.array(fc.tuple(fc.constantFrom(1, 1, -1), fc.constantFrom(1, 2, 3, 7, 300)), {
+    minLength: 1,
+    maxLength: 3,
+  });
   const property = fc.asyncProperty(runs, async (list) => {
     const presses = list.flatMap(([direction, count]) => Array(count).fill(direction));
     const results = [];

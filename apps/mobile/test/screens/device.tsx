@@ -1,11 +1,12 @@
-import { copyFileSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { afterAll, expect, jest } from '@jest/globals';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { App } from '@/App';
+import { zipFiles } from '../../../../tools/daisy/zip';
 import { disk } from '../phone/fileSystem';
 import { phone } from '../phone/phone';
 
@@ -131,13 +132,21 @@ export async function gesture(name, handler) {
   await act(() => element.props[handler]());
 }
 
-/** The file picker will give the sample book. */
-export function offerSample() {
-  const path = join(disk.root, 'guide.zip');
-  copyFileSync(join(__dirname, '../../assets/sample.zip'), path);
-  jest
-    .requireMock('expo-document-picker')
-    .getDocumentAsync.mockResolvedValue({ assets: [{ name: 'guide.zip', uri: `file://${path}` }] });
+export const valueOf = async (name) => (await control(name)).props.accessibilityValue.text;
+
+/** The file picker will give this ZIP, or else the sample book. */
+export function offerBook(bytes = readFileSync(join(__dirname, '../../assets/sample.zip'))) {
+  const path = join(mkdtempSync(join(disk.root, 'picked-')), 'book.zip');
+  writeFileSync(path, bytes);
+  const assets = [{ name: `${basename(dirname(path))}.zip`, uri: `file://${path}` }];
+  jest.requireMock('expo-document-picker').getDocumentAsync.mockResolvedValue({ assets });
+}
+
+/** From the Library, through the file picker. */
+export async function importBook(files) {
+  offerBook(await zipFiles(files));
+  await doubleTap('Import', 'Choose files');
+  await hears('1 added');
 }
 
 /** The simulated phone decodes nothing, and takes a file's length from its text. */

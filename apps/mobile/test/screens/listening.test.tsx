@@ -14,12 +14,12 @@ import {
   hears,
   launch,
   makeAudioPlayable,
-  offerSample,
+  offerBook,
   swipe,
+  valueOf,
 } from './device';
 
 const TITLE = 'Daisy Player guide';
-const valueOf = async (name) => (await control(name)).props.accessibilityValue.text;
 const escapeFrom = (name) => gesture(name, 'onAccessibilityEscape');
 
 /** Waits for a screen or dialog, by a control on it, and checks all of its controls. */
@@ -31,7 +31,7 @@ async function visit(name) {
 test('a screen-reader user does the core job and visits every screen, and every control speaks', async () => {
   await launch();
   await visit('Add sample book');
-  offerSample();
+  offerBook();
   await doubleTap('Import');
   await visit('Wi-Fi transfer');
   await doubleTap('Choose files');

@@ -9,7 +9,7 @@ import {
   hears,
   launch,
   makeAudioPlayable,
-  offerSample,
+  offerBook,
 } from './device';
 
 const isOn = async (name) => (await control(name)).props.accessibilityState.checked;
@@ -19,7 +19,7 @@ test('the old switch for notes carries over, and Reading options has the switche
     .requireMock('@react-native-async-storage/async-storage')
     .setItem('settings', JSON.stringify({ state: { readPageNumbers: true, readNotes: false }, version: 1 }));
   await launch();
-  offerSample();
+  offerBook();
   await doubleTap('Import', 'Choose files');
   await hears('1 added');
   makeAudioPlayable();

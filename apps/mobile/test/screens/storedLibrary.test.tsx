@@ -3,12 +3,10 @@ import { join } from 'node:path';
 import { expect, jest, test } from '@jest/globals';
 import { disk } from '../phone/fileSystem';
 import { phone } from '../phone/phone';
-import { control, doubleTap, eventually, gesture, hears, launch } from './device';
+import { control, doubleTap, eventually, gesture, hears, launch, valueOf } from './device';
 
 // `stored/format1` was written by release 1.0.0. It never changes: every later release must open it whole.
 const STORED = join(__dirname, '../stored/format1');
-
-const valueOf = async (name) => (await control(name)).props.accessibilityValue.text;
 
 test('a library in storage format 1 opens with its books, places, bookmarks, settings and service', async () => {
   cpSync(join(STORED, 'app'), join(disk.root, 'app'), { recursive: true });

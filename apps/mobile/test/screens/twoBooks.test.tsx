@@ -1,0 +1,48 @@
+import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { filesOf, phrase, planOf } from '../../../../tools/testing/books';
+import { phone } from '../phone/phone';
+import { chooseAction, doubleTap, eventually, gesture, hears, importBook, launch, valueOf } from './device';
+
+const book = (title) =>
+  filesOf(
+    planOf(
+      [[phrase('heading', 'One', ['a.mp3', 0, 2]), phrase('sentence', 'A sentence of some length.', ['a.mp3', 2, 4])]],
+      { title },
+    ),
+  );
+const leave = () => gesture('More', 'onAccessibilityEscape');
+const titles = () =>
+  screen.getAllByLabelText(/^(Alpha|Bravo),/).map(({ props }) => props.accessibilityLabel.split(',')[0]);
+
+test('each book keeps its own speed and units, and the one opened last comes first', async () => {
+  await launch();
+  await importBook(book('Alpha'));
+  await doubleTap('Alpha', 'Navigation unit', 'Heading level 1', 'More', 'Switch to Text mode');
+  await eventually(async () => expect(await valueOf('Navigation unit')).toBe('30 seconds'));
+  await doubleTap('Navigation unit', 'Sentence', 'More', 'Switch to Audio mode');
+  await eventually(async () => expect(await valueOf('Navigation unit')).toBe('Heading level 1'));
+  await chooseAction('Speed', 'Favourite speed');
+  await hears('Speed 2 times');
+  await leave();
+
+  await importBook(book('Bravo'));
+  expect(titles()).toEqual(['Bravo', 'Alpha']);
+  await doubleTap('Alpha');
+  await leave();
+  await eventually(() => expect(titles()).toEqual(['Alpha', 'Bravo']));
+
+  await doubleTap('Bravo', 'Speed', '1.5 times');
+  await leave();
+  await doubleTap('Alpha');
+  await chooseAction('Speed', 'Favourite speed');
+  await hears('Speed 1 times');
+  await leave();
+
+  // Alpha follows the default again, and Bravo has its own.
+  await doubleTap('Settings', 'Default audio speed', '1.25 times');
+  await gesture('Online Services', 'onAccessibilityEscape');
+  expect(phone.audio.rate).toBe(1.25);
+  await doubleTap('Bravo');
+  await eventually(async () => expect(await valueOf('Speed')).toBe('1.5 times'));
+});
