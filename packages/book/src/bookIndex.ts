@@ -24,7 +24,7 @@ export interface BookIndex {
   nearestHeading(search: Search, maxLevel: number): Promise<Heading | null>;
   nearestPage(search: Search): Promise<Page | null>;
   /** The first sentence of the nearest paragraph, heading, list item or table row. */
-  nearestParagraph(bookChar: number, side: Search['side']): Promise<Position | null>;
+  nearestParagraph(search: Omit<Search, 'axis'>): Promise<Position | null>;
   /** The spans that hold some point from `from` up to `to`, by their starts, and outermost first. */
   spansIn(axis: Axis, from: number, to: number): Promise<Span[]>;
   /** The note that a reference leads to: the next or last of its name, or else one that follows it at once. */

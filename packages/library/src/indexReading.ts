@@ -29,9 +29,21 @@ export function readIndex(store: Store, indexId: number): BookIndex {
     return store.all<Row>(`${select(table)} AND ${key} >= (${start}) ORDER BY ${key} LIMIT ?3`, indexId, at, limit);
   }
 
-  function nearest({ axis, side }: Omit<Search, 'at'>, tieBreak = true): string {
-    const [comparison, direction] = side === 'after' ? ['>', 'ASC'] : ['<=', 'DESC'];
-    return `AND ${axis} ${comparison} ?2 ORDER BY ${axis} ${direction}${tieBreak ? `, "order" ${direction}` : ''} LIMIT 1`;
+  /** Of the rows that `source` gives: a FROM clause with its conditions, whose own parameters start at ?3. */
+  function nearest<Row>(
+    columns: string,
+    source: string,
+    search: Search,
+    ...parameters: SqlValue[]
+  ): Promise<Row | null> {
+    const { axis, side, count = 1 } = search;
+    const [comparison, direction, farthest] = side === 'after' ? ['>', 'ASC', 'max'] : ['<=', 'DESC', 'min'];
+    const onThatSide = `${source} AND ${axis} ${comparison} ?2 ORDER BY ${axis} ${direction}`;
+    const point = `SELECT ${farthest}(${axis}) FROM (SELECT DISTINCT ${axis} ${onThatSide} LIMIT ${count})`;
+    const rows = count === 1 ? onThatSide : `${source} AND ${axis} = (${point}) ORDER BY ${axis}`;
+    // Only headings and pages can share a point.
+    const tieBreak = columns.includes('"order"') ? `, "order" ${direction}` : '';
+    return store.first(`SELECT ${columns} ${rows}${tieBreak} LIMIT 1`, indexId, search.at, ...parameters);
   }
 
   async function spans(clauses: string, ...parameters: SqlValue[]): Promise<Span[]> {
@@ -71,15 +83,13 @@ export function readIndex(store: Store, indexId: number): BookIndex {
       return rows.map((row) => ({ ...row, marks: row.marks === null ? null : (JSON.parse(row.marks) as Mark[]) }));
     },
     nearestHeading: (search, maxLevel) =>
-      store.first(`${select('headings')} AND level <= ?3 ${nearest(search)}`, indexId, search.at, maxLevel),
-    nearestPage: (search) => store.first(`${select('pages')} ${nearest(search)}`, indexId, search.at),
-    nearestParagraph: (bookChar, side) =>
-      store.first(
-        `SELECT ${POSITION.join()} FROM segments INDEXED BY paragraphs
-         WHERE indexId = ?1 AND opens = 'paragraph' ${nearest({ axis: 'bookChar', side }, false)}`,
-        indexId,
-        bookChar,
-      ),
+      nearest(columnsOf('headings'), 'FROM headings WHERE indexId = ?1 AND level <= ?3', search, maxLevel),
+    nearestPage: (search) => nearest(columnsOf('pages'), 'FROM pages WHERE indexId = ?1', search),
+    nearestParagraph: (search) =>
+      nearest(POSITION.join(), "FROM segments INDEXED BY paragraphs WHERE indexId = ?1 AND opens = 'paragraph'", {
+        ...search,
+        axis: 'bookChar',
+      }),
     spansIn,
     noteOf,
     async spanKinds() {

@@ -135,7 +135,7 @@ test('no query of opening, jumping, saving or listing scans or sorts a table', a
     ['after', 'atOrBefore'].map((side) => ({ axis, side, at: 9 })),
   )) {
     await Promise.all([index.nearestHeading(search, 2), index.nearestPage(search)]);
-    await Promise.all([index.nearestParagraph(9, search.side), index.spansIn(search.axis, 9, 10)]);
+    await Promise.all([index.nearestParagraph(search), index.spansIn(search.axis, 9, 10)]);
   }
   await Promise.all([
     index.spanKinds(),

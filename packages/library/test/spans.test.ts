@@ -47,7 +47,8 @@ test('a book gives its kinds, its paragraphs, and the note of each reference', a
   const notes = await Promise.all(references.map(async (each) => wordsAt((await index.noteOf(each))?.startChar)));
   expect(notes).toEqual(['Second.', 'First.', null, 'Next.']);
 
-  const paragraph = async (side) => wordsAt((await index.nearestParagraph(references[1].startChar, side)).bookChar);
+  const paragraph = async (side) =>
+    wordsAt((await index.nearestParagraph({ at: references[1].startChar, side })).bookChar);
   expect([await paragraph('atOrBefore'), await paragraph('after')]).toEqual(['A 2 .', 'B 3 .']);
 });
 
