@@ -92,7 +92,7 @@ export function createPlayer(ports: PlayerPorts): Player {
       case 'interruption-began':
         return pause((state) => interruption.begin(state, now));
       case 'interruption-ended':
-        return command((target) => interruption.end(now) && event.shouldResume && target.play());
+        return command((target) => (interruption.end(now) && event.shouldResume ? target.play() : undefined));
       default:
         return session?.onAudio(event);
     }

@@ -172,7 +172,6 @@ export class Session {
 
   private async jump({ to, kind, unit, previousAt, names, announced, notice }: Jump): Promise<void> {
     const { position, obstacle } = await findLanding(this.playhead.reading, to);
-    if (this.closed) return;
     this.sound.stop();
     this.history.noteJump(kind, this.state.position, position, previousAt);
     this.context.sleep.noteJump();

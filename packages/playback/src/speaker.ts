@@ -155,13 +155,17 @@ export class Speaker implements Output {
   }
 
   /** Queues `following` once the utterance has started. Sooner, the work would delay that start in a browser. */
-  private outcomeOf(speaking: Speaking, following: Utterance | undefined): Promise<'done' | 'stopped' | 'failed' | 'fading'> {
+  private outcomeOf(
+    speaking: Speaking,
+    following: Utterance | undefined,
+  ): Promise<'done' | 'stopped' | 'failed' | 'fading'> {
     const { run } = this;
     const { text, rate, volume } = speaking.utterance;
     const startBy = run.ports.clock.now() + (this.sharesEngine ? SHARED_PATIENCE_MS : PATIENCE_MS);
     return run.until(() => {
       const { startedAt, end } = speaking;
       this.sentenceStartedAt ??= startedAt;
+      if (end === 'done' && this.queued?.isImminent(speaking)) return null;
       if (end) return end;
       if (startedAt !== null && following) this.queued ??= this.enqueue(following);
       // The engine has gone on to the next without a word about this one.

@@ -2,10 +2,14 @@ import { charsIn } from '@daisy/book';
 import type { SpeechEvent, Utterance } from './ports';
 import type { Run } from './run';
 
+/** An engine goes from one queued utterance to the next within this time, unless something else speaks between. */
+const HANDOVER_MS = 300;
+
 /** An utterance that the speech engine has been given, and what the engine has reported of it. */
 export class Speaking {
   startedAt: number | null = null;
   end: Exclude<SpeechEvent['type'], 'started' | 'word'> | null = null;
+  endedAt = 0;
   /** Where in the text the last word that was begun starts. Null with an engine that does not say. */
   wordAt: number | null = null;
 
@@ -14,6 +18,11 @@ export class Speaking {
     readonly utterance: Utterance,
   ) {
     run.ports.speech.speak(utterance, (event) => this.onEvent(event));
+  }
+
+  /** Whether it is about to follow one that has ended. Work done just then would delay it in a browser. */
+  isImminent({ endedAt }: Speaking): boolean {
+    return this.startedAt === null && this.end === null && this.run.ports.clock.now() - endedAt < HANDOVER_MS;
   }
 
   /** Where in the text the voice probably is. */
@@ -30,6 +39,7 @@ export class Speaking {
     else if (event.type === 'word') this.wordAt = event.offset;
     else {
       this.end = event.type;
+      this.endedAt = clock.now();
       // A call can end an utterance as if it were done, before the audio player has told of its own pause.
       audio.refresh();
     }

@@ -59,6 +59,16 @@ test.each([
 });
 
 test.each([
+  [1, 40_000],
+  [2, 0],
+])('at speed %i, 5 s into a chapter, Previous leads to %i ms', async (audioSpeed, bookMs) => {
+  const { player, state } = await opened(THREE(), { audioSpeed });
+  await player.jumpMinutes(0.75);
+  await player.step('heading1', -1);
+  expect(state().position.bookMs).toBe(bookMs);
+});
+
+test.each([
   [0, 2],
   [300, 1],
 ])('with a pause of %i ms, %i sentences are with the engine', async (sentencePauseMs, count) => {

@@ -86,6 +86,7 @@ async function heard(mode, options, fromPhrase) {
   const phrases = [];
   player.play();
   for (await settled(); state().playing; await settled()) {
+    if (mode === 'text') await listener.utter({ ms: 0, ends: false });
     const { bookMs } = state().position;
     phrases.push(bookMs / 5000);
     if (mode === 'text') await listener.utter();
