@@ -1,4 +1,4 @@
-import { isDiskFull, report, unescaped } from '@daisy/support';
+import { hasRoom, isDiskFull, report, unescaped } from '@daisy/support';
 import { localPath, secureAddress } from './address';
 import { OnlineError } from './errors';
 import { detailsOf, resourcesOf, resultOf, type Resource } from './replies';
@@ -84,8 +84,8 @@ export async function downloadBook(
       size,
     }));
     const waiting = files.filter(({ name }) => !fetched.has(name));
-    if (waiting.reduce((sum, { size }) => sum + size, 0) > (await downloader.freeBytes()))
-      throw new OnlineError('noStorage');
+    const waitingBytes = waiting.reduce((sum, { size }) => sum + size, 0);
+    if (!hasRoom(waitingBytes, await downloader.freeBytes())) throw new OnlineError('noStorage');
 
     // With no sizes, progress goes by the number of files.
     const weightOf = (list: { size: number }[]) => list.reduce((sum, { size }) => sum + (size || 1), 0);

@@ -1,9 +1,6 @@
-import { createQueue, report } from '@daisy/support';
+import { createQueue, hasRoom, report } from '@daisy/support';
 import type { Upload, UploadPorts, UploadProblem } from './api';
 import { decodedLength } from './protocol';
-
-/** Left free, so that the listener's place can still be saved. */
-const SPARE_BYTES = 20 * 2 ** 20;
 
 /** One file, from its first byte to its import's result. */
 export class Transfer {
@@ -32,8 +29,7 @@ export class Transfer {
   begin(promisedBytes: number): Promise<void> {
     return this.step(async () => {
       if (this.size > this.ports.maxBytes) return this.fail('too-large');
-      if (this.size + promisedBytes + SPARE_BYTES > (await this.ports.store.freeBytes()))
-        return this.fail('no-storage');
+      if (!hasRoom(this.size + promisedBytes, await this.ports.store.freeBytes())) return this.fail('no-storage');
       this.path = this.ports.store.create();
       this.update({});
       this.importIfWhole();
@@ -47,7 +43,7 @@ export class Transfer {
       const end = offset + decodedLength(base64);
       if (end > this.size) return this.fail('broken-off');
       // Checked each time, since an append to a full disk raises an Objective-C exception on iOS.
-      if (end - offset + SPARE_BYTES > this.ports.store.emptyBytes()) return this.fail('no-storage');
+      if (!hasRoom(end - offset, this.ports.store.emptyBytes())) return this.fail('no-storage');
       if ((await this.ports.store.append(this.path, base64)) !== end) return this.fail('unsaved');
       this.received = end;
       const percent = 10 * Math.floor((10 * end) / this.size);
