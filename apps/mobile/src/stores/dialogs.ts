@@ -38,19 +38,36 @@ export interface Switchboard extends Frame {
 
 export type Dialog = (Menu | Prompt | Switchboard) & { id: number };
 
-/** The first is shown, and the others wait their turn. */
-export const useDialogs = create<{ queue: Dialog[] }>(() => ({ queue: [] }));
+/** The longest time between the two taps of a double tap. */
+const DOUBLE_TAP_MS = 400;
+
+interface Dialogs {
+  /** The first is shown, and the others wait their turn. */
+  queue: Dialog[];
+  /** A dialog has only just opened, changed or closed. */
+  changing: boolean;
+}
+
+export const useDialogs = create<Dialogs>(() => ({ queue: [], changing: false }));
 
 let count = 0;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function setQueue(queue: Dialog[]): void {
+  if (queue[0] === useDialogs.getState().queue[0]) return useDialogs.setState({ queue });
+  clearTimeout(timer);
+  timer = setTimeout(() => useDialogs.setState({ changing: false }), DOUBLE_TAP_MS);
+  useDialogs.setState({ queue, changing: true });
+}
 
 export function showDialog(dialog: Menu | Prompt | Switchboard): void {
   count += 1;
-  useDialogs.setState(({ queue }) => ({ queue: [...queue, { ...dialog, id: count }] }));
+  setQueue([...useDialogs.getState().queue, { ...dialog, id: count }]);
 }
 
 export function closeDialog(id: number): void {
   noteSceneChange();
-  useDialogs.setState(({ queue }) => ({ queue: queue.filter((dialog) => dialog.id !== id) }));
+  setQueue(useDialogs.getState().queue.filter((dialog) => dialog.id !== id));
 }
 
 /** Resolves with whether the listener chose `action`. */

@@ -13,6 +13,7 @@ import { Heading } from '../Heading';
 import { ReadingSwitchRow } from '../ReadingSwitchRow';
 import { MenuBody } from './MenuBody';
 import { PromptBody } from './PromptBody';
+import { TouchShield } from './TouchShield';
 
 function cancel(dialog: Dialog): void {
   closeDialog(dialog.id);
@@ -24,7 +25,7 @@ export function DialogHost() {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const dialog = useDialogs((state) => state.queue[0]);
-  if (!dialog) return null;
+  if (!dialog) return <TouchShield />;
   return (
     <Modal
       transparent
@@ -38,6 +39,7 @@ export function DialogHost() {
           <Sheet key={dialog.id} dialog={dialog} />
         </View>
       </KeyboardAvoidingView>
+      <TouchShield />
     </Modal>
   );
 }
