@@ -57,7 +57,7 @@ test('a patron adds a service, downloads a book, plays it and returns it', async
   service.failure = 'failedReturn';
   await app.press('Actions for Words on loan', 'Return');
   await expect(app.page.getByRole('dialog')).toContainText(
-    'Your copy, Words on loan, is deleted with its place and 1 bookmark.',
+    'Your copy, Words on loan, is deleted. Your place and 1 bookmark are kept in case you borrow it again.',
   );
   await app.press('Return');
   await app.hears('The service has a problem. Try again later.');

@@ -27,6 +27,8 @@ test('check 11: a bookmark outlives a killed browser, and jumps to its place', a
   await app.hears('Bookmark added');
   await app.press('Next');
   await app.hears('1 minute 30 seconds');
+  // The place is saved while it is announced.
+  await app.page.waitForTimeout(250);
   await app.killAndRelaunch();
 
   await expect(app.button('Tones')).toHaveAccessibleName(/22 percent$/);

@@ -75,6 +75,7 @@ async function inspect(file: string, full: boolean): Promise<void> {
       console.log(JSON.stringify({ file, ok: false, error: error.code, message: describeError(error) }));
       process.exitCode = 1;
     }
+    await library.close();
   } finally {
     ports.database.close();
     await rm(root, { recursive: true });

@@ -1,15 +1,27 @@
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import {
+  createReadStream,
+  createWriteStream,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
 import fs from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
+import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import type { Database, Files, IncomingFile, LibraryPorts } from '@daisy/library';
 import { openNodeArchive } from './archive';
 import { readRange } from './readRange';
 
+const COPY_BYTES = 2 ** 18;
+
 export function nodeDatabase(path: string): Database & { close(): void } {
-  const connection = new DatabaseSync(path);
+  let connection = new DatabaseSync(path);
   const statements = new Map<string, StatementSync>();
   return {
     exec: async (sql) => connection.exec(sql),
@@ -18,7 +30,18 @@ export function nodeDatabase(path: string): Database & { close(): void } {
       statements.set(sql, statement);
       return statement.all(...parameters) as Row[];
     },
-    close: () => connection.close(),
+    async reopen({ setAside }) {
+      connection.close();
+      statements.clear();
+      for (const suffix of setAside ? ['', '-wal', '-shm'] : []) {
+        rmSync(`${path}.damaged${suffix}`, { force: true });
+        if (existsSync(path + suffix)) renameSync(path + suffix, `${path}.damaged${suffix}`);
+      }
+      connection = new DatabaseSync(path);
+    },
+    close() {
+      if (connection.isOpen) connection.close();
+    },
   };
 }
 
@@ -46,9 +69,16 @@ function nodeFiles(root: string): Files {
       return paths.map((path) => ({ path: path.slice(join(at(folder), '/').length), size: statSync(path).size }));
     },
     read: async (path, range) => (range ? readRange(at(path), range) : readFileSync(at(path))),
+    write: async (path, text) => fs.writeFile(withParent(at(path)), text),
     move: (from, to) => fs.rename(at(from), withParent(at(to))),
     remove: (path) => fs.rm(at(path), { recursive: true, force: true }),
-    copyIn: (uri, path) => fs.copyFile(fileURLToPath(uri), withParent(at(path))),
+    async copyIn({ uri }, path, signal, onBytes) {
+      const target = createWriteStream(withParent(at(path)));
+      const source = createReadStream(fileURLToPath(uri), { highWaterMark: COPY_BYTES });
+      const closed = new Promise<void>((resolve) => target.on('close', resolve));
+      source.on('data', () => onBytes(source.bytesRead));
+      await pipeline(source, target, { signal }).finally(() => closed);
+    },
     discard: (uri) => fs.rm(fileURLToPath(uri), { force: true }),
   };
 }
@@ -62,6 +92,8 @@ export function nodePorts(root: string): LibraryPorts & { database: ReturnType<t
     characterMap: (name) =>
       fs.readFile(createRequire(join(process.cwd(), 'package.json')).resolve(`pdfjs-dist/cmaps/${name}`)),
     confirmCopy: async () => true,
+    askToReplace: async () => 'copy',
+    restoredName: 'Restored book',
   };
 }
 

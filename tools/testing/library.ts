@@ -16,8 +16,14 @@ export function temporaryFolder() {
 export async function testLibrary(adapt = (_ports) => ({}), folder = temporaryFolder()) {
   const root = join(folder, 'app');
   const plain = nodePorts(root);
-  await plain.database.exec('PRAGMA synchronous = OFF');
+  // A test may have damaged the database.
+  await plain.database.exec('PRAGMA synchronous = OFF').catch(() => {});
   const library = await openLibrary({ ...plain, ...adapt(plain) });
+  const notices = [];
+  library.upkeep.onNotice((notice) => notices.push(notice));
+  // Work that a test has stopped dead never ends, so the closing is not awaited.
+  const stop = () => void library.close();
+  onTestFinished(stop);
   let count = 0;
 
   /** Bytes, text, or a map of files to zip, as a picked file. */
@@ -32,6 +38,7 @@ export async function testLibrary(adapt = (_ports) => ({}), folder = temporaryFo
 
   return {
     library,
+    notices,
     root,
     ports: plain,
     incoming,
@@ -42,7 +49,10 @@ export async function testLibrary(adapt = (_ports) => ({}), folder = temporaryFo
       return job.books[0];
     },
     /** The same library, as after a restart. */
-    reopen: (readapt) => testLibrary(readapt, folder),
+    reopen(readapt) {
+      stop();
+      return testLibrary(readapt, folder);
+    },
     /** Every stored file and every table with rows. */
     async leftovers() {
       const paths = (await plain.files.walk(''))

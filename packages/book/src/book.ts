@@ -4,6 +4,13 @@ import type { NavigationUnit } from './units';
 
 export type BookSource = 'files' | 'wifi' | 'share' | 'online';
 
+/** What a borrowed book is known by, even after its service has been removed and added again. */
+export interface Loan {
+  address: string;
+  account: string;
+  contentId: string;
+}
+
 /** A book in the library. Dates are milliseconds since 1970. */
 export interface Book extends BookMetadata {
   id: string;
@@ -22,6 +29,9 @@ export interface Book extends BookMetadata {
   source: BookSource;
   onlineServiceId: string | null;
   onlineContentId: string | null;
+  loan: Loan | null;
+  /** Of the file as it was imported. */
+  fileName: string;
 }
 
 /** Null means the app's default. */

@@ -11,6 +11,8 @@ export type BookErrorCode =
   /** The listener declined to import a copy. */
   | 'duplicate'
   | 'files-gone'
+  /** The database failed while it was in use. It is rebuilt, and the same command can then be given again. */
+  | 'library-damaged'
   | 'newer-library'
   | 'open-elsewhere';
 

@@ -2,7 +2,7 @@ import type { Search } from './bookIndex';
 import type { Heading, Page } from './contents';
 import { isInNotableGap, otherModeAfter } from './gaps';
 import { pageKey } from './pageKey';
-import { axisOf, positionOf, type Position } from './position';
+import { axisOf, positionOf, startOf, type Position } from './position';
 import { inOtherMode, trackOf, type Direction, type Reading, type Row } from './reading';
 import { movedTo } from './track';
 import { charsIn, type Stops } from './units';
@@ -83,8 +83,7 @@ export async function furtherStop(
 }
 
 export function bookStart({ clips, sentences }: Reading): Position {
-  const [offsetMs, charOffset] = [clips.length > 0 ? 0 : null, sentences.length > 0 ? 0 : null];
-  return { sectionIndex: 0, offsetMs, charOffset, bookMs: 0, bookChar: 0 };
+  return startOf({ hasAudio: clips.length > 0, hasText: sentences.length > 0 });
 }
 
 /** The end along the mode's axis. In the other mode it leads to whatever this mode lacks at the end. */

@@ -31,3 +31,7 @@ export function positionOf({ sectionIndex, offsetMs, charOffset, bookMs, bookCha
 export function isSamePosition(a: Position, b: Position): boolean {
   return a.bookMs === b.bookMs && a.bookChar === b.bookChar;
 }
+
+export function startOf({ hasAudio, hasText }: { hasAudio: boolean; hasText: boolean }): Position {
+  return { sectionIndex: 0, offsetMs: hasAudio ? 0 : null, charOffset: hasText ? 0 : null, bookMs: 0, bookChar: 0 };
+}

@@ -29,12 +29,14 @@ export interface ImportJob {
   id: string;
   fileName: string;
   state: 'queued' | 'processing' | 'done' | 'failed';
-  /** A job that is done has one too if its archive held a further book that could not be read. */
+  /** A job that is done has one too if its archive held a further book that could not be read or was left out. */
   error: BookError | null;
   /** 0 to 1. */
   progress: number;
-  /** What a job that is done added. */
+  /** What a job that is done added or replaced. */
   books: Book[];
+  /** How many of them came with the listener's earlier place, and with how many bookmarks in all. */
+  kept: { places: number; bookmarks: number };
 }
 
 export interface ImportQueue {
@@ -91,21 +93,64 @@ export interface OnlineRecords {
   copiesOf(serviceId: string, contentId: string): Promise<BookDetails[]>;
 }
 
+/** The background reading of books that were restored, or that an older reader indexed. */
+export interface UpkeepWork {
+  task: 'restore' | 'update';
+  title: string;
+  /** From 1 to `total`. */
+  number: number;
+  total: number;
+  /** Of this book, 0 to 1. */
+  progress: number;
+}
+
+export type LibraryNotice =
+  /** The database had lost books. `unrecorded` of them come back without their places and bookmarks. */
+  | { type: 'restoring'; count: number; unrecorded: number }
+  /** `failed` are the titles of the books that could not be read. */
+  | { type: 'upkeep-ended'; task: UpkeepWork['task']; failed: string[] }
+  | { type: 'import-cut-short'; fileName: string }
+  /** A book that has been opened has a better index, which it takes when it is opened again. */
+  | { type: 'index-ready'; bookId: string }
+  /** A book that was opened before this no longer plays or saves, and must be opened again. */
+  | { type: 'replaced'; bookId: string }
+  /** The same goes for every book: the database was damaged, and has been rebuilt. */
+  | { type: 'indexes-lost' };
+
+export interface Upkeep {
+  /** Notices from the start wait for the first listener. */
+  onNotice(listener: (notice: LibraryNotice) => void): () => void;
+  /** Reports at once and at each change, with null while there is none. */
+  onWork(listener: (work: UpkeepWork | null) => void): () => void;
+  /** Resolves when the background work has ended. */
+  idle(): Promise<void>;
+}
+
 export interface Library {
   /** The book opened or added last comes first. */
   listBooks(limit?: number): Promise<ListedBook[]>;
   details(bookId: string): Promise<BookDetails | null>;
-  /** First indexes the book again if an older reader indexed it. Rejects as `files-gone`. */
+  /** Another volume of the book's set, if the library has it. */
+  findVolume(bookId: string, number: number): Promise<Book | null>;
+  /** It waits only for a restored book that has not been read yet. Rejects as `files-gone`. */
   openBook(bookId: string): Promise<OpenBook>;
   /** Puts the book first in the list. It never rejects. */
   markOpened(bookId: string): Promise<void>;
-  /** Removes its files, place, bookmarks and settings. */
+  /** Hides it at once, and removes its files, place, bookmarks, settings and record. */
   deleteBook(bookId: string): Promise<void>;
-  /** Hides the books while `task` runs and deletes them if it resolves. A rejection or a kill restores them. */
-  deleteBooksAfter(bookIds: string[], task: () => Promise<void>): Promise<void>;
+  /**
+   * Hides the books while `giveBack` runs. If it resolves they are removed, and their records kept for the next loan.
+   * A rejection or a kill restores them.
+   */
+  returnBooks(bookIds: string[], giveBack: () => Promise<void>): Promise<void>;
   bookSettings(bookId: string): Promise<BookSettings>;
   saveBookSettings(bookId: string, changes: Partial<BookSettings>): Promise<void>;
+  /** Brings the records up to the places that have been saved. It is for a pause, and a move to the background. */
+  writeRecords(): Promise<void>;
   bookmarks: Bookmarks;
   imports: ImportQueue;
   online: OnlineRecords;
+  upkeep: Upkeep;
+  /** Ends the background work. The library cannot be used after it. */
+  close(): Promise<void>;
 }

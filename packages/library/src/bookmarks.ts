@@ -1,44 +1,56 @@
-import { axisOf, BookError, positionOf, type Bookmark } from '@daisy/book';
-import { anchorOf } from './anchor';
+import { anchorAt, axisOf, BookError, positionOf, type Bookmark } from '@daisy/book';
+import { anchorIndex } from './anchorIndex';
 import type { Bookmarks, ListedBookmark } from './api';
-import { findBook } from './bookRows';
-import { insertion, newId, update, type Store } from './store';
+import { findBook, UNREAD, type StoredBook } from './bookRows';
+import type { Context, Run } from './context';
+import { insertion, newId, update, type Statement } from './store';
 
-export function createBookmarks(store: Store): Bookmarks {
+/** Makes a change to a book's bookmarks, and then writes its record. */
+async function change(context: Context, bookId: string, statement: (book: StoredBook) => Promise<Statement>) {
+  const { store, records, inUse } = context;
+  await context.holding(bookId, async () => {
+    const book = await findBook(store, bookId);
+    if (!book) throw new BookError('files-gone');
+    inUse.set(bookId, inUse.get(bookId) ?? book.indexId);
+    await store.write(...(await statement(book)));
+  });
+  await records.write(bookId);
+}
+
+export function createBookmarks(run: Run): Bookmarks {
+  const changeOne = (id: string, statement: Statement) =>
+    run(async (context) => {
+      const row = await context.store.first<Pick<Bookmark, 'bookId'>>('SELECT bookId FROM bookmarks WHERE id = ?', id);
+      if (row) await change(context, row.bookId, async () => statement);
+    });
+
   return {
-    async list(bookId) {
-      const book = await findBook(store, bookId);
-      if (!book) return [];
-      const axis = axisOf(book.mode);
-      return store.all<ListedBookmark>(
-        `SELECT id, bookId, label, createdAt, sectionIndex, offsetMs, charOffset, bookMs, bookChar,
-           (SELECT label FROM pages WHERE indexId = ? AND pages.${axis} <= bookmarks.${axis}
-            ORDER BY pages.${axis} DESC, "order" DESC LIMIT 1) AS page
-         FROM bookmarks WHERE bookId = ? ORDER BY bookMs, bookChar, createdAt`,
-        book.indexId,
-        bookId,
-      );
-    },
-    async add(bookId, position, label) {
-      const book = await findBook(store, bookId);
-      if (!book) throw new BookError('files-gone');
-      const bookmark = {
-        id: newId(),
-        bookId,
-        label,
-        createdAt: Date.now(),
-        ...positionOf(position),
-      } satisfies Bookmark;
-      await store.write(
-        ...insertion('bookmarks', { ...bookmark, anchor: await anchorOf(store, book.indexId, position) }),
-      );
-      return bookmark;
-    },
-    async rename(id, label) {
-      await store.write(...update('bookmarks', id, { label }));
-    },
-    async remove(id) {
-      await store.write('DELETE FROM bookmarks WHERE id = ?', id);
-    },
+    list: (bookId) =>
+      run(async ({ store }) => {
+        const book = await findBook(store, bookId);
+        if (!book) return [];
+        const axis = axisOf(book.mode);
+        return store.all<ListedBookmark>(
+          `SELECT id, bookId, label, createdAt, sectionIndex, offsetMs, charOffset, bookMs, bookChar,
+             (SELECT label FROM pages WHERE indexId = ? AND pages.${axis} <= bookmarks.${axis}
+              ORDER BY pages.${axis} DESC, "order" DESC LIMIT 1) AS page
+           FROM bookmarks WHERE bookId = ? ORDER BY bookMs, bookChar, createdAt`,
+          book.indexId,
+          bookId,
+        );
+      }),
+    add: (bookId, position, label) =>
+      run(async (context) => {
+        const bookmark = { id: newId(), bookId, label, createdAt: Date.now(), ...positionOf(position) };
+        await change(context, bookId, async (book) => {
+          // The position is from an index that was lost with the database.
+          if (book.readerVersion === UNREAD) throw new BookError('library-damaged');
+          const anchor = await anchorAt(anchorIndex(context.store, book), position);
+          return insertion('bookmarks', { ...bookmark, anchor: JSON.stringify(anchor) });
+        });
+        return bookmark;
+      }),
+    rename: (id, label) => changeOne(id, update('bookmarks', id, { label })),
+    remove: (id) => changeOne(id, ['DELETE FROM bookmarks WHERE id = ?', id]),
   };
 }

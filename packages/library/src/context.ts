@@ -1,8 +1,10 @@
-import { BookError, type BookContents } from '@daisy/book';
-import { readBook, READER_VERSION, stage, type FileEntry, type Pace } from '@daisy/formats';
-import { reporting } from '@daisy/support';
-import { createIndex, fillIndex, removeIndex } from './indexWriting';
+import { BookError } from '@daisy/book';
+import { readBook, READER_VERSION, type Pace } from '@daisy/formats';
+import { createQueue, reporting, type Queue } from '@daisy/support';
+import { removeIndex } from './indexWriting';
 import type { LibraryPorts } from './ports';
+import { Recorder } from './records/recorder';
+import type { Reports } from './reports';
 import { Store } from './store';
 
 export const BOOKS_FOLDER = 'books';
@@ -10,19 +12,43 @@ export const BOOKS_FOLDER = 'books';
 /** About one frame. */
 const WORK_SLICE_MS = 12;
 
-export interface Indexed {
-  contents: BookContents;
-  indexId: number;
+/** What lasts when a damaged database gives way to a new one. */
+export interface Lasting {
+  ports: LibraryPorts;
+  reports: Reports;
+  /** The books that are being returned or deleted, which no list shows. */
+  hidden: Set<string>;
+  onDamage(): void;
 }
 
-/** What every part of the library works with. */
+/** What every part of the library works with, for as long as one database lasts. */
 export class Context {
+  readonly ports: LibraryPorts;
+  readonly reports: Reports;
+  readonly hidden: Set<string>;
   readonly store: Store;
+  readonly records: Recorder;
   readonly reader: NonNullable<LibraryPorts['reader']>;
+  /** The index in which the app may hold positions of each book. It is not changed under a listener. */
+  readonly inUse = new Map<string, number>();
+  /** The books that are being indexed again. */
+  readonly indexing = new Map<string, Promise<void>>();
+  private readonly turns = new Map<string, Queue>();
 
-  constructor(readonly ports: LibraryPorts) {
-    this.store = new Store(ports.database);
+  constructor({ ports, reports, hidden, onDamage }: Lasting) {
+    this.ports = ports;
+    this.reports = reports;
+    this.hidden = hidden;
+    this.store = new Store(ports, onDamage);
+    this.records = new Recorder(this.store, ports.files);
     this.reader = ports.reader ?? { version: READER_VERSION, readBook };
+  }
+
+  /** Runs a task when no other that reads and then changes this book's rows is running. */
+  holding<Result>(bookId: string, task: () => Promise<Result>): Promise<Result> {
+    const inTurn = this.turns.get(bookId) ?? createQueue();
+    this.turns.set(bookId, inTurn);
+    return inTurn(task);
   }
 
   /**
@@ -41,32 +67,20 @@ export class Context {
     };
   }
 
-  /** Reads a book into a new index, which no book names yet. A failure leaves no rows. */
-  async index(
-    book: { folderPath: string; entryPath: string; fileName: string },
-    entries: FileEntry[],
-    pace: Pace,
-  ): Promise<Indexed> {
-    const { files, characterMap } = this.ports;
-    const contents = await this.reader.readBook(
-      { entries, read: (path, range) => files.read(`${book.folderPath}/${path}`, range) },
-      book.entryPath,
-      { fileName: book.fileName, characterMap, pace: stage(pace, 0, 0.8) },
-    );
-    const indexId = await createIndex(this.store);
-    try {
-      await fillIndex(this.store, indexId, contents, stage(pace, 0.8, 1));
-    } catch (error) {
-      await this.tidy({ indexIds: [indexId] });
-      throw error;
-    }
-    return { contents, indexId };
-  }
-
-  /** Removes what nothing names any more. What it cannot remove is swept away at the next start. */
+  /** Removes what nothing names any more. What it cannot remove goes at the next start. */
   async tidy({ paths = [], indexIds = [] }: { paths?: string[]; indexIds?: number[] }): Promise<void> {
     // Files go first, because a full disk has no room to delete rows.
     for (const path of paths) await this.ports.files.remove(path).catch(reporting('Removing files'));
     for (const indexId of indexIds) await removeIndex(this.store, indexId).catch(reporting('Removing an index'));
   }
+
+  /** All work that is under way fails at its next use of the database. */
+  async close(): Promise<void> {
+    this.inUse.clear();
+    await this.records.close();
+    await this.store.close();
+  }
 }
+
+/** Runs a task on the present database. One that finds it damaged is run once more, on the rebuilt one. */
+export type Run = <Result>(task: (context: Context) => Promise<Result>) => Promise<Result>;

@@ -1,28 +1,30 @@
-import { BookError, type Book } from '@daisy/book';
+import { BookError, type Loan } from '@daisy/book';
 import { bookRoot, stage, type FileEntry } from '@daisy/formats';
-import { isDiskFull, report, reporting } from '@daisy/support';
-import { INCOMING_FOLDER, type IncomingFile } from './api';
-import { indexedColumns, selectBooks } from './bookRows';
+import { report, reporting } from '@daisy/support';
+import { INCOMING_FOLDER, type ImportJob, type IncomingFile, type OnlineService } from './api';
+import { admit, holdsFile } from './arrivals';
+import { selectBooks } from './bookRows';
 import { BOOKS_FOLDER, type Context } from './context';
+import { isOutOfRoom } from './failures';
+import type { Arrival } from './identity';
+import { indexBook } from './indexing';
 import type { Files } from './ports';
-import { insertion, newId, type Statement, type Store } from './store';
+import { shelve } from './shelving';
+import { newId, type Store } from './store';
+import { noteFolder } from './unfinished';
 import { checkRoom, totalSize, unpack } from './unpack';
 
-/** The share of an import's progress that unpacking takes. */
-const UNPACKING = 0.4;
+/** The shares of an import's progress at which copying and unpacking end. */
+const COPIED = 0.2;
+const UNPACKED = 0.5;
+
+export type Imported = Pick<ImportJob, 'books' | 'error' | 'kept'>;
+
+export const NOTHING_KEPT: ImportJob['kept'] = { places: 0, bookmarks: 0 };
 
 async function sizeAt(files: Files, path: string): Promise<number> {
   const stat = await files.stat(path);
   return stat === 'folder' ? totalSize(await files.walk(path)) : (stat ?? 0);
-}
-
-/** A second book of a title is `Title (2)`. */
-async function freeTitle(store: Store, title: string, taken: Set<string>): Promise<string> {
-  for (let copy = 1; ; copy++) {
-    const candidate = copy === 1 ? title : `${title} (${copy})`;
-    if (!taken.has(candidate) && !(await store.first('SELECT 1 FROM books WHERE title = ?', candidate)))
-      return candidate;
-  }
 }
 
 async function explain(files: Files, failure: unknown, signal: AbortSignal): Promise<BookError> {
@@ -30,16 +32,14 @@ async function explain(files: Files, failure: unknown, signal: AbortSignal): Pro
   report('Importing', failure);
   if (failure instanceof BookError && failure.code !== 'damaged' && failure.code !== 'unreadable') return failure;
   const cause = failure instanceof BookError ? failure.cause : failure;
-  const free = await files.freeBytes().catch(reporting('Measuring free storage', Infinity));
-  if (cause && isDiskFull(cause, free)) {
-    return new BookError('no-storage', { cause });
-  }
+  if (cause && (await isOutOfRoom(files, cause))) return new BookError('no-storage', { cause });
   return failure instanceof BookError ? failure : new BookError('damaged', { cause });
 }
 
-export interface Imported {
-  books: Book[];
-  error: BookError | null;
+async function loanOf(store: Store, online: IncomingFile['online']): Promise<Loan | null> {
+  if (!online) return null;
+  const service = await store.first<OnlineService>('SELECT * FROM onlineServices WHERE id = ?', online.serviceId);
+  return service && { address: service.url, account: service.username, contentId: online.contentId };
 }
 
 /** Imports one file, all or nothing: its books appear in one last step. It never rejects. */
@@ -53,13 +53,16 @@ export async function importFile(
   const { files } = ports;
   const pace = context.pacer(signal, onProgress);
   const folderPath = `${BOOKS_FOLDER}/${newId()}`;
-  const arrival = 'path' in location ? location.path : `${INCOMING_FOLDER}/${newId()}`;
-  const path = 'path' in location ? arrival : `${arrival}/file`;
-  const indexIds: number[] = [];
+  const landing = 'path' in location ? location.path : `${INCOMING_FOLDER}/${newId()}`;
+  const path = 'path' in location ? landing : `${landing}/file`;
+  /** What goes when the import ends, in this order. */
+  const spare = { paths: [folderPath, landing], indexIds: [] as number[] };
+  let notePath: string | undefined;
+  let asCopy = false;
 
   async function askAboutCopy(fileSize: number): Promise<void> {
-    const known = await store.first('SELECT 1 FROM books WHERE fileName = ? AND fileSize = ?', fileName, fileSize);
-    if (known && !(await ports.confirmCopy(fileName))) throw new BookError('duplicate');
+    asCopy = await holdsFile(context, fileName, fileSize);
+    if (asCopy && !(await ports.confirmCopy(fileName))) throw new BookError('duplicate');
   }
 
   /** Brings the file into the app's storage, and gives its size. */
@@ -69,8 +72,11 @@ export async function importFile(
       await askAboutCopy(statedSize);
       await checkRoom(files, 'uri' in location && location.temporary ? 0 : statedSize);
     }
+    notePath = await noteFolder(files, { folderPath, entryPaths: [], fileName });
     if ('uri' in location) {
-      await files.copyIn(location.uri, path, location.temporary).catch((cause: unknown) => {
+      // A file of unknown size shows progress that slows and never ends.
+      const onBytes = (bytes: number) => onProgress(COPIED * Math.min(1, bytes / (statedSize || bytes + 2 ** 27)));
+      await files.copyIn(location, path, signal, onBytes).catch((cause: unknown) => {
         throw new BookError('unreadable', { cause });
       });
     }
@@ -80,60 +86,60 @@ export async function importFile(
     return size;
   }
 
-  async function indexAll(entries: FileEntry[], entryPaths: string[], fileSize: number) {
-    const statements: Statement[] = [];
-    const titles = new Set<string>();
+  async function readAll(entries: FileEntry[], entryPaths: string[], fileSize: number) {
+    const arrivals: Arrival[] = [];
     let error: BookError | null = null;
-    const indexing = stage(pace, UNPACKING, 1);
+    const loan = await loanOf(store, online);
+    const indexing = stage(pace, UNPACKED, 1);
     for (const [number, entryPath] of entryPaths.entries()) {
       const bookPace = stage(indexing, number / entryPaths.length, (number + 1) / entryPaths.length);
       try {
-        const { contents, indexId } = await context.index({ folderPath, entryPath, fileName }, entries, bookPace);
-        indexIds.push(indexId);
-        const title = await freeTitle(store, contents.metadata.title, titles);
-        titles.add(title);
-        const root = entryPaths.length > 1 ? bookRoot(entryPath) : '';
-        statements.push(
-          insertion('books', {
-            ...indexedColumns(contents),
-            ...{ id: newId(), title, folderPath, entryPath, fileName, fileSize, source, indexId },
-            mode: contents.metadata.hasAudio ? 'audio' : 'text',
-            sizeBytes: totalSize(entries.filter((entry) => entry.path.startsWith(root))),
-            importedAt: Date.now(),
-            onlineServiceId: online?.serviceId ?? null,
-            onlineContentId: online?.contentId ?? null,
-            readerVersion: context.reader.version,
-          }),
-        );
+        const indexed = await indexBook(context, { folderPath, entryPath, fileName }, entries, bookPace);
+        spare.indexIds.push(indexed.indexId);
+        arrivals.push({ ...indexed, fileName, fileSize, entryPath, loan });
       } catch (failure) {
         // One bad book does not cost the listener the others in its archive.
         error = await explain(files, failure, signal);
-        if (error.code === 'cancelled' || error.code === 'no-storage') throw error;
+        if (['cancelled', 'no-storage', 'library-damaged'].includes(error.code)) throw error;
       }
     }
-    if (error && statements.length === 0) throw error;
-    return { statements, error };
+    if (error && arrivals.length === 0) throw error;
+    return { arrivals, error };
   }
 
-  let error: BookError | null;
-  try {
+  async function run(): Promise<Omit<Imported, 'books'>> {
     await pace(0);
     const fileSize = await receive();
     await pace(0);
-    const onUnpacked = (fraction: number) => onProgress(UNPACKING * fraction);
+    const onUnpacked = (fraction: number) => onProgress(COPIED + (UNPACKED - COPIED) * fraction);
     const { entries, entryPaths } = await unpack(ports, { path, fileName, folderPath, signal, onProgress: onUnpacked });
-    const indexed = await indexAll(entries, entryPaths, fileSize);
-    await pace(1);
-    await store.writeTogether(indexed.statements);
-    error = indexed.error;
-  } catch (failure) {
-    const explained = await explain(files, failure, signal);
-    await context.tidy({ paths: [folderPath], indexIds });
-    return { books: [], error: explained };
-  } finally {
-    await context.tidy({ paths: [arrival] });
-    if ('uri' in location && location.temporary)
-      await files.discard(location.uri).catch(reporting('Discarding a copy'));
+    const { arrivals, error } = await readAll(entries, entryPaths, fileSize);
+    const admissions = await admit(context, arrivals, asCopy);
+    if (admissions.length === 0) throw new BookError('duplicate');
+
+    const admitted = new Set(admissions.map(({ arrival }) => arrival));
+    const leftOut = arrivals.filter((arrival) => !admitted.has(arrival));
+    const originOf = (entryPath: string) => {
+      const root = entryPaths.length > 1 ? bookRoot(entryPath) : '';
+      return {
+        ...{ folderPath, source, booksInFile: arrivals.length },
+        onlineServiceId: online?.serviceId ?? null,
+        onlineContentId: online?.contentId ?? null,
+        sizeBytes: totalSize(entries.filter((entry) => entry.path.startsWith(root))),
+      };
+    };
+    const note = { folderPath, entryPaths: leftOut.map(({ entryPath }) => entryPath) };
+    const kept = await shelve(context, admissions, originOf, note, stage(pace, 1, 1));
+    Object.assign(spare, { paths: [landing], indexIds: leftOut.map(({ indexId }) => indexId) });
+    return { kept, error: error ?? (leftOut.length > 0 ? new BookError('duplicate') : null) };
   }
-  return { books: await selectBooks(store, 'WHERE folderPath = ?', folderPath), error };
+
+  const outcome = await run().catch(async (failure: unknown) => ({ failure: await explain(files, failure, signal) }));
+  await context.tidy(spare);
+  // The note stays for as long as a folder that it must answer for.
+  const isSettled = !('failure' in outcome) || (await files.stat(folderPath)) === null;
+  if (notePath && isSettled) await context.tidy({ paths: [notePath] });
+  if ('uri' in location && location.temporary) await files.discard(location.uri).catch(reporting('Discarding a copy'));
+  if ('failure' in outcome) return { books: [], error: outcome.failure, kept: NOTHING_KEPT };
+  return { ...outcome, books: await selectBooks(store, 'WHERE folderPath = ?', folderPath) };
 }

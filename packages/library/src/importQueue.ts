@@ -1,16 +1,12 @@
 import { BookError } from '@daisy/book';
-import { createQueue } from '@daisy/support';
 import type { ImportJob, ImportQueue, IncomingFile } from './api';
-import type { Context } from './context';
-import { importFile } from './importFile';
+import { importFile, NOTHING_KEPT } from './importFile';
+import type { Lifetime } from './lifetime';
 import { newId } from './store';
 
-/** The first import waits for `swept`, so that the sweep cannot take its folder for a leftover. */
-export function createImportQueue(context: Context, swept: Promise<void>): ImportQueue {
+export function createImportQueue(lifetime: Lifetime): ImportQueue {
   const listeners = new Set<(jobs: ImportJob[]) => void>();
   const unfinished = new Map<string, ImportJob>();
-  const inTurn = createQueue();
-  void inTurn(() => swept);
   let controller = new AbortController();
 
   function publish(): void {
@@ -25,10 +21,17 @@ export function createImportQueue(context: Context, swept: Promise<void>): Impor
       publish();
     };
     change({ state: 'processing' });
-    const { books, error } = await importFile(context, file, signal, (progress) => {
+    const onProgress = (progress: number) => {
       if (progress >= job.progress + 0.01) change({ progress });
-    }).catch((cause: unknown) => ({ books: [], error: new BookError('damaged', { cause }) }));
-    change({ state: books.length > 0 ? 'done' : 'failed', progress: 1, books, error });
+    };
+    const imported = await lifetime
+      .present()
+      .then((context) => importFile(context, file, signal, onProgress))
+      .catch((cause: unknown) => ({
+        books: [],
+        error: cause instanceof BookError ? cause : new BookError('damaged', { cause }),
+      }));
+    change({ state: imported.books.length > 0 ? 'done' : 'failed', progress: 1, ...imported });
     return job;
   }
 
@@ -43,9 +46,10 @@ export function createImportQueue(context: Context, swept: Promise<void>): Impor
           error: null,
           progress: 0,
           books: [],
+          kept: NOTHING_KEPT,
         };
         unfinished.set(job.id, job);
-        return inTurn(() => run(job, file, signal));
+        return lifetime.withFolders(() => run(job, file, signal));
       });
       publish();
       const jobs = await Promise.all(runs);

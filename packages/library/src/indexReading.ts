@@ -80,7 +80,7 @@ export function readIndex(store: Store, indexId: number): BookIndex {
     clipsFrom: (bookMs, limit) => window('clips', bookMs, limit),
     async segmentsFrom(bookChar, limit) {
       const rows = await window<Omit<TextSegment, 'marks'> & { marks: string | null }>('segments', bookChar, limit);
-      return rows.map((row) => ({ ...row, marks: row.marks === null ? null : (JSON.parse(row.marks) as Mark[]) }));
+      return rows.map((row) => ({ ...row, marks: row.marks === null ? null : store.parse<Mark[]>(row.marks) }));
     },
     nearestHeading: (search, maxLevel) =>
       nearest(columnsOf('headings'), 'FROM headings WHERE indexId = ?1 AND level <= ?3', search, maxLevel),

@@ -1,62 +1,94 @@
-import { percentAt, positionOf, type Book, type Place, type Position } from '@daisy/book';
-import { anchorOf, type Anchor } from './anchor';
-import type { StoredBook } from './bookRows';
+import {
+  anchorAt,
+  percentAt,
+  positionOf,
+  startOf,
+  type Anchor,
+  type Book,
+  type FirstAnchor,
+  type Place,
+  type Position,
+} from '@daisy/book';
+import { anchorIndex, type IndexedBook } from './anchorIndex';
 import { update, upsertion, type Statement, type Store } from './store';
 
-export interface PlaceRow extends Position {
-  anchor: string;
-  /** JSON. */
-  recentPlaces: string;
+export interface Anchored {
+  position: Position;
+  anchor: Anchor | FirstAnchor;
 }
 
-export function recentOf(row: PlaceRow | null): { position: Position; anchor: Anchor }[] {
-  return JSON.parse(row?.recentPlaces ?? '[]') as ReturnType<typeof recentOf>;
+/** A row of `positions`. */
+export interface StoredPlace extends Anchored {
+  recentPlaces: Anchored[];
+  percent: number;
+  updatedAt: number;
 }
 
-export function findPlaceRow(store: Store, bookId: string): Promise<PlaceRow | null> {
-  return store.first<PlaceRow>('SELECT * FROM positions WHERE bookId = ?', bookId);
+type PlaceRow = Position & Pick<StoredPlace, 'percent' | 'updatedAt'> & Record<'anchor' | 'recentPlaces', string>;
+
+export async function findPlace(store: Store, bookId: string): Promise<StoredPlace | null> {
+  const row = await store.first<PlaceRow>('SELECT * FROM positions WHERE bookId = ?', bookId);
+  return (
+    row && {
+      position: positionOf(row),
+      anchor: store.parse(row.anchor),
+      recentPlaces: store.parse(row.recentPlaces),
+      percent: row.percent,
+      updatedAt: row.updatedAt,
+    }
+  );
 }
 
-export async function readPlace(store: Store, { id, mode, hasAudio, hasText }: Book): Promise<Place> {
-  const row = await findPlaceRow(store, id);
-  const start = {
-    sectionIndex: 0,
-    offsetMs: hasAudio ? 0 : null,
-    charOffset: hasText ? 0 : null,
-    bookMs: 0,
-    bookChar: 0,
+export function placeStatement(bookId: string, { position, anchor, recentPlaces, ...rest }: StoredPlace): Statement {
+  return upsertion('positions', {
+    bookId,
+    ...positionOf(position),
+    ...rest,
+    anchor: JSON.stringify(anchor),
+    recentPlaces: JSON.stringify(recentPlaces),
+  });
+}
+
+export async function readPlace(store: Store, book: Book): Promise<Place> {
+  const stored = await findPlace(store, book.id);
+  return {
+    position: stored?.position ?? startOf(book),
+    mode: book.mode,
+    recentPlaces: stored?.recentPlaces.map(({ position }) => position) ?? [],
   };
-  return { position: row ? positionOf(row) : start, mode, recentPlaces: recentOf(row).map(({ position }) => position) };
 }
 
-type Extent = Pick<StoredBook, 'id' | 'indexId' | 'durationSec' | 'charLength'>;
-
-/** To be written together. */
-export async function placeStatements(
-  store: Store,
-  book: Extent,
-  { position, mode, recentPlaces }: Place,
-): Promise<Statement[]> {
-  const stored = recentOf(await findPlaceRow(store, book.id));
-  const anchor = await anchorOf(store, book.indexId, position);
-  const recent = await Promise.all(
-    recentPlaces.map(
+/** To be written together. A recent place that is stored already keeps its anchor. */
+export async function savingStatements(store: Store, book: IndexedBook, place: Place): Promise<Statement[]> {
+  const index = anchorIndex(store, book);
+  const anchored = async (at: Position) => ({ position: positionOf(at), anchor: await anchorAt(index, at) });
+  const stored = (await findPlace(store, book.id))?.recentPlaces ?? [];
+  const recentPlaces = await Promise.all(
+    place.recentPlaces.map(
       async (at) =>
-        stored.find((each) => each.position.bookMs === at.bookMs && each.position.bookChar === at.bookChar) ?? {
-          position: positionOf(at),
-          anchor: JSON.parse(await anchorOf(store, book.indexId, at)) as Anchor,
-        },
+        stored.find(({ position }) => position.bookMs === at.bookMs && position.bookChar === at.bookChar) ??
+        anchored(at),
     ),
   );
   return [
-    upsertion('positions', {
-      bookId: book.id,
-      ...positionOf(position),
-      percent: percentAt(book, mode, position),
+    placeStatement(book.id, {
+      ...(await anchored(place.position)),
+      recentPlaces,
+      percent: percentAt(book, place.mode, place.position),
       updatedAt: Date.now(),
-      anchor,
-      recentPlaces: JSON.stringify(recent),
     }),
-    update('books', book.id, { mode }),
+    update('books', book.id, { mode: place.mode }),
+  ];
+}
+
+/** The statements that give a book of one clip the length that the player found. */
+export function durationStatements(
+  { id, indexId }: Pick<IndexedBook, 'id' | 'indexId'>,
+  durationMs: number,
+): Statement[] {
+  return [
+    ['UPDATE clips SET durationMs = ? WHERE indexId = ?', durationMs, indexId],
+    ['UPDATE sections SET durationMs = ? WHERE indexId = ?', durationMs, indexId],
+    update('books', id, { durationSec: durationMs / 1000 }),
   ];
 }

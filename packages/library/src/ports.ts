@@ -1,4 +1,5 @@
 import type { ByteRange, FileEntry, readBook } from '@daisy/formats';
+import type { BookDetails } from './api';
 
 export type SqlValue = string | number | null;
 
@@ -8,6 +9,8 @@ export interface Database {
   exec(sql: string): Promise<void>;
   /** Runs one statement, and gives its rows. */
   all<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  /** Closes the connection and opens a new one. With `setAside` that is to a new, empty database. */
+  reopen(options: { setAside: boolean }): Promise<void>;
 }
 
 /** The app's own storage. Paths are relative, with forward slashes, and folders are made as they are needed. */
@@ -20,12 +23,19 @@ export interface Files {
   /** Every file under a folder, by its path from there. */
   walk(folder: string): Promise<FileEntry[]>;
   read(path: string, range?: ByteRange): Promise<Uint8Array>;
+  /** As UTF-8, over any file that is there. A failure or a kill may leave a part of it. */
+  write(path: string, text: string): Promise<void>;
   /** Of a file or a folder. `to` does not exist. */
   move(from: string, to: string): Promise<void>;
   /** Of a file or a folder, which may be absent. */
   remove(path: string): Promise<void>;
-  /** Brings in a file from outside, without holding it in memory. A `temporary` one may be moved. */
-  copyIn(uri: string, path: string, temporary: boolean): Promise<void>;
+  /** Brings in a file from outside, without holding it in memory. A `temporary` one may be moved. It rejects soon after an abort. */
+  copyIn(
+    from: { uri: string; temporary: boolean },
+    path: string,
+    signal: AbortSignal,
+    onBytes: (count: number) => void,
+  ): Promise<void>;
   /** Removes a temporary file outside, if it is still there. */
   discard(uri: string): Promise<void>;
 }
@@ -41,13 +51,22 @@ export interface Archive {
   extract(folder: string, signal: AbortSignal, onProgress: (fraction: number) => void): Promise<void>;
 }
 
-export interface LibraryPorts {
+/** What the library asks the listener. */
+export interface Questions {
+  /** About a file whose books are all in the library. */
+  confirmCopy(fileName: string): Promise<boolean>;
+  /** About stored books that a file holds again, with all their modes and parts. */
+  askToReplace(books: BookDetails[]): Promise<'replace' | 'copy' | 'skip'>;
+}
+
+export interface LibraryPorts extends Questions {
   database: Database;
   files: Files;
   /** Lists the ZIP file at a path. */
   openArchive(path: string): Promise<Archive>;
   characterMap(fileName: string): Promise<Uint8Array>;
-  confirmCopy(fileName: string): Promise<boolean>;
+  /** Stands for the file name of a book that is restored with no record, and for its title if it has none. */
+  restoredName: string;
   /** In place of the readers of `@daisy/formats`. */
   reader?: { version: number; readBook: typeof readBook };
 }

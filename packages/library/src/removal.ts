@@ -1,33 +1,70 @@
 import { bookRoot } from '@daisy/formats';
-import { findBook, selectBooks } from './bookRows';
-import { BOOKS_FOLDER, type Context } from './context';
+import { reporting } from '@daisy/support';
+import { findBook, indexesOf, selectBooks } from './bookRows';
+import type { Context } from './context';
+import { isDamage } from './failures';
+import { recordOf } from './records/bookRecord';
+import { keepReturned } from './records/returned';
+import { removalNote, type FolderNote, type Removal } from './unfinished';
 
-/** The row goes first, with the place, bookmarks and settings. After a kill, `sweep` takes the rest. */
-export async function deleteBook(context: Context, bookId: string): Promise<void> {
-  const { store, ports } = context;
-  const book = await findBook(store, bookId);
-  if (!book) return;
-  const { folderPath, indexId } = book;
-  await store.write('DELETE FROM books WHERE id = ?', bookId);
-
-  // Books from one archive share its folder. Each has the files under its own root.
-  const others = (await selectBooks(store, 'WHERE folderPath = ?', folderPath)).map(({ entryPath }) =>
-    bookRoot(entryPath),
+/**
+ * Removes a folder that no book lies in, or else the files of the note's books that no book keeps.
+ * Books from one archive share its folder, and each has the files under its own root. Gives whether any book stays.
+ */
+export async function clearFolder(
+  context: Context,
+  { folderPath, entryPaths }: FolderNote,
+  leavingId?: string,
+): Promise<boolean> {
+  const { files } = context.ports;
+  const staying = (await selectBooks(context.store, 'WHERE folderPath = ?', folderPath)).filter(
+    ({ id }) => id !== leavingId,
   );
-  if (others.length === 0) return context.tidy({ paths: [folderPath], indexIds: [indexId] });
-  const root = bookRoot(book.entryPath);
-  const inside = others.filter((other) => other.startsWith(root));
-  const paths = (await ports.files.walk(folderPath))
-    .filter(({ path }) => path.startsWith(root) && !inside.some((other) => path.startsWith(other)))
-    .map(({ path }) => `${folderPath}/${path}`);
-  await context.tidy({ paths, indexIds: [indexId] });
+  if (staying.length === 0) {
+    await files.remove(folderPath);
+    return false;
+  }
+  const gone = entryPaths.filter((entryPath) => !staying.some((book) => book.entryPath === entryPath));
+  if (gone.length === 0 || (await files.stat(folderPath)) === null) return true;
+  const keptRoots = staying.map(({ entryPath }) => bookRoot(entryPath));
+  const entries = await files.walk(folderPath);
+  for (const entryPath of gone) {
+    const root = bookRoot(entryPath);
+    const inside = keptRoots.filter((kept) => kept.startsWith(root));
+    for (const { path } of entries) {
+      const isOwn = path === entryPath || (path.startsWith(root) && !inside.some((kept) => path.startsWith(kept)));
+      if (isOwn) await files.remove(`${folderPath}/${path}`);
+    }
+  }
+  return true;
 }
 
-/** Removes the folders and indexes that a kill left behind in the middle of an import or a deletion. */
-export async function sweep(context: Context, orphans: { id: number }[]): Promise<void> {
-  const { store, ports } = context;
-  const folders = (await ports.files.names(BOOKS_FOLDER)).map((name) => `${BOOKS_FOLDER}/${name}`);
-  const rows = await store.all<{ folderPath: string }>('SELECT folderPath FROM books');
-  const used = new Set(rows.map(({ folderPath }) => folderPath));
-  await context.tidy({ paths: folders.filter((folder) => !used.has(folder)), indexIds: orphans.map(({ id }) => id) });
+/**
+ * The book is hidden at once. Its files go before its rows, because a full disk has no room to delete rows.
+ * Once the note is made the removal counts as done: what fails or is cut short is finished at the next start.
+ */
+export async function removeBook(context: Context, bookId: string, removal: Removal): Promise<void> {
+  const { store, ports, records, hidden } = context;
+  const notePath = removalNote(removal, bookId);
+  const makeNote = () => ports.files.write(notePath, '').then(() => true, reporting('Noting a removal', false));
+  hidden.add(bookId);
+  let noted = await makeNote();
+  try {
+    const indexIds = await context.holding(bookId, async () => {
+      const book = await findBook(store, bookId);
+      if (!book) return [];
+      await clearFolder(context, { folderPath: book.folderPath, entryPaths: [book.entryPath] }, bookId);
+      noted ||= await makeNote();
+      const record = removal === 'return' ? await recordOf(store, bookId) : null;
+      if (record) await keepReturned(ports.files, record);
+      await store.write('DELETE FROM books WHERE id = ?', bookId);
+      return indexesOf(book);
+    });
+    await records.remove(bookId);
+    await context.tidy({ paths: [notePath], indexIds });
+  } catch (error) {
+    if (noted && !isDamage(error)) return reporting('Removing a book')(error);
+    if (!noted) hidden.delete(bookId);
+    throw error;
+  }
 }

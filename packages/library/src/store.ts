@@ -1,5 +1,7 @@
+import { BookError } from '@daisy/book';
 import { createQueue, reporting } from '@daisy/support';
-import type { Database, SqlValue } from './ports';
+import { isDamage, writeFailure } from './failures';
+import type { LibraryPorts, SqlValue } from './ports';
 
 export type { SqlValue };
 
@@ -11,34 +13,72 @@ export type Statement = [sql: string, ...parameters: SqlValue[]];
  */
 export class Store {
   private readonly inTurn = createQueue();
+  private closed = false;
 
-  constructor(private readonly database: Database) {}
+  /** Once `onDamage` has been called, the statement rejects as `library-damaged`. A write may reject as `no-storage`. */
+  constructor(
+    private readonly ports: Pick<LibraryPorts, 'database' | 'files'>,
+    private readonly onDamage: () => void,
+  ) {}
 
   all<Row>(sql: string, ...parameters: SqlValue[]): Promise<Row[]> {
-    return this.database.all<Row>(sql, parameters);
+    if (this.closed) return Promise.reject(new BookError('library-damaged'));
+    return this.ports.database.all<Row>(sql, parameters).catch((error: unknown) => this.fail(error));
   }
 
   async first<Row>(sql: string, ...parameters: SqlValue[]): Promise<Row | null> {
-    return (await this.database.all<Row>(sql, parameters))[0] ?? null;
+    return (await this.all<Row>(sql, ...parameters))[0] ?? null;
+  }
+
+  /** For a column that holds JSON. SQLite does not notice damage inside a value. */
+  parse<Value>(json: string): Value {
+    try {
+      return JSON.parse(json) as Value;
+    } catch (cause) {
+      this.onDamage();
+      throw new BookError('library-damaged', { cause });
+    }
   }
 
   /** Gives the rows of a RETURNING clause. */
   write<Row>(...[sql, ...parameters]: Statement): Promise<Row[]> {
-    return this.inTurn(() => this.database.all<Row>(sql, parameters));
+    return this.writing(() => this.ports.database.all<Row>(sql, parameters));
   }
 
   writeTogether(statements: Statement[]): Promise<void> {
-    return this.inTurn(async () => {
-      await this.database.exec('BEGIN');
+    const { database } = this.ports;
+    return this.writing(async () => {
+      await database.exec('BEGIN');
       try {
-        for (const [sql, ...parameters] of statements) await this.database.all(sql, parameters);
-        await this.database.exec('COMMIT');
+        for (const [sql, ...parameters] of statements) await database.all(sql, parameters);
+        await database.exec('COMMIT');
       } catch (error) {
         // After some errors, a full disk among them, SQLite has rolled back by itself.
-        await this.database.exec('ROLLBACK').catch(reporting('Rolling back'));
+        await database.exec('ROLLBACK').catch(reporting('Rolling back'));
         throw error;
       }
     });
+  }
+
+  /** Resolves when the write that is under way has ended. No other follows it. */
+  close(): Promise<void> {
+    this.closed = true;
+    return this.inTurn(() => {});
+  }
+
+  private writing<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.inTurn(() => {
+      if (this.closed) throw new BookError('library-damaged');
+      return task().catch(async (error: unknown) =>
+        this.fail(isDamage(error) ? error : await writeFailure(this.ports.files, error)),
+      );
+    });
+  }
+
+  private fail(cause: unknown): never {
+    if (!isDamage(cause)) throw cause;
+    this.onDamage();
+    throw new BookError('library-damaged', { cause });
   }
 }
 

@@ -1,15 +1,16 @@
 import { BookError, checkLimit } from '@daisy/book';
 import { detectFile, findBooks, HEAD_BYTES, isMacLeftover, type FileEntry } from '@daisy/formats';
+import { hasRoom } from '@daisy/support';
 import type { Files, LibraryPorts } from './ports';
 
-/** Kept free, so that the index fits and the listener's place can still be saved. */
-const RESERVE_BYTES = 32 * 2 ** 20;
+/** The name under which a file that is no archive is stored. */
+export const LONE_FILE = /^book\.\w+$/;
 
 export const totalSize = (entries: FileEntry[]) => entries.reduce((sum, { size }) => sum + size, 0);
 
 export async function checkRoom(files: Files, bytes: number): Promise<void> {
   checkLimit('archiveBytes', bytes);
-  if (bytes + RESERVE_BYTES > (await files.freeBytes())) throw new BookError('no-storage');
+  if (!hasRoom(bytes, await files.freeBytes())) throw new BookError('no-storage');
 }
 
 interface Job {

@@ -157,7 +157,7 @@ test.each(['a kill', 'a full disk'])(
         };
       const shelf = await testLibrary(({ database, files }) => ({
         database: { exec: guarded(database.exec), all: guarded(database.all, (sql) => !sql.startsWith('SELECT')) },
-        files: { ...files, copyIn: guarded(files.copyIn), remove: guarded(files.remove) },
+        files: { ...files, copyIn: guarded(files.copyIn), remove: guarded(files.remove), write: guarded(files.write) },
       }));
       const kept = await shelf.importBook(bookNamed('Kept'));
       countdown = step;
@@ -167,9 +167,8 @@ test.each(['a kill', 'a full disk'])(
       finished = countdown > 0;
       shelf.ports.database.close();
 
-      const { library, importFile, leftovers } = await shelf.reopen();
-      // An import waits for the sweep.
-      await importFile('junk', 'a.jpg');
+      const { library, leftovers } = await shelf.reopen();
+      await library.upkeep.idle();
       const books = await library.listBooks();
       expect(books.at(-1).id).toBe(kept.id);
       if (job) expect(books).toHaveLength(job.books.length + 1);

@@ -64,6 +64,7 @@ test.each([
   const expected = await meaning(before, [...positions, positions[40], positions[7]]);
 
   const { library } = await shelf.reopen(() => ({ reader: LATER }));
+  await library.upkeep.idle();
   const after = await library.openBook(id);
   expect((await after.index.segmentsFrom(0, -1)).length).toBeGreaterThan(segments.length + 20);
   expect(after.place.position.bookChar).not.toBe(positions[40].bookChar);
@@ -79,6 +80,7 @@ test('a book that a later reader cannot read still opens as it was', async () =>
   const { library } = await shelf.reopen(() => ({
     reader: { version: 99, readBook: () => Promise.reject(new Error('A bug')) },
   }));
+  await library.upkeep.idle();
   expect(await (await library.openBook(id)).index.headings()).toHaveLength(4);
 });
 
@@ -112,13 +114,13 @@ test('a book that is being returned comes back after a failed call or a kill', a
   const shelf = await testLibrary();
   const { library } = shelf;
   const { id } = await shelf.importBook(filesOf(PLAN));
-  await expect(library.deleteBooksAfter([id], () => Promise.reject(new Error('Offline')))).rejects.toThrow('Offline');
+  await expect(library.returnBooks([id], () => Promise.reject(new Error('Offline')))).rejects.toThrow('Offline');
   expect(await library.listBooks()).toHaveLength(1);
-  void library.deleteBooksAfter([id], () => new Promise(() => {}));
+  void library.returnBooks([id], () => new Promise(() => {}));
   expect(await library.listBooks()).toEqual([]);
   const restarted = await shelf.reopen();
   expect(await restarted.library.details(id)).toMatchObject({ filesGone: false });
-  await restarted.library.deleteBooksAfter([id], async () => {});
+  await restarted.library.returnBooks([id], async () => {});
   expect(await restarted.leftovers()).toEqual([]);
 });
 

@@ -13,7 +13,7 @@ import { Store } from '../src/store';
 test('the spans over any stretch are found, whatever their sizes', async () => {
   const database = nodeDatabase(':memory:');
   await migrate(database);
-  const store = new Store(database);
+  const store = new Store({ database }, () => {});
   const size = fc.oneof(fc.nat(12), fc.constantFrom(99, 100, 101, 1000, 10 ** 9));
   const extent = fc.tuple(fc.nat(1200), size);
   let indexId = 0;
@@ -62,7 +62,7 @@ test('what an older index had as skippable becomes spans', async () => {
     await database.all("INSERT INTO segments VALUES (1, ?, 0, 0, 0, ?, ?, '𝒜 ', NULL, NULL, ?)", [...place, kind]);
   }
   await migrate(database);
-  const index = readIndex(new Store(database), 1);
+  const index = readIndex(new Store({ database }, () => {}), 1);
   expect((await index.spansIn('bookMs', 0, 99)).map((span) => [span.kind, span.startMs, span.endMs])).toEqual([
     ['note', 10, 30],
     ['pageNumber', 30, 40],

@@ -52,13 +52,15 @@ export type Notice =
   | { type: 'start-of-book' }
   /** `otherModeGoesOn`: the last part of a dual book has only text, or only audio. */
   | { type: 'end-of-book'; otherModeGoesOn: boolean }
+  /** In place of that, in a set that has a further volume. `playsOn`: the listener wanted it to play. */
+  | { type: 'end-of-volume'; playsOn: boolean }
   | { type: 'no-next' | 'no-previous'; unit: NavigationUnit }
   | { type: 'nowhere-to-go-back' }
   /** `skipped`: playback went on after the missing part. `stopped`: the player is paused in it. */
   | { type: `${Mode}-missing`; outcome: 'skipped' | 'stopped' }
   | { type: 'audio-undecodable' }
   | { type: 'voice-gone' | 'no-voice' | 'speech-failed' }
-  | { type: 'save-failed' | 'read-failed' };
+  | { type: 'save-failed' | 'no-storage' | 'read-failed' };
 
 /** Commands take effect in the order in which they are given, so quick presses add up. Only `open` can reject. */
 export interface Player {

@@ -16,7 +16,7 @@ export class Saver {
     private readonly book: OpenBook,
     private readonly clock: Clock,
     private readonly current: () => Place,
-    private readonly onFailure: () => void,
+    private readonly onFailure: (error: unknown) => void,
   ) {
     this.stored = book.place;
     this.lastTryAt = clock.now();
@@ -52,7 +52,7 @@ export class Saver {
       this.failing = false;
     } catch (error) {
       report('Saving the place', error);
-      if (!this.failing) this.onFailure();
+      if (!this.failing) this.onFailure(error);
       this.failing = true;
       this.clock.remind(SAVE_EVERY_MS, () => this.onTick());
     }

@@ -1,4 +1,12 @@
-import { gapLeftMs, isAudioMissing, type Mode, type OpenBook, type Position, type Whereabouts } from '@daisy/book';
+import {
+  BookError,
+  gapLeftMs,
+  isAudioMissing,
+  type Mode,
+  type OpenBook,
+  type Position,
+  type Whereabouts,
+} from '@daisy/book';
 import { createQueue, report, reporting } from '@daisy/support';
 import type { Notice, PlayerOptions, PlayerState } from './api';
 import { History } from './history';
@@ -48,7 +56,9 @@ export class Session {
     this.playhead = new Playhead(opened, options, () => this.waiting === 0 && context.publish());
     this.history = new History(opened.place.recentPlaces);
     const place = () => ({ position: this.state.position, mode: this.state.mode, recentPlaces: this.history.places });
-    this.saver = new Saver(opened, context.ports.clock, place, () => context.tell({ type: 'save-failed' }));
+    this.saver = new Saver(opened, context.ports.clock, place, (error) =>
+      context.tell({ type: error instanceof BookError && error.code === 'no-storage' ? 'no-storage' : 'save-failed' }),
+    );
     const markSkipped = (position: Position) => this.history.mark(position);
     const host = { playhead: this.playhead, sleep: context.sleep, tell: context.tell, markSkipped };
     this.sound = new Sound(context, host, (ending, stands) => {
@@ -88,7 +98,7 @@ export class Session {
     if (playing) return;
     this.clearSleepIfDue();
     if (!isAtEnd(reading, position)) return this.setPlaying(true);
-    const notice = await endNotice(reading, position);
+    const notice = this.forVolume(await endNotice(reading, position), true);
     this.outcome = () => notice;
   }
 
@@ -170,14 +180,20 @@ export class Session {
     this.playhead.change({ playing });
   }
 
-  private async jump({ to, kind, unit, previousAt, names, announced, notice }: Jump): Promise<void> {
+  private async jump(
+    { to, kind, unit, previousAt, names, announced, notice }: Jump,
+    wasPlaying = this.state.playing,
+  ): Promise<void> {
     const { position, obstacle } = await findLanding(this.playhead.reading, to);
     this.sound.stop();
     this.history.noteJump(kind, this.state.position, position, previousAt);
     this.context.sleep.noteJump();
     this.playhead.land(position, names);
     if (obstacle) this.pause();
-    const told = obstacle ?? notice ?? (to === 'start' ? { type: 'start-of-book' } : null);
+    const told =
+      (obstacle && this.forVolume(obstacle, wasPlaying)) ??
+      notice ??
+      (to === 'start' ? { type: 'start-of-book' } : null);
     // A playing book is its own feedback.
     this.outcome = (at) =>
       told ?? (announced || !this.state.playing ? { type: 'landed', at, unit: unit ?? null } : null);
@@ -186,7 +202,14 @@ export class Session {
   private async end(ending: Ending | 'failed'): Promise<void> {
     this.pause();
     if (ending === 'failed') this.outcome = () => ({ type: 'read-failed' });
-    else await this.jump({ ...ending, kind: 'nudge' });
+    else await this.jump({ ...ending, kind: 'nudge' }, true);
+  }
+
+  /** The end of a volume is not the end of the book. A book that is fading out does not go on. */
+  private forVolume(notice: Notice, wantsToPlay: boolean): Notice {
+    const { volume } = this.state.book;
+    if (notice.type !== 'end-of-book' || !volume || volume.number >= volume.of) return notice;
+    return { type: 'end-of-volume', playsOn: wantsToPlay && !this.context.sleep.isDue };
   }
 
   private fade(): void {

@@ -1,7 +1,7 @@
 import { t } from '@/i18n';
 import { wholePercent } from '@/i18n/quantities';
 import { announce } from '@/stores/announcer';
-import { getLibrary, refreshBooks } from '@/stores/books';
+import { getLibrary, refreshBooks, takeOffList } from '@/stores/books';
 import { confirm } from '@/stores/dialogs';
 import { getPlayer } from '@/stores/engine';
 import { showLibrary } from './navigation';
@@ -17,8 +17,9 @@ export async function askToDeleteBook(bookId: string): Promise<void> {
   });
   if (!agreed) return;
   showLibrary();
-  await getPlayer().close(bookId);
-  await getLibrary().deleteBook(bookId);
-  await refreshBooks();
+  takeOffList(bookId);
+  const closing = getPlayer().close(bookId);
+  const deleting = getLibrary().deleteBook(bookId);
   announce(t('library.deleted', { title }));
+  await Promise.all([closing, deleting]).finally(refreshBooks);
 }

@@ -1,23 +1,59 @@
-import type { ImportJob, IncomingFile } from '@daisy/library';
+import type { BookDetails, ImportJob, IncomingFile, Questions } from '@daisy/library';
 import { t } from '@/i18n';
 import { describeImport } from '@/i18n/describe';
+import { wholePercent } from '@/i18n/quantities';
 import { sampleBookUri } from '@/services/assets/sampleBook';
 import { pickFiles } from '@/services/incoming/picker';
 import { announce, attempt } from '@/stores/announcer';
-import { getLibrary, refreshBooks } from '@/stores/books';
-import { confirm } from '@/stores/dialogs';
+import { getLibrary, refreshBooks, useBooks } from '@/stores/books';
+import { confirm, showDialog } from '@/stores/dialogs';
+import { getPlayer } from '@/stores/engine';
 import { useImports } from '@/stores/imports';
 import { showLibrary } from './navigation';
 
 /** An import that takes longer than this says that it has begun. */
 const QUIET_MS = 1500;
 
-export function confirmCopy(name: string): Promise<boolean> {
+function confirmCopy(name: string): Promise<boolean> {
   return confirm({
     title: t('imports.copyTitle'),
     message: t('imports.copyMessage', { name }),
     action: { label: t('imports.copy'), hint: t('imports.copyHint') },
   });
+}
+
+function describeKnown([book, ...others]: BookDetails[]): string {
+  if (!book || others.length > 0) return t('imports.replaceMany', { count: others.length + 1 });
+  const { title, filesGone, percent, bookmarkCount: count } = book;
+  const state = t(filesGone ? 'imports.knownGone' : 'imports.known', { title });
+  return `${state} ${t('imports.replaceMessage', { percent: wholePercent(percent), count })}`;
+}
+
+const askToReplace: Questions['askToReplace'] = async (books) => {
+  const answer = await new Promise<'replace' | 'copy' | 'skip'>((resolve) => {
+    showDialog({
+      title: t('imports.replaceTitle', { count: books.length }),
+      message: describeKnown(books),
+      items: [
+        { label: t('imports.replace'), hint: t('imports.replaceHint'), onPress: () => resolve('replace') },
+        { label: t('imports.copy'), hint: t('imports.copyHint'), onPress: () => resolve('copy') },
+      ],
+      onCancel: () => resolve('skip'),
+    });
+  });
+  // The place that is carried over must be the last one heard.
+  if (answer === 'replace' && books.some(({ id }) => id === getPlayer().getState()?.book.id)) {
+    getPlayer().pause();
+    await getPlayer().save();
+  }
+  return answer;
+};
+
+export const IMPORT_QUESTIONS: Questions = { confirmCopy, askToReplace };
+
+export function cancelImports(): void {
+  announce(t('imports.cancelling'));
+  getLibrary().imports.cancel();
 }
 
 /** Imports a batch, refreshes the Library and announces the result. It never rejects. */
@@ -26,6 +62,7 @@ export async function importFiles(files: IncomingFile[], onEnded?: (jobs: Import
   const jobs = await getLibrary().imports.add(files);
   clearTimeout(slow);
   useImports.setState({ lastBatch: jobs });
+  useBooks.setState({ focusId: null });
   attempt(refreshBooks());
   onEnded?.(jobs);
   announce(describeImport(jobs));

@@ -13,3 +13,10 @@ export function showLibrary({ onlyFrom }: { onlyFrom?: keyof Routes } = {}): voi
   noteSceneChange();
   navigationHandle.dispatch(StackActions.popToTop());
 }
+
+/** For when another book, or another index, has taken the open one's place. A Player that is not shown stays so. */
+export function showPlayerOf(bookId: string): void {
+  const routes = navigationHandle.isReady() ? navigationHandle.getRootState()?.routes : [];
+  if (routes?.some(({ name }) => name === 'Player'))
+    navigationHandle.dispatch(StackActions.popTo('Player', { bookId }));
+}

@@ -1,7 +1,7 @@
 import type { Direction } from '@daisy/book';
 import { MINUTE_STEPS, SLEEP_MINUTES, timeLeftMs, type PlayerState } from '@daisy/playback';
 import { t } from '@/i18n';
-import { describeWhereAmI } from '@/i18n/describePlace';
+import { describeAbsentPage, describeWhereAmI } from '@/i18n/describePlace';
 import { spokenTime } from '@/i18n/quantities';
 import { navigationHandle } from '@/navigation/handle';
 import { announce, attempt } from '@/stores/announcer';
@@ -16,14 +16,15 @@ export function sayWhereAmI(): void {
 }
 
 export function askForPage(): void {
-  if (!getPlayer().getState()?.book.pageCount) return announce(t('player.noPages'));
+  const book = getPlayer().getState()?.book;
+  if (!book?.pageCount) return announce(t('player.noPages'));
   showDialog({
     title: t('player.menu.goToPage'),
     field: { label: t('player.pageLabel'), hint: t('player.pageLabelHint'), kind: 'pageLabel' },
     submit: { label: t('player.go'), hint: t('player.goHint') },
     async onSubmit(label) {
       if (!label) return { refused: t('player.needsPage') };
-      return (await getPlayer().goToPage(label)) ? { done: null } : { refused: t('player.noSuchPage', { label }) };
+      return (await getPlayer().goToPage(label)) ? { done: null } : { refused: describeAbsentPage(book, label) };
     },
   });
 }

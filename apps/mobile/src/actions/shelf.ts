@@ -52,7 +52,7 @@ export async function askToReturn(service: OnlineService, { contentId, title }: 
   const ids = copies.map(({ id }) => id);
   for (const id of ids) await getPlayer().close(id);
   await library
-    .deleteBooksAfter(ids, () => withService(service, (session) => returnBook(session, contentId)))
+    .returnBooks(ids, () => withService(service, (session) => returnBook(session, contentId)))
     .finally(refreshBooks);
   announce(t('online.shelf.returned', { title }));
   await refreshShelf(service);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { cancelImports } from '@/actions/imports';
 import { wholePercent } from '@/i18n/quantities';
-import { getLibrary } from '@/stores/books';
 import { useImports } from '@/stores/imports';
 import { ProgressCard } from './ProgressCard';
 
@@ -26,7 +26,7 @@ export function ImportProgress() {
   const cancel = {
     label: t('imports.cancel'),
     hint: t('imports.cancelHint'),
-    onPress: () => getLibrary().imports.cancel(),
+    onPress: cancelImports,
   };
   return <ProgressCard report={t('imports.progressReport', progress)} percent={progress.percent} cancel={cancel} />;
 }

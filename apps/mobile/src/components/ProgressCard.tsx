@@ -10,7 +10,7 @@ import { Words } from './Words';
 interface Props {
   report: string;
   percent: number;
-  cancel: { label: string; hint: string; onPress(): void };
+  cancel?: { label: string; hint: string; onPress(): void };
 }
 
 /** A task that is under way. It tells its progress when asked, and never by itself. */
@@ -22,7 +22,7 @@ export function ProgressCard({ report, percent, cancel }: Props) {
       <Words aria-hidden>{report}</Words>
       <ProgressBar percent={percent} height={6} />
       <Button label={t('common.sayProgress')} hint={t('common.sayProgressHint')} onPress={() => announce(report)} />
-      <Button {...cancel} />
+      {cancel && <Button {...cancel} />}
     </View>
   );
 }

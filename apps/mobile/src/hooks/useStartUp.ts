@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
-import { confirmCopy, importShared } from '@/actions/imports';
+import { IMPORT_QUESTIONS, importShared } from '@/actions/imports';
 import { watchPlayer } from '@/actions/player';
+import { watchUpkeep } from '@/actions/upkeep';
 import { onSharedFiles } from '@/services/incoming/share';
 import { hideSplash } from '@/services/system/launch';
 import { attempt, explainFailure, watchScreenReader } from '@/stores/announcer';
@@ -19,6 +20,7 @@ function tieStoresToDevice(): void {
   watchScreenReader();
   watchPlayer();
   watchImports();
+  watchUpkeep();
 }
 
 /** Opens the library and the settings, and then keeps the stores tied to the device. */
@@ -26,7 +28,7 @@ export function useStartUp(): StartUp & { retry(): void } {
   const [startUp, setStartUp] = useState<StartUp>({ state: 'starting' });
 
   const start = useCallback(() => {
-    void Promise.all([openBooks({ confirmCopy }), useSettings.persist.rehydrate()])
+    void Promise.all([openBooks(IMPORT_QUESTIONS), useSettings.persist.rehydrate()])
       .then(
         () => setStartUp({ state: 'ready' }),
         (error: unknown) => setStartUp({ state: 'failed', reason: explainFailure(error) }),

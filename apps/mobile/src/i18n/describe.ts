@@ -1,6 +1,6 @@
 import { BookError, LIMITS, type BookWarning } from '@daisy/book';
 import { OnlineError } from '@daisy/daisy-online';
-import type { ImportJob } from '@daisy/library';
+import type { ImportJob, LibraryNotice } from '@daisy/library';
 import { t } from '.';
 import { listOf, shownSize } from './quantities';
 
@@ -25,6 +25,15 @@ export function lowerFirst(text: string): string {
   return text.charAt(0).toLowerCase() + text.slice(1);
 }
 
+/** `with your place and 4 bookmarks`. Null if nothing was carried over. */
+function describeKept(jobs: ImportJob[]): string | null {
+  const total = (what: keyof ImportJob['kept']) => jobs.reduce((sum, { kept }) => sum + kept[what], 0);
+  const places = total('places') > 0 ? t('imports.keptPlace', { count: total('places') }) : null;
+  if (total('bookmarks') === 0) return places;
+  const bookmarks = t('imports.keptBookmarks', { count: total('bookmarks') });
+  return places ? t('imports.keptBoth', { places, bookmarks }) : t('imports.keptOnlyBookmarks', { bookmarks });
+}
+
 /** `3 added, 1 failed: unsupported format`, then what any added book lacks. */
 export function describeImport(jobs: ImportJob[]): string {
   const books = jobs.flatMap((job) => job.books);
@@ -36,6 +45,7 @@ export function describeImport(jobs: ImportJob[]): string {
 
   const counts = listOf([
     t('imports.added', { count: books.length }),
+    describeKept(jobs),
     failed.length > 0 && t('imports.failed', { count: failed.length, reasons }),
     skipped.length > 0 && t('imports.skipped', { count: skipped.length }),
     cancelled.length > 0 && t('imports.cancelled', { count: cancelled.length }),
@@ -49,5 +59,27 @@ export function describeImport(jobs: ImportJob[]): string {
 /** The outcome of one job that has ended. */
 export function describeJob(job: ImportJob): string {
   const warnings = describeWarnings(job.books.flatMap((book) => book.warnings));
-  return listOf([job.books.length > 0 && t('imports.jobAdded'), warnings, job.error && describeError(job.error)], '. ');
+  const added = job.books.length > 0 && listOf([t('imports.jobAdded'), describeKept([job])]);
+  return listOf([added, warnings, job.error && describeError(job.error)], '. ');
+}
+
+/** Null for what the listener need not hear. */
+export function describeLibraryNotice(notice: LibraryNotice): string | null {
+  switch (notice.type) {
+    case 'restoring': {
+      const { count, unrecorded } = notice;
+      const marks =
+        unrecorded > 0 ? t('library.upkeep.unrecorded', { count: unrecorded }) : t('library.upkeep.allKept');
+      return `${t('library.upkeep.restoring', { count })} ${marks}`;
+    }
+    case 'upkeep-ended': {
+      const titles = notice.failed.join('; ');
+      if (notice.task === 'update') return titles ? t('library.upkeep.notUpdated', { titles }) : null;
+      return titles ? t('library.upkeep.notRestored', { titles }) : t('library.upkeep.restored');
+    }
+    case 'import-cut-short':
+      return t('library.upkeep.importCutShort', notice);
+    default:
+      return null;
+  }
 }

@@ -1,5 +1,6 @@
 import {
   lengthOf,
+  pageKey,
   percentAt,
   UNITS,
   type Book,
@@ -46,6 +47,16 @@ export function describePosition(book: Book, mode: Mode, position: Position): Wo
 
 export function describePage(label: string | null | undefined): string | null {
   return label ? t('player.page', { label }) : null;
+}
+
+/** For a page that the book does not have. Another volume of its set may. */
+export function describeAbsentPage({ volume }: Book, label: string): string {
+  const key = pageKey(label);
+  const page = volume?.otherPages.find((each) => pageKey(each.label) === key);
+  if (!page) return t('player.noSuchPage', { label });
+  return page.volume === null
+    ? t('book.volume.pageElsewhere', { label })
+    : t('book.volume.pageIn', { label, volume: page.volume });
 }
 
 /** The page, then the time out of the book's length, or the percent. */
@@ -98,6 +109,8 @@ export function describeNotice(notice: Notice, state: PlayerState | null): strin
       return notice.otherModeGoesOn && state
         ? withOffer(t(`player.notice.endOfMode.${state.mode}`))
         : t('player.notice.end-of-book');
+    case 'end-of-volume':
+      return null;
     default:
       return t(`player.notice.${notice.type}`);
   }

@@ -16,6 +16,7 @@ import { useLoaded } from '@/hooks/useLoaded';
 import { t as translate } from '@/i18n';
 import { describeWarnings } from '@/i18n/describe';
 import { describePercent } from '@/i18n/describePlace';
+import { languageName } from '@/i18n/languageName';
 import { shownSize, spokenTime } from '@/i18n/quantities';
 import type { ScreenProps } from '@/navigation/routes';
 import { attempt } from '@/stores/announcer';
@@ -27,12 +28,16 @@ function factsOf(book: BookDetails) {
     ['missing', describeWarnings(book.warnings)],
     ['author', book.author],
     ['format', translate(`book.kind.${book.kind}`)],
-    ['language', book.language],
+    ['language', book.language && languageName(book.language)],
+    ['publisher', book.publisher],
+    ['date', book.date],
     ['length', book.hasAudio && spokenTime(lengthOf(book, 'audio'))],
     ['pages', book.pageCount > 0 && String(book.pageCount)],
     ['progress', describePercent(book.percent).shown],
     ['bookmarks', String(book.bookmarkCount)],
     ['size', shownSize(book.sizeBytes)],
+    ['identifier', book.identifier],
+    ['fileName', book.fileName],
     [
       'added',
       new Date(book.importedAt).toLocaleDateString(undefined, { year: 'numeric', month: 'long', day: 'numeric' }),

@@ -1,4 +1,4 @@
-import type { Library, LibraryPorts, ListedBook } from '@daisy/library';
+import type { Library, ListedBook, Questions } from '@daisy/library';
 import { openDeviceLibrary } from '@/services/storage/library';
 import { create } from './create';
 
@@ -7,9 +7,15 @@ const FIRST_ROWS = 12;
 
 let library: Library | undefined;
 
-export const useBooks = create<{ books: ListedBook[] }>(() => ({ books: [] }));
+interface Books {
+  books: ListedBook[];
+  /** The neighbour of the book that was deleted last. It takes the focus in place of the first, so the list stays put. */
+  focusId: string | null;
+}
 
-export async function openBooks(questions: Pick<LibraryPorts, 'confirmCopy'>): Promise<void> {
+export const useBooks = create<Books>(() => ({ books: [], focusId: null }));
+
+export async function openBooks(questions: Questions): Promise<void> {
   library ??= await openDeviceLibrary(questions);
   useBooks.setState({ books: await library.listBooks(FIRST_ROWS) });
 }
@@ -22,4 +28,11 @@ export function getLibrary(): Library {
 
 export async function refreshBooks(): Promise<void> {
   useBooks.setState({ books: await getLibrary().listBooks() });
+}
+
+export function takeOffList(bookId: string): void {
+  const { books } = useBooks.getState();
+  const index = books.findIndex(({ id }) => id === bookId);
+  const neighbour = books[index + 1] ?? books[index - 1];
+  useBooks.setState({ books: books.filter(({ id }) => id !== bookId), focusId: neighbour?.id ?? null });
 }

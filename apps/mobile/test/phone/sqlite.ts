@@ -1,13 +1,24 @@
+import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { systemFolder } from './fileSystem';
 
 const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
 
+const pathOf = (name) => join(systemFolder('app/SQLite'), name);
+
+/** The connection that was opened last, through which a test can fill the disk. */
+export const sqlite = { connection: null };
+
 /** expo-sqlite on Node's SQLite. */
 export async function openDatabaseAsync(name) {
-  const connection = new DatabaseSync(join(systemFolder('app'), name), { enableForeignKeyConstraints: false });
+  const connection = (sqlite.connection = new DatabaseSync(pathOf(name), { enableForeignKeyConstraints: false }));
   return {
     execAsync: async (sql) => connection.exec(sql),
     getAllAsync: async (sql, parameters) => connection.prepare(sql).all(...parameters),
+    closeAsync: async () => connection.close(),
   };
+}
+
+export async function deleteDatabaseAsync(name) {
+  rmSync(pathOf(name));
 }

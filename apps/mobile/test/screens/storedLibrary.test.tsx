@@ -9,7 +9,8 @@ import { control, doubleTap, eventually, gesture, hears, launch, valueOf } from 
 const STORED = join(__dirname, '../stored/format1');
 
 test('a library in storage format 1 opens with its books, places, bookmarks, settings and service', async () => {
-  cpSync(join(STORED, 'app'), join(disk.root, 'app'), { recursive: true });
+  cpSync(join(STORED, 'app/books'), join(disk.root, 'app/books'), { recursive: true });
+  cpSync(join(STORED, 'app/library.db'), join(disk.root, 'app/SQLite/library.db'));
   await jest
     .requireMock('@react-native-async-storage/async-storage')
     .setItem('settings', readFileSync(join(STORED, 'settings.json'), 'utf8'));

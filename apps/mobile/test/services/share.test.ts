@@ -80,7 +80,7 @@ async function openPhoneLibrary() {
   const ports = nodePorts(join(root, 'app'));
   const { copyIn } = ports.files;
   const outside = `${pathToFileURL(join(root, 'outside')).href}/`;
-  ports.files.copyIn = (uri, ...rest) => copyIn(uri.replace(PROVIDER, outside), ...rest);
+  ports.files.copyIn = (from, ...rest) => copyIn({ ...from, uri: from.uri.replace(PROVIDER, outside) }, ...rest);
   return openLibrary(ports);
 }
 

@@ -20,9 +20,16 @@ export const book = {
     cancelled: 'Cancelled',
     duplicate: 'Already in the library',
     'files-gone': 'The files of this book are gone. Import it again to listen.',
+    'library-damaged': 'The library was damaged. Try again in a moment.',
     'newer-library': 'A newer version of the app saved this library. Update the app to open it. Your books are safe.',
     'open-elsewhere': 'The app is open in another tab. Close that tab, then try again.',
     unknown: 'Something went wrong. Try again.',
+  },
+  volume: {
+    ended: 'End of volume {{number}}',
+    endedAlone: 'End of volume {{number}}. Volume {{next}} is not in your library.',
+    pageIn: 'Page {{label}} is in volume {{volume}}',
+    pageElsewhere: 'Page {{label}} is in another volume',
   },
   limit: {
     archiveBytes: 'Too large: the limit is {{size}} unpacked',

@@ -79,8 +79,10 @@ export const online = {
     returnHint: 'Gives the book back to the library',
     returnTitle: 'Return {{title}}?',
     returnMessage: 'It goes back to the library.',
-    returnCopy_one: 'Your copy, {{title}}, is deleted with its place and 1 bookmark.',
-    returnCopy_other: 'Your copy, {{title}}, is deleted with its place and {{count}} bookmarks.',
+    returnCopy_zero: 'Your copy, {{title}}, is deleted. Your place is kept in case you borrow it again.',
+    returnCopy_one: 'Your copy, {{title}}, is deleted. Your place and 1 bookmark are kept in case you borrow it again.',
+    returnCopy_other:
+      'Your copy, {{title}}, is deleted. Your place and {{count}} bookmarks are kept in case you borrow it again.',
     returned: 'Returned {{title}}',
   },
 } as const;

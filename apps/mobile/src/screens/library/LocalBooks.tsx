@@ -3,10 +3,12 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { importSample } from '@/actions/imports';
+import { takeIndexIfIdle } from '@/actions/upkeep';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ImportProgress } from '@/components/ImportProgress';
 import { List } from '@/components/Scroller';
+import { UpkeepProgress } from '@/components/UpkeepProgress';
 import { themed } from '@/hooks/useTheme';
 import { attempt } from '@/stores/announcer';
 import { refreshBooks, useBooks } from '@/stores/books';
@@ -20,12 +22,14 @@ export function LocalBooks() {
   const styles = useStyles();
   const navigation = useNavigation();
   const books = useBooks((state) => state.books);
+  const focusId = useBooks((state) => state.books.find(({ id }) => id === state.focusId)?.id ?? state.books[0]?.id);
   const playing = usePlayer(({ now }) => now?.playing);
 
   // A row's percent is brought up to date on arrival and at a pause, so that it never ticks.
   useFocusEffect(
     useCallback(() => {
       attempt(playing === undefined ? refreshBooks() : getPlayer().save().then(refreshBooks));
+      takeIndexIfIdle();
     }, [playing]),
   );
 
@@ -42,13 +46,14 @@ export function LocalBooks() {
   return (
     <List
       data={books}
-      renderItem={({ item, index }) => <BookCard book={item} autoFocus={index === 0} />}
+      renderItem={({ item }) => <BookCard book={item} autoFocus={item.id === focusId} />}
       keyExtractor={(book) => book.id}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.header}>
           {books.length > 0 && importButton}
           <ImportProgress />
+          <UpkeepProgress />
         </View>
       }
       ListEmptyComponent={

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { Pending } from '@/components/Pending';
 import { Screen } from '@/components/Screen';
 import { Scroller } from '@/components/Scroller';
+import { UpkeepProgress } from '@/components/UpkeepProgress';
 import { useLoaded } from '@/hooks/useLoaded';
 import type { ScreenProps } from '@/navigation/routes';
 import { openInPlayer, usePlayer } from '@/stores/player';
@@ -19,6 +20,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>) {
     return (
       <Screen loading={!failure}>
         <Scroller>
+          {!failure && <UpkeepProgress />}
           <Pending failure={failure} onRetry={reload} />
         </Scroller>
       </Screen>

@@ -1,5 +1,6 @@
 import type { Archive } from '@daisy/library';
 import { decodeEntryName } from './entryName';
+import { fillFile } from './fillFile.web';
 import { fileHandleAt } from './paths.web';
 
 /** Most of the time that a small file takes is waiting. */
@@ -35,8 +36,7 @@ export async function openArchive(archivePath: string): Promise<Archive> {
         try {
           for (let next = waiting.pop(); next; next = waiting.pop()) {
             const [path, entry] = next;
-            const target = await fileHandleAt(`${folder}/${path}`, true);
-            await entry.getData(await target.createWritable(), { signal });
+            await fillFile(`${folder}/${path}`, (sink) => entry.getData(sink, { signal }));
             onProgress((done += entry.compressedSize) / total);
           }
         } finally {

@@ -1,7 +1,10 @@
 import type { FileEntry } from '@daisy/formats';
 import type { Files } from '@daisy/library';
+import { reporting } from '@daisy/support';
 import { Directory, FileMode, type File } from 'expo-file-system';
 import { fileAt, folderAt, foreignFile, freeBytes, makeParentOf } from './paths';
+
+const PROGRESS_EVERY_MS = 250;
 
 /** `exists` is false for an entry of the other kind. */
 function entryAt(path: string): File | Directory | null {
@@ -44,15 +47,37 @@ export const files: Files = {
       handle.close();
     }
   },
+  async write(path, text) {
+    makeParentOf(path);
+    await fileAt(path).write(text);
+  },
   async move(from, to) {
     makeParentOf(to);
     await (folderAt(from).exists ? folderAt(from).move(folderAt(to)) : fileAt(from).move(fileAt(to)));
   },
   remove: async (path) => entryAt(path)?.delete(),
-  async copyIn(uri, path, temporary) {
+  // Native code neither reports a copy's progress nor stops one. So the file is watched as it grows, and after an
+  // abort it is left to end, and is removed then.
+  async copyIn({ uri, temporary }, path, signal, onBytes) {
+    if (signal.aborted) throw new Error('Cancelled');
     makeParentOf(path);
     const target = fileAt(path);
-    await (temporary ? foreignFile(uri).move(target) : foreignFile(uri).copy(target));
+    const copying = temporary ? foreignFile(uri).move(target) : foreignFile(uri).copy(target);
+    const watch = setInterval(() => onBytes(target.exists ? target.size : 0), PROGRESS_EVERY_MS);
+    let abandon = () => {};
+    try {
+      await new Promise((resolve, reject) => {
+        abandon = () => {
+          reject(new Error('Cancelled'));
+          copying.finally(() => files.remove(path)).catch(reporting('Ending a cancelled copy'));
+        };
+        signal.addEventListener('abort', abandon);
+        copying.then(resolve, reject);
+      });
+    } finally {
+      clearInterval(watch);
+      signal.removeEventListener('abort', abandon);
+    }
   },
   async discard(uri) {
     const file = foreignFile(uri);

@@ -1,5 +1,6 @@
 import type { FileEntry } from '@daisy/formats';
 import type { Files } from '@daisy/library';
+import { fillFile } from './fillFile.web';
 import { fileHandleAt, folderHandleAt } from './paths.web';
 
 /** Null for an entry that is absent or of the other kind. */
@@ -54,6 +55,7 @@ export const files: Files = {
     const file = await (await fileHandleAt(path)).getFile();
     return new Uint8Array(await (range ? file.slice(range.offset, range.offset + range.length) : file).arrayBuffer());
   },
+  write: (path, text) => fillFile(path, (sink) => new Blob([text]).stream().pipeTo(sink)),
   async move(from, to) {
     if ((await files.stat(from)) !== 'folder') return moveFile(from, to);
     await folderHandleAt(to, true);
@@ -64,12 +66,12 @@ export const files: Files = {
     const [folder, name] = split(path);
     await ifPresent(folderHandleAt(folder).then((parent) => parent.removeEntry(name, { recursive: true })));
   },
-  async copyIn(uri, path) {
+  async copyIn({ uri }, path, signal, onBytes) {
     // Without this a browser may clear the library when its disk runs low.
     void navigator.storage.persist();
-    const { ok, body } = await fetch(uri);
+    const { ok, body } = await fetch(uri, { signal });
     if (!ok || !body) throw new Error('The file could not be fetched');
-    await body.pipeTo(await (await fileHandleAt(path, true)).createWritable());
+    await fillFile(path, (sink) => body.pipeTo(sink, { signal }), onBytes);
   },
   discard: async (uri) => URL.revokeObjectURL(uri),
 };

@@ -1,0 +1,35 @@
+import type { Database } from '@daisy/library';
+import { reporting } from '@daisy/support';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { files } from './files';
+
+const NAME = 'library.db';
+
+/** Where expo-sqlite keeps it in a phone's app folder. */
+const PATH = `SQLite/${NAME}`;
+
+/** The last damaged database is kept beside the new one. A browser's is out of reach, and can only be deleted. */
+async function setAside(): Promise<void> {
+  if ((await files.stat(PATH)) === null) return deleteDatabaseAsync(NAME);
+  // The database goes first. SQLite ignores a log that has none.
+  for (const suffix of ['', '-wal', '-shm']) {
+    await files.remove(`${PATH}.damaged${suffix}`);
+    if ((await files.stat(PATH + suffix)) !== null) await files.move(PATH + suffix, `${PATH}.damaged${suffix}`);
+  }
+}
+
+export async function openDatabase(): Promise<Database> {
+  let connection = await openDatabaseAsync(NAME);
+  return {
+    exec: (sql) => connection.execAsync(sql),
+    all: (sql, parameters) => connection.getAllAsync(sql, parameters),
+    async reopen(options) {
+      await connection.closeAsync().catch(reporting('Closing the database'));
+      try {
+        if (options.setAside) await setAside();
+      } finally {
+        connection = await openDatabaseAsync(NAME, { useNewConnection: true });
+      }
+    },
+  };
+}

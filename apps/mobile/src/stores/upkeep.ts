@@ -1,0 +1,5 @@
+import type { UpkeepWork } from '@daisy/library';
+import { create } from './create';
+
+/** `work` is null while the library has no books to read again. */
+export const useUpkeep = create<{ work: UpkeepWork | null }>(() => ({ work: null }));

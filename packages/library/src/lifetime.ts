@@ -1,0 +1,101 @@
+import { createQueue, reporting } from '@daisy/support';
+import { INCOMING_FOLDER } from './api';
+import { connect, startAfresh } from './connect';
+import { Context, type Lasting, type Run } from './context';
+import { isDamage, isOutOfRoom, writeFailure } from './failures';
+import type { LibraryPorts } from './ports';
+import { Reports } from './reports';
+import { readUnfinished } from './unfinished';
+import { finishUnfinished, keepUp, restore } from './upkeep';
+
+const ORPHANS = `
+  SELECT id FROM indexes EXCEPT SELECT indexId FROM books EXCEPT SELECT nextIndex ->> 'indexId' FROM books`;
+
+/** Opens the database, starts the upkeep, and puts a new database in its place when it turns out to be damaged. */
+export class Lifetime implements Lasting {
+  readonly reports = new Reports();
+  readonly hidden = new Set<string>();
+  /** Imports take turns with the work that must not mistake their folders for leftovers. */
+  readonly withFolders = createQueue();
+  private current: Promise<Context>;
+  private background: Promise<unknown> = Promise.resolve();
+  private context: Context | undefined;
+  /** It is done once a run, so that a fault which looks like damage cannot set databases aside without end. */
+  private repaired = false;
+
+  constructor(readonly ports: LibraryPorts) {
+    this.current = connect(ports)
+      .then(() => ports.files.remove(INCOMING_FOLDER).catch(reporting('Removing what had come in')))
+      .then(() => this.start());
+  }
+
+  readonly run: Run = async (task) => {
+    const used = this.current;
+    try {
+      return await task(await used);
+    } catch (error) {
+      if (!isDamage(error) || this.current === used) throw error;
+      return task(await this.current);
+    }
+  };
+
+  /** For a task that cannot be run twice. */
+  present(): Promise<Context> {
+    return this.run(async (context) => context);
+  }
+
+  readonly onDamage = (): void => {
+    const damaged = this.context;
+    if (!damaged || this.repaired) return;
+    this.repaired = true;
+    this.current = this.repair(damaged);
+    this.current.catch(reporting('Rebuilding the library'));
+  };
+
+  /** Resolves when the background work has ended, also that which a repair brings. */
+  async idle(): Promise<void> {
+    for (let awaited; awaited !== this.background; await this.present()) await (awaited = this.background);
+  }
+
+  async close(): Promise<void> {
+    await this.current.catch(reporting('Opening the library'));
+    await this.context?.close();
+  }
+
+  private async start(): Promise<Context> {
+    const context = (this.context = new Context(this));
+    const { store, ports } = context;
+    const unfinished = await readUnfinished(ports.files);
+    for (const { bookId } of unfinished.removals) this.hidden.add(bookId);
+    const orphanIds = (await store.all<{ id: number }>(ORPHANS)).map(({ id }) => id);
+    // An empty list must not be shown while there are books to bring back.
+    const isEmpty = !(await store.first('SELECT 1 FROM books'));
+    if (isEmpty) await restore(context, unfinished);
+
+    this.background = this.withFolders(async () => {
+      if (!isEmpty) await restore(context, unfinished);
+      await finishUnfinished(context, unfinished).catch(reporting('Finishing what was cut short'));
+    })
+      .then(() => keepUp(context, orphanIds))
+      .catch(reporting('Keeping the library up'));
+    return context;
+  }
+
+  private async repair(damaged: Context): Promise<Context> {
+    const { ports } = this;
+    // With no room for a new database, what is left of this one serves better than none.
+    if (await isOutOfRoom(ports.files, null)) return damaged;
+    const books = await damaged.store.all<{ id: string }>('SELECT id FROM books').catch(reporting('Listing', []));
+    for (const { id } of books) await damaged.records.write(id);
+    await damaged.records.writeServices();
+    await damaged.close();
+    try {
+      await startAfresh(ports);
+      const context = await this.start();
+      this.reports.tell({ type: 'indexes-lost' });
+      return context;
+    } catch (error) {
+      throw await writeFailure(ports.files, error);
+    }
+  }
+}

@@ -1,0 +1,32 @@
+import type { Book } from '@daisy/book';
+import { BY_USE, filesAreGone, selectBooks, type StoredBook } from './bookRows';
+import type { Context } from './context';
+
+/** The same for every volume of one set. */
+function setOf({ volume, identifier, date }: Book): string | null {
+  return volume && JSON.stringify([volume.setTitle, volume.of, identifier, date]);
+}
+
+/** The volumes of a set that have not been opened swap places among themselves, so that the first comes first. */
+export function inVolumeOrder<Listed extends Book>(books: Listed[]): Listed[] {
+  const keys = books.map((book) => (book.lastOpenedAt === null ? setOf(book) : null));
+  const sets = new Map<string | null, Listed[]>();
+  books.forEach((book, at) => keys[at] && sets.set(keys[at], [...(sets.get(keys[at]) ?? []), book]));
+  for (const volumes of sets.values()) volumes.sort((a, b) => (a.volume?.number ?? 0) - (b.volume?.number ?? 0));
+  return books.map((book, at) => sets.get(keys[at] ?? null)?.shift() ?? book);
+}
+
+/** Of several copies, one that plays in the same mode is taken, and then the one that was used last. */
+export async function findVolume(
+  { store, ports, hidden }: Context,
+  book: StoredBook,
+  number: number,
+): Promise<Book | null> {
+  const numbered = await selectBooks(store, `WHERE volume ->> 'number' = ? ${BY_USE}`, number);
+  const copies: StoredBook[] = [];
+  for (const each of numbered) {
+    if (setOf(each) === setOf(book) && !hidden.has(each.id) && !(await filesAreGone(ports.files, each)))
+      copies.push(each);
+  }
+  return copies.find((each) => (book.mode === 'audio' ? each.hasAudio : each.hasText)) ?? copies[0] ?? null;
+}
