@@ -1,5 +1,6 @@
 import {
   anchorAt,
+  isSamePosition,
   percentAt,
   positionOf,
   startOf,
@@ -62,17 +63,18 @@ export async function readPlace(store: Store, book: Book): Promise<Place> {
 export async function savingStatements(store: Store, book: IndexedBook, place: Place): Promise<Statement[]> {
   const index = anchorIndex(store, book);
   const anchored = async (at: Position) => ({ position: positionOf(at), anchor: await anchorAt(index, at) });
-  const stored = (await findPlace(store, book.id))?.recentPlaces ?? [];
-  const recentPlaces = await Promise.all(
-    place.recentPlaces.map(
-      async (at) =>
-        stored.find(({ position }) => position.bookMs === at.bookMs && position.bookChar === at.bookChar) ??
-        anchored(at),
-    ),
-  );
+  const recent = async () => {
+    const stored = (await findPlace(store, book.id))?.recentPlaces ?? [];
+    const known = (at: Position) => stored.find(({ position }) => isSamePosition(position, at));
+    return Promise.all(place.recentPlaces.map(async (at) => known(at) ?? anchored(at)));
+  };
+  const [here, recentPlaces] = await Promise.all([
+    anchored(place.position),
+    place.recentPlaces.length > 0 ? recent() : [],
+  ]);
   return [
     placeStatement(book.id, {
-      ...(await anchored(place.position)),
+      ...here,
       recentPlaces,
       percent: percentAt(book, place.mode, place.position),
       updatedAt: Date.now(),

@@ -57,10 +57,10 @@ export async function removeBook(context: Context, bookId: string, removal: Remo
       noted ||= await makeNote();
       const record = removal === 'return' ? await recordOf(store, bookId) : null;
       if (record) await keepReturned(ports.files, record);
+      await records.remove(bookId);
       await store.write('DELETE FROM books WHERE id = ?', bookId);
       return indexesOf(book);
     });
-    await records.remove(bookId);
     await context.tidy({ paths: [notePath], indexIds });
   } catch (error) {
     if (noted && !isDamage(error)) return reporting('Removing a book')(error);

@@ -8,9 +8,8 @@ import { SHAPES, syntheticPlan } from '../../../tools/daisy/synthetic';
 import { zipFiles } from '../../../tools/daisy/zip';
 import { anyPlan, filesOf } from '../../../tools/testing/books';
 import { testLibrary } from '../../../tools/testing/library';
+import { bookNamed, inFolder } from './support';
 
-const bookNamed = (title) => filesOf({ ...syntheticPlan(SHAPES.tiny), title });
-const inFolder = (folder, files) => [...files].map(([name, data]) => [`${folder}/${name}`, data]);
 const listedAs = (change) => (ports) => ({
   async openArchive(path) {
     const archive = await ports.openArchive(path);

@@ -1,50 +1,9 @@
 import { movedTo, positionOf } from '@daisy/book';
-import { readBook } from '@daisy/formats';
 import { expect, test } from 'vitest';
-import { SHAPES, syntheticPlan } from '../../../tools/daisy/synthetic';
 import { filesOf } from '../../../tools/testing/books';
 import { testLibrary } from '../../../tools/testing/library';
-
-const PLAN = syntheticPlan(SHAPES.tiny);
-const TEXT_ONLY = {
-  ...PLAN,
-  sections: PLAN.sections.map((phrases) => phrases.map((phrase) => ({ ...phrase, clips: [] }))),
-};
-
-/** A later reader. It finds more text and narration early in the book, and ends sentences in other places. */
-const LATER = {
-  version: 99,
-  readBook(files, ...rest) {
-    const read = async (path) => {
-      const text = new TextDecoder().decode(await files.read(path));
-      const changed = text
-        .replace('<span id="t3">', '<span id="t3">Found words. ')
-        .replaceAll('</span> <span', '</span></p>  <p><span')
-        .replaceAll(/ (the|of|table) /g, '<br/></span><p>$1 <span>')
-        .replace(
-          'id="txt3"/>',
-          '$&' + (text.includes('<audio') ? '<audio src="a2.mp3" clip-begin="0s" clip-end="0.5s"/>' : ''),
-        );
-      return new TextEncoder().encode(changed);
-    };
-    return readBook({ ...files, read }, ...rest);
-  },
-};
-
-async function wordsAt({ index }, { bookChar }) {
-  const segments = await index.segmentsFrom(bookChar, 30);
-  return segments
-    .map(({ sentenceText }) => sentenceText)
-    .join('')
-    .slice(bookChar - segments[0].bookChar)
-    .replace(/\s/g, '')
-    .slice(0, 30);
-}
-
-async function soundAt({ index }, { bookMs }) {
-  const [clip] = await index.clipsFrom(bookMs, 1);
-  return clip && [clip.file, clip.beginMs + bookMs - clip.bookMs];
-}
+import { meaningOf } from '../../../tools/testing/marks';
+import { LATER, PLAN, TEXT_ONLY } from './support';
 
 test.each([
   ['dual', PLAN],
@@ -59,9 +18,7 @@ test.each([
     .map((segment) => movedTo(segment, hasAudio ? { bookMs: segment.bookMs + 1234 } : {}));
   for (const position of positions) await shelf.library.bookmarks.add(id, position, 'Mark');
   await before.savePlace({ position: positions[40], mode: 'text', recentPlaces: [positions[7]] });
-  const meaning = (book, list) =>
-    Promise.all(list.map(async (at) => [await wordsAt(book, at), await soundAt(book, at)]));
-  const expected = await meaning(before, [...positions, positions[40], positions[7]]);
+  const expected = await meaningOf(before, [...positions, positions[40], positions[7]]);
 
   const { library } = await shelf.reopen(() => ({ reader: LATER }));
   await library.upkeep.idle();
@@ -69,7 +26,7 @@ test.each([
   expect((await after.index.segmentsFrom(0, -1)).length).toBeGreaterThan(segments.length + 20);
   expect(after.place.position.bookChar).not.toBe(positions[40].bookChar);
   expect(
-    await meaning(after, [...(await library.bookmarks.list(id)), after.place.position, ...after.place.recentPlaces]),
+    await meaningOf(after, [...(await library.bookmarks.list(id)), after.place.position, ...after.place.recentPlaces]),
   ).toEqual(expected);
   expect(after.place.mode).toBe('text');
 });

@@ -14,6 +14,8 @@ export class Recorder {
   private readonly waiting = new Map<string, Promise<boolean>>();
   /** Since when each book's record has lagged behind the database. */
   private readonly behind = new Map<string, number>();
+  /** No record is written for these again, though their rows may outlast them. */
+  private readonly removed = new Set<string>();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private closed = false;
 
@@ -29,7 +31,7 @@ export class Recorder {
       this.inTurn(async () => {
         this.waiting.delete(bookId);
         this.behind.delete(bookId);
-        const record = this.closed ? null : await recordOf(this.store, bookId);
+        const record = this.closed || this.removed.has(bookId) ? null : await recordOf(this.store, bookId);
         if (record) await keep(this.files, `${RECORDS_FOLDER}/${bookId}`, record);
         return record !== null;
       }).catch((error: unknown) => {
@@ -68,6 +70,7 @@ export class Recorder {
 
   remove(bookId: string): Promise<void> {
     this.behind.delete(bookId);
+    this.removed.add(bookId);
     return this.inTurn(() => forget(this.files, `${RECORDS_FOLDER}/${bookId}`));
   }
 

@@ -62,7 +62,7 @@ export async function restoreServices({ store, ports }: Context): Promise<void> 
  * Gives a row, in one step, to every record and every book on disk that has none. Each is listed at once, and plays
  * when it has been read. A folder that an import or a replacement had not done with gives only its recorded books.
  */
-export async function restoreBooks(context: Context, { folders, removals }: Unfinished): Promise<void> {
+export async function restoreBooks(context: Context, { folders }: Unfinished): Promise<void> {
   const { store, ports, reports, hidden } = context;
   const { files } = ports;
   const unfinished = new Set(folders.map(({ folderPath }) => folderPath));
@@ -70,9 +70,7 @@ export async function restoreBooks(context: Context, { folders, removals }: Unfi
   const ids = new Set(rows.map(({ id }) => id));
   const recorded: BookRecord[] = [];
   for (const name of await recordNames(files, RECORDS_FOLDER)) {
-    // A book that is being deleted right now has lost its row before its record.
-    const isLeaving = hidden.has(name) && !removals.some(({ bookId }) => bookId === name);
-    const record = ids.has(name) || isLeaving ? null : await readRecord(files, `${RECORDS_FOLDER}/${name}`);
+    const record = ids.has(name) ? null : await readRecord(files, `${RECORDS_FOLDER}/${name}`);
     if (record) recorded.push(record);
   }
 
@@ -90,7 +88,9 @@ export async function restoreBooks(context: Context, { folders, removals }: Unfi
   }
 
   const statements: Statement[] = [];
-  const all = [...recorded, ...unrecorded].sort((a, b) => a.book.importedAt - b.book.importedAt);
+  const all = [...recorded, ...unrecorded].sort(
+    (a, b) => a.book.importedAt - b.book.importedAt || a.book.entryPath.localeCompare(b.book.entryPath),
+  );
   for (const record of all) statements.push(...restoringStatements(record, await createIndex(store)));
   if (statements.length > 0) await store.writeTogether(statements);
   const count = all.filter(({ book }) => !hidden.has(book.id)).length;
