@@ -9,8 +9,8 @@ import { openInPlayer } from '@/stores/player';
 import { useUpkeep } from '@/stores/upkeep';
 import { showPlayerOf } from './navigation';
 
-/** The open book, once a better index waits for it. */
-let outdatedId: string | null = null;
+/** The books that were in use when a better index became ready for them. */
+const outdated = new Set<string>();
 
 /** Gives the player the book's present index. Screens that list its old positions are left. */
 async function reopen(): Promise<void> {
@@ -29,14 +29,12 @@ async function reopen(): Promise<void> {
 export function takeIndexIfIdle(): void {
   const now = getPlayer().getState();
   const inLibrary = navigationHandle.isReady() && navigationHandle.getCurrentRoute()?.name === 'Library';
-  if (!now || now.book.id !== outdatedId || now.playing || now.sleepTimer || !inLibrary) return;
-  outdatedId = null;
-  attempt(reopen());
+  if (now && !now.playing && !now.sleepTimer && inLibrary && outdated.delete(now.book.id)) attempt(reopen());
 }
 
 function onNotice(notice: LibraryNotice): void {
   const openId = getPlayer().getState()?.book.id;
-  if (notice.type === 'index-ready' && notice.bookId === openId) outdatedId = openId;
+  if (notice.type === 'index-ready') outdated.add(notice.bookId);
   if (notice.type === 'indexes-lost' || (notice.type === 'replaced' && notice.bookId === openId)) attempt(reopen());
   takeIndexIfIdle();
   attempt(refreshBooks());
