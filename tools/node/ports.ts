@@ -1,24 +1,12 @@
-import {
-  createReadStream,
-  createWriteStream,
-  existsSync,
-  mkdirSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-  statSync,
-} from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
-import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import type { Database, Files, IncomingFile, LibraryPorts } from '@daisy/library';
 import { openNodeArchive } from './archive';
 import { readRange } from './readRange';
-
-const COPY_BYTES = 2 ** 18;
 
 export function nodeDatabase(path: string): Database & { close(): void } {
   let connection = new DatabaseSync(path);
@@ -30,12 +18,13 @@ export function nodeDatabase(path: string): Database & { close(): void } {
       statements.set(sql, statement);
       return statement.all(...parameters) as Row[];
     },
-    async reopen({ setAside }) {
+    async reopen(old) {
       connection.close();
       statements.clear();
-      for (const suffix of setAside ? ['', '-wal', '-shm'] : []) {
+      for (const suffix of old === 'keep' ? [] : ['', '-wal', '-shm']) {
         rmSync(`${path}.damaged${suffix}`, { force: true });
-        if (existsSync(path + suffix)) renameSync(path + suffix, `${path}.damaged${suffix}`);
+        if (old === 'remove') rmSync(path + suffix, { force: true });
+        else if (existsSync(path + suffix)) renameSync(path + suffix, `${path}.damaged${suffix}`);
       }
       connection = new DatabaseSync(path);
     },
@@ -72,13 +61,7 @@ function nodeFiles(root: string): Files {
     write: async (path, text) => fs.writeFile(withParent(at(path)), text),
     move: (from, to) => fs.rename(at(from), withParent(at(to))),
     remove: (path) => fs.rm(at(path), { recursive: true, force: true }),
-    async copyIn({ uri }, path, signal, onBytes) {
-      const target = createWriteStream(withParent(at(path)));
-      const source = createReadStream(fileURLToPath(uri), { highWaterMark: COPY_BYTES });
-      const closed = new Promise<void>((resolve) => target.on('close', resolve));
-      source.on('data', () => onBytes(source.bytesRead));
-      await pipeline(source, target, { signal }).finally(() => closed);
-    },
+    copyIn: ({ uri }, path) => fs.copyFile(fileURLToPath(uri), withParent(at(path))),
     discard: (uri) => fs.rm(fileURLToPath(uri), { force: true }),
   };
 }

@@ -1,7 +1,7 @@
 import { withoutRoot, type Anchor, type AnchorIndex } from './anchor';
 import { WordFinder } from './anchorWords';
 import type { Clip } from './contents';
-import type { Position } from './position';
+import { positionOf, type Position } from './position';
 import { movedTo } from './track';
 
 const CLIPS_AT_ONCE = 500;
@@ -117,7 +117,11 @@ async function settle(
     sound && anchor.words?.before ? sound.clip.bookChar + (anchor.audio?.charsIn ?? 0) : sought.bookChar,
   );
   const match = anchor.words && index.charLength > 0 ? await finder.find(anchor.words, Math.max(0, expected)) : null;
-  if (!match) return heard ?? (await atChar(index, sought.bookChar)) ?? atTime(index, sought.bookMs);
+  if (!match) {
+    // Its words are gone, so it goes to the start of the sentence that has taken their place.
+    const [segment] = heard ? [] : await index.segmentsFrom(sought.bookChar, 1);
+    return heard ?? (segment ? positionOf(segment) : atTime(index, sought.bookMs));
+  }
   if (!heard) return atChar(index, match.bookChar);
 
   const textOfSound = sound ? expected : heard.bookChar;

@@ -104,9 +104,12 @@ export interface UpkeepWork {
   progress: number;
 }
 
+/** Why the database lost books: it was damaged or gone, or there was no room to upgrade it. */
+export type Loss = 'damage' | 'no-room';
+
 export type LibraryNotice =
   /** The database had lost books. `unrecorded` of them come back without their places and bookmarks. */
-  | { type: 'restoring'; count: number; unrecorded: number }
+  | { type: 'restoring'; loss: Loss; count: number; unrecorded: number }
   /** `failed` are the titles of the books that could not be read. */
   | { type: 'upkeep-ended'; task: UpkeepWork['task']; failed: string[] }
   | { type: 'import-cut-short'; fileName: string }

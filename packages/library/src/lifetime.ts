@@ -1,6 +1,6 @@
 import { createQueue, reporting } from '@daisy/support';
-import { INCOMING_FOLDER } from './api';
-import { connect, startAfresh } from './connect';
+import { INCOMING_FOLDER, type Loss } from './api';
+import { connect, replaceDamaged } from './connect';
 import { Context, type Lasting, type Run } from './context';
 import { isDamage, isOutOfRoom, writeFailure } from './failures';
 import type { LibraryPorts } from './ports';
@@ -24,9 +24,12 @@ export class Lifetime implements Lasting {
   private repaired = false;
 
   constructor(readonly ports: LibraryPorts) {
-    this.current = connect(ports)
-      .then(() => ports.files.remove(INCOMING_FOLDER).catch(reporting('Removing what had come in')))
-      .then(() => this.start());
+    // What had come in goes first, since a full disk may need the room.
+    this.current = ports.files
+      .remove(INCOMING_FOLDER)
+      .catch(reporting('Removing what had come in'))
+      .then(() => connect(ports))
+      .then((loss) => this.start(loss ?? 'damage'));
   }
 
   readonly run: Run = async (task) => {
@@ -62,7 +65,7 @@ export class Lifetime implements Lasting {
     await this.context?.close();
   }
 
-  private async start(): Promise<Context> {
+  private async start(loss: Loss): Promise<Context> {
     const context = (this.context = new Context(this));
     const { store, ports } = context;
     const unfinished = await readUnfinished(ports.files);
@@ -70,10 +73,10 @@ export class Lifetime implements Lasting {
     const orphanIds = (await store.all<{ id: number }>(ORPHANS)).map(({ id }) => id);
     // An empty list must not be shown while there are books to bring back.
     const isEmpty = !(await store.first('SELECT 1 FROM books'));
-    if (isEmpty) await restore(context, unfinished);
+    if (isEmpty) await restore(context, unfinished, loss);
 
     this.background = this.withFolders(async () => {
-      if (!isEmpty) await restore(context, unfinished);
+      if (!isEmpty) await restore(context, unfinished, loss);
       await finishUnfinished(context, unfinished).catch(reporting('Finishing what was cut short'));
     })
       .then(() => keepUp(context, orphanIds))
@@ -85,13 +88,11 @@ export class Lifetime implements Lasting {
     const { ports } = this;
     // With no room for a new database, what is left of this one serves better than none.
     if (await isOutOfRoom(ports.files, null)) return damaged;
-    const books = await damaged.store.all<{ id: string }>('SELECT id FROM books').catch(reporting('Listing', []));
-    for (const { id } of books) await damaged.records.write(id);
-    await damaged.records.writeServices();
+    await damaged.records.writeAll(this.hidden).catch(reporting('Salvaging'));
     await damaged.close();
     try {
-      await startAfresh(ports);
-      const context = await this.start();
+      await replaceDamaged(ports);
+      const context = await this.start('damage');
       this.reports.tell({ type: 'indexes-lost' });
       return context;
     } catch (error) {

@@ -9,8 +9,8 @@ export interface Database {
   exec(sql: string): Promise<void>;
   /** Runs one statement, and gives its rows. */
   all<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
-  /** Closes the connection and opens a new one. With `setAside` that is to a new, empty database. */
-  reopen(options: { setAside: boolean }): Promise<void>;
+  /** Closes the connection and opens a new one. Unless the old database is kept, that is to a new, empty one. */
+  reopen(old: 'keep' | 'set-aside' | 'remove'): Promise<void>;
 }
 
 /** The app's own storage. Paths are relative, with forward slashes, and folders are made as they are needed. */

@@ -48,6 +48,7 @@ export async function removeBook(context: Context, bookId: string, removal: Remo
   const notePath = removalNote(removal, bookId);
   const makeNote = () => ports.files.write(notePath, '').then(() => true, reporting('Noting a removal', false));
   hidden.add(bookId);
+  context.inUse.delete(bookId);
   let noted = await makeNote();
   try {
     const indexIds = await context.holding(bookId, async () => {

@@ -1,5 +1,6 @@
 import { BookError } from '@daisy/book';
 import { hasRoom, report, reporting } from '@daisy/support';
+import type { Loss } from './api';
 import { BY_USE, filesAreGone, findBook, selectBooks, UNREAD, type StoredBook } from './bookRows';
 import type { Context } from './context';
 import { isDamage } from './failures';
@@ -13,9 +14,9 @@ import type { Unfinished } from './unfinished';
 const MAX_TRIES = 3;
 
 /** Brings back whatever the database has lost. */
-export async function restore(context: Context, unfinished: Unfinished): Promise<void> {
+export async function restore(context: Context, unfinished: Unfinished, loss: Loss): Promise<void> {
   await restoreServices(context);
-  await restoreBooks(context, unfinished);
+  await restoreBooks(context, unfinished, loss);
 }
 
 /** Ends what a kill cut short. Only after `restore` can a row's absence be trusted. */
@@ -85,8 +86,7 @@ async function updateBooks(context: Context, books: StoredBook[]): Promise<void>
 export async function keepUp(context: Context, orphanIds: number[]): Promise<void> {
   const { store, records, hidden } = context;
   const books = (await selectBooks(store, BY_USE)).filter(({ id }) => !hidden.has(id));
-  await records.writeServices();
-  for (const { id } of books) await records.write(id);
+  await records.writeAll(hidden);
   await context.tidy({ indexIds: orphanIds });
   await updateBooks(context, books).catch(reporting('Updating the books'));
 }

@@ -66,7 +66,7 @@ test.each(Object.keys(HARMS))(
     const used = await usedLibrary();
     const shelf = await started(used.copy(HARMS[harm]));
     expect(shelf.notices).toEqual([
-      { type: 'restoring', count: 3, unrecorded: 0 },
+      { type: 'restoring', loss: 'damage', count: 3, unrecorded: 0 },
       { type: 'upkeep-ended', task: 'restore', failed: [] },
     ]);
     await used.expectWhole(shelf);
@@ -126,7 +126,7 @@ test('with no database and no records the books come back from their files, and 
       writeFileSync(join(records, '../../books/stray/photo.jpg'), 'x');
     }),
   );
-  expect(notices[0]).toEqual({ type: 'restoring', count: 3, unrecorded: 3 });
+  expect(notices[0]).toEqual({ type: 'restoring', loss: 'damage', count: 3, unrecorded: 3 });
   expect((await titlesIn(library)).sort()).toEqual(['A', 'B', 'Restored book']);
   for (const { id } of await library.listBooks()) expect((await library.openBook(id)).book.hasText).toBe(true);
   expect(existsSync(join(root, 'books/stray/photo.jpg'))).toBe(true);

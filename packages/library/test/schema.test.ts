@@ -24,6 +24,8 @@ test('a library from a newer version is refused and left untouched', async () =>
   const bytes = () => readFileSync(join(shelf.root, 'library.db'));
   const before = bytes();
   await expect(shelf.reopen()).rejects.toMatchObject({ code: 'newer-library' });
+  const full = ({ files }) => ({ files: { ...files, freeBytes: async () => 0 } });
+  await expect(shelf.reopen(full)).rejects.toMatchObject({ code: 'newer-library' });
   expect(bytes().equals(before)).toBe(true);
   expect(await shelf.ports.files.names('books')).toHaveLength(1);
 });

@@ -67,10 +67,10 @@ export function describeJob(job: ImportJob): string {
 export function describeLibraryNotice(notice: LibraryNotice): string | null {
   switch (notice.type) {
     case 'restoring': {
-      const { count, unrecorded } = notice;
+      const { loss, count, unrecorded } = notice;
       const marks =
         unrecorded > 0 ? t('library.upkeep.unrecorded', { count: unrecorded }) : t('library.upkeep.allKept');
-      return `${t('library.upkeep.restoring', { count })} ${marks}`;
+      return listOf([t(`library.upkeep.loss.${loss}`), t('library.upkeep.restoring', { count }), marks], ' ');
     }
     case 'upkeep-ended': {
       const titles = notice.failed.join('; ');

@@ -14,7 +14,21 @@ export async function openDatabaseAsync(name) {
   const connection = (sqlite.connection = new DatabaseSync(pathOf(name), { enableForeignKeyConstraints: false }));
   return {
     execAsync: async (sql) => connection.exec(sql),
-    getAllAsync: async (sql, parameters) => connection.prepare(sql).all(...parameters),
+    async prepareAsync(sql) {
+      const statement = connection.prepare(sql);
+      let failed = false;
+      return {
+        async executeAsync(parameters) {
+          failed = true;
+          const rows = statement.all(...parameters);
+          failed = false;
+          return { getAllAsync: async () => rows };
+        },
+        async finalizeAsync() {
+          if (failed) throw new Error('Error finalizing statement');
+        },
+      };
+    },
     closeAsync: async () => connection.close(),
   };
 }

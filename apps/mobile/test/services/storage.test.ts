@@ -1,7 +1,7 @@
 import '../phone/nativeModules';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { openArchive } from '@/services/storage/archive';
 import { files } from '@/services/storage/files';
 import { pickFiles } from '@/services/incoming/picker';
@@ -10,7 +10,7 @@ import { zipFiles } from '../../../../tools/daisy/zip';
 import { silentMp3 } from '../../../../tools/documents';
 import { filesOf, phrase, planOf } from '../../../../tools/testing/books';
 import { temporaryFolder, testLibrary } from '../../../../tools/testing/library';
-import { disk } from '../phone/fileSystem';
+import { disk, nativeFileSystem } from '../phone/fileSystem';
 import { phone } from '../phone/phone';
 
 const picker = vi.hoisted(() => vi.fn());
@@ -91,6 +91,23 @@ describe.each(['ios', 'android'])('the storage services on %s', (os) => {
     Object.assign(disk, { freeBytes: 1000, purgeableBytes: 2 ** 30 });
     expect((await pick('book.zip', await zipFiles(BOOK()))).error).toBeNull();
     expect([await uploadStore.freeBytes(), uploadStore.emptyBytes()]).toEqual([2 ** 30 + 1000, 1000]);
+  });
+
+  test('a copy from a slow drive shows progress, and a cancel ends it at once and leaves nothing', async () => {
+    const { library, leftovers } = await phoneLibrary();
+    const copy = Promise.withResolvers();
+    const slow = vi.spyOn(nativeFileSystem.FileSystemFile.prototype, 'copy').mockImplementation((target) => {
+      writeFileSync(target.path, 'half');
+      return copy.promise;
+    });
+    onTestFinished(() => slow.mockRestore());
+    library.imports.subscribe(
+      ([job]) => job?.state === 'processing' && job.progress === 0.1 && library.imports.cancel(),
+    );
+    const location = { uri: 'content://drive/3', size: 8, temporary: false };
+    const [job] = await library.imports.add([{ name: 'slow.zip', source: 'files', location }]);
+    expect([job.error.code, await leftovers()]).toEqual(['cancelled', []]);
+    copy.resolve();
   });
 
   test('a cancelled picker gives no files', async () => {

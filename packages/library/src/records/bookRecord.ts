@@ -24,8 +24,9 @@ export interface BookRecord extends Marks {
   settings: BookSettings | null;
 }
 
+/** A field that an older record or database lacks is null. */
 export function recordedFields(book: RecordedBook): RecordedBook {
-  return Object.fromEntries(FIELDS.map((name) => [name, book[name]])) as RecordedBook;
+  return Object.fromEntries(FIELDS.map((name) => [name, book[name] ?? null])) as RecordedBook;
 }
 
 /** Null if the book is not in the database. */

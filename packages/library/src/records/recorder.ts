@@ -59,13 +59,23 @@ export class Recorder {
   }
 
   /** The services hold no passwords, only the keys to them. */
-  async writeServices(): Promise<void> {
-    await this.inTurn(async () => {
+  writeServices(): Promise<boolean> {
+    return this.inTurn(async () => {
       const services = await this.store.all(
         'SELECT id, name, url, username, passwordRef FROM onlineServices ORDER BY rowid',
       );
       await (services.length > 0 ? keep(this.files, SERVICES_RECORD, services) : forget(this.files, SERVICES_RECORD));
-    }).catch(reporting('Writing the record of the services'));
+      return true;
+    }).catch(reporting('Writing the record of the services', false));
+  }
+
+  /** Gives whether the services and every book, those in `except` aside, now have their records. */
+  async writeAll(except = new Set<string>()): Promise<boolean> {
+    let all = await this.writeServices();
+    for (const { id } of await this.store.all<{ id: string }>('SELECT id FROM books')) {
+      if (!except.has(id)) all = (await this.write(id)) && all;
+    }
+    return all;
   }
 
   remove(bookId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { startOf } from '@daisy/book';
 import { bookRoot, findBooks, isMacLeftover, type FileEntry } from '@daisy/formats';
 import { reporting } from '@daisy/support';
-import type { OnlineService } from '../api';
+import type { Loss, OnlineService } from '../api';
 import { bookColumns, UNREAD } from '../bookRows';
 import { BOOKS_FOLDER, type Context } from '../context';
 import { createIndex } from '../indexWriting';
@@ -62,7 +62,7 @@ export async function restoreServices({ store, ports }: Context): Promise<void> 
  * Gives a row, in one step, to every record and every book on disk that has none. Each is listed at once, and plays
  * when it has been read. A folder that an import or a replacement had not done with gives only its recorded books.
  */
-export async function restoreBooks(context: Context, { folders }: Unfinished): Promise<void> {
+export async function restoreBooks(context: Context, { folders }: Unfinished, loss: Loss): Promise<void> {
   const { store, ports, reports, hidden } = context;
   const { files } = ports;
   const unfinished = new Set(folders.map(({ folderPath }) => folderPath));
@@ -94,5 +94,5 @@ export async function restoreBooks(context: Context, { folders }: Unfinished): P
   for (const record of all) statements.push(...restoringStatements(record, await createIndex(store)));
   if (statements.length > 0) await store.writeTogether(statements);
   const count = all.filter(({ book }) => !hidden.has(book.id)).length;
-  if (count > 0) reports.tell({ type: 'restoring', count, unrecorded: unrecorded.length });
+  if (count > 0) reports.tell({ type: 'restoring', loss, count, unrecorded: unrecorded.length });
 }

@@ -29,8 +29,9 @@ export const library = {
   upkeep: {
     restore: 'Restoring book {{number}} of {{total}}, {{title}}. {{percent}} percent done.',
     update: 'Updating book {{number}} of {{total}}, {{title}}. {{percent}} percent done. You can listen meanwhile.',
-    restoring_one: 'The library was damaged. 1 book is being restored.',
-    restoring_other: 'The library was damaged. {{count}} books are being restored.',
+    loss: { damage: 'The library was damaged.', 'no-room': 'There was not enough storage to update the library.' },
+    restoring_one: '1 book is being restored.',
+    restoring_other: '{{count}} books are being restored.',
     allKept: 'Your places and bookmarks are safe.',
     unrecorded_one: 'The place and bookmarks of 1 book could not be found.',
     unrecorded_other: 'The places and bookmarks of {{count}} books could not be found.',

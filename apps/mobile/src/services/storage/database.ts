@@ -1,4 +1,4 @@
-import type { Database } from '@daisy/library';
+import type { Database, SqlValue } from '@daisy/library';
 import { reporting } from '@daisy/support';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { files } from './files';
@@ -22,11 +22,23 @@ export async function openDatabase(): Promise<Database> {
   let connection = await openDatabaseAsync(NAME);
   return {
     exec: (sql) => connection.execAsync(sql),
-    all: (sql, parameters) => connection.getAllAsync(sql, parameters),
-    async reopen(options) {
+    // Finalizing a statement that failed fails too, and `getAllAsync` would give that error in place of the cause.
+    async all<Row>(sql: string, parameters: SqlValue[]) {
+      const statement = await connection.prepareAsync(sql);
+      try {
+        const rows = await (await statement.executeAsync<Row>(parameters)).getAllAsync();
+        await statement.finalizeAsync();
+        return rows;
+      } catch (error) {
+        await statement.finalizeAsync().catch(reporting('Finalizing a statement'));
+        throw error;
+      }
+    },
+    async reopen(old) {
       await connection.closeAsync().catch(reporting('Closing the database'));
       try {
-        if (options.setAside) await setAside();
+        if (old === 'set-aside') await setAside();
+        if (old === 'remove') await deleteDatabaseAsync(NAME);
       } finally {
         connection = await openDatabaseAsync(NAME, { useNewConnection: true });
       }
