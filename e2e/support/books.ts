@@ -3,6 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { writeDaisy202 } from '../../tools/daisy/daisy202';
 import { writeDaisy3 } from '../../tools/daisy/daisy3';
+import { metas } from '../../tools/daisy/plan';
 import { zipFiles } from '../../tools/daisy/zip';
 import { epubFiles } from '../../tools/documents';
 import { dtbookOf } from '../../tools/testing/markup';
@@ -73,6 +74,13 @@ export async function writeBooks() {
     text: `Heading ${index + 1}${index % 7 === 0 ? ', which has a title long enough to need a second line' : ''}`,
     clips: [],
   }));
+  // Each volume has the NCC of the whole set, and one chapter's SMIL file.
+  const volume = (number) => {
+    const files = writeDaisy202(plan('Set', false, chapters(2)));
+    const head = `<head>${metas({ 'ncc:setInfo': `${number} of 2`, 'dc:date': '2004-04-13', 'dc:publisher': 'Test Press' })}`;
+    files.delete(`s${3 - number}.smil`);
+    return files.set('ncc.html', files.get('ncc.html').replace('<head>', head));
+  };
   const books = {
     'tones.zip': [...writeDaisy202(plan('Tones', false, chapters(10))), ...tones],
     'dual.zip': [...writeDaisy3(plan('Dual', true, chapters(3))), ...tones],
@@ -83,6 +91,8 @@ export async function writeBooks() {
     'contents.zip': writeDaisy202(plan('Many headings', true, [contents])),
     'mixed.zip': dtbookOf(`<p>She said <q xml:lang="fre">bonne nuit</q> twice.</p><sidebar><p>Boxed.</p></sidebar>
       <p xml:lang="de">Guten Morgen.</p><p>Take 10<sup>3</sup> units.</p>`),
+    'volume1.zip': [...volume(1), ...tones],
+    'volume2.zip': [...volume(2), ...tones],
     'story.epub': epubFiles('A story', [
       ['The first sentence is here. The second one follows it. The third one ends it.'],
     ]),
