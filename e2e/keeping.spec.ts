@@ -55,7 +55,7 @@ test.describe('by touch', () => {
     for (const tap of [(at) => app.page.touchscreen.tap(...at), (at) => app.page.mouse.click(...at)]) {
       await app.press('Actions for Words');
       await tap(await centreOf(dialog.locator(app.button('Delete'))));
-      await app.page.waitForTimeout(100);
+      await app.page.waitForTimeout(50);
       await tap(confirmation);
       await expect(dialog).toContainText('Delete Words?');
       await tap(await centreOf(app.button('Cancel')));

@@ -38,9 +38,6 @@ export interface Switchboard extends Frame {
 
 export type Dialog = (Menu | Prompt | Switchboard) & { id: number };
 
-/** The longest time between the two taps of a double tap. */
-const DOUBLE_TAP_MS = 400;
-
 interface Dialogs {
   /** The first is shown, and the others wait their turn. */
   queue: Dialog[];
@@ -51,13 +48,9 @@ interface Dialogs {
 export const useDialogs = create<Dialogs>(() => ({ queue: [], changing: false }));
 
 let count = 0;
-let timer: ReturnType<typeof setTimeout> | undefined;
 
 function setQueue(queue: Dialog[]): void {
-  if (queue[0] === useDialogs.getState().queue[0]) return useDialogs.setState({ queue });
-  clearTimeout(timer);
-  timer = setTimeout(() => useDialogs.setState({ changing: false }), DOUBLE_TAP_MS);
-  useDialogs.setState({ queue, changing: true });
+  useDialogs.setState((was) => ({ queue, changing: was.changing || queue[0] !== was.queue[0] }));
 }
 
 export function showDialog(dialog: Menu | Prompt | Switchboard): void {

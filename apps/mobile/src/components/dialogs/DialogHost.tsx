@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,17 +16,37 @@ import { MenuBody } from './MenuBody';
 import { PromptBody } from './PromptBody';
 import { TouchShield } from './TouchShield';
 
+/** The longest time between the two taps of a double tap. */
+const DOUBLE_TAP_MS = 400;
+
 function cancel(dialog: Dialog): void {
   closeDialog(dialog.id);
   dialog.onCancel?.();
 }
 
-/** One modal serves every dialog in turn, because iOS will not present one while another is leaving. */
 export function DialogHost() {
+  const dialog = useDialogs((state) => state.queue[0]);
+  const changing = useDialogs((state) => state.changing);
+  // The time counts from when the change is drawn, which on a busy phone is well after it was asked for.
+  useEffect(() => {
+    if (!changing) return;
+    const timer = setTimeout(() => useDialogs.setState({ changing: false }), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [dialog, changing]);
+
+  // A modal takes a moment to appear, so the screen has a shield of its own.
+  return (
+    <>
+      <TouchShield />
+      {dialog && <DialogModal dialog={dialog} />}
+    </>
+  );
+}
+
+/** One modal serves every dialog in turn, because iOS will not present one while another is leaving. */
+function DialogModal({ dialog }: { dialog: Dialog }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const dialog = useDialogs((state) => state.queue[0]);
-  if (!dialog) return <TouchShield />;
   return (
     <Modal
       transparent
