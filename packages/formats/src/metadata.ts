@@ -15,7 +15,7 @@ const stated = (value = '') => (/^(unknown|none|n\/a|)$/i.test(value.trim()) ? n
 /** Cleans up what a book says about itself. With no title it goes by its file's name. */
 export function creditsOf(credits: Credits, fileName: string) {
   const { title, authors = [], language = '' } = credits;
-  const named = [...new Set(authors)].filter(stated);
+  const named = [...new Set(authors)].filter((author) => author && !/^unknown$/i.test(author));
   return {
     title: title?.trim() || fileName.replace(/(.)\.\w{1,5}$/, '$1'),
     author: named.join(', ') || null,

@@ -4,7 +4,7 @@ import { CONTAINER, RELATIONSHIPS } from './detect';
 import type { FileEntry, ReadOptions, SourceFiles } from './source';
 
 /** Raise it whenever a reader's result changes. Stored books are then indexed again as they are opened. */
-export const READER_VERSION = 3;
+export const READER_VERSION = 4;
 
 type Reader = (files: SourceFiles, entry: FileEntry, options: ReadOptions) => Promise<BookContents>;
 
