@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DETECTS_SCREEN_READER } from '@/services/accessibility/screenReader';
 import { useAnnouncer } from '@/stores/announcer';
 import { useDialogs } from '@/stores/dialogs';
 
@@ -9,7 +10,7 @@ import { useDialogs } from '@/stores/dialogs';
  */
 export function TouchShield() {
   const changing = useDialogs((state) => state.changing);
-  const screenReaderOn = useAnnouncer((state) => state.screenReaderOn);
+  const screenReaderOn = useAnnouncer((state) => state.screenReaderOn) && DETECTS_SCREEN_READER;
   // A browser aims a tap where the finger lifts, so the shield outstays a touch that began on it.
   const [touched, setTouched] = useState(false);
   if (screenReaderOn || !(changing || touched)) return null;

@@ -18,6 +18,9 @@ export function adjustedWords(label: string, value: string): string | null {
 /** Whether a screen reader offers a control's `actions`, so that it needs no button for them. */
 export const OFFERS_ACTIONS: boolean = true;
 
+/** Whether `isScreenReaderOn` is a fact, so that every touch then comes through the screen reader. */
+export const DETECTS_SCREEN_READER: boolean = true;
+
 export function isScreenReaderOn(): Promise<boolean> {
   return AccessibilityInfo.isScreenReaderEnabled();
 }

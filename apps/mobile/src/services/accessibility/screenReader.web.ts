@@ -9,6 +9,8 @@ export function adjustedWords(_label: string, value: string): string | null {
 }
 export const OFFERS_ACTIONS = false;
 
+export const DETECTS_SCREEN_READER = false;
+
 /**
  * A page cannot detect a screen reader. The browser's voice reaches listeners with or without one,
  * so one is assumed only where there is no voice.
