@@ -125,6 +125,23 @@ test('a table that crosses SMIL files is one span, and a page that only the NCC 
   expect(spansOf(result)).toEqual(['table 1-3 A B', 'pageNumber 3-4 7']);
 });
 
+test("the text ends a table whose seq is left open, and a sidebar's seq adds its loose words to it", async () => {
+  const text = `<h1 id="h">One</h1><table><tr><td id="a">A</td><td>B</td></tr></table><p id="m">Main.</p>
+    <div class="sidebar" id="b">Boxed.</div><p id="c">Source.</p><p id="z">End.</p>${LONG}`;
+  const pars = narrated(
+    'h',
+    '<seq class="table">',
+    'a',
+    'm',
+    '</seq><seq customTest="sidebar">',
+    'b',
+    'c',
+    '</seq>',
+    'z',
+  );
+  expect(spansOf(await read(book(pars, text)))).toEqual(['table 1-2 A B', 'sidebar 3-5 Boxed. Source.']);
+});
+
 test('paragraphs start at blocks, and neither at a page number nor after one in mid-block', async () => {
   const text =
     '<p>A one. A <pagenum>1</pagenum> two. <pagenum>2</pagenum> A three.</p><pagenum>3</pagenum><p>B one.</p>';

@@ -120,6 +120,7 @@ describe('tables', () => {
       'Table. Port, High, Low ¦ Port: Ayr ¦ Table. High: 3, 4, Low: 1',
     ],
     ['<tr><td><p>Only a frame.</p><p>Truly.</p>', 'Only a frame. ¦ Truly.'],
+    ['<tr><td><p>Green<p>Signed<td><p>Blue<p>Ratified', 'Table. Green ¦ Signed ¦ Blue ¦ Ratified'],
     ['<tr><td><img alt="A tick"><td>Done', 'Table. A tick, Done'],
   ])('%s', async (rows, speech) => expect(await said(htmlBookOf(`<table>${rows}</table>`))).toBe(speech));
 
@@ -181,6 +182,20 @@ test('hidden text is not read, and a file name is no description', async () => {
     <p><img alt="IMG_0042.JPG"><img alt="image"><img alt="Bild 3"><img alt="my scan.png"><img alt=""></p>
     <span class="page-normal" style="display:none">5</span>`;
   expect(await said(htmlBookOf(text))).toBe('It costs 30. ¦ Page 5');
+});
+
+test('a style sheet hides only what it hides on every screen', async () => {
+  const files = htmlBookOf(`<p class="big answer">A</p><p id="key">B</p><p class="tip">C</p><div class="tip">One.</div>
+    <p class="slide on">Two.</p><p class="wide">Three.</p><p class="paper">Four.</p><p class="inner">Five.</p>`);
+  const head = `<head><link rel="stylesheet" href="css/S.css"/><link rel="stylesheet" href="gone.css"/>
+    <style>#key, p.tip { visibility: hidden }</style><style media="print">.paper { display: none }</style></head>`;
+  files.set('t.html', files.get('t.html').replace('<body', `${head}$&`));
+  files.set(
+    'css/s.css',
+    `@charset "utf-8"; /* } */ .answer, .slide { color: red; display: none } .slide.on { display: block }
+    @media (max-width: 9em) { .wide { display: none } } nav .inner { display: none }`,
+  );
+  expect(await said(files)).toBe('One. ¦ Two. ¦ Three. ¦ Four. ¦ Five.');
 });
 
 describe('languages', () => {

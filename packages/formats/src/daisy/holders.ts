@@ -51,16 +51,21 @@ export function holderFinder(listed: Map<Phrase, Listed>): (phrase: Phrase, pass
     const audio = new Set<Structure>(inText.filter((each) => reaches(each, passage?.end) && fitsNarration(each.kind)));
     const added: Structure[] = [];
 
-    const unmatched = [...inText];
-    for (const structure of phrase.structures) {
-      const isReference = structure.kind === 'note' && entry?.kind === 'noteReference';
-      const index = unmatched.findIndex(({ kind }) => isSame(structure.kind, kind));
-      const [twin] = index >= 0 ? unmatched.splice(index, 1) : words ? [] : [twins.get(structure)];
-      if (twin) twins.set(structure, twin);
-      else if (isReference) continue;
-      else if (fitsText(structure.kind)) added.push(structure);
-      audio.add(twin ?? structure);
+    const unmatched = [...inText].reverse();
+    const inSmil: Structure[] = [];
+    for (const structure of [...phrase.structures].reverse()) {
+      const { kind } = structure;
+      const index = unmatched.findIndex((each) => isSame(kind, each.kind));
+      const [twin] = index < 0 ? [] : unmatched.splice(index, 1);
+      if (twin?.kind === kind) twins.set(structure, twin);
+      const earlier = twins.get(structure);
+      // Some producers leave a table's seq open past the table's end.
+      const hasEnded = earlier && words !== '' && (kind === 'table' || kind === 'list');
+      if (!twin && (hasEnded || (kind === 'note' && entry?.kind === 'noteReference'))) continue;
+      inSmil.unshift(twin ?? earlier ?? structure);
+      if (!twin && fitsText(kind)) added.unshift(earlier ?? structure);
     }
+    for (const structure of inSmil) audio.add(structure);
 
     const known = [...inText, ...audio];
     const isPlaced = entry?.kind !== 'pageNumber' || (words !== '' && words === entry.label);

@@ -116,8 +116,8 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
   const phrases = [...smils.values()].flatMap((smil) => smil.phrases);
   await measureOpenClips(files, phrases, stage(pace, 0.6, 0.62));
   const textLinks = phrases.flatMap(({ text }) => (text && text.file !== entry ? text : []));
-  const documents = await readEach(textLinks, stage(pace, 0.62, 0.82), async (file, filePace) =>
-    readMarkupText(await folder.readMarkup(file), file.path, filePace),
+  const documents = await readEach(textLinks, stage(pace, 0.62, 0.82), (file, filePace) =>
+    readMarkupText(folder, file, filePace),
   );
 
   await pace(0.82);

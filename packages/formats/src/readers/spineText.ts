@@ -22,7 +22,7 @@ export async function readSpineText(
     const filePace = stage(pace, (0.7 * index) / spine.length, (0.7 * (index + 1)) / spine.length);
     sections.set(file, {
       source: file.path,
-      document: await readMarkupText(await folder.readMarkup(file), file.path, filePace),
+      document: await readMarkupText(folder, file, filePace),
     });
   }
   if (sections.size === 0) throw new BookError('damaged');

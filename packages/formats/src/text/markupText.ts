@@ -1,14 +1,16 @@
 import { checkLimit, languageTag } from '@daisy/book';
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { Parser } from 'htmlparser2';
-import { decodeInChunks, localName } from '../markup/decode';
+import type { BookFolder } from '../folder';
+import { decodeInChunks, decodeMarkup, localName } from '../markup/decode';
 import { isWhole } from '../markup/tree';
-import type { Pace } from '../source';
+import type { FileEntry, Pace } from '../source';
 import { TextCollector } from './collector';
 import type { Range, TextDocument } from './document';
 import { MarkupStructure, type Ending } from './markupStructure';
 import { addFormula, type Formula } from './maths';
-import { isHidden, kindOf, names, ROOTS, type Attributes } from './roles';
+import { kindOf, names, ROOTS, type Attributes } from './roles';
+import { Hiding, sheetsIn } from './styles';
 
 const UNSPOKEN = names('head script style rt rp template annotation-xml');
 const INLINE = names(
@@ -19,6 +21,12 @@ const INLINE = names(
 const SET_APART = names('br img image math noteref annoref linenum lic pagenum');
 /** They hold nearly all of a book's words, and their names mean nothing more. */
 const PLAIN = names('p span sent w a');
+
+/** Books hide these from the eye, or until they are asked for. Each has a switch of its own. */
+const HEARD_THOUGH_HIDDEN = names('pageNumber note producerNote');
+
+/** A larger style sheet is mostly embedded fonts and pictures, and is not read. */
+const MAX_SHEET_BYTES = 500_000;
 
 interface Open {
   range: Range;
@@ -32,6 +40,7 @@ interface Open {
 /** Turns the events of XHTML, HTML or DTBook into spoken text. */
 class Walker {
   readonly out = new TextCollector();
+  readonly hiding = new Hiding();
   private readonly structure: MarkupStructure;
   private readonly open: Open[] = [];
   private silent = 0;
@@ -51,8 +60,7 @@ class Walker {
     // An unclosed head must not silence the book.
     if (name === 'body' || name === 'book') this.unsilence();
     const kind = kindOf(name, attributes);
-    // Books hide page numbers from the eye, and notes until they are asked for.
-    const hidden = isHidden(attributes) && kind !== 'pageNumber' && kind !== 'note' && !ROOTS.has(name);
+    const hidden = this.hiding.hides(name, attributes) && !HEARD_THOUGH_HIDDEN.has(kind ?? '') && !ROOTS.has(name);
     const silent = hidden || UNSPOKEN.has(name);
     if (!silent) this.separate(name);
     const element: Open = { name, silent, range: { start: out.length, end: out.length }, endings: null };
@@ -138,16 +146,24 @@ class Walker {
   }
 }
 
-/** `path` is the file's own, by which links to its notes are known. */
+async function sheetsOf(folder: BookFolder, path: string, head: string): Promise<string[]> {
+  const { written, links } = sheetsIn(head);
+  const files = links.flatMap((link) => folder.follow(path, link).file ?? []);
+  const linked = files.filter(({ size }) => size <= MAX_SHEET_BYTES).map((file) => folder.readMarkup(file));
+  return [...(await Promise.all(linked)).map((bytes) => decodeMarkup(bytes)), ...written];
+}
+
 export async function readMarkupText(
-  bytes: Uint8Array,
-  path: string,
+  folder: BookFolder,
+  file: FileEntry,
   pace: Pace,
 ): Promise<TextDocument & { whole: boolean }> {
-  const walker = new Walker(path);
+  const bytes = await folder.readMarkup(file);
+  const walker = new Walker(file.path);
   let parser: Parser | undefined;
   let tail = '';
   for (const [text, fraction] of decodeInChunks(bytes)) {
+    if (!parser) for (const sheet of await sheetsOf(folder, file.path, text)) walker.hiding.addSheet(sheet);
     // HTML mode closes what old HTML leaves open, but would read DTBook's title element as raw text.
     const isDtbook = () => /<(\w+:)?dtbook[\s>]/.test(text);
     parser ??= new Parser(walker, {

@@ -54,14 +54,6 @@ export function isRequired({ render, class: classes = '' }: Attributes): boolean
   return render?.trim().toLowerCase() === 'required' || /\brequired-prodnote\b/i.test(classes);
 }
 
-export function isHidden({ hidden, style, 'aria-hidden': ariaHidden }: Attributes): boolean {
-  if (hidden !== undefined) return hidden !== 'until-found';
-  return (
-    ariaHidden === 'true' ||
-    (style !== undefined && /(^|[\s;])(display\s*:\s*none|visibility\s*:\s*hidden)/i.test(style))
-  );
-}
-
 const PLACEHOLDERS = [
   ...inEveryLanguage('image'),
   'img',

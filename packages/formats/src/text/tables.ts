@@ -68,6 +68,8 @@ export class TableWriter {
     if (cell.at === null) return;
     if (cell.isHeader) cell.words = out.labelSince(cell.start, MAX_HEADER);
     this.lineLength += out.length - cell.start + this.headerOf(cell).length;
+    // The last paragraph of a cell with several would seem to go with the next cell.
+    if (out.slice(cell.at, out.wordsEnd).includes('\n')) this.lineLength = Infinity;
     this.filledCells++;
   }
 
