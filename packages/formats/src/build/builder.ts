@@ -84,8 +84,9 @@ export class BookBuilder {
     if (!this.metadata.hasText || start >= end) return;
     const shift = this.text.length - start;
     holders?.forEach((holder) => this.spans.coverText(holder, start + shift, end + shift));
-    for (const structure of structuresIn(document, start, end)) {
-      this.spans.coverText(structure, Math.max(start, structure.start) + shift, Math.min(end, structure.end) + shift);
+    const structures = structuresIn(document, start, end);
+    for (let index = 0, each; (each = structures[index]); index++) {
+      this.spans.coverText(each, Math.max(start, each.start) + shift, Math.min(end, each.end) + shift);
     }
     this.text.add(document, start, end);
   }

@@ -20,18 +20,10 @@ export class SectionText {
   private readonly resumptions: number[] = [];
   private language: string | null = null;
 
-  add({ text, marks, languages }: TextDocument, start: number, end: number): void {
-    const shift = this.length - start;
-    let index = countBefore(languages, 'at', start + 1);
-    this.setLanguage(this.length, languages[index - 1]?.tag ?? null);
-    for (let change = languages[index]; change && change.at < end; change = languages[++index]) {
-      this.setLanguage(change.at + shift, change.tag);
-    }
-    index = countBefore(marks, 'at', start);
-    for (let mark = marks[index]; mark && mark.at < end; mark = marks[++index]) {
-      this.marks.push({ ...mark, at: mark.at + shift });
-    }
-    this.append(text, start, end);
+  add(document: TextDocument, start: number, end: number): void {
+    if (document.marks.length > 0 || document.languages.length > 0 || this.language)
+      this.addMarks(document, start, end);
+    this.append(document.text, start, end);
   }
 
   endBlock(resumes: boolean): void {
@@ -46,6 +38,19 @@ export class SectionText {
     for (const mark of this.marks) mark.at = settle(mark.at);
     const marks = this.marks.sort((a, b) => a.at - b.at);
     return { text, marks, resumptions: new Set(this.resumptions.map(settle)), settle };
+  }
+
+  private addMarks({ marks, languages }: TextDocument, start: number, end: number): void {
+    const shift = this.length - start;
+    let index = countBefore(languages, 'at', start + 1);
+    this.setLanguage(this.length, languages[index - 1]?.tag ?? null);
+    for (let change = languages[index]; change && change.at < end; change = languages[++index]) {
+      this.setLanguage(change.at + shift, change.tag);
+    }
+    index = countBefore(marks, 'at', start);
+    for (let mark = marks[index]; mark && mark.at < end; mark = marks[++index]) {
+      this.marks.push({ ...mark, at: mark.at + shift });
+    }
   }
 
   private setLanguage(at: number, tag: string | null): void {

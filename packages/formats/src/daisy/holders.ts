@@ -35,14 +35,14 @@ export function holderFinder(listed: Map<Phrase, Listed>): (phrase: Phrase, pass
   const twins = new Map<Structure, Structure>();
 
   return (phrase, passage) => {
-    const near = passage ? structuresIn(passage.document, passage.start, passage.ownEnd) : NONE.audio;
+    const near = passage ? structuresIn(passage.document, passage.start, passage.ownEnd) : [];
     const entry = listed.get(phrase);
     if (near.length === 0 && phrase.structures.length === 0 && !entry) return NONE;
 
     const text = passage?.document.text ?? '';
     const words = passage ? text.slice(passage.start, passage.ownEnd).trim() : '';
     const reaches = (structure: TextStructure, end = 0) => skipBlanks(text, structure.end) >= end;
-    const inText = (near as TextStructure[]).filter(
+    const inText = near.filter(
       (each) => each.start <= skipBlanks(text, passage?.start ?? 0) && reaches(each, passage?.ownEnd),
     );
     const fitsNarration = (kind: SpanKind) => !isLabel(kind) || durationOf(phrase) <= MAX_LABEL_MS;

@@ -59,9 +59,12 @@ export async function layOut(
       builder.addClip(audio.file?.path ?? null, beginMs, (endMs ?? 0) - beginMs, holders.audio);
     }
     if (!speaks) return;
-    builder.addText(speaks.document, speaks.start, speaks.ownEnd, holders.text);
-    if (speaks.repeats && skipBlanks(speaks.document.text, speaks.ownEnd) < speaks.end) builder.endBlock();
-    else builder.addText(speaks.document, speaks.ownEnd, speaks.end);
+    const { document, start, ownEnd, end, repeats } = speaks;
+    // Loose text after the phrase's own is read only once, and is no part of what the SMIL says that the phrase is.
+    const takesRest = repeats ? skipBlanks(document.text, ownEnd) >= end : !holders.text;
+    builder.addText(document, start, takesRest ? end : ownEnd, holders.text);
+    if (!takesRest && repeats) builder.endBlock();
+    else if (!takesRest) builder.addText(document, ownEnd, end);
     previous = speaks;
   }
 

@@ -84,7 +84,10 @@ export async function readSmil(
 
   function visit(element: Element, enclosing: Phrase | null, outer: Structure[]): void {
     const { name, attributes } = element;
-    const structures = name === 'par' || name === 'seq' ? structuresOf(element, outer) : outer;
+    const isMarked =
+      (name === 'par' || name === 'seq') &&
+      (attributes.customTest ?? attributes['system-required'] ?? attributes.class);
+    const structures = isMarked ? structuresOf(element, outer) : outer;
     let phrase = enclosing;
     const { id } = attributes;
     // A clip starts a phrase if it lies outside any par, follows a par inside its own, or is a target in mid-par.

@@ -23,7 +23,6 @@ export function kindInSmil(
   tests: Map<string, string> | undefined,
 ): { kind: SpanKind; required: boolean } | null {
   const test = attributes.customTest ?? attributes['system-required'];
-  if (test === undefined && attributes.class === undefined) return null;
   const tested = test && KIND_OF_TEST.find(([words]) => words.test(tests?.get(test) || test))?.[1];
   const kind = tested || KIND_OF_CLASS.get(attributes.class ?? '');
   // Only an optional producer's note is given a test.

@@ -126,7 +126,16 @@ export class TextCollector {
 
   finish(): TextDocument {
     const { ids, structures, marks, languages, headings, pages } = this;
-    return { text: this.parts.join(''), ids, structures, marks, languages, headings, pages };
+    return {
+      text: this.parts.join(''),
+      ids,
+      structures,
+      plain: { start: 0, end: 0 },
+      marks,
+      languages,
+      headings,
+      pages,
+    };
   }
 
   private structuresFrom(start: number, end: number): TextStructure[] {

@@ -31,6 +31,8 @@ export interface TextDocument {
   ids: Map<string, Range>;
   /** By start, and outermost first. */
   structures: TextStructure[];
+  /** The last stretch that was found to lie in no structure. Most phrases lie in that of the one before. */
+  plain: Range;
   /** In order. Changes of language are kept apart, since the last one before a stretch bears on it. */
   marks: Mark[];
   languages: (Mark & { kind: 'language' })[];
@@ -53,13 +55,18 @@ export function countBefore<Key extends string>(rows: Record<Key, number>[], key
   return low;
 }
 
+const NONE: readonly TextStructure[] = [];
+
 /** The structures that hold some of a stretch, outermost first. */
-export function structuresIn({ structures }: TextDocument, start: number, end: number): TextStructure[] {
+export function structuresIn(document: TextDocument, start: number, end: number): readonly TextStructure[] {
+  const { structures, plain } = document;
+  if (plain.start <= start && end <= plain.end) return NONE;
   const found: TextStructure[] = [];
   let index = countBefore(structures, 'start', start);
   for (let outer = structures[index - 1] ?? null; outer; outer = outer.parent) {
     if (outer.end > start) found.unshift(outer);
   }
+  if (found.length === 0) document.plain = { start, end: structures[index]?.start ?? Infinity };
   for (let inner = structures[index]; inner && inner.start < end; inner = structures[++index]) {
     if (inner.end > inner.start) found.push(inner);
   }

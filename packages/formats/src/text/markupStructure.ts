@@ -27,6 +27,11 @@ export class MarkupStructure {
     private readonly path: string,
   ) {}
 
+  /** Whether an element's id alone may make it a note, or name one. */
+  get looksForIds(): boolean {
+    return this.cited.size > 0 || this.out.structure?.kind === 'note';
+  }
+
   /** Whether the element is a cell, which the table sets on its line. */
   isCell(name: string): boolean {
     return this.table !== null && (name === 'td' || name === 'th');
@@ -43,7 +48,7 @@ export class MarkupStructure {
       if (name === 'a') outer.noteName ??= this.cite(attributes);
       return null;
     }
-    if (!kind && outer?.kind !== 'note' && this.cited.size === 0) return null;
+    if (!kind && !this.looksForIds) return null;
 
     const own = id === undefined ? null : noteName(this.path, `#${id}`);
     const isCited = own !== null && this.cited.has(own);

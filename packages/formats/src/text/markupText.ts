@@ -28,6 +28,11 @@ const HEARD_THOUGH_HIDDEN = names('pageNumber note producerNote');
 /** A larger style sheet is mostly embedded fonts and pictures, and is not read. */
 const MAX_SHEET_BYTES = 500_000;
 
+function saysNothing(attributes: Attributes): boolean {
+  for (const name in attributes) if (name !== 'id' && name !== 'smilref') return false;
+  return true;
+}
+
 interface Open {
   range: Range;
   name: string;
@@ -59,8 +64,13 @@ class Walker {
     const name = localName(tag);
     // An unclosed head must not silence the book.
     if (name === 'body' || name === 'book') this.unsilence();
-    const kind = kindOf(name, attributes);
-    const hidden = this.hiding.hides(name, attributes) && !HEARD_THOUGH_HIDDEN.has(kind ?? '') && !ROOTS.has(name);
+    const isBare = PLAIN.has(name) && saysNothing(attributes);
+    const kind = isBare ? null : kindOf(name, attributes);
+    const hidden =
+      (!isBare || this.hiding.hasRules) &&
+      this.hiding.hides(name, attributes) &&
+      !HEARD_THOUGH_HIDDEN.has(kind ?? '') &&
+      !ROOTS.has(name);
     const silent = hidden || UNSPOKEN.has(name);
     if (!silent) this.separate(name);
     const element: Open = { name, silent, range: { start: out.length, end: out.length }, endings: null };
@@ -71,6 +81,8 @@ class Walker {
     if (silent) this.silent++;
     if (this.silent > 0) return;
     if (formula) return this.atEnd(element, this.openInFormula(formula.nodes, name, attributes));
+
+    if (isBare && !this.structure.looksForIds) return;
 
     const language = attributes['xml:lang'] ?? attributes.lang;
     if (language !== undefined && !ROOTS.has(name)) this.atEnd(element, this.openLanguage(language));

@@ -16,6 +16,10 @@ export class Hiding {
   private readonly hidden = new Map<string, string[]>();
   private readonly shown = new Set<string>();
 
+  get hasRules(): boolean {
+    return this.hidden.size > 0;
+  }
+
   addSheet(css: string): void {
     const open: string[] = [];
     for (const [, before = '', brace] of `${css.replace(COMMENT, '')}}`.matchAll(/([^{}]*)([{}])/g)) {
@@ -32,7 +36,7 @@ export class Hiding {
     const { hidden, style } = attributes;
     if (hidden !== undefined) return hidden !== 'until-found';
     if (attributes['aria-hidden'] === 'true' || (style !== undefined && HIDES.test(style))) return true;
-    if (this.hidden.size === 0 || SHOWS.test(style ?? '')) return false;
+    if (!this.hasRules || SHOWS.test(style ?? '')) return false;
     const keys = [`#${attributes.id ?? ''}`, ...(attributes.class ?? '').split(/\s+/).map((each) => `.${each}`)];
     const isHidden = (key: string) => this.hidden.get(key)?.some((element) => element === '' || element === name);
     return keys.some(isHidden) && !keys.some((key) => this.shown.has(key));
