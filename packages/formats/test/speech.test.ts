@@ -86,6 +86,10 @@ describe('maths', () => {
   });
 });
 
+test('a fraction is no mixed number with the last digit of the paragraph before', async () => {
+  expect(await said(dtbookOf('<p>Sum 3</p><math><mfrac><mn>1</mn><mn>7</mn></mfrac></math>'))).toBe('Sum 3 ¦ 1 over 7');
+});
+
 describe('tables', () => {
   const HEAD = '<tr><th>Port<th>High<th>Low';
   test.each([

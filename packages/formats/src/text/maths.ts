@@ -67,7 +67,7 @@ export function addFormula(out: TextCollector, formula: Formula): void {
   function addFraction(top: Formula, bottom: Formula, { attributes }: Formula, isBase: boolean): void {
     // With no line it is a binomial coefficient, or two things set above each other.
     if (/^0+(\.0*)?[a-z]*$/.test(attributes.linethickness ?? '')) return addRow([top, bottom], ', ');
-    const followsNumber = /\d$/.test(out.slice(out.wordsEnd - 1, out.wordsEnd));
+    const followsNumber = /^\d ?$/.test(out.slice(out.wordsEnd - 1, out.length));
     const framed = isBase || followsNumber || isLong(top) || isLong(bottom);
     if (framed) start('fraction', isLong(top) ? '((' : '(');
     add(top);
