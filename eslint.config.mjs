@@ -48,8 +48,11 @@ const packageRules = Object.entries(ARROWS).map(([name, allowed]) => ({
         paths: builtinModules,
         patterns: [
           { regex: '^(node:|react|expo|@expo/|@react|@/)', message: 'Packages are plain TypeScript: take a port.' },
-          { group: ['@daisy/*', ...allowed.map((other) => `!@daisy/${other}`)], message: `Not allowed in ${name}.` },
-          { regex: '^(@daisy/[^/]+/|(\\.\\./)+[^/]+/src/)', message: 'Import a package by its name alone.' },
+          {
+            group: ['@daisy-player/*', ...allowed.map((other) => `!@daisy-player/${other}`)],
+            message: `Not allowed in ${name}.`,
+          },
+          { regex: '^(@daisy-player/[^/]+/|(\\.\\./)+[^/]+/src/)', message: 'Import a package by its name alone.' },
         ],
       },
     ],

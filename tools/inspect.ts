@@ -12,8 +12,8 @@ import {
   type OpenBook,
   type Position,
   type Utterance,
-} from '@daisy/book';
-import { openLibrary } from '@daisy/library';
+} from '@daisy-player/book';
+import { openLibrary } from '@daisy-player/library';
 import { describeError, describeWarning } from '../apps/mobile/src/i18n/describe';
 import { nodePorts, pickedFile } from './node/ports';
 

@@ -1,6 +1,6 @@
 // The phone's side: the real Wi-Fi service, words and library, in a process whose memory and clock are its own.
-import { LIMITS } from '@daisy/book';
-import { openLibrary } from '@daisy/library';
+import { LIMITS } from '@daisy-player/book';
+import { openLibrary } from '@daisy-player/library';
 import { describeOutcome, describeProblem, pageWords, shownAddress } from '@/i18n/describeWifi';
 import { startWifiImport } from '@/services/wifi/wifiImport';
 import { PALETTES } from '@/utils/theme';

@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { crc32, inflateRawSync } from 'node:zlib';
-import type { Archive } from '@daisy/library';
+import type { Archive } from '@daisy-player/library';
 import { open, type Entry, type Options, type ZipFile } from 'yauzl';
 import { decodeEntryName } from '../../apps/mobile/src/services/storage/entryName';
 import { readRange } from './readRange';

@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import type { Database, Files, IncomingFile, LibraryPorts } from '@daisy/library';
+import type { Database, Files, IncomingFile, LibraryPorts } from '@daisy-player/library';
 import { openNodeArchive } from './archive';
 import { readRange } from './readRange';
 

@@ -1,5 +1,5 @@
 import { closeSync, openSync, readSync } from 'node:fs';
-import type { ByteRange } from '@daisy/formats';
+import type { ByteRange } from '@daisy-player/formats';
 
 export function readRange(path: string, { offset, length }: ByteRange): Uint8Array {
   const bytes = new Uint8Array(length);

@@ -1,7 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openLibrary } from '@daisy/library';
+import { openLibrary } from '@daisy-player/library';
 import { onTestFinished } from 'vitest';
 import { zipFiles } from '../daisy/zip';
 import { nodePorts, pickedFile } from '../node/ports';

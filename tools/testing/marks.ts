@@ -1,4 +1,4 @@
-import { movedTo, positionOf } from '@daisy/book';
+import { movedTo, positionOf } from '@daisy-player/book';
 
 async function wordsAt({ index }, { bookChar }) {
   const segments = await index.segmentsFrom(bookChar, 30);

@@ -1,4 +1,4 @@
-import { unescaped } from '@daisy/support';
+import { unescaped } from '@daisy-player/support';
 import { OnlineError } from './errors';
 
 export function parseAddress(address: string, base?: string): URL | null {

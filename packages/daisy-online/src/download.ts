@@ -1,4 +1,4 @@
-import { hasRoom, isDiskFull, report, unescaped } from '@daisy/support';
+import { hasRoom, isDiskFull, report, unescaped } from '@daisy-player/support';
 import { localPath, secureAddress } from './address';
 import { OnlineError } from './errors';
 import { detailsOf, resourcesOf, resultOf, type Resource } from './replies';

@@ -1,4 +1,4 @@
-import { createQueue, report } from '@daisy/support';
+import { createQueue, report } from '@daisy-player/support';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { parseSetCookie } from 'set-cookie-parser';
 import { secureAddress } from './address';

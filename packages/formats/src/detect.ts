@@ -1,4 +1,4 @@
-import { BookError } from '@daisy/book';
+import { BookError } from '@daisy-player/book';
 import { NCC_NAME, PROTECTED_FILE } from './daisy/readDaisy';
 import { folderOf, nameOf } from './folder';
 import type { FileEntry } from './source';

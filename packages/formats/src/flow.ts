@@ -1,4 +1,4 @@
-import type { BookContents, BookMetadata } from '@daisy/book';
+import type { BookContents, BookMetadata } from '@daisy-player/book';
 import { BookBuilder } from './build/builder';
 import type { Target } from './build/landmarks';
 import type { Pace } from './source';

@@ -1,5 +1,5 @@
-import { checkLimit } from '@daisy/book';
-import { unescaped } from '@daisy/support';
+import { checkLimit } from '@daisy-player/book';
+import { unescaped } from '@daisy-player/support';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import type { FileEntry, SourceFiles } from './source';
 

@@ -1,4 +1,4 @@
-import { languageTag, type BookKind, type BookMetadata, type BookWarning } from '@daisy/book';
+import { languageTag, type BookKind, type BookMetadata, type BookWarning } from '@daisy-player/book';
 
 export interface Credits {
   title?: string;

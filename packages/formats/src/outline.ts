@@ -1,4 +1,4 @@
-import type { SpanKind } from '@daisy/book';
+import type { SpanKind } from '@daisy-player/book';
 import type { Link } from './folder';
 import type { Credits } from './metadata';
 

@@ -1,4 +1,4 @@
-import { BookError } from '@daisy/book';
+import { BookError } from '@daisy-player/book';
 import type { BookFolder } from './folder';
 import { decodeMarkup } from './markup/decode';
 import {

@@ -1,4 +1,4 @@
-import { BookError, type BookContents } from '@daisy/book';
+import { BookError, type BookContents } from '@daisy-player/book';
 import { readDaisy } from './daisy/readDaisy';
 import { CONTAINER, RELATIONSHIPS } from './detect';
 import type { FileEntry, ReadOptions, SourceFiles } from './source';

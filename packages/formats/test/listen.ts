@@ -7,7 +7,7 @@ import {
   SpanTrack,
   Track,
   utterancesOf,
-} from '@daisy/book';
+} from '@daisy-player/book';
 
 export const switchesWithout = (...off) =>
   Object.fromEntries(Object.keys(READING_SWITCHES).map((name) => [name, !off.includes(name)]));

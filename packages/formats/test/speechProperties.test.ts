@@ -1,4 +1,4 @@
-import { READING_SWITCHES } from '@daisy/book';
+import { READING_SWITCHES } from '@daisy-player/book';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dtbookOf } from '../../../tools/testing/markup';

@@ -1,4 +1,4 @@
-import { interrupts, spansOver } from '@daisy/book';
+import { interrupts, spansOver } from '@daisy-player/book';
 import { expect } from 'vitest';
 import { ncc } from '../../../tools/testing/markup';
 import { detectFile, findBooks, readBook } from '../src';

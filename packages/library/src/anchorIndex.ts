@@ -1,5 +1,5 @@
-import { lengthOf, type AnchorIndex, type Section } from '@daisy/book';
-import { bookRoot } from '@daisy/formats';
+import { lengthOf, type AnchorIndex, type Section } from '@daisy-player/book';
+import { bookRoot } from '@daisy-player/formats';
 import type { StoredBook } from './bookRows';
 import { readIndex } from './indexReading';
 import type { Store } from './store';

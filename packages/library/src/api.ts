@@ -1,4 +1,4 @@
-import type { Book, BookError, Bookmark, BookSettings, BookSource, OpenBook, Position } from '@daisy/book';
+import type { Book, BookError, Bookmark, BookSettings, BookSource, OpenBook, Position } from '@daisy-player/book';
 
 export interface ListedBook extends Book {
   /** 0 to 100. */

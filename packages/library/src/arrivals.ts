@@ -1,5 +1,5 @@
-import { bookRoot } from '@daisy/formats';
-import { reporting } from '@daisy/support';
+import { bookRoot } from '@daisy-player/formats';
+import { reporting } from '@daisy-player/support';
 import { BY_USE, detailsOf, filesAreGone, selectBooks, UNREAD, type StoredBook } from './bookRows';
 import type { Context } from './context';
 import { canReplace, hasEveryMode, isSameBook, isSameFile, type Arrival } from './identity';

@@ -1,4 +1,4 @@
-import { DEFAULT_BOOK_SETTINGS, type BookMetadata, type BookSettings } from '@daisy/book';
+import { DEFAULT_BOOK_SETTINGS, type BookMetadata, type BookSettings } from '@daisy-player/book';
 import type { BookDetails, ListedBook } from './api';
 import type { Files } from './ports';
 import type { SqlValue, Store } from './store';

@@ -1,4 +1,4 @@
-import { anchorAt, axisOf, BookError, positionOf, type Bookmark } from '@daisy/book';
+import { anchorAt, axisOf, BookError, positionOf, type Bookmark } from '@daisy-player/book';
 import { anchorIndex } from './anchorIndex';
 import type { Bookmarks, ListedBookmark } from './api';
 import { findBook, UNREAD, type StoredBook } from './bookRows';

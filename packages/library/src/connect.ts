@@ -1,5 +1,5 @@
-import { BookError } from '@daisy/book';
-import { report, reporting } from '@daisy/support';
+import { BookError } from '@daisy-player/book';
+import { report, reporting } from '@daisy-player/support';
 import type { Loss } from './api';
 import { isDamage, isOutOfRoom, writeFailure } from './failures';
 import type { Files, LibraryPorts } from './ports';

@@ -1,6 +1,6 @@
-import { BookError } from '@daisy/book';
-import { readBook, READER_VERSION, type Pace } from '@daisy/formats';
-import { createQueue, reporting, type Queue } from '@daisy/support';
+import { BookError } from '@daisy-player/book';
+import { readBook, READER_VERSION, type Pace } from '@daisy-player/formats';
+import { createQueue, reporting, type Queue } from '@daisy-player/support';
 import { removeIndex } from './indexWriting';
 import type { LibraryPorts } from './ports';
 import { Recorder } from './records/recorder';

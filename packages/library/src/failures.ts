@@ -1,5 +1,5 @@
-import { BookError } from '@daisy/book';
-import { isDiskFull, reporting } from '@daisy/support';
+import { BookError } from '@daisy-player/book';
+import { isDiskFull, reporting } from '@daisy-player/support';
 import type { Files } from './ports';
 
 /** SQLite's codes reach JavaScript only as words. */

@@ -1,4 +1,4 @@
-import type { BookWarning } from '@daisy/book';
+import type { BookWarning } from '@daisy-player/book';
 import type { IndexedFields } from './bookRows';
 import type { RecordedBook } from './records/bookRecord';
 import type { Store } from './store';

@@ -1,6 +1,6 @@
-import { BookError, type Loan } from '@daisy/book';
-import { bookRoot, stage, type FileEntry } from '@daisy/formats';
-import { report, reporting } from '@daisy/support';
+import { BookError, type Loan } from '@daisy-player/book';
+import { bookRoot, stage, type FileEntry } from '@daisy-player/formats';
+import { report, reporting } from '@daisy-player/support';
 import { INCOMING_FOLDER, type ImportJob, type IncomingFile, type OnlineService } from './api';
 import { admit, holdsFile } from './arrivals';
 import { selectBooks } from './bookRows';

@@ -1,4 +1,4 @@
-import { BookError } from '@daisy/book';
+import { BookError } from '@daisy-player/book';
 import type { ImportJob, ImportQueue, IncomingFile } from './api';
 import { importFile, NOTHING_KEPT } from './importFile';
 import type { Lifetime } from './lifetime';

@@ -8,7 +8,7 @@ import {
   type Span,
   type SpanKind,
   type TextSegment,
-} from '@daisy/book';
+} from '@daisy-player/book';
 import { columnsOf, KEYS, POSITION, type Table } from './indexTables';
 import type { SqlValue, Store } from './store';
 

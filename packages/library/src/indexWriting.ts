@@ -1,5 +1,5 @@
-import { pageKey, type BookContents } from '@daisy/book';
-import type { Pace } from '@daisy/formats';
+import { pageKey, type BookContents } from '@daisy-player/book';
+import type { Pace } from '@daisy-player/formats';
 import { COLUMNS, columnsOf, KEYS, type Table } from './indexTables';
 import type { Store } from './store';
 

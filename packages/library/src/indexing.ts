@@ -1,5 +1,5 @@
-import type { BookContents } from '@daisy/book';
-import { stage, type FileEntry, type Pace } from '@daisy/formats';
+import type { BookContents } from '@daisy-player/book';
+import { stage, type FileEntry, type Pace } from '@daisy-player/formats';
 import type { IndexedFields, StoredBook } from './bookRows';
 import type { Context } from './context';
 import { createIndex, fillIndex } from './indexWriting';

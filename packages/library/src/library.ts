@@ -1,5 +1,5 @@
-import { DEFAULT_BOOK_SETTINGS } from '@daisy/book';
-import { reporting } from '@daisy/support';
+import { DEFAULT_BOOK_SETTINGS } from '@daisy-player/book';
+import { reporting } from '@daisy-player/support';
 import type { Library } from './api';
 import { createBookmarks } from './bookmarks';
 import { BY_USE, detailsOf, findBook, findSettings, selectBooks } from './bookRows';

@@ -1,4 +1,4 @@
-import { createQueue, reporting } from '@daisy/support';
+import { createQueue, reporting } from '@daisy-player/support';
 import { INCOMING_FOLDER, type Loss } from './api';
 import { connect, replaceDamaged } from './connect';
 import { Context, type Lasting, type Run } from './context';

@@ -8,8 +8,8 @@ import {
   type AnchorSearch,
   type Bookmark,
   type Position,
-} from '@daisy/book';
-import { bookRoot, type Pace } from '@daisy/formats';
+} from '@daisy-player/book';
+import { bookRoot, type Pace } from '@daisy-player/formats';
 import { anchorIndex, type IndexedBook } from './anchorIndex';
 import type { StoredBook } from './bookRows';
 import { findPlace, placeStatement, type Anchored } from './places';

@@ -1,5 +1,5 @@
-import { axisOf, BookError, lengthOf, type OpenBook, type Position } from '@daisy/book';
-import { reporting } from '@daisy/support';
+import { axisOf, BookError, lengthOf, type OpenBook, type Position } from '@daisy-player/book';
+import { reporting } from '@daisy-player/support';
 import { filesAreGone, findBook, UNREAD, type StoredBook } from './bookRows';
 import type { Context } from './context';
 import { readIndex } from './indexReading';

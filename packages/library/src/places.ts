@@ -9,7 +9,7 @@ import {
   type FirstAnchor,
   type Place,
   type Position,
-} from '@daisy/book';
+} from '@daisy-player/book';
 import { anchorIndex, type IndexedBook } from './anchorIndex';
 import { update, upsertion, type Statement, type Store } from './store';
 

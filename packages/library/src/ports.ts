@@ -1,4 +1,4 @@
-import type { ByteRange, FileEntry, readBook } from '@daisy/formats';
+import type { ByteRange, FileEntry, readBook } from '@daisy-player/formats';
 import type { BookDetails } from './api';
 
 export type SqlValue = string | number | null;
@@ -67,6 +67,6 @@ export interface LibraryPorts extends Questions {
   characterMap(fileName: string): Promise<Uint8Array>;
   /** Stands for the file name of a book that is restored with no record, and for its title if it has none. */
   restoredName: string;
-  /** In place of the readers of `@daisy/formats`. */
+  /** In place of the readers of `@daisy-player/formats`. */
   reader?: { version: number; readBook: typeof readBook };
 }

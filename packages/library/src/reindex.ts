@@ -1,5 +1,5 @@
-import { lengthOf, type AnchorSearch, type Mode } from '@daisy/book';
-import { isMacLeftover, stage, type Pace } from '@daisy/formats';
+import { lengthOf, type AnchorSearch, type Mode } from '@daisy-player/book';
+import { isMacLeftover, stage, type Pace } from '@daisy-player/formats';
 import { bookColumns, findBook, UNREAD, type IndexedFields, type StoredBook } from './bookRows';
 import type { Context } from './context';
 import { indexBook } from './indexing';

@@ -1,5 +1,5 @@
-import { bookRoot } from '@daisy/formats';
-import { reporting } from '@daisy/support';
+import { bookRoot } from '@daisy-player/formats';
+import { reporting } from '@daisy-player/support';
 import { findBook, indexesOf, selectBooks } from './bookRows';
 import type { Context } from './context';
 import { isDamage } from './failures';

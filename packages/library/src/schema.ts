@@ -1,5 +1,5 @@
-import { BookError } from '@daisy/book';
-import { reporting } from '@daisy/support';
+import { BookError } from '@daisy-player/book';
+import { reporting } from '@daisy-player/support';
 import { firstRelease } from './migrations/firstRelease';
 import { identity } from './migrations/identity';
 import { recentPlaces } from './migrations/recentPlaces';

@@ -1,5 +1,5 @@
-import type { Pace } from '@daisy/formats';
-import { reporting } from '@daisy/support';
+import type { Pace } from '@daisy-player/formats';
+import { reporting } from '@daisy-player/support';
 import type { ImportJob } from './api';
 import type { Admission } from './arrivals';
 import { bookColumns, findBook, indexesOf, type StoredBook } from './bookRows';

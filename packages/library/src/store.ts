@@ -1,5 +1,5 @@
-import { BookError } from '@daisy/book';
-import { createQueue, reporting } from '@daisy/support';
+import { BookError } from '@daisy-player/book';
+import { createQueue, reporting } from '@daisy-player/support';
 import { isDamage, writeFailure } from './failures';
 import type { LibraryPorts, SqlValue } from './ports';
 

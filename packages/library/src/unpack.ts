@@ -1,6 +1,6 @@
-import { BookError, checkLimit } from '@daisy/book';
-import { detectFile, findBooks, HEAD_BYTES, isMacLeftover, type FileEntry } from '@daisy/formats';
-import { hasRoom } from '@daisy/support';
+import { BookError, checkLimit } from '@daisy-player/book';
+import { detectFile, findBooks, HEAD_BYTES, isMacLeftover, type FileEntry } from '@daisy-player/formats';
+import { hasRoom } from '@daisy-player/support';
 import type { Files, LibraryPorts } from './ports';
 
 /** The name under which a file that is no archive is stored. */

@@ -1,5 +1,5 @@
-import { BookError } from '@daisy/book';
-import { hasRoom, report, reporting } from '@daisy/support';
+import { BookError } from '@daisy-player/book';
+import { hasRoom, report, reporting } from '@daisy-player/support';
 import type { Loss } from './api';
 import { BY_USE, filesAreGone, findBook, selectBooks, UNREAD, type StoredBook } from './bookRows';
 import type { Context } from './context';

@@ -1,4 +1,4 @@
-import type { Book } from '@daisy/book';
+import type { Book } from '@daisy-player/book';
 import { BY_USE, filesAreGone, selectBooks, type StoredBook } from './bookRows';
 import type { Context } from './context';
 

@@ -1,5 +1,5 @@
-import { positionOf } from '@daisy/book';
-import { readBook } from '@daisy/formats';
+import { positionOf } from '@daisy-player/book';
+import { readBook } from '@daisy-player/formats';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { randomSentence, seededRandom } from '../../../tools/daisy/synthetic';

@@ -1,6 +1,6 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { LIMITS } from '@daisy/book';
+import { LIMITS } from '@daisy-player/book';
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';

@@ -1,4 +1,4 @@
-import { movedTo, positionOf } from '@daisy/book';
+import { movedTo, positionOf } from '@daisy-player/book';
 import { expect, test } from 'vitest';
 import { filesOf } from '../../../tools/testing/books';
 import { testLibrary } from '../../../tools/testing/library';

@@ -1,4 +1,4 @@
-import { spansOver } from '@daisy/book';
+import { spansOver } from '@daisy-player/book';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { nodeDatabase } from '../../../tools/node/ports';

@@ -1,4 +1,4 @@
-import { readBook } from '@daisy/formats';
+import { readBook } from '@daisy-player/formats';
 import { SHAPES, syntheticPlan } from '../../../tools/daisy/synthetic';
 import { filesOf } from '../../../tools/testing/books';
 import { testLibrary } from '../../../tools/testing/library';

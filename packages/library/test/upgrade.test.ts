@@ -1,7 +1,7 @@
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { DatabaseSync } from 'node:sqlite';
 import { join } from 'node:path';
-import { readBook } from '@daisy/formats';
+import { readBook } from '@daisy-player/formats';
 import { expect, test, vi } from 'vitest';
 import { filesOf } from '../../../tools/testing/books';
 import { killAtEveryStep } from '../../../tools/testing/kills';

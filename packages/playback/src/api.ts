@@ -8,7 +8,7 @@ import type {
   Position,
   ReadingSwitches,
   Whereabouts,
-} from '@daisy/book';
+} from '@daisy-player/book';
 
 export interface Voice {
   id: string;

@@ -10,7 +10,7 @@ import {
   type Reading,
   type Row,
   type Span,
-} from '@daisy/book';
+} from '@daisy-player/book';
 import type { Run } from './run';
 
 export interface Cue<Item> {

@@ -1,4 +1,4 @@
-import { isSamePosition, MAX_RECENT_PLACES, type Position } from '@daisy/book';
+import { isSamePosition, MAX_RECENT_PLACES, type Position } from '@daisy-player/book';
 
 /** This much listening ends a run of steps by page or heading. */
 const RUN_ENDS_MS = 30_000;

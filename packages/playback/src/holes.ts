@@ -1,4 +1,4 @@
-import type { Position } from '@daisy/book';
+import type { Position } from '@daisy-player/book';
 import type { Notice } from './api';
 import type { Ending, Run } from './run';
 

@@ -7,7 +7,7 @@ import {
   trackOf,
   type Position,
   type Reading,
-} from '@daisy/book';
+} from '@daisy-player/book';
 import type { Notice } from './api';
 import type { Jump } from './moves';
 

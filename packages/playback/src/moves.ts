@@ -13,7 +13,7 @@ import {
   type Reading,
   type Stop,
   type Whereabouts,
-} from '@daisy/book';
+} from '@daisy-player/book';
 import type { Notice } from './api';
 import type { History, JumpKind } from './history';
 

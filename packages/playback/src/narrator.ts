@@ -1,4 +1,4 @@
-import { isSwitchedOff, movedTo, type Clip, type Position } from '@daisy/book';
+import { isSwitchedOff, movedTo, type Clip, type Position } from '@daisy-player/book';
 import { Cursor, type Cue } from './cursor';
 import { Holes, type HoleCause } from './holes';
 import type { AudioEvent } from './ports';

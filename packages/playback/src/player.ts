@@ -1,4 +1,4 @@
-import type { Direction, NavigationUnit } from '@daisy/book';
+import type { Direction, NavigationUnit } from '@daisy-player/book';
 import type { Notice, Player, PlayerState } from './api';
 import { Interruption } from './interruption';
 import * as moves from './moves';

@@ -13,8 +13,8 @@ import {
   type Reading,
   type Row,
   type Whereabouts,
-} from '@daisy/book';
-import { reporting } from '@daisy/support';
+} from '@daisy-player/book';
+import { reporting } from '@daisy-player/support';
 import type { PlayerOptions, PlayerState } from './api';
 import type { Jump } from './moves';
 

@@ -1,4 +1,4 @@
-import type { Direction } from '@daisy/book';
+import type { Direction } from '@daisy-player/book';
 import type { Voice } from './api';
 
 export type AudioEvent =

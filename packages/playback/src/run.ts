@@ -1,4 +1,4 @@
-import type { Position } from '@daisy/book';
+import type { Position } from '@daisy-player/book';
 import type { Notice } from './api';
 import type { Playhead } from './playhead';
 import type { AudioEvent, PlayerPorts } from './ports';

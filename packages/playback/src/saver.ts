@@ -1,5 +1,5 @@
-import type { OpenBook, Place } from '@daisy/book';
-import { createQueue, report } from '@daisy/support';
+import type { OpenBook, Place } from '@daisy-player/book';
+import { createQueue, report } from '@daisy-player/support';
 import type { Clock } from './ports';
 
 const SAVE_EVERY_MS = 5000;

@@ -6,8 +6,8 @@ import {
   type OpenBook,
   type Position,
   type Whereabouts,
-} from '@daisy/book';
-import { createQueue, report, reporting } from '@daisy/support';
+} from '@daisy-player/book';
+import { createQueue, report, reporting } from '@daisy-player/support';
 import type { Notice, PlayerOptions, PlayerState } from './api';
 import { History } from './history';
 import { endNotice, findLanding, isAtEnd, missingNotice } from './landing';

@@ -1,4 +1,4 @@
-import type { Position } from '@daisy/book';
+import type { Position } from '@daisy-player/book';
 import type { SleepTimer } from './api';
 import type { Clock } from './ports';
 

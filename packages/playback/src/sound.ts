@@ -1,5 +1,5 @@
-import type { Position } from '@daisy/book';
-import { report } from '@daisy/support';
+import type { Position } from '@daisy-player/book';
+import { report } from '@daisy-player/support';
 import { Narrator } from './narrator';
 import type { AudioEvent, PlayerPorts } from './ports';
 import { Run, type Ending, type Output, type OutputHost } from './run';

@@ -1,4 +1,11 @@
-import { charsIn, passageFrom, utterancesOf, type Position, type TextSegment, type Utterance } from '@daisy/book';
+import {
+  charsIn,
+  passageFrom,
+  utterancesOf,
+  type Position,
+  type TextSegment,
+  type Utterance,
+} from '@daisy-player/book';
 import type { Voice } from './api';
 import { Cursor, type ItemAt } from './cursor';
 import { SILENCE } from './ports';

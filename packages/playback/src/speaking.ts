@@ -1,4 +1,4 @@
-import { charsIn } from '@daisy/book';
+import { charsIn } from '@daisy-player/book';
 import type { SpeechEvent, Utterance } from './ports';
 import type { Run } from './run';
 

@@ -1,4 +1,4 @@
-import { charsIn, lengthOf, type Mode } from '@daisy/book';
+import { charsIn, lengthOf, type Mode } from '@daisy-player/book';
 import type { PlayerOptions, PlayerState } from './api';
 
 export const MINUTE_STEPS = [1, 2, 5, 10, 20, 30, 40, 50, 60] as const;

@@ -1,4 +1,4 @@
-import { languageTag, primaryLanguage } from '@daisy/book';
+import { languageTag, primaryLanguage } from '@daisy-player/book';
 import type { PlayerOptions, Voice } from './api';
 
 /** 2 for the same tag, 1 for the same language in another region, and else 0. */

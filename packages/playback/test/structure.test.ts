@@ -1,4 +1,4 @@
-import { edgeOf, sentenceTrack, clipTrack, SpanTrack } from '@daisy/book';
+import { edgeOf, sentenceTrack, clipTrack, SpanTrack } from '@daisy-player/book';
 import { expect, test } from 'vitest';
 import { dtbookOf, htmlBookOf } from '../../../tools/testing/markup';
 import { rig, settled } from './rig';

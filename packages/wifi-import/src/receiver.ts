@@ -1,4 +1,4 @@
-import { reporting } from '@daisy/support';
+import { reporting } from '@daisy-player/support';
 import type { HttpReply, HttpRequest, Receiver, ReceiverOptions } from './api';
 import { renderPage } from './page/markup';
 import { IDLE_MS, messageSchema, signedSchema, UPLOAD_PATH, type Message } from './protocol';

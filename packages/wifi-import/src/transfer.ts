@@ -1,4 +1,4 @@
-import { createQueue, hasRoom, report } from '@daisy/support';
+import { createQueue, hasRoom, report } from '@daisy-player/support';
 import type { Upload, UploadPorts, UploadProblem } from './api';
 import { decodedLength } from './protocol';
 

@@ -1,5 +1,5 @@
-import type { Bookmark } from '@daisy/book';
-import type { PlayerState } from '@daisy/playback';
+import type { Bookmark } from '@daisy-player/book';
+import type { PlayerState } from '@daisy-player/playback';
 import { t } from '@/i18n';
 import { announce } from '@/stores/announcer';
 import { getLibrary } from '@/stores/books';

@@ -1,4 +1,4 @@
-import type { OnlineService } from '@daisy/library';
+import type { OnlineService } from '@daisy-player/library';
 import { t } from '@/i18n';
 import { announce } from '@/stores/announcer';
 import { confirm } from '@/stores/dialogs';

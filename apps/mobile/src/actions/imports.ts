@@ -1,4 +1,4 @@
-import type { BookDetails, ImportJob, IncomingFile, Questions } from '@daisy/library';
+import type { BookDetails, ImportJob, IncomingFile, Questions } from '@daisy-player/library';
 import { t } from '@/i18n';
 import { describeImport } from '@/i18n/describe';
 import { wholePercent } from '@/i18n/quantities';

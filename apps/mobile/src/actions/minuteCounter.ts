@@ -1,5 +1,5 @@
-import type { Direction } from '@daisy/book';
-import { MINUTE_STEPS } from '@daisy/playback';
+import type { Direction } from '@daisy-player/book';
+import { MINUTE_STEPS } from '@daisy-player/playback';
 import { t } from '@/i18n';
 import { announceAloud, attempt } from '@/stores/announcer';
 import { getPlayer } from '@/stores/engine';

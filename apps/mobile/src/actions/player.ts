@@ -1,5 +1,5 @@
-import type { Heading, Position } from '@daisy/book';
-import type { Notice } from '@daisy/playback';
+import type { Heading, Position } from '@daisy-player/book';
+import type { Notice } from '@daisy-player/playback';
 import { describeNotice } from '@/i18n/describePlace';
 import { announce, attempt, clearAnnouncement, noteSceneChange } from '@/stores/announcer';
 import { getPlayer } from '@/stores/engine';

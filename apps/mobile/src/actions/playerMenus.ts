@@ -1,5 +1,5 @@
-import type { Direction } from '@daisy/book';
-import { MINUTE_STEPS, SLEEP_MINUTES, timeLeftMs, type PlayerState } from '@daisy/playback';
+import type { Direction } from '@daisy-player/book';
+import { MINUTE_STEPS, SLEEP_MINUTES, timeLeftMs, type PlayerState } from '@daisy-player/playback';
 import { t } from '@/i18n';
 import { describeAbsentPage, describeWhereAmI } from '@/i18n/describePlace';
 import { spokenTime } from '@/i18n/quantities';

@@ -1,4 +1,4 @@
-import { switchesFor } from '@daisy/book';
+import { switchesFor } from '@daisy-player/book';
 import { t } from '@/i18n';
 import { announce } from '@/stores/announcer';
 import { showDialog } from '@/stores/dialogs';

@@ -1,5 +1,5 @@
-import { downloadBook, returnBook } from '@daisy/daisy-online';
-import { INCOMING_FOLDER, newId, type OnlineService } from '@daisy/library';
+import { downloadBook, returnBook } from '@daisy-player/daisy-online';
+import { INCOMING_FOLDER, newId, type OnlineService } from '@daisy-player/library';
 import { t } from '@/i18n';
 import { wholePercent } from '@/i18n/quantities';
 import { fetchFile } from '@/services/online/http';

@@ -1,4 +1,4 @@
-import { toggleFavouriteSpeed } from '@daisy/playback';
+import { toggleFavouriteSpeed } from '@daisy-player/playback';
 import { t } from '@/i18n';
 import { describeSpeed } from '@/i18n/describePlace';
 import { announce } from '@/stores/announcer';

@@ -1,4 +1,4 @@
-import type { LibraryNotice } from '@daisy/library';
+import type { LibraryNotice } from '@daisy-player/library';
 import { AppState } from 'react-native';
 import { describeLibraryNotice } from '@/i18n/describe';
 import { navigationHandle } from '@/navigation/handle';

@@ -1,5 +1,5 @@
-import { startOf } from '@daisy/book';
-import type { PlayerState } from '@daisy/playback';
+import { startOf } from '@daisy-player/book';
+import type { PlayerState } from '@daisy-player/playback';
 import { t } from '@/i18n';
 import { announce } from '@/stores/announcer';
 import { getLibrary, refreshBooks } from '@/stores/books';

@@ -1,4 +1,4 @@
-import type { ReadingSwitch } from '@daisy/book';
+import type { ReadingSwitch } from '@daisy-player/book';
 import { useTranslation } from 'react-i18next';
 import { changeSettings, useSettings } from '@/stores/settings';
 import type { IconName } from '@/utils/theme';

@@ -1,5 +1,5 @@
-import { LIMITS } from '@daisy/book';
-import type { Upload } from '@daisy/wifi-import';
+import { LIMITS } from '@daisy-player/book';
+import type { Upload } from '@daisy-player/wifi-import';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { importFiles } from '@/actions/imports';

@@ -1,6 +1,6 @@
-import { BookError, LIMITS, type BookWarning } from '@daisy/book';
-import { OnlineError } from '@daisy/daisy-online';
-import type { ImportJob, LibraryNotice } from '@daisy/library';
+import { BookError, LIMITS, type BookWarning } from '@daisy-player/book';
+import { OnlineError } from '@daisy-player/daisy-online';
+import type { ImportJob, LibraryNotice } from '@daisy-player/library';
 import { t } from '.';
 import { listOf, shownSize } from './quantities';
 

@@ -8,8 +8,8 @@ import {
   type NavigationUnit,
   type Position,
   type Whereabouts,
-} from '@daisy/book';
-import type { Notice, PlayerState } from '@daisy/playback';
+} from '@daisy-player/book';
+import type { Notice, PlayerState } from '@daisy-player/playback';
 import { t } from '.';
 import { lowerFirst } from './describe';
 import { listOf, shownTime, spokenTime, wholePercent } from './quantities';

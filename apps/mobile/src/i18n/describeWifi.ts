@@ -1,6 +1,6 @@
-import { LIMITS } from '@daisy/book';
-import type { ImportJob } from '@daisy/library';
-import { IDLE_MINUTES, type ImportOutcome, type PageWords, type UploadProblem } from '@daisy/wifi-import';
+import { LIMITS } from '@daisy-player/book';
+import type { ImportJob } from '@daisy-player/library';
+import { IDLE_MINUTES, type ImportOutcome, type PageWords, type UploadProblem } from '@daisy-player/wifi-import';
 import { WIFI_PORT, type WifiAddress, type WifiStop } from '@/utils/wifiStatus';
 import { t } from '.';
 import { describeJob } from './describe';

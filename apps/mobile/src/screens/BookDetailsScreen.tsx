@@ -1,5 +1,5 @@
-import { lengthOf } from '@daisy/book';
-import type { BookDetails } from '@daisy/library';
+import { lengthOf } from '@daisy-player/book';
+import type { BookDetails } from '@daisy-player/library';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askToDeleteBook } from '@/actions/deleteBook';

@@ -1,4 +1,4 @@
-import type { ListedBookmark } from '@daisy/library';
+import type { ListedBookmark } from '@daisy-player/library';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askToAddBookmark, askToDeleteBookmark, askToRenameBookmark } from '@/actions/bookmarks';

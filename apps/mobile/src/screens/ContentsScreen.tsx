@@ -1,4 +1,4 @@
-import type { Heading } from '@daisy/book';
+import type { Heading } from '@daisy-player/book';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type FlatList } from 'react-native';

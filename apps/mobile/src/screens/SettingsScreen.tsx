@@ -1,5 +1,5 @@
-import { SPAN_KINDS, switchesFor } from '@daisy/book';
-import { speedSteps } from '@daisy/playback';
+import { SPAN_KINDS, switchesFor } from '@daisy-player/book';
+import { speedSteps } from '@daisy-player/playback';
 import { useTranslation } from 'react-i18next';
 import { choiceProps } from '@/components/choice';
 import { Group } from '@/components/Group';

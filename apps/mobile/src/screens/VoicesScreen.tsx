@@ -1,4 +1,4 @@
-import { voicesForBook, type Voice } from '@daisy/playback';
+import { voicesForBook, type Voice } from '@daisy-player/playback';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';

@@ -1,4 +1,4 @@
-import type { Upload } from '@daisy/wifi-import';
+import type { Upload } from '@daisy-player/wifi-import';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Control } from '@/components/Control';

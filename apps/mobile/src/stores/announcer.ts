@@ -1,4 +1,4 @@
-import { report } from '@daisy/support';
+import { report } from '@daisy-player/support';
 import { describeError } from '@/i18n/describe';
 import {
   adjustedWords,

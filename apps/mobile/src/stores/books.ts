@@ -1,4 +1,4 @@
-import type { Library, ListedBook, Questions } from '@daisy/library';
+import type { Library, ListedBook, Questions } from '@daisy-player/library';
 import { openDeviceLibrary } from '@/services/storage/library';
 import { create } from './create';
 

@@ -1,4 +1,4 @@
-import type { ReadingSwitch } from '@daisy/book';
+import type { ReadingSwitch } from '@daisy-player/book';
 import type { IconName } from '@/utils/theme';
 import { noteSceneChange } from './announcer';
 import { create } from './create';

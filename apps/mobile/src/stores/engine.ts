@@ -1,4 +1,4 @@
-import type { Player, Voice } from '@daisy/playback';
+import type { Player, Voice } from '@daisy-player/playback';
 import { createDevicePlayer } from '@/services/playback/player';
 
 let player: Player | undefined;

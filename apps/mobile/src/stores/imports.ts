@@ -1,4 +1,4 @@
-import type { ImportJob } from '@daisy/library';
+import type { ImportJob } from '@daisy-player/library';
 import { getLibrary } from './books';
 import { create } from './create';
 

@@ -1,6 +1,6 @@
-import { hasCode, OnlineError, ServiceSession } from '@daisy/daisy-online';
-import { newId, type OnlineService } from '@daisy/library';
-import { reporting } from '@daisy/support';
+import { hasCode, OnlineError, ServiceSession } from '@daisy-player/daisy-online';
+import { newId, type OnlineService } from '@daisy-player/library';
+import { reporting } from '@daisy-player/support';
 import { HTTP } from '@/services/online/http';
 import { passwords } from '@/services/online/passwords';
 import { APP_VERSION } from '@/services/system/launch';

@@ -6,8 +6,8 @@ import {
   type Heading,
   type NavigationUnit,
   type SpanKind,
-} from '@daisy/book';
-import type { PlayerOptions, PlayerState } from '@daisy/playback';
+} from '@daisy-player/book';
+import type { PlayerOptions, PlayerState } from '@daisy-player/playback';
 import { attempt } from './announcer';
 import { getLibrary } from './books';
 import { create } from './create';

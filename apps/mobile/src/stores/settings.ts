@@ -1,4 +1,4 @@
-import { SPEED_LIMITS } from '@daisy/playback';
+import { SPEED_LIMITS } from '@daisy-player/playback';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import * as z from 'zod/mini';

@@ -1,6 +1,6 @@
-import { fetchDetails, listShelf, type ServiceSession, type ShelfItem } from '@daisy/daisy-online';
-import type { OnlineItem, OnlineService } from '@daisy/library';
-import { reporting } from '@daisy/support';
+import { fetchDetails, listShelf, type ServiceSession, type ShelfItem } from '@daisy-player/daisy-online';
+import type { OnlineItem, OnlineService } from '@daisy-player/library';
+import { reporting } from '@daisy-player/support';
 import { announceFailure } from './announcer';
 import { getLibrary } from './books';
 import { create } from './create';

@@ -1,4 +1,4 @@
-import type { UpkeepWork } from '@daisy/library';
+import type { UpkeepWork } from '@daisy-player/library';
 import { create } from './create';
 
 /** `work` is null while the library has no books to read again. */

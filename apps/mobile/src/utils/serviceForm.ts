@@ -1,4 +1,4 @@
-import { isSecure, parseAddress } from '@daisy/daisy-online';
+import { isSecure, parseAddress } from '@daisy-player/daisy-online';
 import * as z from 'zod/mini';
 import { t } from '@/i18n';
 

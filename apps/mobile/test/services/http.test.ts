@@ -1,6 +1,6 @@
 import '../phone/nativeModules';
 import { readFileSync } from 'node:fs';
-import { downloadBook, listShelf, ServiceSession } from '@daisy/daisy-online';
+import { downloadBook, listShelf, ServiceSession } from '@daisy-player/daisy-online';
 import { File } from 'expo-file-system';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { files } from '@/services/storage/files';

@@ -1,4 +1,4 @@
-import { axisOf, lengthOf, unitsFor } from '@daisy/book';
+import { axisOf, lengthOf, unitsFor } from '@daisy-player/book';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { filesOf, phrase, planOf } from '../../../../tools/testing/books';

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { axisOf, lengthOf, unitsFor } from '@daisy/book';
+import { axisOf, lengthOf, unitsFor } from '@daisy-player/book';
 import { expect, test } from 'vitest';
 import { listenTo, shelve } from '../phone/listener';
 import { phone } from '../phone/phone';

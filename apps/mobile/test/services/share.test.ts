@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { openLibrary } from '@daisy/library';
+import { openLibrary } from '@daisy-player/library';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { onSharedFiles } from '@/services/incoming/share';
 import { nodePorts } from '../../../../tools/node/ports';

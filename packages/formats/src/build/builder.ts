@@ -6,7 +6,7 @@ import {
   type Position,
   type Section,
   type TextSegment,
-} from '@daisy/book';
+} from '@daisy-player/book';
 import { structuresIn, type Structure, type TextDocument } from '../text/document';
 import { createSplitter, type Splitter } from '../text/sentences';
 import { placeLandmarks, type Target } from './landmarks';

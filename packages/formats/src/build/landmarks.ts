@@ -1,4 +1,4 @@
-import type { Heading, Page, Position, TextSegment } from '@daisy/book';
+import type { Heading, Page, Position, TextSegment } from '@daisy-player/book';
 
 /** A heading or page, at a position that the builder's `mark` gave. */
 export interface Target {

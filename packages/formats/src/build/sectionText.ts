@@ -1,4 +1,4 @@
-import type { Mark } from '@daisy/book';
+import type { Mark } from '@daisy-player/book';
 import { countBefore, skipBlanks, type Range, type TextDocument } from '../text/document';
 
 /** A section's text with no white space at its start, and what lies in it. Offsets are those of words. */

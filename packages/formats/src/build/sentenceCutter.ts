@@ -1,4 +1,4 @@
-import { interrupts, type Mark, type Span, type TextSegment } from '@daisy/book';
+import { interrupts, type Mark, type Span, type TextSegment } from '@daisy-player/book';
 import { startsBlock, type Range } from '../text/document';
 import type { Splitter } from '../text/sentences';
 import type { SettledText } from './sectionText';

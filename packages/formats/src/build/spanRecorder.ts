@@ -1,4 +1,4 @@
-import type { Span } from '@daisy/book';
+import type { Span } from '@daisy-player/book';
 import type { Structure } from '../text/document';
 
 interface Recording {

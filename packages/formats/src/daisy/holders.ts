@@ -1,4 +1,4 @@
-import type { SpanKind } from '@daisy/book';
+import type { SpanKind } from '@daisy-player/book';
 import { MAX_LABEL, skipBlanks, structuresIn, type Structure, type TextStructure } from '../text/document';
 import { durationOf, type Phrase } from './smil';
 import type { Passage } from './textPlan';

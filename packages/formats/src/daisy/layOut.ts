@@ -1,4 +1,4 @@
-import type { BookContents, BookMetadata, Position } from '@daisy/book';
+import type { BookContents, BookMetadata, Position } from '@daisy-player/book';
 import { BookBuilder } from '../build/builder';
 import type { NavigationEntry } from '../outline';
 import type { Pace } from '../source';

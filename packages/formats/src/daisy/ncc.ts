@@ -1,4 +1,4 @@
-import { BookError } from '@daisy/book';
+import { BookError } from '@daisy-player/book';
 import { labelToName, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import type { BookFolder } from '../folder';
 import { decodeMarkup, tidy } from '../markup/decode';

@@ -1,4 +1,4 @@
-import { BookError, type BookContents, type BookMetadata } from '@daisy/book';
+import { BookError, type BookContents, type BookMetadata } from '@daisy-player/book';
 import { BookFolder, folderOf, nameOf, type Link } from '../folder';
 import { creditsOf, warningsOf } from '../metadata';
 import type { NavigationEntry, Outline } from '../outline';

@@ -1,4 +1,4 @@
-import type { SpanKind } from '@daisy/book';
+import type { SpanKind } from '@daisy-player/book';
 import type { Element } from '../markup/tree';
 import { KIND_OF_ELEMENT } from '../text/roles';
 

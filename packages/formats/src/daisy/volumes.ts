@@ -1,4 +1,4 @@
-import type { Volume } from '@daisy/book';
+import type { Volume } from '@daisy-player/book';
 import { nameOf, type BookFolder } from '../folder';
 import { decodeMarkup } from '../markup/decode';
 import { attribute, descendants, parseXml } from '../markup/tree';

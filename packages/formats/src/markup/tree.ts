@@ -1,5 +1,5 @@
-import { checkLimit, inScript, LIMITS } from '@daisy/book';
-import { report } from '@daisy/support';
+import { checkLimit, inScript, LIMITS } from '@daisy-player/book';
+import { report } from '@daisy-player/support';
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { Parser } from 'htmlparser2';

@@ -1,4 +1,4 @@
-import { BookError, type BookContents } from '@daisy/book';
+import { BookError, type BookContents } from '@daisy-player/book';
 import { BookBuilder } from '../build/builder';
 import { creditsOf } from '../metadata';
 import type { FileEntry, ReadOptions, SourceFiles } from '../source';

@@ -1,4 +1,4 @@
-import { BookError } from '@daisy/book';
+import { BookError } from '@daisy-player/book';
 import { parseFromTokenizer } from 'music-metadata';
 import { AbstractRandomAccessTokenizer, type INormalizedReadChunkOptions } from 'strtok3';
 import type { Credits } from '../metadata';

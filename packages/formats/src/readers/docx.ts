@@ -1,4 +1,4 @@
-import { BookError, type BookContents } from '@daisy/book';
+import { BookError, type BookContents } from '@daisy-player/book';
 import { buildFlow } from '../flow';
 import { BookFolder, folderOf, nameOf } from '../folder';
 import { decodeMarkup } from '../markup/decode';

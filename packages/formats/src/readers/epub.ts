@@ -1,4 +1,4 @@
-import { BookError, type BookContents } from '@daisy/book';
+import { BookError, type BookContents } from '@daisy-player/book';
 import { bookRoot } from '../detect';
 import { BookFolder } from '../folder';
 import { decodeMarkup } from '../markup/decode';

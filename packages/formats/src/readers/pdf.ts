@@ -1,5 +1,5 @@
-import { BookError, checkLimit, type BookContents } from '@daisy/book';
-import { report, reporting } from '@daisy/support';
+import { BookError, checkLimit, type BookContents } from '@daisy-player/book';
+import { report, reporting } from '@daisy-player/support';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { buildFlow } from '../flow';
 import { tidy } from '../markup/decode';

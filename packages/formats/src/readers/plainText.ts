@@ -1,4 +1,4 @@
-import { BookError, checkLimit, type BookContents } from '@daisy/book';
+import { BookError, checkLimit, type BookContents } from '@daisy-player/book';
 import { labelToName, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 import { buildFlow } from '../flow';

@@ -1,4 +1,4 @@
-import { BookError, type BookContents, type BookKind } from '@daisy/book';
+import { BookError, type BookContents, type BookKind } from '@daisy-player/book';
 import { buildFlow, type FlowSection } from '../flow';
 import type { BookFolder } from '../folder';
 import { textMetadata, warningsOf } from '../metadata';

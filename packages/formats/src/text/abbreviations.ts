@@ -1,4 +1,4 @@
-import { primaryLanguage } from '@daisy/book';
+import { primaryLanguage } from '@daisy-player/book';
 
 /** By language: words that take a full stop and seldom end a sentence. */
 const WORDS: Record<string, string> = {

@@ -1,4 +1,4 @@
-import { shownText, type Mark, type Script, type Span, type SpanKind } from '@daisy/book';
+import { shownText, type Mark, type Script, type Span, type SpanKind } from '@daisy-player/book';
 import { countBefore, skipBlanks, type Landmark, type TextDocument, type TextStructure } from './document';
 
 /** White space but a lone space, control characters, invisible ones, and accents that are not composed. */

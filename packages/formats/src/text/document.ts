@@ -1,4 +1,4 @@
-import type { Mark, SpanKind } from '@daisy/book';
+import type { Mark, SpanKind } from '@daisy-player/book';
 
 /** UTF-16 offsets into a document's text. `end` is excluded. */
 export interface Range {

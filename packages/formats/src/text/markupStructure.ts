@@ -1,4 +1,4 @@
-import type { SpanKind } from '@daisy/book';
+import type { SpanKind } from '@daisy-player/book';
 import { decodeHTMLAttribute } from 'entities/decode';
 import { tidy } from '../markup/decode';
 import type { TextCollector } from './collector';

@@ -1,4 +1,4 @@
-import { checkLimit, languageTag } from '@daisy/book';
+import { checkLimit, languageTag } from '@daisy-player/book';
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { Parser } from 'htmlparser2';
 import type { BookFolder } from '../folder';

@@ -1,4 +1,4 @@
-import type { Cue } from '@daisy/book';
+import type { Cue } from '@daisy-player/book';
 import type { TextCollector } from './collector';
 
 /** A formula in the terms of presentation MathML, with its text and attributes decoded. */

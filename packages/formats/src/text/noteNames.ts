@@ -1,4 +1,4 @@
-import { unescaped } from '@daisy/support';
+import { unescaped } from '@daisy-player/support';
 import { nameOf } from '../folder';
 
 /** The name that a note shares with the references to it, from a link in the file at `path`. */

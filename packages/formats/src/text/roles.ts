@@ -1,4 +1,4 @@
-import { inEveryLanguage, type SpanKind } from '@daisy/book';
+import { inEveryLanguage, type SpanKind } from '@daisy-player/book';
 import type { Numbering } from './lists';
 
 // What the elements and attributes of HTML and DTBook mean to a listener.

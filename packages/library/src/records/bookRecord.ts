@@ -1,4 +1,4 @@
-import { DEFAULT_BOOK_SETTINGS, type BookSettings } from '@daisy/book';
+import { DEFAULT_BOOK_SETTINGS, type BookSettings } from '@daisy-player/book';
 import { findBook, findSettings, type StoredBook } from '../bookRows';
 import { readMarks, type Marks } from '../marks';
 import { upsertion, type Statement, type Store } from '../store';

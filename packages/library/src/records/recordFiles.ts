@@ -1,5 +1,5 @@
-import { BookError } from '@daisy/book';
-import { reporting } from '@daisy/support';
+import { BookError } from '@daisy-player/book';
+import { reporting } from '@daisy-player/support';
 import type { Files } from '../ports';
 import { RECORD_FORMAT, type BookRecord } from './bookRecord';
 

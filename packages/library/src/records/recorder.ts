@@ -1,4 +1,4 @@
-import { createQueue, reporting } from '@daisy/support';
+import { createQueue, reporting } from '@daisy-player/support';
 import type { Files } from '../ports';
 import type { Store } from '../store';
 import { recordOf } from './bookRecord';

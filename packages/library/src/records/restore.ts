@@ -1,6 +1,6 @@
-import { startOf } from '@daisy/book';
-import { bookRoot, findBooks, isMacLeftover, type FileEntry } from '@daisy/formats';
-import { reporting } from '@daisy/support';
+import { startOf } from '@daisy-player/book';
+import { bookRoot, findBooks, isMacLeftover, type FileEntry } from '@daisy-player/formats';
+import { reporting } from '@daisy-player/support';
 import type { Loss, OnlineService } from '../api';
 import { bookColumns, UNREAD } from '../bookRows';
 import { BOOKS_FOLDER, type Context } from '../context';

@@ -1,4 +1,4 @@
-import type { ListedBook } from '@daisy/library';
+import type { ListedBook } from '@daisy-player/library';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { askToDeleteBook } from '@/actions/deleteBook';

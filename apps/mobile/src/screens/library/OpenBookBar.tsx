@@ -1,4 +1,4 @@
-import type { Book } from '@daisy/book';
+import type { Book } from '@daisy-player/book';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { OnlineService } from '@daisy/library';
+import type { OnlineService } from '@daisy-player/library';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';

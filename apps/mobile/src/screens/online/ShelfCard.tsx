@@ -1,4 +1,4 @@
-import type { OnlineService } from '@daisy/library';
+import type { OnlineService } from '@daisy-player/library';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { askToReturn, downloadRow } from '@/actions/shelf';

@@ -1,5 +1,5 @@
-import { unitsFor, type Book, type Direction, type Mode } from '@daisy/book';
-import { speedSteps } from '@daisy/playback';
+import { unitsFor, type Book, type Direction, type Mode } from '@daisy-player/book';
+import { speedSteps } from '@daisy-player/playback';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addBookmark } from '@/actions/bookmarks';

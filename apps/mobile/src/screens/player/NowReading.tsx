@@ -1,4 +1,4 @@
-import type { Book, Mode } from '@daisy/book';
+import type { Book, Mode } from '@daisy-player/book';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { modeSwitch } from '@/actions/playerMenus';

@@ -1,5 +1,5 @@
-import { lengthOf, percentAt } from '@daisy/book';
-import type { PlayerState } from '@daisy/playback';
+import { lengthOf, percentAt } from '@daisy-player/book';
+import type { PlayerState } from '@daisy-player/playback';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';

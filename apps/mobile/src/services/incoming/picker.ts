@@ -1,4 +1,4 @@
-import type { IncomingFile } from '@daisy/library';
+import type { IncomingFile } from '@daisy-player/library';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 

@@ -1,5 +1,5 @@
-import type { IncomingFile } from '@daisy/library';
-import { report } from '@daisy/support';
+import type { IncomingFile } from '@daisy-player/library';
+import { report } from '@daisy-player/support';
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { getScheme, getShareExtensionKey, ShareIntentModule } from 'expo-share-intent';
 import { AppState, Platform } from 'react-native';

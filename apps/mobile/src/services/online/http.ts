@@ -1,4 +1,4 @@
-import type { Device, FileRequest } from '@daisy/daisy-online';
+import type { Device, FileRequest } from '@daisy-player/daisy-online';
 import { fetch } from 'expo/fetch';
 import { File } from 'expo-file-system';
 import { fileAt, makeParentOf } from '../storage/paths';

@@ -1,4 +1,4 @@
-import type { Device, FileRequest } from '@daisy/daisy-online';
+import type { Device, FileRequest } from '@daisy-player/daisy-online';
 import { fileHandleAt } from '../storage/paths.web';
 
 /** A service must allow this page's origin, and few do. */

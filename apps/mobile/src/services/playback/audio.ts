@@ -1,5 +1,5 @@
-import { SILENCE, type AudioEvent, type AudioOutput, type Cued } from '@daisy/playback';
-import { report, reporting } from '@daisy/support';
+import { SILENCE, type AudioEvent, type AudioOutput, type Cued } from '@daisy-player/playback';
+import { report, reporting } from '@daisy-player/support';
 import { createAudioPlayer } from 'expo-audio';
 import { files } from '../storage/files';
 import * as device from './audioDevice';

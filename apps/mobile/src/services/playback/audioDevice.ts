@@ -1,4 +1,4 @@
-import type { Direction } from '@daisy/book';
+import type { Direction } from '@daisy-player/book';
 import { setAudioModeAsync, type AudioMetadata, type AudioPlayer, type AudioStatus } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { silentWav } from './silence';

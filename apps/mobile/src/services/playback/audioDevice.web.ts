@@ -1,4 +1,4 @@
-import type { Direction } from '@daisy/book';
+import type { Direction } from '@daisy-player/book';
 import type { AudioMetadata, AudioPlayer } from 'expo-audio';
 import { silentWav } from './silence';
 import { fileHandleAt } from '../storage/paths.web';

@@ -1,4 +1,4 @@
-import type { AudioEvent } from '@daisy/playback';
+import type { AudioEvent } from '@daisy-player/playback';
 import type { AudioStatus } from 'expo-audio';
 
 /** A player that stops this near the end of its file has finished it. */

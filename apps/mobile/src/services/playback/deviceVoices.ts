@@ -1,4 +1,4 @@
-import type { Voice } from '@daisy/playback';
+import type { Voice } from '@daisy-player/playback';
 import type * as Speech from 'expo-speech';
 
 /** Browsers give `isDefault` and `localService`. On phones all three flags come from this project's patch of expo-speech. */

@@ -1,4 +1,4 @@
-import { createPlayer, type Player } from '@daisy/playback';
+import { createPlayer, type Player } from '@daisy-player/playback';
 import { ExpoAudioOutput } from './audio';
 import { ExpoTextToSpeech } from './speech';
 

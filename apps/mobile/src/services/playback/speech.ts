@@ -1,5 +1,5 @@
-import type { SpeechEvent, TextToSpeech, Utterance, Voice } from '@daisy/playback';
-import { report, reporting } from '@daisy/support';
+import type { SpeechEvent, TextToSpeech, Utterance, Voice } from '@daisy-player/playback';
+import { report, reporting } from '@daisy-player/support';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 import { rankVoices } from './deviceVoices';

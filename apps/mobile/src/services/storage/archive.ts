@@ -1,5 +1,5 @@
-import type { Archive } from '@daisy/library';
-import { reporting } from '@daisy/support';
+import type { Archive } from '@daisy-player/library';
+import { reporting } from '@daisy-player/support';
 import { Platform } from 'react-native';
 import { cancel, listContents, subscribe, unzip } from 'react-native-zip-archive';
 import { fileAt, folderAt } from './paths';

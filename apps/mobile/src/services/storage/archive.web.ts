@@ -1,4 +1,4 @@
-import type { Archive } from '@daisy/library';
+import type { Archive } from '@daisy-player/library';
 import { decodeEntryName } from './entryName';
 import { fillFile } from './fillFile.web';
 import { fileHandleAt } from './paths.web';

@@ -1,5 +1,5 @@
-import type { Database, SqlValue } from '@daisy/library';
-import { reporting } from '@daisy/support';
+import type { Database, SqlValue } from '@daisy-player/library';
+import { reporting } from '@daisy-player/support';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { files } from './files';
 

@@ -1,6 +1,6 @@
-import type { FileEntry } from '@daisy/formats';
-import type { Files } from '@daisy/library';
-import { reporting } from '@daisy/support';
+import type { FileEntry } from '@daisy-player/formats';
+import type { Files } from '@daisy-player/library';
+import { reporting } from '@daisy-player/support';
 import { Directory, FileMode, type File } from 'expo-file-system';
 import { fileAt, folderAt, foreignFile, freeBytes, makeParentOf } from './paths';
 

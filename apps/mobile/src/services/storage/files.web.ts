@@ -1,5 +1,5 @@
-import type { FileEntry } from '@daisy/formats';
-import type { Files } from '@daisy/library';
+import type { FileEntry } from '@daisy-player/formats';
+import type { Files } from '@daisy-player/library';
 import { fillFile } from './fillFile.web';
 import { fileHandleAt, folderHandleAt } from './paths.web';
 

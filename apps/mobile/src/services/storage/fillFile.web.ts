@@ -1,4 +1,4 @@
-import { reporting } from '@daisy/support';
+import { reporting } from '@daisy-player/support';
 import { fileHandleAt } from './paths.web';
 
 /**

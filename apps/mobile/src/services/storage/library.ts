@@ -1,5 +1,5 @@
-import { BookError } from '@daisy/book';
-import { openLibrary, type Database, type Library, type Questions } from '@daisy/library';
+import { BookError } from '@daisy-player/book';
+import { openLibrary, type Database, type Library, type Questions } from '@daisy-player/library';
 import { t } from '@/i18n';
 import { characterMap } from '../assets/characterMaps';
 import { openArchive } from './archive';

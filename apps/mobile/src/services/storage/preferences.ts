@@ -1,4 +1,4 @@
-import { report } from '@daisy/support';
+import { report } from '@daisy-player/support';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createJSONStorage, type PersistStorage } from 'zustand/middleware';
 

@@ -1,4 +1,4 @@
-import { report } from '@daisy/support';
+import { report } from '@daisy-player/support';
 
 /** A page that is being reloaded holds the lock a moment longer. */
 const WAIT_MS = 2000;

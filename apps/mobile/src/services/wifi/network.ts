@@ -1,4 +1,4 @@
-import { reporting } from '@daisy/support';
+import { reporting } from '@daisy-player/support';
 import { addNetworkStateListener, getIpAddressAsync, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import type { NetworkState } from 'expo-network';
 import { AppState } from 'react-native';

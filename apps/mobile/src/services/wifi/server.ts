@@ -1,5 +1,5 @@
-import { report } from '@daisy/support';
-import { refusal, type HttpReply, type HttpRequest } from '@daisy/wifi-import';
+import { report } from '@daisy-player/support';
+import { refusal, type HttpReply, type HttpRequest } from '@daisy-player/wifi-import';
 import type * as Bridge from 'react-native-http-bridge-refurbished';
 
 export interface Server {

@@ -1,5 +1,5 @@
-import type { IncomingFile } from '@daisy/library';
-import type { ImportOutcome, ReceiverOptions } from '@daisy/wifi-import';
+import type { IncomingFile } from '@daisy-player/library';
+import type { ImportOutcome, ReceiverOptions } from '@daisy-player/wifi-import';
 import type { WifiStatus } from '@/utils/wifiStatus';
 
 export interface WifiImportOptions extends Pick<

@@ -1,6 +1,6 @@
-import { INCOMING_FOLDER, newId } from '@daisy/library';
-import { report } from '@daisy/support';
-import type { UploadStore } from '@daisy/wifi-import';
+import { INCOMING_FOLDER, newId } from '@daisy-player/library';
+import { report } from '@daisy-player/support';
+import type { UploadStore } from '@daisy-player/wifi-import';
 import { Paths } from 'expo-file-system';
 import { fileAt, freeBytes } from '../storage/paths';
 

@@ -1,5 +1,5 @@
-import { report } from '@daisy/support';
-import { createReceiver, type Receiver } from '@daisy/wifi-import';
+import { report } from '@daisy-player/support';
+import { createReceiver, type Receiver } from '@daisy-player/wifi-import';
 import { uuid } from 'expo';
 import { watchWifiAddress } from './network';
 import { serve, type Server } from './server';
