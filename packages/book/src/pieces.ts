@@ -25,10 +25,21 @@ function endOf(mark: Mark): number {
   return mark.at + ('length' in mark ? mark.length : Number(mark.kind === 'sign' || mark.kind === 'endOfPart'));
 }
 
+/** Word processors write one power in several runs, and some books raise the same text twice over. */
+function withScriptsJoined(marks: Mark[]): Mark[] {
+  let open: (Mark & { kind: Script }) | undefined;
+  return marks.flatMap((mark): Mark[] => {
+    if (!('length' in mark)) return [mark];
+    if (open?.kind !== mark.kind || (mark.at !== open.at && mark.at !== endOf(open))) return [(open = { ...mark })];
+    open.length = Math.max(open.length, endOf(mark) - open.at);
+    return [];
+  });
+}
+
 /** Divides a sentence wherever a mark or span starts or ends. `spans` are in the order that the index gives. */
 export function piecesOf({ bookChar, sentenceText, marks: given }: Marked, spans: Span[], isOff: IsOff): Piece[] {
   const { length } = sentenceText;
-  const marks = given ?? [];
+  const marks = withScriptsJoined(given ?? []);
   const near = spansOver(spans, 'bookChar', bookChar, bookChar + length);
   const edges = [
     ...marks.flatMap((mark) => (mark.kind === 'endOfPart' ? endOf(mark) : [mark.at, endOf(mark)])),

@@ -8,6 +8,7 @@ import {
   Track,
   utterancesOf,
 } from '@daisy-player/book';
+import { read } from './support';
 
 export const switchesWithout = (...off) =>
   Object.fromEntries(Object.keys(READING_SWITCHES).map((name) => [name, !off.includes(name)]));
@@ -35,3 +36,9 @@ export async function listen({ metadata, segments, spans }, { off = [], switches
   }
   return heard;
 }
+
+/** What follows the first heading of a book that is given as its files. */
+const heard = async (files, options) => (await listen((await read(files)).contents, options)).slice(1);
+export const utterances = async (files, options) => (await heard(files, options)).flatMap((each) => each.utterances);
+export const said = async (files, options) => (await utterances(files, options)).map(({ text }) => text).join(' ¦ ');
+export const shown = async (files) => (await heard(files)).map((each) => each.shown).join(' ¦ ');

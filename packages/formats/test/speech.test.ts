@@ -1,12 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { dtbookOf, htmlBookOf } from '../../../tools/testing/markup';
-import { listen } from './listen';
+import { said, shown, utterances } from './listen';
 import { read } from './support';
-
-const heard = async (files, options) => (await listen((await read(files)).contents, options)).slice(1);
-const utterances = async (files, options) => (await heard(files, options)).flatMap((each) => each.utterances);
-const said = async (files, options) => (await utterances(files, options)).map(({ text }) => text).join(' ¦ ');
-const shown = async (files) => (await heard(files)).map((each) => each.shown).join(' ¦ ');
 
 describe('raised and lowered text', () => {
   test.each([
@@ -15,6 +10,7 @@ describe('raised and lowered text', () => {
     ['On the 3<sup>rd</sup>, CO<sub>2</sub> rose.', 'On the 3rd, CO 2 rose.', 'On the 3rd, CO₂ rose.'],
     ['101<sub>2</sub> and x<sub>i</sub>', '101 sub 2 and x sub i', '101₂ and x_i'],
     ['2<sup>k + 1</sup> ways', '2 superscript k + 1, end, ways', '2^(k + 1) ways'],
+    ['10<sup>-</sup><sup>1</sup><sup>2</sup> m', '10 superscript minus 12 m', '10⁻¹² m'],
     ['2<sup>e</sup>', '2 superscript e', '2^e'],
     ['It fell.<sup>4</sup> It rose.', 'It fell. Superscript 4 ¦ It rose.', 'It fell.⁴ ¦ It rose.'],
     ['Acme<sup>®</sup> glue<sup> </sup>', 'Acme ® glue', 'Acme® glue'],

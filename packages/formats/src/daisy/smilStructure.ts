@@ -11,8 +11,9 @@ const KIND_OF_TEST: [RegExp, SpanKind][] = [
   [/note|anno/i, 'note'],
 ];
 
-/** A class is the name of the DTBook element that is narrated. */
+/** A class is the name of the DTBook element that is narrated. An `annoref` holds words of its sentence. */
 const KIND_OF_CLASS = new Map<string, SpanKind>([...KIND_OF_ELEMENT, ['img', 'image'], ['table', 'table']]);
+KIND_OF_CLASS.delete('annoref');
 
 /** The classes that mean something, as part of a regular expression. */
 export const KNOWN_CLASSES = [...KIND_OF_CLASS.keys()].join('|');

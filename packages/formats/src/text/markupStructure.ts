@@ -4,14 +4,28 @@ import { tidy } from '../markup/decode';
 import type { TextCollector } from './collector';
 import { MAX_LABEL, type TextStructure } from './document';
 import { ListCounter } from './lists';
+import { endsWithDigit } from './maths';
 import { noteName } from './noteNames';
-import { describes, isRequired, names, numberingOf, wholeNumber, type Attributes } from './roles';
+import {
+  describes,
+  isNoteLabel,
+  isRequired,
+  names,
+  numberingOf,
+  scriptOf,
+  wholeNumber,
+  type Attributes,
+} from './roles';
+import type { Styles } from './styles';
 import { TableWriter } from './tables';
 
 /** What is left to do when an element ends. */
 export type Ending = () => void;
 
 const NOTE_BLOCKS = names('p div li dd');
+
+/** The eye sees where these start and end, with or without a space. */
+const DISTINCT = names('br lic linenum del ins s strike');
 
 /** Turns the elements of one HTML or DTBook document that are more than words into the collector's structure. */
 export class MarkupStructure {
@@ -21,10 +35,12 @@ export class MarkupStructure {
   private readonly inside = { thead: 0, nav: 0, imggroup: 0 };
   /** The names of the notes that have been cited so far. */
   private readonly cited = new Set<string>();
+  private lastNumberEnd = 0;
 
   constructor(
     private readonly out: TextCollector,
     private readonly path: string,
+    private readonly styles: Styles,
   ) {}
 
   /** Whether an element's id alone may make it a note, or name one. */
@@ -42,7 +58,7 @@ export class MarkupStructure {
     const { out } = this;
     if (kind === 'pageNumber') return this.openPage(attributes);
     if (kind === 'list') return this.openList(name, attributes);
-    if (kind === 'noteReference') return this.openReference(attributes);
+    if (kind === 'noteReference') return this.openReference(name, attributes);
     const outer = out.structure;
     if (outer?.kind === 'noteReference') {
       if (name === 'a') outer.noteName ??= this.cite(attributes);
@@ -66,10 +82,16 @@ export class MarkupStructure {
   openLayout(name: string, attributes: Attributes): Ending | null {
     const { out, table, list } = this;
     const start = out.length;
+    const script = scriptOf(name, attributes, this.styles.of(name, attributes));
+    if (script) return () => out.markScript(start, script);
+    if (DISTINCT.has(name)) {
+      this.endNumber();
+      return () => this.endNumber();
+    }
     switch (name) {
-      case 'sup':
-      case 'sub':
-        return () => out.markScript(start, name === 'sup' ? 'superscript' : 'subscript');
+      case 'a':
+        if (attributes.href?.includes('#') && start === out.wordsEnd) this.endNumber();
+        return null;
       case 'img':
       case 'area':
         return this.addImage(decodeHTMLAttribute(attributes.alt ?? ''));
@@ -97,6 +119,15 @@ export class MarkupStructure {
         if (!/^h[1-6]$/.test(name)) return null;
         return () => out.headings.push({ label: out.labelSince(start), offset: start, level: Number(name[1]) });
     }
+  }
+
+  /** Puts a pause after a number that has just been added. With only a space, voices read 12 300 as one. */
+  private endNumber(): void {
+    const { out } = this;
+    if (this.lastNumberEnd === out.wordsEnd || !endsWithDigit(out)) return;
+    this.lastNumberEnd = out.wordsEnd;
+    out.mark({ at: out.wordsEnd - 1, kind: 'endOfPart', cue: null, shown: '' });
+    out.add(' ');
   }
 
   private span(kind: SpanKind, details?: Partial<TextStructure>): Ending {
@@ -127,7 +158,7 @@ export class MarkupStructure {
     return name;
   }
 
-  private openReference(attributes: Attributes): Ending | null {
+  private openReference(element: string, attributes: Attributes): Ending | null {
     const { out } = this;
     const name = this.cite(attributes);
     if (out.structure?.kind === 'noteReference') {
@@ -139,7 +170,7 @@ export class MarkupStructure {
     return () => {
       // Where the link is on the sentence's own words, they must not go when notes are switched off.
       const words = out.wordsEnd - reference.start > MAX_LABEL ? null : out.slice(reference.start, out.wordsEnd);
-      out.close(reference, words !== null && (/\d/.test(words) || !/\p{L}{5}/u.test(words)));
+      out.close(reference, words !== null && isNoteLabel(words, element, attributes));
       out.add(' ');
     };
   }
@@ -166,7 +197,7 @@ export class MarkupStructure {
   private openList(name: string, attributes: Attributes): Ending {
     const outer = this.list;
     // A table of contents is written as a numbered list, and shown without the numbers.
-    const numbering = this.inside.nav > 0 ? null : numberingOf(name, attributes);
+    const numbering = this.inside.nav > 0 ? null : numberingOf(name, attributes, this.styles.of(name, attributes));
     const reversed = attributes.reversed !== undefined;
     const list = numbering && new ListCounter(this.out, numbering, wholeNumber(attributes.start), reversed);
     const end = this.span('list');

@@ -8,17 +8,17 @@ import type { FileEntry, Pace } from '../source';
 import { TextCollector } from './collector';
 import type { Range, TextDocument } from './document';
 import { MarkupStructure, type Ending } from './markupStructure';
-import { addFormula, type Formula } from './maths';
+import { addFormula, prefersAlternative, type Formula } from './maths';
 import { kindOf, names, ROOTS, type Attributes } from './roles';
-import { Hiding, sheetsIn } from './styles';
+import { sheetsIn, Styles } from './styles';
 
 const UNSPOKEN = names('head script style rt rp template annotation-xml');
 const INLINE = names(
-  'a abbr acronym b bdi bdo big cite code del dfn em font i ins kbd mark q rb ruby s samp sent small span strike ' +
-    'strong sub sup time tt u var w wbr',
+  'a abbr acronym b bdi bdo big cite code del dfn em font i ins kbd mark q rb ruby s samp small span strike ' +
+    'strong sub sup time tt u var w wbr data label nobr',
 );
 /** Inside a sentence, but a word of their own. */
-const SET_APART = names('br img image math noteref annoref linenum lic pagenum');
+const SET_APART = names('br img image math noteref annoref linenum lic pagenum sent');
 /** They hold nearly all of a book's words, and their names mean nothing more. */
 const PLAIN = names('p span sent w a');
 
@@ -45,7 +45,7 @@ interface Open {
 /** Turns the events of XHTML, HTML or DTBook into spoken text. */
 class Walker {
   readonly out = new TextCollector();
-  readonly hiding = new Hiding();
+  readonly styles = new Styles();
   private readonly structure: MarkupStructure;
   private readonly open: Open[] = [];
   private silent = 0;
@@ -55,7 +55,7 @@ class Walker {
   private pending = '';
 
   constructor(path: string) {
-    this.structure = new MarkupStructure(this.out, path);
+    this.structure = new MarkupStructure(this.out, path, this.styles);
   }
 
   onopentag(tag: string, attributes: Attributes): void {
@@ -67,8 +67,8 @@ class Walker {
     const isBare = PLAIN.has(name) && saysNothing(attributes);
     const kind = isBare ? null : kindOf(name, attributes);
     const hidden =
-      (!isBare || this.hiding.hasRules) &&
-      this.hiding.hides(name, attributes) &&
+      (!isBare || this.styles.hidesByRule) &&
+      this.styles.hides(name, attributes) &&
       !HEARD_THOUGH_HIDDEN.has(kind ?? '') &&
       !ROOTS.has(name);
     const silent = hidden || UNSPOKEN.has(name);
@@ -89,7 +89,7 @@ class Walker {
     if (kind || id !== undefined || name === 'a')
       this.atEnd(element, this.structure.openSpan(name, attributes, kind, id));
     if (name === 'math') this.openFormula(element, attributes);
-    else if (!PLAIN.has(name)) this.atEnd(element, this.structure.openLayout(name, attributes));
+    else if (!isBare) this.atEnd(element, this.structure.openLayout(name, attributes));
     // A cell starts after the space that sets it off.
     if (this.structure.isCell(name)) element.range.start = out.length;
   }
@@ -133,7 +133,7 @@ class Walker {
     this.formula = { nodes: [root], range: element.range };
     this.atEnd(element, () => {
       this.formula = null;
-      if (alternative.trim()) this.out.add(alternative);
+      if (prefersAlternative(alternative, root)) this.out.add(alternative);
       else addFormula(this.out, root);
     });
   }
@@ -175,7 +175,7 @@ export async function readMarkupText(
   let parser: Parser | undefined;
   let tail = '';
   for (const [text, fraction] of decodeInChunks(bytes)) {
-    if (!parser) for (const sheet of await sheetsOf(folder, file.path, text)) walker.hiding.addSheet(sheet);
+    if (!parser) for (const sheet of await sheetsOf(folder, file.path, text)) walker.styles.addSheet(sheet);
     // HTML mode closes what old HTML leaves open, but would read DTBook's title element as raw text.
     const isDtbook = () => /<(\w+:)?dtbook[\s>]/.test(text);
     parser ??= new Parser(walker, {

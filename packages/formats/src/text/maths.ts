@@ -1,5 +1,6 @@
 import type { Cue } from '@daisy-player/book';
 import type { TextCollector } from './collector';
+import { describes } from './roles';
 
 /** A formula in the terms of presentation MathML, with its text and attributes decoded. */
 export interface Formula {
@@ -47,6 +48,16 @@ function isLong(part: Formula): boolean {
   return others.length > 0 || part.name === 'msqrt' || part.name === 'mfenced' || isLong(only);
 }
 
+/** Whether the line so far ends with a number. */
+export function endsWithDigit(out: TextCollector): boolean {
+  return /^\d ?$/.test(out.slice(out.wordsEnd - 1, out.length));
+}
+
+/** Whether a formula is better read by its `alttext`. Converters leave TeX, a file's name or "equation" there. */
+export function prefersAlternative(alternative: string, formula: Formula): boolean {
+  return (describes(alternative) && !/\\[a-z]|[_^]\{/i.test(alternative)) || tokensOf(formula).length === 0;
+}
+
 /** Adds a formula's symbols as words, and its layout as marks. Of an element that it does not know, it reads the content. */
 export function addFormula(out: TextCollector, formula: Formula): void {
   const start = (cue: Cue | null, shown: string) => {
@@ -67,8 +78,7 @@ export function addFormula(out: TextCollector, formula: Formula): void {
   function addFraction(top: Formula, bottom: Formula, { attributes }: Formula, isBase: boolean): void {
     // With no line it is a binomial coefficient, or two things set above each other.
     if (/^0+(\.0*)?[a-z]*$/.test(attributes.linethickness ?? '')) return addRow([top, bottom], ', ');
-    const followsNumber = /^\d ?$/.test(out.slice(out.wordsEnd - 1, out.length));
-    const framed = isBase || followsNumber || isLong(top) || isLong(bottom);
+    const framed = isBase || endsWithDigit(out) || isLong(top) || isLong(bottom);
     if (framed) start('fraction', isLong(top) ? '((' : '(');
     add(top);
     start('over', `${isLong(top) ? ')' : ''}/${isLong(bottom) ? '(' : ''}`);

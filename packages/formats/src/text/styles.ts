@@ -7,27 +7,44 @@ const SHOWS = /(^|[\s;])(display\s*:\s*(?!none)\w|visibility\s*:\s*visible)/i;
 /** `.answer`, `p.answer` or `#answer`. */
 const SIMPLE_SELECTOR = /^([a-z\d]*)([.#][\w-]+)$/i;
 
+/** The declarations, other than those that hide, that change what a page means. */
+const MEANINGFUL = /vertical-align\s*:\s*su|list-style/i;
+
+/** An element's `#id` and each `.class`. */
+function keysOf({ id = '', class: classes = '' }: Attributes): string[] {
+  return [`#${id}`, ...classes.split(/\s+/).map((each) => `.${each}`)];
+}
+
+/** The simple selectors that match an element, the more specific first. */
+function selectorsOf(name: string, attributes: Attributes): string[] {
+  return keysOf(attributes).flatMap((key) => [name + key, key]);
+}
+
 /**
- * Tells which elements a document hides. Of its style sheets it goes only by what holds on every screen: a class or id
- * that a simple rule hides, outside any at-rule, and that no rule of any kind shows.
+ * Tells what a document's styles hide, raise, lower and number. Of its style sheets it goes only by what holds on every
+ * screen: simple rules for a class or id, outside any at-rule. What a rule of any kind shows is not hidden.
  */
-export class Hiding {
-  /** By `.class` or `#id`, the names of the elements that it hides. The empty name is any element. */
-  private readonly hidden = new Map<string, string[]>();
+export class Styles {
+  /** These two are by simple selector, and `shown` is by `.class` or `#id`. */
+  private readonly hidden = new Set<string>();
+  private readonly declarations = new Map<string, string>();
   private readonly shown = new Set<string>();
 
-  get hasRules(): boolean {
+  get hidesByRule(): boolean {
     return this.hidden.size > 0;
   }
 
-  addSheet(css: string): void {
+  addSheet(sheet: string): void {
+    let css = sheet.replace(COMMENT, '');
+    // A sheet with counters takes a list's numbers away only to draw its own.
+    if (/counters?\(/i.test(css)) css = css.replace(/list-style(-type)?\s*:\s*none/gi, '');
     const open: string[] = [];
-    for (const [, before = '', brace] of `${css.replace(COMMENT, '')}}`.matchAll(/([^{}]*)([{}])/g)) {
+    for (const [, before = '', brace] of `${css}}`.matchAll(/([^{}]*)([{}])/g)) {
       if (brace === '{') open.push(before.slice(before.lastIndexOf(';') + 1));
       else {
         const selectors = open.pop() ?? '';
         if (SHOWS.test(before)) for (const [key] of selectors.matchAll(/[.#][\w-]+/g)) this.shown.add(key);
-        else if (open.length === 0 && HIDES.test(before)) selectors.split(',').forEach((each) => this.hide(each));
+        if (open.length === 0) this.addRule(selectors, before);
       }
     }
   }
@@ -36,15 +53,27 @@ export class Hiding {
     const { hidden, style } = attributes;
     if (hidden !== undefined) return hidden !== 'until-found';
     if (attributes['aria-hidden'] === 'true' || (style !== undefined && HIDES.test(style))) return true;
-    if (!this.hasRules || SHOWS.test(style ?? '')) return false;
-    const keys = [`#${attributes.id ?? ''}`, ...(attributes.class ?? '').split(/\s+/).map((each) => `.${each}`)];
-    const isHidden = (key: string) => this.hidden.get(key)?.some((element) => element === '' || element === name);
-    return keys.some(isHidden) && !keys.some((key) => this.shown.has(key));
+    if (!this.hidesByRule || SHOWS.test(style ?? '')) return false;
+    const isHidden = selectorsOf(name, attributes).some((selector) => this.hidden.has(selector));
+    return isHidden && !keysOf(attributes).some((key) => this.shown.has(key));
   }
 
-  private hide(selector: string): void {
-    const [, element = '', key] = SIMPLE_SELECTOR.exec(selector.trim()) ?? [];
-    if (key) this.hidden.set(key, [...(this.hidden.get(key) ?? []), element.toLowerCase()]);
+  /** An element's declarations in small letters. Of two for one property, the first holds. */
+  of(name: string, attributes: Attributes): string {
+    const own = attributes.style?.toLowerCase() ?? '';
+    if (this.declarations.size === 0) return own;
+    return [own, ...selectorsOf(name, attributes).flatMap((each) => this.declarations.get(each) ?? [])].join(';');
+  }
+
+  private addRule(selectors: string, body: string): void {
+    const [hides, means] = [HIDES.test(body), MEANINGFUL.test(body)];
+    for (const written of hides || means ? selectors.split(',') : []) {
+      const [, element = '', key] = SIMPLE_SELECTOR.exec(written.trim()) ?? [];
+      if (!key) continue;
+      const selector = element.toLowerCase() + key;
+      if (hides) this.hidden.add(selector);
+      if (means) this.declarations.set(selector, `${body.toLowerCase()};${this.declarations.get(selector) ?? ''}`);
+    }
   }
 }
 
@@ -53,8 +82,8 @@ export function sheetsIn(head: string): { written: string[]; links: string[] } {
   const text = head.replace(/<!--\s*<[^]*?-->/g, '');
   const isForAll = (tag: string) => !/\smedia\s*=\s*["']?(?!["']|all|screen["'\s>])/i.test(tag);
   const styles = [...text.matchAll(/(<style\b[^<>]*>)([^]*?)<\/style>/gi)].filter(([, tag = '']) => isForAll(tag));
-  const links = (text.match(/<link\b[^<>]*>/gi) ?? []).filter(
-    (tag) => /\srel\s*=\s*["']?stylesheet/i.test(tag) && isForAll(tag),
+  const links = (text.match(/<(link|\?xml-stylesheet)\b[^<>]*>/gi) ?? []).filter(
+    (tag) => /\srel\s*=\s*["']?stylesheet|^<\?[^]*css/i.test(tag) && isForAll(tag),
   );
   return {
     written: styles.map(([, , css = '']) => css.replace(/<!--|-->|<!\[CDATA\[|\]\]>/g, '')),
