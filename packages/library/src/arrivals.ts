@@ -1,6 +1,6 @@
 import { bookRoot } from '@daisy-player/formats';
 import { reporting } from '@daisy-player/support';
-import { BY_USE, detailsOf, filesAreGone, selectBooks, UNREAD, type StoredBook } from './bookRows';
+import { BY_USE, detailsOf, filesAreGone, findBook, selectBooks, UNREAD, type StoredBook } from './bookRows';
 import type { Context } from './context';
 import { canReplace, hasEveryMode, isSameBook, isSameFile, type Arrival } from './identity';
 import type { BookRecord } from './records/bookRecord';
@@ -83,5 +83,8 @@ export async function admit(context: Context, arrivals: Arrival[], asCopy: boole
   if (known.length === 0) return admissions;
   const answer = await ports.askToReplace(await Promise.all(known.map((book) => detailsOf(store, ports.files, book))));
   if (answer === 'copy') return admissions.map((admission) => ({ ...admission, replaces: undefined }));
-  return answer === 'replace' ? admissions : admissions.filter(({ replaces }) => !replaces);
+  if (answer === 'skip') return admissions.filter(({ replaces }) => !replaces);
+  // Another import may have replaced a book while the question was open.
+  for (const each of admissions) each.replaces &&= (await findBook(store, each.replaces.id)) ?? undefined;
+  return admissions;
 }

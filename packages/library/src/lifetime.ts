@@ -1,10 +1,11 @@
-import { createQueue, reporting } from '@daisy-player/support';
+import { reporting } from '@daisy-player/support';
 import { INCOMING_FOLDER, type Loss } from './api';
 import { connect, replaceDamaged } from './connect';
 import { Context, type Lasting, type Run } from './context';
 import { isDamage, isOutOfRoom, writeFailure } from './failures';
 import type { LibraryPorts } from './ports';
 import { Reports } from './reports';
+import { createTurns } from './turns';
 import { readUnfinished } from './unfinished';
 import { finishUnfinished, keepUp, restore } from './upkeep';
 
@@ -15,15 +16,23 @@ const ORPHANS = `
 export class Lifetime implements Lasting {
   readonly reports = new Reports();
   readonly hidden = new Set<string>();
+  readonly ports: LibraryPorts;
+  private readonly turns = createTurns();
   /** Imports take turns with the work that must not mistake their folders for leftovers. */
-  readonly withFolders = createQueue();
+  readonly withFolders = this.turns.inTurn;
   private current: Promise<Context>;
   private background: Promise<unknown> = Promise.resolve();
   private context: Context | undefined;
   /** It is done once a run, so that a fault which looks like damage cannot set databases aside without end. */
   private repaired = false;
 
-  constructor(readonly ports: LibraryPorts) {
+  constructor(ports: LibraryPorts) {
+    // An import that waits for the listener holds up no other.
+    this.ports = {
+      ...ports,
+      confirmCopy: (fileName) => this.turns.stepAside(ports.confirmCopy(fileName)),
+      askToReplace: (books) => this.turns.stepAside(ports.askToReplace(books)),
+    };
     // What had come in goes first, since a full disk may need the room.
     this.current = ports.files
       .remove(INCOMING_FOLDER)
