@@ -1,4 +1,4 @@
-import type { Book, BookError, Bookmark, BookSettings, BookSource, OpenBook, Position } from '@daisy-player/book';
+import type { Book, BookError, Bookmark, BookSettings, BookSource, Loan, OpenBook, Position } from '@daisy-player/book';
 
 export interface ListedBook extends Book {
   /** 0 to 100. */
@@ -22,7 +22,7 @@ export interface IncomingFile {
     | { uri: string; size: number | null; temporary: boolean }
     /** A file, or a folder of a book's files, inside `INCOMING_FOLDER`. The import moves or removes it. */
     | { path: string };
-  online?: { serviceId: string; contentId: string };
+  online?: { serviceId: string; loan: Loan };
 }
 
 export interface ImportJob {
@@ -67,7 +67,7 @@ export interface OnlineService {
   username: string;
   /** A key into the secure store. */
   passwordRef: string;
-  lastStatus: 'unknown' | 'ok' | 'authFailed' | 'unreachable' | 'unsupported';
+  lastStatus: 'unknown' | 'ok' | 'authFailed' | 'noPassword' | 'unreachable' | 'unsupported' | 'serviceError';
   lastCheckedAt: number | null;
 }
 
@@ -76,21 +76,30 @@ export interface OnlineItem {
   contentId: string;
   title: string;
   author: string | null;
+  /** False for a book that is the patron's to keep. Null until the service has said. */
+  requiresReturn: boolean | null;
   fetchedAt: number;
 }
+
+/** Loans belong to this, and not to a service's entry, which can be deleted or pointed elsewhere. */
+export type Borrower = Omit<Loan, 'contentId'>;
 
 export interface OnlineRecords {
   /** In the order in which they were added. */
   services(): Promise<OnlineService[]>;
+  /** A change of address or account drops its cached items. */
   saveService(service: OnlineService): Promise<void>;
   setStatus(id: string, status: OnlineService['lastStatus']): Promise<void>;
   /** Its cached items go too. Its downloaded books stay. */
   removeService(id: string): Promise<void>;
   items(serviceId: string): Promise<OnlineItem[]>;
-  replaceItems(serviceId: string, items: Pick<OnlineItem, 'contentId' | 'title' | 'author'>[]): Promise<void>;
+  replaceItems(serviceId: string, items: Omit<OnlineItem, 'serviceId' | 'fetchedAt'>[]): Promise<void>;
   /** The content ids of which the library holds a copy. */
-  downloadedIds(serviceId: string): Promise<Set<string>>;
-  copiesOf(serviceId: string, contentId: string): Promise<BookDetails[]>;
+  downloadedIds(borrower: Borrower): Promise<Set<string>>;
+  copiesOf(loan: Loan): Promise<BookDetails[]>;
+  /** The content ids whose return was sent and never answered. */
+  sentReturns(borrower: Borrower): Promise<Set<string>>;
+  noteReturn(loan: Loan, state: 'sent' | 'settled'): Promise<void>;
 }
 
 /** The background reading of books that were restored, or that an older reader indexed. */

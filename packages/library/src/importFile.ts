@@ -1,7 +1,7 @@
-import { BookError, type Loan } from '@daisy-player/book';
+import { BookError } from '@daisy-player/book';
 import { bookRoot, stage, type FileEntry } from '@daisy-player/formats';
 import { report, reporting } from '@daisy-player/support';
-import { INCOMING_FOLDER, type ImportJob, type IncomingFile, type OnlineService } from './api';
+import { INCOMING_FOLDER, type ImportJob, type IncomingFile } from './api';
 import { admit, holdsFile } from './arrivals';
 import { selectBooks } from './bookRows';
 import { BOOKS_FOLDER, type Context } from './context';
@@ -10,7 +10,7 @@ import type { Arrival } from './identity';
 import { indexBook } from './indexing';
 import type { Files } from './ports';
 import { shelve } from './shelving';
-import { newId, type Store } from './store';
+import { newId } from './store';
 import { noteFolder } from './unfinished';
 import { checkRoom, totalSize, unpack } from './unpack';
 
@@ -34,12 +34,6 @@ async function explain(files: Files, failure: unknown, signal: AbortSignal): Pro
   const cause = failure instanceof BookError ? failure.cause : failure;
   if (cause && (await isOutOfRoom(files, cause))) return new BookError('no-storage', { cause });
   return failure instanceof BookError ? failure : new BookError('damaged', { cause });
-}
-
-async function loanOf(store: Store, online: IncomingFile['online']): Promise<Loan | null> {
-  if (!online) return null;
-  const service = await store.first<OnlineService>('SELECT * FROM onlineServices WHERE id = ?', online.serviceId);
-  return service && { address: service.url, account: service.username, contentId: online.contentId };
 }
 
 /** Imports one file, all or nothing: its books appear in one last step. It never rejects. */
@@ -89,7 +83,7 @@ export async function importFile(
   async function readAll(entries: FileEntry[], entryPaths: string[], fileSize: number) {
     const arrivals: Arrival[] = [];
     let error: BookError | null = null;
-    const loan = await loanOf(store, online);
+    const loan = online?.loan ?? null;
     const indexing = stage(pace, UNPACKED, 1);
     for (const [number, entryPath] of entryPaths.entries()) {
       const bookPace = stage(indexing, number / entryPaths.length, (number + 1) / entryPaths.length);
@@ -124,7 +118,7 @@ export async function importFile(
       return {
         ...{ folderPath, source, booksInFile: arrivals.length },
         onlineServiceId: online?.serviceId ?? null,
-        onlineContentId: online?.contentId ?? null,
+        onlineContentId: online?.loan.contentId ?? null,
         sizeBytes: totalSize(entries.filter((entry) => entry.path.startsWith(root))),
       };
     };

@@ -2,6 +2,7 @@ import { BookError } from '@daisy-player/book';
 import { reporting } from '@daisy-player/support';
 import { firstRelease } from './migrations/firstRelease';
 import { identity } from './migrations/identity';
+import { loans } from './migrations/loans';
 import { recentPlaces } from './migrations/recentPlaces';
 import { records } from './migrations/records';
 import { settingsByMode } from './migrations/settingsByMode';
@@ -9,7 +10,7 @@ import { spans } from './migrations/spans';
 import type { Database } from './ports';
 
 /** Each takes the database to the next version. A released one is never edited. */
-export const MIGRATIONS = [firstRelease, settingsByMode, identity, recentPlaces, spans, records];
+export const MIGRATIONS = [firstRelease, settingsByMode, identity, recentPlaces, spans, records, loans];
 
 /** Brings the database up to date, one whole version at a time. One from a newer release is not written to. */
 export async function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {

@@ -123,7 +123,8 @@ test('a loan that is borrowed again has its marks back, and a deleted book has n
     const service = { name: 'Town', url: 'https://a.invalid/', username: 'me', passwordRef: 'key', lastStatus: 'ok' };
     await library.online.saveService({ ...service, id: serviceId, lastCheckedAt: null });
     const file = await incoming(bookNamed('Book', { 'dc:identifier': identifier }));
-    const [job] = await library.imports.add([{ ...file, source: 'online', online: { serviceId, contentId: '7' } }]);
+    const loan = { address: service.url, account: service.username, contentId: '7' };
+    const [job] = await library.imports.add([{ ...file, source: 'online', online: { serviceId, loan } }]);
     await library.online.removeService(serviceId);
     return job;
   }

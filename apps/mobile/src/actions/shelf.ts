@@ -34,14 +34,21 @@ export async function downloadRow(service: OnlineService, row: ShelfRow): Promis
   const lone = names.length === 1 ? names[0] : undefined;
   const location = { path: lone ? `${folder}/${lone}` : folder };
   const name = title + (/\.\w+$/.exec(lone ?? '')?.[0] ?? '');
-  const [job] = await importFiles([{ name, source: 'online', location, online: { serviceId: service.id, contentId } }]);
+  const [job] = await importFiles([
+    {
+      name,
+      source: 'online',
+      location,
+      online: { serviceId: service.id, loan: { address: service.url, account: service.username, contentId } },
+    },
+  ]);
   await files.remove(folder);
   changeRow(service.id, contentId, { issued: true, downloaded: job?.state === 'done' });
 }
 
 export async function askToReturn(service: OnlineService, { contentId, title }: ShelfRow): Promise<void> {
   const library = getLibrary();
-  const copies = await library.online.copiesOf(service.id, contentId);
+  const copies = await library.online.copiesOf({ address: service.url, account: service.username, contentId });
   const losses = copies.map((copy) => t('online.shelf.returnCopy', { title: copy.title, count: copy.bookmarkCount }));
   const agreed = await confirm({
     title: t('online.shelf.returnTitle', { title }),

@@ -48,7 +48,10 @@ async function fillInDetails(
         returnable: details.requiresReturn,
       });
   }
-  await getLibrary().online.replaceItems(serviceId, useShelf.getState().rows ?? []);
+  await getLibrary().online.replaceItems(
+    serviceId,
+    (useShelf.getState().rows ?? []).map((row) => ({ ...row, requiresReturn: row.returnable || null })),
+  );
 }
 
 /** Resolves with whether the list has been shown. A failure is announced. */
@@ -65,7 +68,7 @@ export async function refreshShelf(service: OnlineService): Promise<boolean> {
     return await withService(service, async (session) => {
       const items = await listShelf(session);
       const cached = new Map((await online.items(service.id)).map((item) => [item.contentId, item]));
-      const copied = await online.downloadedIds(service.id);
+      const copied = await online.downloadedIds({ address: service.url, account: service.username });
       const rows = items.map((item): ShelfRow => {
         const { title, author = null } = { ...item, ...cached.get(item.contentId) };
         return { ...item, title, author, downloaded: copied.has(item.contentId), returnable: false };

@@ -17,7 +17,9 @@ export const online = {
     unknown: 'Not tested',
     ok: 'Connected',
     authFailed: 'Wrong username or password',
+    noPassword: 'Password needed',
     unreachable: 'No connection',
+    serviceError: 'The service has a problem',
     unsupported: 'This service may not be compatible',
   },
   error: {

@@ -31,7 +31,11 @@ export function ShelfCard({ service, row }: { service: OnlineService; row: Shelf
   };
 
   async function openCopy() {
-    const [copy] = await getLibrary().online.copiesOf(service.id, row.contentId);
+    const [copy] = await getLibrary().online.copiesOf({
+      address: service.url,
+      account: service.username,
+      contentId: row.contentId,
+    });
     if (copy) navigation.navigate('Player', { bookId: copy.id });
   }
 
