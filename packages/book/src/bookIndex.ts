@@ -21,6 +21,8 @@ export interface BookIndex {
   clipsFrom(bookMs: number, limit: number): Promise<Clip[]>;
   /** Up to `limit` segments in order, from the last one that starts at or before `bookChar`. */
   segmentsFrom(bookChar: number, limit: number): Promise<TextSegment[]>;
+  /** The same segments' words as one string, and where each starts. It is much quicker than their rows. */
+  textFrom(bookChar: number, limit: number): Promise<{ text: string; starts: number[] }>;
   nearestHeading(search: Search, maxLevel: number): Promise<Heading | null>;
   nearestPage(search: Search): Promise<Page | null>;
   /** The first sentence of the nearest paragraph, heading, list item or table row. */

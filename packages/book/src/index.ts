@@ -2,6 +2,7 @@ export * from './anchor';
 export * from './book';
 export * from './cues';
 export * from './errors';
+export * from './find';
 export * from './findAnchors';
 export * from './gaps';
 export * from './language';

@@ -23,10 +23,15 @@ const SIZES = Array.from({ length: 12 }, (_, index) => `(${index + 1}, ${10 ** (
 export function readIndex(store: Store, indexId: number): BookIndex {
   const select = (table: Table) => `SELECT ${columnsOf(table)} FROM ${table} WHERE indexId = ?1`;
 
-  function window<Row>(table: 'clips' | 'segments', at: number, limit: number): Promise<Row[]> {
+  /** Clauses for up to ?3 rows in order, from the last one that starts at or before ?2. */
+  function window(table: 'clips' | 'segments'): string {
     const key = KEYS[table];
     const start = `SELECT max(${key}) FROM ${table} WHERE indexId = ?1 AND ${key} <= ?2`;
-    return store.all<Row>(`${select(table)} AND ${key} >= (${start}) ORDER BY ${key} LIMIT ?3`, indexId, at, limit);
+    return `FROM ${table} WHERE indexId = ?1 AND ${key} >= (${start}) ORDER BY ${key} LIMIT ?3`;
+  }
+
+  function rowsFrom<Row>(table: 'clips' | 'segments', at: number, limit: number): Promise<Row[]> {
+    return store.all<Row>(`SELECT ${columnsOf(table)} ${window(table)}`, indexId, at, limit);
   }
 
   /** Of the rows that `source` gives: a FROM clause with its conditions, whose own parameters start at ?3. */
@@ -77,10 +82,20 @@ export function readIndex(store: Store, indexId: number): BookIndex {
   }
 
   return {
-    clipsFrom: (bookMs, limit) => window('clips', bookMs, limit),
+    clipsFrom: (bookMs, limit) => rowsFrom('clips', bookMs, limit),
     async segmentsFrom(bookChar, limit) {
-      const rows = await window<Omit<TextSegment, 'marks'> & { marks: string | null }>('segments', bookChar, limit);
+      const rows = await rowsFrom<Omit<TextSegment, 'marks'> & { marks: string | null }>('segments', bookChar, limit);
       return rows.map((row) => ({ ...row, marks: row.marks === null ? null : store.parse<Mark[]>(row.marks) }));
+    },
+    async textFrom(bookChar, limit) {
+      const row = await store.first<{ text: string | null; starts: string }>(
+        `SELECT group_concat(sentenceText, '') AS text, json_group_array(bookChar) AS starts
+         FROM (SELECT sentenceText, bookChar ${window('segments')})`,
+        indexId,
+        bookChar,
+        limit,
+      );
+      return { text: row?.text ?? '', starts: JSON.parse(row?.starts ?? '[]') as number[] };
     },
     nearestHeading: (search, maxLevel) =>
       nearest(columnsOf('headings'), 'FROM headings WHERE indexId = ?1 AND level <= ?3', search, maxLevel),
