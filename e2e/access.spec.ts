@@ -16,8 +16,8 @@ async function tour(app, visit) {
   await visit('player');
   await app.press('More');
   await visit('more');
-  await app.press('Go to page', 'Go');
-  await visit('go to page');
+  await app.press('Go to', 'Go');
+  await visit('go to');
   await app.press('Cancel');
   for (const screen of ['Table of contents', 'Bookmarks', 'Voice settings', 'Book details']) {
     await app.press('More', screen);

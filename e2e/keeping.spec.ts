@@ -118,7 +118,7 @@ test('one volume plays on into the next, at the same speed, and names a page tha
   await app.press('Next');
   await app.back();
   await app.open('Set, volume 1 of 2');
-  await app.goToPage('3');
+  await app.goTo('3');
   await expect(app.page.getByRole('dialog')).toContainText('Page 3 is in volume 2');
   await app.press('Cancel');
   await app.hold('Speed', () => app.hears(/2 times/));

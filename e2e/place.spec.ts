@@ -54,15 +54,15 @@ test('bookmarks are labelled, renamed and deleted, and a label stays text', asyn
   await expect(app.page.getByText('No bookmarks')).toBeVisible();
 });
 
-test('Go to page refuses a page that the book lacks, and Where am I and Go back follow it', async ({ app }) => {
+test('Go to refuses a page that the book lacks, and Where am I and Go back follow it', async ({ app }) => {
   await app.importAndOpen('tones.zip', 'Tones');
-  await app.goToPage('412');
+  await app.goTo('412');
   await expect(app.page.getByRole('alert')).toHaveText('There is no page 412');
   await app.page.getByRole('textbox', { name: 'Page' }).fill('07');
   await app.press('Go');
   await app.hears('Page 7, Part 4, 2 minutes 28 seconds');
   await app.press('More', 'Where am I');
-  await app.hears('Part 4. Page 7, 2 minutes 28 seconds of 6 minutes 40 seconds. 4 minutes 12 seconds left');
+  await app.hears('Chapter 4, Part 4. Page 7, 2 minutes 28 seconds of 6 minutes 40 seconds. 4 minutes 12 seconds left');
   await app.killAndRelaunch();
   await app.open('Tones');
   await app.press('More', 'Go back');
@@ -94,6 +94,8 @@ for (const half of [0, 1]) {
     test.setTimeout(300_000);
     await app.importAndOpen('tones.zip', 'Tones');
     for (const [round, { last, waitMs }] of KILLS.slice(10 * half, 10 * half + 10).entries()) {
+      // A kill while playing can put the place back at the last bookmark.
+      await app.goTo(`${round * 9}%`);
       await app.press('Play', 'Bookmark');
       await app.hears('Bookmark added');
       await app.page.waitForTimeout(last === 'play' ? waitMs : waitMs / 5);

@@ -42,7 +42,7 @@ for (const speed of [1, 3]) {
       'previous heading': [60, () => toChapter(3).then(() => by('Heading level 2', 'Previous'))],
       page: [68, () => by('Page', 'Next')],
       phrase: [44, () => toChapter(2).then(() => by('Phrase', 'Next'))],
-      'typed page': [8, () => app.goToPage('XII')],
+      'typed page': [8, () => app.goTo('XII')],
       bookmark: [40, () => app.press('More', 'Bookmarks', 'Chapter 2')],
       '30 seconds': [50, () => toChapter(3).then(() => by('30 seconds', 'Previous'))],
       minutes: [
@@ -205,7 +205,7 @@ test('missing audio is announced: a jump stays in it and offers text, and playba
   await app.choose('gap.zip');
   await app.hears('1 added. Gap: 1 audio file is missing');
   await app.open('Gap');
-  await app.goToPage('2');
+  await app.goTo('2');
   await app.hears(/^The audio of this part is missing/);
   await expect(app.button('Switch to Text mode')).toBeVisible();
   expect(Math.abs(landingOf(await app.listen(200), 1) - 80_000)).toBeLessThan(100);

@@ -122,9 +122,9 @@ class App {
     await this.open(title);
   }
 
-  async goToPage(label) {
-    await this.press('More', 'Go to page');
-    await this.page.getByRole('textbox', { name: 'Page' }).fill(label);
+  async goTo(typed) {
+    await this.press('More', 'Go to');
+    await this.page.getByRole('textbox').fill(typed);
     await this.page.keyboard.press('Enter');
   }
 

@@ -1,7 +1,7 @@
+import type { Bookmark } from './book';
 import type { Search } from './bookIndex';
 import type { Heading, Page } from './contents';
 import { isInNotableGap, otherModeAfter } from './gaps';
-import { pageKey } from './pageKey';
 import { axisOf, positionOf, startOf, type Position } from './position';
 import { inOtherMode, trackOf, type Direction, type Reading, type Row } from './reading';
 import { movedTo } from './track';
@@ -13,21 +13,40 @@ const LEAD_IN_MS = 5000;
 /** No narrator reads faster than a voice at this speech rate. */
 const FASTEST_NARRATION = 1.5;
 
-export type Stop = Row | Heading | Page;
+export type Stop = Row | Heading | Page | Bookmark;
 
 type Items = Exclude<Stops, { kind: 'time' }>;
 
 /** `row`, or the nearest one past it that is not skipped. */
-async function audible(reading: Reading, row: Row | null, direction: Direction): Promise<Row | null> {
+export async function audible(reading: Reading, row: Row | null, direction: Direction): Promise<Row | null> {
   let found = row;
   while (found && (await reading.skips(found))) found = await trackOf(reading).neighbour(found, direction);
   return found;
+}
+
+function nearestBookmark({ bookmarks }: Reading, { axis, at, side }: Search): Bookmark | null {
+  const distance = (bookmark: Bookmark) => (side === 'after' ? bookmark[axis] - at - 1 : at - bookmark[axis]);
+  let nearest: Bookmark | null = null;
+  for (const each of bookmarks)
+    if (distance(each) >= 0 && (!nearest || distance(each) < distance(nearest))) nearest = each;
+  return nearest;
+}
+
+async function nearestParagraph(reading: Reading, { at, side }: Search): Promise<Row | null> {
+  for (let from = at; ;) {
+    const start = await reading.index.nearestParagraph({ at: from, side });
+    const row = start && (await reading.sentences.rowAt(start.bookChar));
+    if (!row || !(await reading.skips(row))) return row;
+    from = side === 'after' ? row.bookChar : row.bookChar - 1;
+  }
 }
 
 async function nearestStop(reading: Reading, items: Items, where: Omit<Search, 'axis'>): Promise<Stop | null> {
   const search = { ...where, axis: axisOf(reading.mode) };
   if (items.kind === 'page') return reading.index.nearestPage(search);
   if (items.kind === 'heading') return reading.index.nearestHeading(search, items.level);
+  if (items.kind === 'bookmark') return nearestBookmark(reading, search);
+  if (items.kind === 'paragraph') return nearestParagraph(reading, search);
   const track = trackOf(reading);
   const current = await track.rowAt(where.at);
   if (where.side === 'atOrBefore') return audible(reading, current, -1);
@@ -40,7 +59,8 @@ export async function nextStop(reading: Reading, items: Items, from: Position): 
   if (!(await isInNotableGap(reading, from)))
     return nearestStop(reading, items, { at: from[track.axis], side: 'after' });
   // The stop that follows a gap shares its point, and must not be passed over.
-  if (items.kind === 'row') return audible(reading, await track.rowAt(from[track.axis]), 1);
+  if (items.kind === 'row' || items.kind === 'paragraph')
+    return audible(reading, await track.rowAt(from[track.axis]), 1);
   const other = inOtherMode(reading);
   return nearestStop(other, items, { at: from[axisOf(other.mode)], side: 'after' });
 }
@@ -75,10 +95,14 @@ export async function furtherStop(
     direction > 0
       ? nearestStop(reading, items, { at: stop[axis], side: 'after', count: points })
       : nearestStop(reading, items, { at: stop[axis] - 1, side: 'atOrBefore', count: points });
-  // The index counts headings and pages itself. Rows are at hand in a window, and some are skipped.
-  const stride = items.kind === 'row' ? 1 : count;
+  // The index counts headings and pages itself. Of the others, some may be skipped.
+  const stride = items.kind === 'heading' || items.kind === 'page' ? count : 1;
   let stop = from;
-  for (let left = count; left > 0; left -= stride) stop = (await beyond(stop, stride)) ?? stop;
+  for (let left = count; left > 0; left -= stride) {
+    const next = await beyond(stop, stride);
+    if (!next) break;
+    stop = next;
+  }
   return stop;
 }
 
@@ -115,11 +139,4 @@ export async function jumpByTime(reading: Reading, from: Position, ms: number): 
   if (reading.mode === 'text') return positionOf(landing);
   const bookMs = landing === row ? at : direction > 0 ? 0 : track.endOf(landing) - LEAD_IN_MS;
   return movedTo(landing, { bookMs: Math.max(landing.bookMs, bookMs) });
-}
-
-/** Where numbering starts again a label comes twice, and asking again leads to the next. */
-export async function findPage({ index, mode }: Reading, label: string, from: Position): Promise<Page | null> {
-  const axis = axisOf(mode);
-  const pages = await index.pagesByKey(pageKey(label));
-  return pages.find((each) => each[axis] > from[axis]) ?? pages[0] ?? null;
 }

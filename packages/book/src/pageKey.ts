@@ -9,15 +9,20 @@ function westernDigit(digit: string): string {
   return zero === undefined ? digit : String(code - zero);
 }
 
+/** Typed or printed text in lower case, with the digits and signs of ASCII. */
+export function inPlainSigns(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\p{Nd}/gu, westernDigit);
+}
+
 /**
  * The form in which page labels are compared, so that `a3` finds `A-3` and `7` finds `Page 007`, while `1-2` is not 12.
  * It is stored with each page, so a change needs a new reader version.
  */
 export function pageKey(label: string): string {
-  const plain = label
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/\p{Nd}/gu, westernDigit);
+  const plain = inPlainSigns(label);
   const parts = plain.replace(/^\s*page\b/, '').match(/\d+|[\p{L}\p{M}]+/gu) ?? [plain.trim()];
   return parts.map((part) => part.replace(/^0+(?=\d)/, '')).join(' ');
 }

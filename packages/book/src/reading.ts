@@ -1,3 +1,4 @@
+import type { Bookmark } from './book';
 import type { BookIndex } from './bookIndex';
 import type { Clip, TextSegment } from './contents';
 import type { Mode } from './position';
@@ -16,6 +17,7 @@ export interface Reading {
   clips: Track<Clip>;
   sentences: Track<TextSegment>;
   spans: SpanTrack;
+  bookmarks: readonly Bookmark[];
   mode: Mode;
   speechRate: number;
   isOff: IsOff;

@@ -5,25 +5,28 @@ import type { Mode } from './position';
 export type Stops =
   | { kind: 'time'; ms: number }
   | { kind: 'row' }
+  | { kind: 'paragraph' }
   | { kind: 'page' }
+  | { kind: 'bookmark' }
   /** Headings of this level and above. */
   | { kind: 'heading'; level: number };
 
 interface Unit {
   stops: Stops;
-  offered(book: Book, mode: Mode): boolean;
+  offered(book: Book, mode: Mode, hasBookmarks: boolean): boolean;
 }
 
 const headingLevel = (level: number) =>
   ({
     stops: { kind: 'heading', level },
-    offered: (book, mode) => mode === 'audio' && book.headingLevels.includes(level),
+    offered: (book, mode) => book.headingLevels.includes(level) && (mode === 'audio' || book.headingLevels.length > 1),
   }) as const satisfies Unit;
 
 /** In the order in which they are listed. The names are stored with a book's settings. */
 export const UNITS = {
   seconds30: { stops: { kind: 'time', ms: 30_000 }, offered: () => true },
   sentence: { stops: { kind: 'row' }, offered: (_, mode) => mode === 'text' },
+  paragraph: { stops: { kind: 'paragraph' }, offered: (_, mode) => mode === 'text' },
   heading: {
     stops: { kind: 'heading', level: 6 },
     offered: (book, mode) => mode === 'text' && book.headingLevels.length > 0,
@@ -36,12 +39,13 @@ export const UNITS = {
   heading6: headingLevel(6),
   page: { stops: { kind: 'page' }, offered: (book) => book.pageCount > 0 },
   phrase: { stops: { kind: 'row' }, offered: (_, mode) => mode === 'audio' },
+  bookmark: { stops: { kind: 'bookmark' }, offered: (_book, _mode, hasBookmarks) => hasBookmarks },
 } as const satisfies Record<string, Unit>;
 
 export type NavigationUnit = keyof typeof UNITS;
 
-export function unitsFor(book: Book, mode: Mode): NavigationUnit[] {
-  return (Object.keys(UNITS) as NavigationUnit[]).filter((unit) => UNITS[unit].offered(book, mode));
+export function unitsFor(book: Book, mode: Mode, hasBookmarks = false): NavigationUnit[] {
+  return (Object.keys(UNITS) as NavigationUnit[]).filter((unit) => UNITS[unit].offered(book, mode, hasBookmarks));
 }
 
 /** How many characters a voice reads in a time, at a speech rate. It is an estimate. */

@@ -150,8 +150,21 @@ test.each([
 test('each mode lists its own units, and measures progress along its own axis', async () => {
   const { book, at } = await read('audio');
   expect(unitsFor(book, 'audio')).toEqual(['seconds30', 'heading1', 'heading2', 'page', 'phrase']);
-  expect(unitsFor(book, 'text')).toEqual(['seconds30', 'sentence', 'heading', 'page']);
-  expect(unitsFor({ ...book, headingLevels: [], pageCount: 0 }, 'text')).toEqual(['seconds30', 'sentence']);
+  expect(unitsFor(book, 'text')).toEqual([
+    'seconds30',
+    'sentence',
+    'paragraph',
+    'heading',
+    'heading1',
+    'heading2',
+    'page',
+  ]);
+  expect(unitsFor({ ...book, headingLevels: [], pageCount: 0 }, 'text')).toEqual([
+    'seconds30',
+    'sentence',
+    'paragraph',
+  ]);
+  expect(unitsFor({ ...book, headingLevels: [1] }, 'text', true).slice(3)).toEqual(['heading', 'page', 'bookmark']);
   const position = await at(45);
   expect(percentAt(book, 'audio', position)).toBe(50);
   expect(percentAt(book, 'text', position)).toBe((100 * position.bookChar) / book.charLength);

@@ -48,13 +48,9 @@ export interface ImportQueue {
   subscribe(listener: (jobs: ImportJob[]) => void): () => void;
 }
 
-export interface ListedBookmark extends Bookmark {
-  page: string | null;
-}
-
 export interface Bookmarks {
   /** In book order. */
-  list(bookId: string): Promise<ListedBookmark[]>;
+  list(bookId: string): Promise<Bookmark[]>;
   add(bookId: string, position: Position, label: string): Promise<Bookmark>;
   rename(id: string, label: string): Promise<void>;
   remove(id: string): Promise<void>;

@@ -1,6 +1,6 @@
-import { anchorAt, axisOf, BookError, positionOf, type Bookmark } from '@daisy-player/book';
+import { anchorAt, BookError, positionOf, type Bookmark } from '@daisy-player/book';
 import { anchorIndex } from './anchorIndex';
-import type { Bookmarks, ListedBookmark } from './api';
+import type { Bookmarks } from './api';
 import { findBook, UNREAD, type StoredBook } from './bookRows';
 import type { Context, Run } from './context';
 import { insertion, newId, update, type Statement } from './store';
@@ -26,19 +26,13 @@ export function createBookmarks(run: Run): Bookmarks {
 
   return {
     list: (bookId) =>
-      run(async ({ store }) => {
-        const book = await findBook(store, bookId);
-        if (!book) return [];
-        const axis = axisOf(book.mode);
-        return store.all<ListedBookmark>(
-          `SELECT id, bookId, label, createdAt, sectionIndex, offsetMs, charOffset, bookMs, bookChar,
-             (SELECT label FROM pages WHERE indexId = ? AND pages.${axis} <= bookmarks.${axis}
-              ORDER BY pages.${axis} DESC, "order" DESC LIMIT 1) AS page
+      run(({ store }) =>
+        store.all<Bookmark>(
+          `SELECT id, bookId, label, createdAt, sectionIndex, offsetMs, charOffset, bookMs, bookChar
            FROM bookmarks WHERE bookId = ? ORDER BY bookMs, bookChar, createdAt`,
-          book.indexId,
           bookId,
-        );
-      }),
+        ),
+      ),
     add: (bookId, position, label) =>
       run(async (context) => {
         const bookmark = { id: newId(), bookId, label, createdAt: Date.now(), ...positionOf(position) };

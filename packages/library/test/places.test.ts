@@ -41,7 +41,7 @@ test('a book that a later reader cannot read still opens as it was', async () =>
   expect(await (await library.openBook(id)).index.headings()).toHaveLength(4);
 });
 
-test('bookmarks are in book order with their page, books in order of use, and a deletion takes all that is theirs', async () => {
+test('bookmarks are in book order, books in order of use, and a deletion takes all that is theirs', async () => {
   const { library, importBook, leftovers } = await testLibrary();
   const [first, second] = [await importBook(filesOf(PLAN)), await importBook('Words.', 'b.txt')];
   await new Promise((resolve) => setTimeout(resolve, 5));
@@ -52,7 +52,7 @@ test('bookmarks are in book order with their page, books in order of use, and a 
   const pages = await index.pages();
   await library.bookmarks.add(first.id, pages[4], "Late'); DROP TABLE books; --");
   await library.bookmarks.add(first.id, place.position, 'Early');
-  expect(await library.bookmarks.list(first.id)).toMatchObject([{ label: 'Early', page: null }, { page: '5' }]);
+  expect(await library.bookmarks.list(first.id)).toMatchObject([{ label: 'Early' }, positionOf(pages[4])]);
   await savePlace({ ...place, position: positionOf(pages[1]) });
   await library.saveBookSettings(first.id, { audioSpeed: 2 });
   await library.saveBookSettings(first.id, { textUnit: 'page' });

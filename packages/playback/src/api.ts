@@ -1,12 +1,17 @@
 import type {
   Book,
+  Bookmark,
   Direction,
+  GoToRefusal,
   Heading,
   Mode,
   NavigationUnit,
+  Nearby,
   OpenBook,
   Position,
+  Reading,
   ReadingSwitches,
+  Span,
   Whereabouts,
 } from '@daisy-player/book';
 
@@ -37,18 +42,20 @@ export interface SleepTimer {
   minutes: number;
 }
 
-export interface PlayerState extends Whereabouts {
+export interface PlayerState extends Whereabouts, Nearby {
   book: Book;
   mode: Mode;
   /** Whether the listener wants it to play. It holds through loads, seeks and sentence pauses, whether or not sound is coming out. */
   playing: boolean;
+  /** How much of the sentence the voice has read, from 0 to 1. */
+  spokenShare: number;
   sleepTimer: SleepTimer | null;
 }
 
 /** Something that the listener must be told. The player decides when; the app decides the words. */
 export type Notice =
-  /** After a jump made while paused, and after a typed page. `unit` is null unless the jump was a step. */
-  | { type: 'landed'; at: Whereabouts; unit: NavigationUnit | null }
+  /** After a jump made while paused, and after Go to. `unit` is what to name the place by, and `label` a bookmark's. */
+  | { type: 'landed'; at: Whereabouts; unit: NavigationUnit | null; label?: string }
   | { type: 'start-of-book' }
   /** `otherModeGoesOn`: the last part of a dual book has only text, or only audio. */
   | { type: 'end-of-book'; otherModeGoesOn: boolean }
@@ -66,6 +73,10 @@ export type Notice =
 export interface Player {
   /** Null while no book is open. */
   getState(): PlayerState | null;
+  /** The open book, for look-ups that move nothing. */
+  getReading(): Reading | null;
+  /** The places that jumps have left, newest first. */
+  getRecentPlaces(): Position[];
   subscribe(listener: (state: PlayerState | null) => void): () => void;
   onNotice(listener: (notice: Notice) => void): () => void;
 
@@ -78,6 +89,8 @@ export interface Player {
   /** If this book is open or opening: saves, stops and lets go of its files. */
   close(bookId: string): Promise<void>;
   configure(options: PlayerOptions): void;
+  /** The open book's, for the Bookmark unit. */
+  setBookmarks(bookmarks: readonly Bookmark[]): void;
 
   play(): void;
   pause(): void;
@@ -88,8 +101,11 @@ export interface Player {
   jumpMinutes(minutes: number): Promise<void>;
   /** To a heading or bookmark. */
   jumpTo(target: Position | Heading): Promise<void>;
-  /** Resolves with false if the book has no such page. */
-  goToPage(label: string): Promise<boolean>;
+  /** To a page label, a percent or a time. Resolves with the reason if it leads nowhere. */
+  goTo(typed: string): Promise<GoToRefusal | null>;
+  /** To what follows a table, list, note or sidebar, unless playback has got there already. */
+  skip(span: Span): Promise<void>;
+  readNote(note: Span): Promise<void>;
   goBack(): Promise<void>;
   setMode(mode: Mode): Promise<void>;
   /** Null cancels. */

@@ -11,7 +11,7 @@ const MAX_TICK_MS = 1000;
 
 /**
  * How Go back treats a jump.
- * - `nudge`: by 30 seconds, sentence or phrase. It is not remembered.
+ * - `nudge`: by 30 seconds, sentence, paragraph or phrase, or out of a table. It is not remembered.
  * - `browse`: a step by page or heading. A run of them is one jump.
  * - `leap`: any other. Each is remembered.
  * - `return`: Go back itself, which swaps two places.

@@ -1,6 +1,7 @@
 export type * from './api';
 export { createPlayer } from './player';
 export * from './ports';
+export * from './progress';
 export { SLEEP_MINUTES } from './sleep';
 export * from './speed';
 export { voicesForBook } from './voices';

@@ -1,16 +1,20 @@
 import {
   charsIn,
-  findPage,
+  edgeOf,
+  escapeFrom,
+  findTarget,
   furtherStop,
   jumpByTime,
   nextStop,
   previousStop,
   UNITS,
   type Direction,
+  type GoToRefusal,
   type Heading,
   type NavigationUnit,
   type Position,
   type Reading,
+  type Span,
   type Stop,
   type Whereabouts,
 } from '@daisy-player/book';
@@ -33,12 +37,14 @@ export interface Origin {
 export interface Jump {
   to: Position | 'start' | 'end';
   kind: JumpKind;
-  /** Of a step. */
+  /** What the landing is named by. Without one it is the page, heading and time. */
   unit?: NavigationUnit;
   /** The time of the press, for a Previous. */
   previousAt?: number;
   /** What was chosen, where several headings or pages share the position. */
   names?: Partial<Pick<Whereabouts, 'heading' | 'page'>>;
+  /** Of the bookmark that a step led to. */
+  label?: string;
   /** The landing is named even while the book plays. */
   announced?: boolean;
   /** Told in place of the landing's name. */
@@ -47,6 +53,8 @@ export interface Jump {
 
 /** Finds where a command leads, or else what to tell the listener. It changes nothing. Null is no move and no word. */
 export type Move = (origin: Origin) => Promise<Jump | Notice | null>;
+
+const JUMP_KINDS = { row: 'nudge', paragraph: 'nudge', heading: 'browse', page: 'browse', bookmark: 'leap' } as const;
 
 const namesOf = (stop: Position | Stop): Jump['names'] => ('level' in stop ? { heading: stop } : {});
 
@@ -69,10 +77,14 @@ export function step(unit: NavigationUnit, direction: Direction, pressedAt: numb
     const nearest = await (direction > 0
       ? nextStop(reading, stops, from)
       : previousStop(reading, stops, from, landing ? 0 : graceOf(origin)));
-    const jumpTo = (to: Stop): Jump => {
-      const kind = stops.kind === 'row' ? 'nudge' : 'browse';
-      return { to, kind, unit, names: namesOf(to), previousAt: direction < 0 ? pressedAt : undefined };
-    };
+    const jumpTo = (to: Stop): Jump => ({
+      to,
+      kind: JUMP_KINDS[stops.kind],
+      unit,
+      names: namesOf(to),
+      label: 'bookId' in to ? to.label : undefined,
+      previousAt: direction < 0 ? pressedAt : undefined,
+    });
     if (nearest) return jumpTo(await furtherStop(reading, stops, nearest, direction, count - 1));
 
     const notice = { type: direction > 0 ? 'no-next' : 'no-previous', unit } as const;
@@ -90,10 +102,28 @@ export function jumpTo(target: Position | Heading): Move {
   return async () => ({ to: target, kind: 'leap', names: namesOf(target) });
 }
 
-export function goToPage(label: string): Move {
+/** `onRefusal` is told why, if what was typed leads nowhere. */
+export function goTo(typed: string, onRefusal: (refusal: GoToRefusal) => void): Move {
   return async ({ reading, position }) => {
-    const page = await findPage(reading, label, position);
-    return page && { to: page, kind: 'leap', names: { page }, announced: true };
+    const target = await findTarget(reading, typed, position);
+    if ('to' in target)
+      return { to: target.to, kind: 'leap', names: target.page && { page: target.page }, announced: true };
+    onRefusal(target.refusal);
+    return null;
+  };
+}
+
+export function skip(span: Span): Move {
+  return async ({ reading, position }) => {
+    const to = await escapeFrom(reading, span, position);
+    return to && { to, kind: 'nudge', unit: 'sentence' };
+  };
+}
+
+export function readNote(note: Span): Move {
+  return async ({ reading }) => {
+    const to = await edgeOf(reading, note, 'start');
+    return to && { to, kind: 'leap', unit: 'sentence' };
   };
 }
 

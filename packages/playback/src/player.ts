@@ -1,4 +1,4 @@
-import type { Direction, NavigationUnit } from '@daisy-player/book';
+import type { Direction, GoToRefusal, NavigationUnit } from '@daisy-player/book';
 import type { Notice, Player, PlayerState } from './api';
 import { Interruption } from './interruption';
 import * as moves from './moves';
@@ -45,13 +45,13 @@ export function createPlayer(ports: PlayerPorts): Player {
   };
 
   /** A command is meant for the book that is open when it is given. */
-  async function command<Result>(run: (target: Session) => Result | Promise<Result>): Promise<Result | undefined> {
+  async function command(run: (target: Session) => unknown): Promise<void> {
     const target = session;
     waitingStep = null;
-    return target?.command(() => run(target));
+    await target?.command(() => run(target));
   }
 
-  const move = async (which: moves.Move) => void (await command((target) => target.move(which)));
+  const move = (which: moves.Move) => command((target) => target.move(which));
 
   function step(unit: NavigationUnit, direction: Direction): Promise<void> {
     if (waitingStep?.unit === unit && waitingStep.direction === direction) {
@@ -119,6 +119,8 @@ export function createPlayer(ports: PlayerPorts): Player {
 
   return {
     getState: () => session?.state ?? null,
+    getReading: () => session?.reading ?? null,
+    getRecentPlaces: () => session?.recentPlaces ?? [],
     subscribe: states.on,
     onNotice: notices.on,
 
@@ -155,6 +157,7 @@ export function createPlayer(ports: PlayerPorts): Player {
       await closing;
     },
     configure: (options) => session?.configure(options),
+    setBookmarks: (bookmarks) => session?.setBookmarks(bookmarks),
 
     play: () => void command((target) => target.play()),
     pause: () => void pause(),
@@ -166,7 +169,13 @@ export function createPlayer(ports: PlayerPorts): Player {
     step,
     jumpMinutes: (minutes) => move(moves.jumpMinutes(minutes)),
     jumpTo: (target) => move(moves.jumpTo(target)),
-    goToPage: async (label) => (await command((target) => target.move(moves.goToPage(label)))) !== false,
+    async goTo(typed) {
+      let refusal: GoToRefusal | null = null;
+      await move(moves.goTo(typed, (reason) => (refusal = reason)));
+      return refusal;
+    },
+    skip: (span) => move(moves.skip(span)),
+    readNote: (note) => move(moves.readNote(note)),
     goBack: () => move(moves.goBack),
     setMode: (mode) => command((target) => target.setMode(mode)),
     setSleepTimer: (minutes) => void command((target) => target.setSleepTimer(minutes)),

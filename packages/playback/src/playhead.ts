@@ -4,10 +4,12 @@ import {
   isRestOfSentence,
   isSwitchedOff,
   locate,
+  nearby,
   offBy,
   sentenceTrack,
   spansOfRow,
   SpanTrack,
+  type Bookmark,
   type OpenBook,
   type Position,
   type Reading,
@@ -21,8 +23,12 @@ import type { Jump } from './moves';
 /** A length this near to the stored one is not worth correcting. */
 const LENGTH_TOLERANCE_MS = 200;
 
+/** A smaller step of the voice is not worth a change of state. */
+const SHARE_STEP = 0.02;
+
 /** The open book and the listener's place in it, with the names that the place goes by. */
 export class Playhead {
+  bookmarks: readonly Bookmark[] = [];
   private current: PlayerState;
   private tracks: Pick<Reading, 'clips' | 'sentences' | 'spans'>;
   private chosen: { position: Position; names: Jump['names'] } | null = null;
@@ -34,8 +40,24 @@ export class Playhead {
     private readonly onChange: () => void,
   ) {
     const { book, index, place } = opened;
-    const names = { heading: null, page: null, sentence: null, missing: false };
-    this.current = { ...names, book, mode: place.mode, position: place.position, playing: false, sleepTimer: null };
+    const names = {
+      heading: null,
+      page: null,
+      sentence: null,
+      narration: null,
+      missing: false,
+      escapable: null,
+      notes: [],
+    };
+    this.current = {
+      ...names,
+      book,
+      mode: place.mode,
+      position: place.position,
+      spokenShare: 0,
+      playing: false,
+      sleepTimer: null,
+    };
     this.tracks = {
       clips: clipTrack(book, index),
       sentences: sentenceTrack(book, index),
@@ -58,7 +80,15 @@ export class Playhead {
       if (playing && !isHeard(row, await spansOfRow(reading, row), isOff)) return true;
       return isRestOfSentence(reading, row, isOff);
     }
-    const reading = { ...this.tracks, index: this.opened.index, mode, speechRate, isOff, skips };
+    const reading = {
+      ...this.tracks,
+      index: this.opened.index,
+      bookmarks: this.bookmarks,
+      mode,
+      speechRate,
+      isOff,
+      skips,
+    };
     return reading;
   }
 
@@ -70,12 +100,12 @@ export class Playhead {
   /** Until it moves on, the place goes by `names`, and not by another heading or page at the same point. */
   land(position: Position, names: Jump['names']): void {
     this.chosen = { position, names };
-    this.change({ position });
+    this.change({ position, spokenShare: 0 });
   }
 
   /** Playback has reached a new clip or sentence. */
   enter(position: Position): void {
-    this.change({ position });
+    this.change({ position, spokenShare: 0 });
     this.relocate().catch(reporting('Naming the place'));
   }
 
@@ -84,14 +114,23 @@ export class Playhead {
     this.change({ position });
   }
 
+  /** The voice has read this share of the sentence. */
+  noteSpoken(share: number): void {
+    if (Math.abs(share - this.current.spokenShare) >= SHARE_STEP) this.change({ spokenShare: share });
+  }
+
   /** Looks up the names of the present place. A look-up that a later one has overtaken changes nothing. */
   async relocate(): Promise<Whereabouts> {
     const lookUp = ++this.lookUps;
     const names = this.chosen?.position === this.current.position ? this.chosen.names : {};
-    const at = { ...(await locate(this.reading, this.current.position)), ...names };
-    const { heading, page, sentence, missing } = at;
-    if (lookUp === this.lookUps) this.change({ heading, page, sentence, missing });
-    return at;
+    const { reading, current } = this;
+    const [located, options] = await Promise.all([
+      locate(reading, current.position),
+      nearby(reading, current.position),
+    ]);
+    // Playback may have moved the position on meanwhile.
+    if (lookUp === this.lookUps) this.change({ ...located, ...names, ...options, position: this.current.position });
+    return { ...located, ...names };
   }
 
   correctDuration(durationMs: number): void {

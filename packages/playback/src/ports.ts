@@ -59,9 +59,9 @@ export interface TextToSpeech {
   /** Queues an utterance behind any earlier ones. An engine may never report at all. */
   speak(utterance: Utterance, listener: (event: SpeechEvent) => void): void;
   /** Ends every utterance. They report nothing more. */
+  stop(): void;
   /** Whether it is speaking for anyone, where a screen reader can share it. */
   isBusy?(): Promise<boolean>;
-  stop(): void;
 }
 
 export interface Clock {

@@ -6,7 +6,7 @@ import type { Sleep } from './sleep';
 
 /** What an output may use of the session that started it. */
 export interface OutputHost {
-  playhead: Pick<Playhead, 'state' | 'options' | 'reading' | 'enter' | 'advance' | 'correctDuration'>;
+  playhead: Pick<Playhead, 'state' | 'options' | 'reading' | 'enter' | 'advance' | 'noteSpoken' | 'correctDuration'>;
   sleep: Pick<Sleep, 'volume'>;
   /** Playback has passed over a part that it could not play, and Go back is to lead there. */
   markSkipped(position: Position): void;

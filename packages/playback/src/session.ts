@@ -2,9 +2,11 @@ import {
   BookError,
   gapLeftMs,
   isAudioMissing,
+  type Bookmark,
   type Mode,
   type OpenBook,
   type Position,
+  type Reading,
   type Whereabouts,
 } from '@daisy-player/book';
 import { createQueue, report, reporting } from '@daisy-player/support';
@@ -70,24 +72,35 @@ export class Session {
     return this.playhead.state;
   }
 
+  get reading(): Reading {
+    return this.playhead.reading;
+  }
+
+  get recentPlaces(): Position[] {
+    return this.history.places;
+  }
+
+  setBookmarks(bookmarks: readonly Bookmark[]): void {
+    this.playhead.bookmarks = bookmarks;
+  }
+
   /** Names the saved place, and touches nothing. */
   async load(): Promise<void> {
     await this.playhead.relocate();
   }
 
   /** Runs after every earlier command, unless the book has been closed. It never rejects. */
-  async command<Result>(run: () => Result | Promise<Result>): Promise<Result | undefined> {
+  async command(run: () => unknown): Promise<void> {
     this.waiting++;
-    const result = await this.inTurn(async () => {
+    await this.inTurn(async () => {
       try {
-        return this.closed ? undefined : await run();
+        if (!this.closed) await run();
       } catch (error) {
         report('A command of the player', error);
         this.outcome = () => ({ type: 'read-failed' });
       }
     });
     if (--this.waiting === 0 && !this.closed) await this.settle();
-    return result;
   }
 
   // The next five are for use inside a command.
@@ -106,8 +119,7 @@ export class Session {
     this.setPlaying(false);
   }
 
-  /** Gives whether the move led anywhere or had anything to say. */
-  async move(move: Move): Promise<boolean> {
+  async move(move: Move): Promise<void> {
     const { reading, options, state } = this.playhead;
     const { history, sound } = this;
     const result = await move({
@@ -119,7 +131,6 @@ export class Session {
     });
     if (result && 'to' in result) await this.jump(result);
     else if (result) this.outcome = () => result;
-    return result !== null;
   }
 
   async setMode(mode: Mode): Promise<void> {
@@ -181,7 +192,7 @@ export class Session {
   }
 
   private async jump(
-    { to, kind, unit, previousAt, names, announced, notice }: Jump,
+    { to, kind, unit, label, previousAt, names, announced, notice }: Jump,
     wasPlaying = this.state.playing,
   ): Promise<void> {
     const { position, obstacle } = await findLanding(this.playhead.reading, to);
@@ -196,7 +207,7 @@ export class Session {
       (to === 'start' ? { type: 'start-of-book' } : null);
     // A playing book is its own feedback.
     this.outcome = (at) =>
-      told ?? (announced || !this.state.playing ? { type: 'landed', at, unit: unit ?? null } : null);
+      told ?? (announced || !this.state.playing ? { type: 'landed', at, unit: unit ?? null, label } : null);
   }
 
   private async end(ending: Ending | 'failed'): Promise<void> {

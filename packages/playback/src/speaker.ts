@@ -36,6 +36,9 @@ export class Speaker implements Output {
   private readonly failed = new Set<string | null>();
   /** The next utterance. It waits in the engine's own queue, so that no silence comes before it. */
   private queued: Speaking | null = null;
+  /** The utterance that is being said, and how much of the sentence was left as it began. */
+  private sounding: { speaking: Speaking; charsLeft: number } | null = null;
+  private sentenceChars = 1;
   private sentenceStartedAt: number | null = null;
   private hasSpoken = false;
   private sharesEngine = false;
@@ -88,7 +91,11 @@ export class Speaker implements Output {
     this.run.ports.audio.pause();
   }
 
-  onAudio(): void {}
+  onAudio(): void {
+    if (!this.sounding) return;
+    const { speaking, charsLeft } = this.sounding;
+    this.run.playhead.noteSpoken(1 - (charsLeft - speaking.guessOffset()) / this.sentenceChars);
+  }
 
   /** Gives false if no voice can be used. */
   private async chooseVoice(): Promise<boolean> {
@@ -115,15 +122,20 @@ export class Speaker implements Output {
   /** `following` is the start of the next sentence. Gives false if the engine fails. */
   private async speakSentence(utterances: Utterance[], following: Utterance | undefined): Promise<boolean> {
     this.sentenceStartedAt = null;
+    this.sentenceChars = lengthOf(utterances);
     for (const [index, utterance] of utterances.entries()) {
       const next = utterances[index + 1] ?? (this.run.playhead.options.sentencePauseMs === 0 ? following : undefined);
-      if (!(await this.speak(utterance, next))) return false;
+      if (!(await this.speak(utterance, next, lengthOf(utterances.slice(index + 1))))) return false;
     }
     return true;
   }
 
   /** Speaks one utterance to its end, however often it is stopped. Gives false if the engine fails at it twice. */
-  private async speak({ text, language }: Utterance, next: Utterance | undefined): Promise<boolean> {
+  private async speak(
+    { text, language }: Utterance,
+    next: Utterance | undefined,
+    charsAfter: number,
+  ): Promise<boolean> {
     const { run } = this;
     for (let rest = text, failures = 0; rest !== '';) {
       const { volume } = run.host.sleep;
@@ -131,7 +143,9 @@ export class Speaker implements Output {
       const current = this.queued ?? this.enqueue({ text: piece, language });
       this.queued = null;
 
+      this.sounding = { speaking: current, charsLeft: rest.length + charsAfter };
       const outcome = await this.outcomeOf(current, volume === 1 ? next : undefined);
+      this.sounding = null;
       if (outcome === 'done') {
         rest = rest.slice(current.utterance.text.length).trim();
         continue;

@@ -29,7 +29,8 @@ export class Speaking {
   guessOffset(): number {
     const { text, rate } = this.utterance;
     const spokenMs = this.startedAt === null ? 0 : this.run.ports.clock.now() - this.startedAt;
-    return this.wordAt ?? text.lastIndexOf(' ', charsIn(spokenMs, rate)) + 1;
+    const guess = Math.min(text.length - 1, Math.floor(charsIn(spokenMs, rate)));
+    return this.wordAt ?? (text.includes(' ') ? text.lastIndexOf(' ', guess) + 1 : guess);
   }
 
   private onEvent(event: SpeechEvent): void {

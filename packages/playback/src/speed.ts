@@ -1,5 +1,4 @@
-import { charsIn, lengthOf, type Mode } from '@daisy-player/book';
-import type { PlayerOptions, PlayerState } from './api';
+import type { Mode } from '@daisy-player/book';
 
 export const MINUTE_STEPS = [1, 2, 5, 10, 20, 30, 40, 50, 60] as const;
 
@@ -18,10 +17,4 @@ export function toggleFavouriteSpeed(speeds: { current: number; favourite: numbe
   const [favourite, previous] = [allowed(speeds.favourite), allowed(speeds.previous)];
   if (speeds.current !== favourite) return { speed: favourite, previous: speeds.current };
   return previous === favourite ? null : { speed: previous, previous };
-}
-
-/** Listening time at the present speed. In text mode it is an estimate. */
-export function timeLeftMs({ book, mode, position }: PlayerState, { audioSpeed, speechRate }: PlayerOptions): number {
-  if (mode === 'audio') return (lengthOf(book, mode) - position.bookMs) / audioSpeed;
-  return (lengthOf(book, mode) - position.bookChar) / charsIn(1, speechRate);
 }

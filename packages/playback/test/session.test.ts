@@ -39,7 +39,7 @@ test.each([
 
 test('steps pass over a note that is switched off', async () => {
   const { player, state } = await opened(PAGED(), { readNotes: false });
-  await player.goToPage('7');
+  await player.goTo('7');
   await player.step('sentence', 1);
   expect(state().sentence).toBe('Second.');
 });
@@ -101,7 +101,7 @@ test('a move that is waiting or under way when its book closes does nothing', as
     savePlace: async (place) => void saved.push(place),
   });
   const { player, ids, notices, device } = await opened(PAGED(), { adapt });
-  const moves = [player.goToPage('7'), player.goToPage('8')];
+  const moves = [player.goTo('7'), player.goTo('8')];
   await settled();
   await player.close(ids[0]);
   device.calls = [];
@@ -189,7 +189,7 @@ test('the chosen heading or page is named, though another shares its position', 
   const [, author, tale] = await (await library.openBook(ids[0])).index.headings();
   await player.jumpTo({ ...tale, order: author.order, label: author.label });
   expect([notices.at(-1).at.heading.label, state().heading.label]).toEqual(['Author', 'Author']);
-  await player.goToPage('5');
+  await player.goTo('5');
   expect(notices.at(-1).at.page.label).toBe('5');
 });
 

@@ -1,9 +1,16 @@
-import type { Heading, Position } from '@daisy-player/book';
-import type { Notice } from '@daisy-player/playback';
-import { describeNotice } from '@/i18n/describePlace';
-import { announce, attempt, clearAnnouncement, noteSceneChange } from '@/stores/announcer';
+import { axisOf, type Heading, type Position } from '@daisy-player/book';
+import type { Notice, PlayerState } from '@daisy-player/playback';
+import { describeNotice, describeOpening } from '@/i18n/describePlace';
+import {
+  announce,
+  attempt,
+  clearAnnouncement,
+  expireAnnouncement,
+  noteSceneChange,
+  outdateAnnouncement,
+} from '@/stores/announcer';
 import { getPlayer } from '@/stores/engine';
-import { currentOptions, usePlayer } from '@/stores/player';
+import { currentOptions, openInPlayer, usePlayer } from '@/stores/player';
 import { useSettings } from '@/stores/settings';
 import { endVolume } from './volumes';
 
@@ -25,13 +32,39 @@ function tell(notice: Notice): void {
   if (now && notice.type === 'end-of-volume') attempt(endVolume(now, notice.playsOn));
   const text = describeNotice(notice, now);
   // After quick presses only the last landing is worth hearing.
-  if (text) announce(text, { interrupt: notice.type === 'landed' && notice.unit !== null });
+  const interrupt = notice.type === 'landed' && notice.unit !== null;
+  if (text) announce(text, { interrupt, unseen: notice.type === 'landed' && text === notice.at.sentence });
+}
+
+/** More than playing covers between two changes of state. */
+const STEP = { bookMs: 5000, bookChar: 700 };
+
+/** Takes a message off the status line when what it said of the book may no longer be true. */
+function checkStatusLine(before: PlayerState | null, now: PlayerState | null): void {
+  if (!before || !now) return;
+  const axis = axisOf(now.mode);
+  const moved = now.position[axis] - before.position[axis];
+  const timerEnded = before.sleepTimer !== null && now.sleepTimer === null;
+  if ((now.playing && !before.playing) || timerEnded || moved < 0 || moved > STEP[axis]) outdateAnnouncement();
+  else if (now.playing) expireAnnouncement();
+}
+
+/** Says where a book that has just been opened stands. */
+export async function openAndAnnounce(bookId: string): Promise<void> {
+  const opened = await openInPlayer(bookId);
+  const now = getPlayer().getState();
+  if (!opened || now?.book.id !== bookId || now.playing) return;
+  noteSceneChange();
+  announce(describeOpening(now));
 }
 
 /** Ties the player to the stores. */
 export function watchPlayer(): void {
   const player = getPlayer();
-  player.subscribe((now) => usePlayer.setState({ now }));
+  player.subscribe((now) => {
+    checkStatusLine(usePlayer.getState().now, now);
+    usePlayer.setState({ now });
+  });
   player.onNotice(tell);
   useSettings.subscribe(() => player.configure(currentOptions()));
 }

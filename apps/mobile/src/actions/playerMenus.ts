@@ -1,33 +1,10 @@
 import type { Direction } from '@daisy-player/book';
-import { MINUTE_STEPS, SLEEP_MINUTES, timeLeftMs, type PlayerState } from '@daisy-player/playback';
+import { MINUTE_STEPS, SLEEP_MINUTES, type PlayerState } from '@daisy-player/playback';
 import { t } from '@/i18n';
-import { describeAbsentPage, describeWhereAmI } from '@/i18n/describePlace';
 import { spokenTime } from '@/i18n/quantities';
-import { navigationHandle } from '@/navigation/handle';
 import { announce, attempt } from '@/stores/announcer';
 import { showDialog, type MenuItem } from '@/stores/dialogs';
 import { getPlayer } from '@/stores/engine';
-import { currentOptions } from '@/stores/player';
-import { showReadingOptions } from './readingOptions';
-
-export function sayWhereAmI(): void {
-  const now = getPlayer().getState();
-  if (now) announce(describeWhereAmI(now, timeLeftMs(now, currentOptions())));
-}
-
-export function askForPage(): void {
-  const book = getPlayer().getState()?.book;
-  if (!book?.pageCount) return announce(t('player.noPages'));
-  showDialog({
-    title: t('player.menu.goToPage'),
-    field: { label: t('player.pageLabel'), hint: t('player.pageLabelHint'), kind: 'pageLabel' },
-    submit: { label: t('player.go'), hint: t('player.goHint') },
-    async onSubmit(label) {
-      if (!label) return { refused: t('player.needsPage') };
-      return (await getPlayer().goToPage(label)) ? { done: null } : { refused: describeAbsentPage(book, label) };
-    },
-  });
-}
 
 export function minuteJumpLabel(direction: Direction): string {
   return t(direction > 0 ? 'player.jumpForward' : 'player.jumpBack');
@@ -42,7 +19,7 @@ export function showMinuteJumps(direction: Direction): void {
   showDialog({ title: minuteJumpLabel(direction), items });
 }
 
-function showMinuteDirections(): void {
+export function showMinuteDirections(): void {
   const items = ([1, -1] as const).map((direction) => ({
     label: minuteJumpLabel(direction),
     hint: t('player.menu.minutesHint'),
@@ -80,38 +57,4 @@ export function modeSwitch(from: PlayerState['mode']): MenuItem {
       attempt(getPlayer().setMode(to));
     },
   };
-}
-
-export function showMoreMenu({ book, mode }: PlayerState): void {
-  const { navigate } = navigationHandle;
-  const item = (label: string, hint: string, icon: MenuItem['icon'], onPress: () => void) => ({
-    label,
-    hint,
-    icon,
-    onPress,
-  });
-  const bookId = book.id;
-  const items = [
-    item(t('player.bookmarks.title'), t('player.menu.bookmarksHint'), 'bookmarks', () =>
-      navigate('Bookmarks', { bookId }),
-    ),
-    item(t('player.contents.title'), t('player.menu.contentsHint'), 'list', () => navigate('Contents')),
-    book.hasText &&
-      item(t('player.menu.voice'), t('player.menu.voiceHint'), 'chatbubble', () =>
-        navigate('Voices', { scope: 'book' }),
-      ),
-    book.hasText && book.hasAudio && modeSwitch(mode),
-    item(t('settings.readingOptions'), t('settings.readingOptionsHint'), 'options', () =>
-      attempt(showReadingOptions()),
-    ),
-    item(t('library.detailsTitle'), t('player.menu.detailsHint'), 'information-circle', () =>
-      navigate('BookDetails', { bookId }),
-    ),
-    item(t('player.menu.whereAmI'), t('player.menu.whereAmIHint'), 'locate', sayWhereAmI),
-    book.pageCount > 0 && item(t('player.menu.goToPage'), t('player.menu.goToPageHint'), 'document', askForPage),
-    item(t('player.menu.goBack'), t('player.menu.goBackHint'), 'arrow-undo', () => attempt(getPlayer().goBack())),
-    item(t('player.menu.minutes'), t('player.menu.minutesHint'), 'time', showMinuteDirections),
-    item(t('player.menu.sleep'), t('player.menu.sleepHint'), 'moon', showSleepTimer),
-  ];
-  showDialog({ title: t('player.more'), items: items.filter((entry) => entry !== false) });
 }

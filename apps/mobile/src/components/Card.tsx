@@ -6,7 +6,8 @@ import { OFFERS_ACTIONS } from '@/services/accessibility/screenReader';
 import { useTextScale } from '@/services/accessibility/textSize';
 import { useAnnouncer } from '@/stores/announcer';
 import { showDialog, type MenuItem } from '@/stores/dialogs';
-import { LARGE_TEXT, RADIUS, SPACE } from '@/utils/theme';
+import { asAction } from '@/utils/spoken';
+import { LARGE_TEXT, RADIUS, SPACE, TARGET } from '@/utils/theme';
 import { BookTile } from './BookTile';
 import { Control, type ControlProps } from './Control';
 import { IconButton } from './IconButton';
@@ -32,13 +33,16 @@ export function Card({ name, menu, children, tiled, figure, ...control }: Props)
   const { t } = useTranslation();
   const styles = useStyles();
   const hasActions = useAnnouncer((state) => state.screenReaderOn) && OFFERS_ACTIONS;
-  const hasTile = useTextScale() <= LARGE_TEXT && tiled;
+  const hasRoom = useTextScale() <= LARGE_TEXT;
+  const hasTile = hasRoom && tiled;
+  // Large words need the whole width, or they would break in the middle.
+  const stacked = !hasRoom && figure !== undefined;
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, !stacked && styles.row]}>
       <Control
         {...control}
-        actions={menu.map(({ label, onPress }) => ({ label, run: onPress }))}
-        style={[styles.main, hasTile && styles.besideTile]}
+        actions={menu.map(asAction)}
+        style={[styles.main, stacked ? styles.above : styles.beside, hasTile && styles.besideTile]}
       >
         {children}
       </Control>
@@ -47,21 +51,23 @@ export function Card({ name, menu, children, tiled, figure, ...control }: Props)
           <BookTile title={name} width={TILE_WIDTH} />
         </View>
       )}
-      {figure !== undefined && (
-        <Words aria-hidden size="caption" color="secondaryText">
-          {figure}
-        </Words>
-      )}
-      {menu.length > 0 && (
-        <View aria-hidden={hasActions}>
-          <IconButton
-            icon="ellipsis-vertical"
-            label={t('common.actionsFor', { name })}
-            hint={t('common.actionsHint')}
-            onPress={() => showDialog({ title: name, items: menu })}
-          />
-        </View>
-      )}
+      <View style={[styles.row, stacked && styles.below]}>
+        {figure !== undefined && (
+          <Words aria-hidden size="caption" color="secondaryText" style={menu.length === 0 && styles.lastFigure}>
+            {figure}
+          </Words>
+        )}
+        {menu.length > 0 && (
+          <View aria-hidden={hasActions}>
+            <IconButton
+              icon="ellipsis-vertical"
+              label={t('common.actionsFor', { name })}
+              hint={t('common.actionsHint')}
+              onPress={() => showDialog({ title: name, items: menu })}
+            />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -69,6 +75,11 @@ export function Card({ name, menu, children, tiled, figure, ...control }: Props)
 const useStyles = themed((palette) => ({
   tile: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
   besideTile: { minHeight: 80 + 2 * SPACE.md, paddingLeft: TILE_WIDTH + 2 * SPACE.md },
-  card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.lg, backgroundColor: palette.surface },
-  main: { flex: 1, justifyContent: 'center', gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  beside: { flex: 1 },
+  above: { paddingBottom: 0 },
+  below: { justifyContent: 'space-between', minHeight: TARGET, paddingLeft: SPACE.md },
+  lastFigure: { marginRight: SPACE.md },
+  card: { borderRadius: RADIUS.lg, backgroundColor: palette.surface },
+  main: { justifyContent: 'center', gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.lg },
 }));

@@ -39,7 +39,7 @@ export function Control({
       notePress();
       return run();
     };
-  const notedAction = ({ label, run }: SpokenAction) => ({ label, run: noted(run) });
+  const notedAction = (action: SpokenAction) => ({ ...action, run: noted(action.run) });
   const gestures = useHold(onHold && noted(onHold), noted(onPress));
 
   return (

@@ -1,19 +1,24 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type TextProps } from 'react-native';
 import { themed } from '@/hooks/useTheme';
 import { RADIUS, SPACE } from '@/utils/theme';
 import { Words } from './Words';
+
+export function GroupTitle({ children, style }: Pick<TextProps, 'children' | 'style'>) {
+  const styles = useStyles();
+  return (
+    <Words role="heading" aria-level={2} size="caption" color="secondaryText" strong style={[styles.title, style]}>
+      {children}
+    </Words>
+  );
+}
 
 /** Rows on one card, under a small header. */
 export function Group({ title, children }: { title?: string; children: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={styles.group}>
-      {title && (
-        <Words role="heading" aria-level={2} size="caption" color="secondaryText" strong style={styles.title}>
-          {title}
-        </Words>
-      )}
+      {title && <GroupTitle>{title}</GroupTitle>}
       <View style={styles.card}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={index}>

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { togglePlaying } from '@/actions/player';
 import { usePlayer } from '@/stores/player';
+import type { SpokenAction } from '@/utils/spoken';
 import { IconButton } from './IconButton';
 
 interface Props {
   diameter: number;
   autoFocus?: boolean;
+  actions?: SpokenAction[];
   /** What holding the button does. */
   onSleepTimer?(): void;
 }

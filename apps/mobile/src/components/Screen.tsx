@@ -21,10 +21,12 @@ interface Props {
   rows?: unknown;
   /** Coming back from another screen focuses the `autoFocus` control, and not the one that led there. */
   resetsFocus?: boolean;
+  /** The height that the status line must leave to the content. */
+  keptRoom?: number;
 }
 
 /** The frame of every screen: safe area, status line, focus and screen-reader gestures. */
-export function Screen({ children, footer, loading, rows, resetsFocus }: Props) {
+export function Screen({ children, footer, loading, rows, resetsFocus, keptRoom }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { bottom, left, right } = useSafeAreaInsets();
@@ -46,7 +48,7 @@ export function Screen({ children, footer, loading, rows, resetsFocus }: Props) 
         style={[styles.screen, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
         {...gestureProps({ onToggle: togglePlaying, onEscape })}
       >
-        <View style={styles.content}>{children}</View>
+        <View style={[styles.content, { minHeight: keptRoom }]}>{children}</View>
         <StatusLine active={inFront} />
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>

@@ -1,10 +1,13 @@
-import type { Ref } from 'react';
+import type { ComponentRef, Ref } from 'react';
 import { FlatList, ScrollView, type FlatListProps, type ScrollViewProps } from 'react-native';
 import { themed } from '@/hooks/useTheme';
 import { COLUMN, SPACE } from '@/utils/theme';
 
 /** A screen's content, in one column that scrolls. */
-export function Scroller({ contentContainerStyle, ...props }: ScrollViewProps) {
+export function Scroller({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ComponentRef<typeof ScrollView>> }) {
   const styles = useStyles();
   return (
     <ScrollView

@@ -11,7 +11,12 @@ export function StatusLine({ active }: { active: boolean }) {
   const latest = useAnnouncer((state) => (active ? state.latest : null));
   return (
     <View style={styles.line} {...statusProps(latest?.forScreenReader ?? true)}>
-      {latest && (
+      {latest?.unseen && (
+        <Words key={latest.id} style={styles.unseen}>
+          {latest.text}
+        </Words>
+      )}
+      {latest && !latest.unseen && (
         <ScrollView
           key={latest.id}
           {...SCROLL_AREA_PROPS}
@@ -28,5 +33,7 @@ export function StatusLine({ active }: { active: boolean }) {
 const useStyles = themed((palette) => ({
   line: { ...COLUMN, flexShrink: 1, maxHeight: '30%', paddingHorizontal: SPACE.md },
   message: { marginVertical: SPACE.xs, borderRadius: RADIUS.lg, backgroundColor: palette.tint },
+  // A browser's screen reader hears only what is in this live region.
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
   padding: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
 }));

@@ -4,15 +4,16 @@ import {
   percentAt,
   UNITS,
   type Book,
+  type GoToRefusal,
+  type Heading,
   type Mode,
   type NavigationUnit,
   type Position,
-  type Whereabouts,
 } from '@daisy-player/book';
 import type { Notice, PlayerState } from '@daisy-player/playback';
 import { t } from '.';
 import { lowerFirst } from './describe';
-import { listOf, shownTime, spokenTime, wholePercent } from './quantities';
+import { listOf, shortened, shownTime, spokenTime, wholePercent } from './quantities';
 
 /** What the eye reads, and what the ear hears, of one value. */
 export interface Worded {
@@ -50,7 +51,7 @@ export function describePage(label: string | null | undefined): string | null {
 }
 
 /** For a page that the book does not have. Another volume of its set may. */
-export function describeAbsentPage({ volume }: Book, label: string): string {
+function describeAbsentPage({ volume }: Book, label: string): string {
   const key = pageKey(label);
   const page = volume?.otherPages.find((each) => pageKey(each.label) === key);
   if (!page) return t('player.noSuchPage', { label });
@@ -67,20 +68,48 @@ export function describeProgress({ book, mode, position, page }: PlayerState): s
   return listOf([describePage(page?.label), progress]);
 }
 
-export function describeWhereAmI(state: PlayerState, timeLeftMs: number): string {
+/** Some books put a whole paragraph in a heading. Where a place is named, the rest of the name must not wait for it. */
+export function describeHeading(heading: Heading | null): string | null {
+  return heading && shortened(heading.label, 120);
+}
+
+export function describeWhereAmI(state: PlayerState, trail: Heading[], timeLeftMs: number): string {
   // Seconds matter only near the end.
-  const left = timeLeftMs > 600_000 ? Math.round(timeLeftMs / 60_000) * 60_000 : timeLeftMs;
+  const rounded = (ms: number) => spokenTime(ms > 600_000 ? Math.round(ms / 60_000) * 60_000 : ms);
+  const { sleepTimer } = state;
   return listOf(
-    [state.heading?.label, describeProgress(state), t('player.timeLeft', { time: spokenTime(left) })],
+    [
+      listOf(trail.map(describeHeading)),
+      describeProgress(state),
+      t('player.timeLeft', { time: rounded(timeLeftMs) }),
+      sleepTimer && t('player.sleepIn', { time: rounded(sleepTimer.endsAt - Date.now()) }),
+    ],
     '. ',
   );
 }
 
+export function describeOpening({ book, mode, position, heading }: PlayerState): string {
+  return listOf([describeHeading(heading), describePercent(percentAt(book, mode, position)).spoken]);
+}
+
+/** The field of Go to, which names only what this book has. */
+export function describeGoToHint({ pageCount }: Book, mode: Mode): { label: string; hint: string } {
+  const kinds =
+    pageCount > 0 ? (mode === 'audio' ? 'all' : 'pageOrPercent') : mode === 'audio' ? 'percentOrTime' : 'percent';
+  return { label: t(`player.goTo.${kinds}.label`), hint: t(`player.goTo.${kinds}.hint`) };
+}
+
+export function describeRefusal(book: Book, typed: string, refusal: GoToRefusal): string {
+  if (refusal !== 'no-such-page') return t(`player.goTo.${refusal}`, { length: spokenTime(lengthOf(book, 'audio')) });
+  return book.pageCount > 0 || book.volume ? describeAbsentPage(book, typed) : t('player.goTo.noPages');
+}
+
 /** Names a landing by what the listener moved by. */
-function describeLanding({ book, mode }: PlayerState, at: Whereabouts, unit: NavigationUnit | null): string {
+function describeLanding({ book, mode }: PlayerState, { at, unit, label }: Notice & { type: 'landed' }): string {
   const position = describePosition(book, mode, at.position).spoken;
   const page = describePage(at.page?.label);
-  if (unit === null) return listOf([page, at.heading?.label, position]);
+  if (label !== undefined) return listOf([label, page, position]);
+  if (unit === null) return listOf([page, describeHeading(at.heading), position]);
   const { kind } = UNITS[unit].stops;
   if (kind === 'page') return page ?? position;
   if (kind === 'heading') return at.heading?.label ?? position;
@@ -92,7 +121,7 @@ export function describeNotice(notice: Notice, state: PlayerState | null): strin
   const withOffer = (text: string) => listOf([text, offer], '. ');
   switch (notice.type) {
     case 'landed':
-      return state && describeLanding(state, notice.at, notice.unit);
+      return state && describeLanding(state, notice);
     case 'no-next':
     case 'no-previous': {
       const item = lowerFirst(describeUnit(notice.unit).spoken);

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { book } from './en/book';
 import { common } from './en/common';
+import { find } from './en/find';
 import { imports } from './en/imports';
 import { library } from './en/library';
 import { online } from './en/online';
@@ -8,7 +9,7 @@ import { player } from './en/player';
 import { settings } from './en/settings';
 import { wifi } from './en/wifi';
 
-const en = { book, common, imports, library, online, player, settings, wifi };
+const en = { book, common, find, imports, library, online, player, settings, wifi };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -36,3 +36,12 @@ export function shownSize(bytes: number): string {
 export function listOf(parts: (string | null | undefined | false)[], separator = ', '): string {
   return parts.filter(Boolean).join(separator);
 }
+
+/** Cuts a text after the last whole word that fits, or inside a word that takes up most of the room. */
+export function shortened(text: string, maxLength: number): string {
+  const signs = Array.from(text);
+  if (signs.length <= maxLength) return text;
+  const head = signs.slice(0, maxLength).join('');
+  const space = head.lastIndexOf(' ');
+  return `${space > maxLength / 2 ? head.slice(0, space) : signs.slice(0, maxLength - 1).join('')}…`;
+}

@@ -5,7 +5,8 @@ import { IconButton } from '@/components/IconButton';
 import { useScheme } from '@/hooks/useTheme';
 import { BookDetailsScreen } from '@/screens/BookDetailsScreen';
 import { BookmarksScreen } from '@/screens/BookmarksScreen';
-import { ContentsScreen } from '@/screens/ContentsScreen';
+import { ContentsScreen } from '@/screens/contents/ContentsScreen';
+import { FindScreen } from '@/screens/FindScreen';
 import { ImportScreen } from '@/screens/ImportScreen';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
 import { ServiceFormScreen } from '@/screens/online/ServiceFormScreen';
@@ -66,6 +67,7 @@ export function Screens() {
         <Stack.Screen name="Player" component={PlayerScreen} options={{ title: t('player.title') }} />
         <Stack.Screen name="Contents" component={ContentsScreen} options={{ title: t('player.contents.title') }} />
         <Stack.Screen name="Bookmarks" component={BookmarksScreen} options={{ title: t('player.bookmarks.title') }} />
+        <Stack.Screen name="Find" component={FindScreen} options={{ title: t('find.title') }} />
         <Stack.Screen name="BookDetails" component={BookDetailsScreen} options={{ title: t('library.detailsTitle') }} />
         <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />
         <Stack.Screen

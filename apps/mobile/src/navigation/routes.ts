@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-/** Routes carry ids. Contents and Bookmarks belong to the book that is open in the player. */
+/** Routes carry ids. Contents, Bookmarks and Find belong to the book that is open in the player. */
 export type Routes = {
   Library: undefined;
   Import: undefined;
@@ -8,6 +8,7 @@ export type Routes = {
   Player: { bookId: string };
   Contents: undefined;
   Bookmarks: { bookId: string };
+  Find: undefined;
   BookDetails: { bookId: string };
   Settings: undefined;
   Voices: { scope: 'default' | 'book' };

@@ -24,7 +24,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { value: voices } = useLoaded(loadVoices);
 
   const choiceRow = (
-    key: Exclude<KeysOf<number>, 'previousSpeed'>,
+    key: Exclude<KeysOf<number>, 'previousSpeed' | 'contentsLevel'>,
     icon: IconName,
     values: readonly number[],
     describe: (value: number) => Worded,

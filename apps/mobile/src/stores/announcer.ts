@@ -13,12 +13,17 @@ import { getPlayer } from './engine';
 /** A message this fresh is about the change of scene that follows it, and stays on the status line. */
 const SAME_EVENT_MS = 300;
 
+/** The time that a slow reader needs for a message. */
+const READING = { firstMs: 4000, msPerChar: 120 };
+
 interface Announcement {
   /** New for each announcement, so that the same words can be said twice. */
   id: number;
   text: string;
   /** False when the listener hears it in another way. */
   forScreenReader: boolean;
+  /** The screen shows the same words already. */
+  unseen: boolean;
   shownAt: number;
 }
 
@@ -32,6 +37,8 @@ interface Manner {
   interrupt?: boolean;
   /** For the status line, where the words are spelled for the ear. */
   shown?: string;
+  /** The screen shows the same words already, so the status line does not. */
+  unseen?: boolean;
 }
 
 let count = 0;
@@ -39,9 +46,9 @@ let settledAt = 0;
 let timer: ReturnType<typeof setTimeout> | undefined;
 const waiting: (() => void)[] = [];
 
-function show(text: string, forScreenReader: boolean): void {
+function show(text: string, forScreenReader: boolean, unseen = false): void {
   count += 1;
-  useAnnouncer.setState({ latest: { id: count, text, forScreenReader, shownAt: Date.now() } });
+  useAnnouncer.setState({ latest: { id: count, text, forScreenReader, unseen, shownAt: Date.now() } });
 }
 
 /** Delivers what is waiting, in order, once the scene has settled. */
@@ -53,9 +60,9 @@ function deliver(): void {
 }
 
 /** Shows a message on the status line and gives it to the screen reader. */
-export function announce(text: string, { interrupt = false, shown = text }: Manner = {}): void {
+export function announce(text: string, { interrupt = false, shown = text, unseen }: Manner = {}): void {
   const send = () => {
-    show(shown, true);
+    show(shown, true, unseen);
     tellScreenReader(text, { interrupt });
   };
   if (interrupt) settledAt = 0;
@@ -66,8 +73,20 @@ export function announce(text: string, { interrupt = false, shown = text }: Mann
 /** A screen or dialog is coming or going. Announcements wait until focus has moved, which would cut them short. */
 export function noteSceneChange(): void {
   settledAt = Date.now() + 1.5 * SETTLE_MS;
+  outdateAnnouncement();
+}
+
+/** Something has happened that the status line may not fit. A message about that very event stays. */
+export function outdateAnnouncement(): void {
   const { latest } = useAnnouncer.getState();
   if (latest && Date.now() - latest.shownAt > SAME_EVENT_MS) clearAnnouncement();
+}
+
+/** For while things keep changing: the status line is cleared once there has been time to read it. */
+export function expireAnnouncement(): void {
+  const { latest } = useAnnouncer.getState();
+  if (latest && Date.now() - latest.shownAt > READING.firstMs + READING.msPerChar * latest.text.length)
+    clearAnnouncement();
 }
 
 /** For a message that must be heard with no screen reader too. It then uses the device's voice; never both. */

@@ -9,6 +9,8 @@ export interface MenuItem {
   spokenLabel?: string;
   hint: string;
   icon?: IconName;
+  /** See `SpokenAction`. It applies where the item is an action on a control. */
+  key?: string;
   selected?: boolean;
   destructive?: boolean;
   onPress(): void;

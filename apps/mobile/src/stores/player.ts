@@ -1,41 +1,23 @@
-import {
-  DEFAULT_BOOK_SETTINGS,
-  unitsFor,
-  type BookIndex,
-  type BookSettings,
-  type Heading,
-  type NavigationUnit,
-  type SpanKind,
-} from '@daisy-player/book';
+import { DEFAULT_BOOK_SETTINGS, type BookSettings, type Reading } from '@daisy-player/book';
 import type { PlayerOptions, PlayerState } from '@daisy-player/playback';
 import { attempt } from './announcer';
+import { loadBookmarks } from './bookmarks';
 import { getLibrary } from './books';
 import { create } from './create';
 import { getPlayer } from './engine';
 import { useSettings, type AppSettings } from './settings';
 
-interface Opened {
-  settings: BookSettings;
-  index: BookIndex;
-}
-
 interface Live {
   /** Null while no book is open. */
   now: PlayerState | null;
-  /** By id, because a book that was slow to open must not lend its settings or contents to the next. */
-  opened: Record<string, Opened>;
+  /** By id, because a book that was slow to open must not lend its settings to the next. */
+  settings: Record<string, BookSettings>;
 }
 
-export const usePlayer = create<Live>(() => ({ now: null, opened: {} }));
+export const usePlayer = create<Live>(() => ({ now: null, settings: {} }));
 
-export function selectBookSettings({ now, opened }: Live): BookSettings {
-  return (now && opened[now.book.id]?.settings) ?? DEFAULT_BOOK_SETTINGS;
-}
-
-/** The unit that the listener chose for this book in its present mode, or else the first. */
-export function selectUnit(live: Live): NavigationUnit {
-  const unit = live.now && selectBookSettings(live)[`${live.now.mode}Unit`];
-  return unit && live.now && unitsFor(live.now.book, live.now.mode).includes(unit) ? unit : 'seconds30';
+export function selectBookSettings({ now, settings }: Live): BookSettings {
+  return (now && settings[now.book.id]) ?? DEFAULT_BOOK_SETTINGS;
 }
 
 export function optionsFor(app: AppSettings, book: BookSettings): PlayerOptions {
@@ -60,26 +42,30 @@ export function currentOptions(): PlayerOptions {
   return optionsFor(useSettings.getState(), selectBookSettings(usePlayer.getState()));
 }
 
-function keep(bookId: string, entry: Opened): void {
-  usePlayer.setState(({ opened }) => ({ opened: { ...opened, [bookId]: entry } }));
+function keep(bookId: string, kept: BookSettings): void {
+  usePlayer.setState(({ settings }) => ({ settings: { ...settings, [bookId]: kept } }));
 }
 
-export async function openInPlayer(bookId: string): Promise<void> {
+/** Gives whether this call opened the book, which it does not if it is open or opening already. */
+export async function openInPlayer(bookId: string): Promise<boolean> {
+  let loaded = false;
   await getPlayer().open(bookId, async () => {
     const [book, settings] = await Promise.all([getLibrary().openBook(bookId), getLibrary().bookSettings(bookId)]);
-    keep(bookId, { settings, index: book.index });
+    keep(bookId, settings);
+    loaded = true;
     return { book, options: optionsFor(useSettings.getState(), settings) };
   });
+  if (loaded) attempt(loadBookmarks(bookId));
   await getLibrary().markOpened(bookId);
+  return loaded;
 }
 
 export function changeBookSettings(changes: Partial<BookSettings>): void {
-  const { now, opened } = usePlayer.getState();
-  const entry = now && opened[now.book.id];
-  if (!entry) return;
-  keep(now.book.id, { ...entry, settings: { ...entry.settings, ...changes } });
+  const live = usePlayer.getState();
+  if (!live.now) return;
+  keep(live.now.book.id, { ...selectBookSettings(live), ...changes });
   getPlayer().configure(currentOptions());
-  attempt(getLibrary().saveBookSettings(now.book.id, changes));
+  attempt(getLibrary().saveBookSettings(live.now.book.id, changes));
 }
 
 /** A handler that runs a command on the player's state at the moment of the press. */
@@ -90,12 +76,9 @@ export function withPlayerState(command: (now: PlayerState) => void): () => void
   };
 }
 
-export async function loadHeadings(): Promise<Heading[]> {
-  const { now, opened } = usePlayer.getState();
-  return (now && opened[now.book.id]?.index.headings()) ?? [];
-}
-
-export async function loadSpanKinds(): Promise<SpanKind[]> {
-  const { now, opened } = usePlayer.getState();
-  return (now && opened[now.book.id]?.index.spanKinds()) ?? [];
+/** For look-ups in the open book, from the screens and dialogs that only the Player leads to. */
+export function openReading(): Reading {
+  const reading = getPlayer().getReading();
+  if (!reading) throw new Error('No book is open');
+  return reading;
 }

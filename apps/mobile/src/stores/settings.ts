@@ -27,6 +27,8 @@ const schema = z.object({
   readSidebars: z.catch(z.boolean(), true),
   readProducerNotes: z.catch(z.boolean(), true),
   readImages: z.catch(z.boolean(), true),
+  /** The deepest level that a table of contents lists. */
+  contentsLevel: z.catch(between({ min: 1, max: 6 }), 6),
   libraryView: z.catch(z.enum(['local', 'online']), 'local'),
   activeServiceId: optionalId,
 });

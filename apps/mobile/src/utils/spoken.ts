@@ -1,6 +1,13 @@
 export interface SpokenAction {
   label: string;
+  /** A browser has no actions. There this letter runs it while its control has the focus. */
+  key?: string;
   run(): void;
+}
+
+/** A menu's item, as an action on a control. */
+export function asAction({ label, key, onPress }: Omit<SpokenAction, 'run'> & { onPress(): void }): SpokenAction {
+  return { label, key, run: onPress };
 }
 
 /** What a screen reader says about a control, and what it can do with it besides pressing. */

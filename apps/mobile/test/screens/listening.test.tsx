@@ -41,6 +41,7 @@ test('a screen-reader user does the core job and visits every screen, and every 
 
   await doubleTap(TITLE);
   await focusGoesTo(/^Play$/);
+  await hears(`${TITLE}, 0 percent`);
   await visit('Play');
   const order = screen
     .getAllByLabelText(/^(Previous|Play|Next|Navigation unit|Speed|Bookmark|More)$/)
@@ -76,7 +77,7 @@ test('a screen-reader user does the core job and visits every screen, and every 
   await escapeFrom('Cancel');
   expect(screen.queryByLabelText('Cancel')).toBeNull();
   await doubleTap('More');
-  await doubleTap('Go to page');
+  await doubleTap('Go to');
   await visit('Go');
   await fireEvent.changeText(await control('Page'), '5');
   await doubleTap('Go');
@@ -89,7 +90,7 @@ test('a screen-reader user does the core job and visits every screen, and every 
   await hears(expect.stringContaining('Pages and contents'));
   await doubleTap('More', 'Bookmarks');
   await visit('Add bookmark');
-  await doubleTap('Bookmarks, Page 5');
+  await doubleTap('Bookmarks, 5, Page 5');
   await hears(expect.stringMatching(/^Page 5, Bookmarks/));
 
   await doubleTap('More', 'Voice settings');

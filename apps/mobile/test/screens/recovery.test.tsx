@@ -20,7 +20,9 @@ test('a database that is damaged under a playing book is rebuilt, and the book p
   await chooseAction('notes', 'Delete');
   await doubleTap('Delete');
   await hears('Deleted notes');
-  await doubleTap('Narrated', 'Play');
+  await doubleTap('Narrated');
+  await hears('Section 3, 52 percent');
+  await doubleTap('Play');
   await eventually(() => expect(phone.audio.heard).not.toEqual([]));
 
   sqlite.connection.exec('PRAGMA wal_checkpoint(TRUNCATE); PRAGMA shrink_memory');

@@ -48,7 +48,7 @@ describe.each(['ios', 'android'])('narration on %s', (os) => {
       ['a.mp3', 4, 5],
       ['a.mp3', 1, 2],
     ]);
-    await player.goToPage('7');
+    await player.goTo('7');
     await play(4000);
     expect(heard()[3]).toEqual(['a.mp3', 3, 5]);
   });
@@ -67,7 +67,7 @@ describe.each(['ios', 'android'])('narration on %s', (os) => {
 
   test('a page exactly at the end of a file starts the next file, with nothing replayed', async () => {
     const { player, play, heard } = await listen(os, THREE_FILES());
-    await player.goToPage('2');
+    await player.goTo('2');
     await play(1000);
     expect(heard().map(([file, from]) => [file, from])).toEqual([['b.mp3', 0]]);
   });
@@ -85,7 +85,7 @@ describe.each(['ios', 'android'])('narration on %s', (os) => {
     const stored = [];
     const adapt = (book) => ({ ...book, savePlace: async (place) => void stored.push(place.position.bookMs) });
     const { player, play } = await listen(os, THREE_FILES(), { adapt });
-    await player.goToPage('2');
+    await player.goTo('2');
     await player.step('heading1', 1);
     await play(25);
     await player.save();
@@ -156,7 +156,7 @@ describe.each(['ios', 'android'])('narration on %s', (os) => {
   test('a jump into missing audio stays there, paused', async () => {
     const { player, play, notices, atMs } = await listen(os, withFile(THREE_FILES(), 'b.mp3', null));
     await play(500);
-    await player.goToPage('2');
+    await player.goTo('2');
     await phone.wait(500);
     expect([atMs(), player.getState().playing, notices]).toEqual([10_000, false, ['missing, stopped']]);
   });
@@ -166,7 +166,7 @@ describe.each(['ios', 'android'])('narration on %s', (os) => {
       os,
       withFile(withFile(THREE_FILES(), 'b.mp3', 'x'), 'c.mp3', 'x'),
     );
-    await player.goToPage('2');
+    await player.goTo('2');
     await play(2000);
     expect([(await saved()).position.bookMs, player.getState().playing, notices.at(-1)]).toEqual([
       10_000,

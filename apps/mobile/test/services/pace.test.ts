@@ -110,8 +110,9 @@ test('at any pace, Previous reaches the start, Next the end, and no mode switch 
       landings.push(player.getState().position[axis]);
     }
     expect(landings).toEqual(landings.toSorted((a, b) => direction * (a - b)));
+    const paragraph = sentences.filter(({ opens }) => opens === 'paragraph');
     const stops =
-      { page: await index.pages(), phrase: clips, sentence: sentences, seconds30: [{ [axis]: 0 }] }[unit] ??
+      { page: await index.pages(), phrase: clips, sentence: sentences, paragraph, seconds30: [{ [axis]: 0 }] }[unit] ??
       (await index.headings());
     if (direction < 0) expect(landings.at(-1)).toBeLessThanOrEqual(stops[0][axis] + (stops[0][axis] > 0 ? 3000 : 0));
     else

@@ -23,6 +23,7 @@ test('the folder has its 28 playable DAISY books', () => expect(BOOKS).toHaveLen
 test.each(BOOKS)('in %s, each unit visits every stop once, forwards and backwards', async (name) => {
   const { library, book, index, clips, segments, modes } = await openReal(name);
   const [headings, pages] = await Promise.all([index.headings(), index.pages()]);
+  const paragraph = segments.filter(({ opens }) => opens === 'paragraph');
   for (const mode of modes) {
     const { player } = await listenTo('android', library, book.id, {
       mode,
@@ -39,7 +40,7 @@ test.each(BOOKS)('in %s, each unit visits every stop once, forwards and backward
     }
     for (const unit of unitsFor(book, mode).slice(1)) {
       const rows =
-        { page: pages, phrase: clips, sentence: segments }[unit] ??
+        { page: pages, phrase: clips, sentence: segments, paragraph }[unit] ??
         headings.filter(({ level }) => level <= (unit[7] ?? 6));
       const stops = [...new Set(rows.map((row) => row[axis]))].sort((a, b) => a - b);
       await player.jumpMinutes(-10_000);

@@ -7,7 +7,7 @@ export function MenuBody({ menu, close }: { menu: Menu; close(): void }) {
   return (
     <Group>
       {menu.items.map((item) => {
-        const { label, spokenLabel, onPress, ...row } = item;
+        const { label, spokenLabel, onPress, key: _shortcut, ...row } = item;
         return (
           <Row
             key={label}

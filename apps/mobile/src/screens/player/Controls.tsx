@@ -1,10 +1,13 @@
-import { unitsFor, type Book, type Direction, type Mode } from '@daisy-player/book';
+import type { Book, Direction, Mode } from '@daisy-player/book';
 import { speedSteps } from '@daisy-player/playback';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { addBookmark } from '@/actions/bookmarks';
 import { startMinuteCounter } from '@/actions/minuteCounter';
-import { minuteJumpLabel, showMinuteJumps, showMoreMenu, showSleepTimer } from '@/actions/playerMenus';
+import { showMoreMenu } from '@/actions/moreMenu';
+import { goBack, nearbyCommands, whereAmI } from '@/actions/place';
+import { minuteJumpLabel, showMinuteJumps, showSleepTimer } from '@/actions/playerMenus';
 import { announceSpeed, setSpeed, toggleFavourite } from '@/actions/speed';
 import { Button } from '@/components/Button';
 import { choiceProps } from '@/components/choice';
@@ -12,10 +15,12 @@ import { IconButton } from '@/components/IconButton';
 import { PlayButton } from '@/components/PlayButton';
 import { useSpeed } from '@/hooks/useSpeed';
 import { themed } from '@/hooks/useTheme';
+import { useUnits } from '@/hooks/useUnits';
 import { describeSpeed, describeUnit } from '@/i18n/describePlace';
 import { attempt } from '@/stores/announcer';
 import { getPlayer } from '@/stores/engine';
-import { changeBookSettings, selectUnit, usePlayer, withPlayerState } from '@/stores/player';
+import { changeBookSettings, usePlayer, withPlayerState } from '@/stores/player';
+import { asAction } from '@/utils/spoken';
 import { RADIUS, SPACE } from '@/utils/theme';
 
 /** The largest text scale at which the longest value fits its pill on one line, on a 320 point screen. */
@@ -25,7 +30,9 @@ const MAX_SCALE = 1.8;
 export function Controls({ book, mode }: { book: Book; mode: Mode }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const unit = usePlayer(selectUnit);
+  const { units, unit } = useUnits(book, mode);
+  const escapable = usePlayer(({ now }) => now?.escapable ?? null);
+  const notes = usePlayer(useShallow(({ now }) => now?.notes ?? []));
   const speed = useSpeed();
 
   const seekButton = (direction: Direction, name: 'previous' | 'next') => (
@@ -37,6 +44,7 @@ export function Controls({ book, mode }: { book: Book; mode: Mode }) {
       value={describeUnit(unit).spoken}
       hint={t(`player.${name}Hint`)}
       onPress={() => attempt(getPlayer().step(unit, direction))}
+      actions={direction > 0 ? nearbyCommands({ escapable, notes }).map(asAction) : undefined}
       onHold={() => startMinuteCounter(direction)}
       holdAction={{ label: minuteJumpLabel(direction), run: () => showMinuteJumps(direction) }}
     />
@@ -46,14 +54,19 @@ export function Controls({ book, mode }: { book: Book; mode: Mode }) {
     <>
       <View style={styles.transport}>
         {seekButton(-1, 'previous')}
-        <PlayButton autoFocus diameter={88} onSleepTimer={showSleepTimer} />
+        <PlayButton
+          autoFocus
+          diameter={88}
+          actions={[whereAmI(), goBack()].map(asAction)}
+          onSleepTimer={showSleepTimer}
+        />
         {seekButton(1, 'next')}
       </View>
       <View style={styles.pills}>
         <Button
           {...choiceProps({
             label: t('player.unit'),
-            values: unitsFor(book, mode),
+            values: units,
             current: unit,
             describe: describeUnit,
             onChange: (chosen) => changeBookSettings({ [`${mode}Unit`]: chosen }),

@@ -10,8 +10,10 @@ import { themed } from '@/hooks/useTheme';
 import { describePage } from '@/i18n/describePlace';
 import { listOf } from '@/i18n/quantities';
 import { SCROLL_AREA_PROPS } from '@/services/accessibility/screenReader';
+import { useTextScale } from '@/services/accessibility/textSize';
 import { usePlayer } from '@/stores/player';
-import { RADIUS, SPACE } from '@/utils/theme';
+import { LARGE_TEXT, SPACE } from '@/utils/theme';
+import { Sentence } from './Sentence';
 
 /** Below this window height the tile would push the words out of sight. */
 const TILE_FROM_HEIGHT = 760;
@@ -23,10 +25,12 @@ export function NowReading({ book, mode }: { book: Book; mode: Mode }) {
   const { height } = useWindowDimensions();
   const heading = usePlayer(({ now }) => now?.heading?.label);
   const page = usePlayer(({ now }) => now?.page?.label);
-  const sentence = usePlayer(({ now }) => now?.sentence ?? undefined);
+  const isLarge = useTextScale() > LARGE_TEXT;
   const sleeping = usePlayer(({ now }) => Boolean(now?.sleepTimer));
   const missing = usePlayer(({ now }) => now?.missing && !now.playing);
 
+  // The sentence gets the room first.
+  const compact = book.hasText && isLarge;
   const notes = listOf([
     book.hasAudio && book.hasText && t(`player.modeNow.${mode}`),
     mode === 'audio' && describePage(page),
@@ -34,37 +38,47 @@ export function NowReading({ book, mode }: { book: Book; mode: Mode }) {
   ]);
 
   return (
-    <Scroller {...SCROLL_AREA_PROPS} contentContainerStyle={[styles.column, !book.hasText && styles.centred]}>
-      <View style={styles.book}>
-        {height >= TILE_FROM_HEIGHT && <BookTile title={book.title} width={book.hasText ? 72 : 120} />}
-        <Words role="heading" aria-level={2} size="heading" strong centred style={styles.title}>
-          {book.title}
-        </Words>
-        {heading !== undefined && heading !== book.title && (
-          <Words size="lead" color="secondaryText" centred>
-            {heading}
+    <>
+      <Scroller
+        {...SCROLL_AREA_PROPS}
+        style={book.hasText && styles.givesWay}
+        contentContainerStyle={[styles.column, !book.hasText && styles.centred, compact && styles.compact]}
+      >
+        <View style={styles.book}>
+          {height >= TILE_FROM_HEIGHT && !compact && <BookTile title={book.title} width={book.hasText ? 72 : 120} />}
+          <Words
+            role="heading"
+            aria-level={2}
+            size={compact ? 'caption' : 'heading'}
+            strong
+            centred
+            style={[styles.title, compact && styles.compact]}
+          >
+            {book.title}
           </Words>
-        )}
-        {notes !== '' && (
-          <Words size="caption" color="accent" strong centred>
-            {notes}
-          </Words>
-        )}
-      </View>
-      {missing && book.hasAudio && book.hasText && <Button {...modeSwitch(mode)} />}
-      {sentence !== undefined && (
-        <Words selectable size="lead" style={styles.sentence}>
-          {sentence}
-        </Words>
-      )}
-    </Scroller>
+          {heading !== undefined && heading !== book.title && (
+            <Words size={compact ? 'caption' : 'lead'} color="secondaryText" centred>
+              {heading}
+            </Words>
+          )}
+          {notes !== '' && (
+            <Words size="caption" color="accent" strong centred>
+              {notes}
+            </Words>
+          )}
+        </View>
+        {missing && book.hasAudio && book.hasText && <Button {...modeSwitch(mode)} />}
+      </Scroller>
+      {book.hasText && <Sentence />}
+    </>
   );
 }
 
-const useStyles = themed((palette) => ({
+const useStyles = themed(() => ({
   column: { paddingHorizontal: SPACE.lg },
   centred: { justifyContent: 'center' },
   book: { alignItems: 'center', gap: SPACE.xs },
   title: { maxWidth: '100%', marginTop: SPACE.sm },
-  sentence: { padding: SPACE.md, borderRadius: RADIUS.lg, backgroundColor: palette.surface },
+  givesWay: { flexGrow: 0 },
+  compact: { marginTop: 0, paddingVertical: SPACE.xs },
 }));

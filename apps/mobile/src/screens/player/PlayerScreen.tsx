@@ -1,20 +1,23 @@
 import { useCallback } from 'react';
+import { openAndAnnounce } from '@/actions/player';
 import { Pending } from '@/components/Pending';
 import { Screen } from '@/components/Screen';
 import { Scroller } from '@/components/Scroller';
 import { UpkeepProgress } from '@/components/UpkeepProgress';
 import { useLoaded } from '@/hooks/useLoaded';
 import type { ScreenProps } from '@/navigation/routes';
-import { openInPlayer, usePlayer } from '@/stores/player';
+import { usePlayer } from '@/stores/player';
 import { Controls } from './Controls';
 import { NowReading } from './NowReading';
 import { PositionLine } from './PositionLine';
+import { useSentenceRoom } from './Sentence';
 
 export function PlayerScreen({ route }: ScreenProps<'Player'>) {
   const { bookId } = route.params;
-  const { failure, reload } = useLoaded(useCallback(() => openInPlayer(bookId), [bookId]));
+  const { failure, reload } = useLoaded(useCallback(() => openAndAnnounce(bookId), [bookId]));
   const book = usePlayer(({ now }) => (now?.book.id === bookId ? now.book : null));
   const mode = usePlayer(({ now }) => now?.mode);
+  const sentenceRoom = useSentenceRoom();
 
   if (!book || !mode) {
     return (
@@ -34,7 +37,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>) {
     </>
   );
   return (
-    <Screen resetsFocus footer={footer}>
+    <Screen resetsFocus footer={footer} keptRoom={book.hasText ? sentenceRoom : 0}>
       <NowReading book={book} mode={mode} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import type { PlayerState } from '@daisy-player/playback';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { askForPage, sayWhereAmI } from '@/actions/playerMenus';
+import { goTo, whereAmI } from '@/actions/place';
 import { Control } from '@/components/Control';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Words } from '@/components/Words';
@@ -11,6 +11,7 @@ import { themed } from '@/hooks/useTheme';
 import { describePage, describePosition, describeProgress } from '@/i18n/describePlace';
 import { shownTime } from '@/i18n/quantities';
 import { usePlayer } from '@/stores/player';
+import { asAction } from '@/utils/spoken';
 import { SPACE, TARGET } from '@/utils/theme';
 
 const MAX_SCALE = 2;
@@ -24,7 +25,6 @@ function lineFor(now: PlayerState) {
     percent: Math.round(4 * percentAt(book, mode, position)) / 4,
     // A screen reader says a focused control's value again each time that it changes.
     value: playing ? undefined : describeProgress(now),
-    hasPages: book.pageCount > 0,
   };
 }
 
@@ -39,9 +39,9 @@ export function PositionLine() {
       <Control
         label={t('player.position')}
         value={line.value}
-        hint={t(line.hasPages ? 'player.menu.goToPageHint' : 'player.menu.whereAmIHint')}
-        onPress={line.hasPages ? askForPage : sayWhereAmI}
-        actions={[{ label: t('player.menu.whereAmI'), run: sayWhereAmI }]}
+        hint={goTo().hint}
+        onPress={goTo().onPress}
+        actions={[asAction(whereAmI())]}
         style={styles.control}
       >
         <ProgressBar percent={line.percent} height={6} />

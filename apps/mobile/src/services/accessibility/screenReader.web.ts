@@ -55,7 +55,7 @@ export function gestureProps({ onEscape }: { onEscape?(): void }) {
 /** The control on which a key went down that is to press it when it comes up. */
 let armed: EventTarget | null = null;
 
-export function controlProps({ label, value, checked, selected, holdAction, onAdjust }: Spoken) {
+export function controlProps({ label, value, checked, selected, actions = [], holdAction, onAdjust }: Spoken) {
   const isSwitch = checked !== undefined;
   // A browser presses a button as Enter goes down, which leaves no time to hold it, and ignores Space on a switch.
   const pressesOnRelease = (key: string) => (key === 'Enter' && holdAction !== undefined) || (key === ' ' && isSwitch);
@@ -65,9 +65,13 @@ export function controlProps({ label, value, checked, selected, holdAction, onAd
     'aria-label': value ? `${label}, ${value}` : label,
     'aria-checked': checked,
     'aria-current': selected || undefined,
+    'aria-keyshortcuts': [...new Set(actions.flatMap(({ key }) => key?.toUpperCase() ?? []))].join(' ') || undefined,
     onKeyDown(event: KeyboardEvent<HTMLElement>) {
       const direction = ARROWS[event.key];
-      if (direction && onAdjust) {
+      const isPlain = !(event.ctrlKey || event.metaKey || event.altKey || event.repeat);
+      const action = isPlain && actions.find(({ key }) => key === event.key.toLowerCase());
+      if (action) action.run();
+      else if (direction && onAdjust) {
         event.preventDefault();
         onAdjust(direction);
       } else if (event.repeat) {

@@ -15,9 +15,11 @@ import { describePage } from '@/i18n/describePlace';
 import { listOf } from '@/i18n/quantities';
 import type { ScreenProps } from '@/navigation/routes';
 import { useTextScale } from '@/services/accessibility/textSize';
-import { loadHeadings, usePlayer } from '@/stores/player';
+import { openReading, usePlayer } from '@/stores/player';
+import { useSettings } from '@/stores/settings';
 import { estimateLines, stackRows } from '@/utils/rowLayout';
 import { COLUMN, RADIUS, SPACE, TARGET, TYPE } from '@/utils/theme';
+import { LevelChoice } from './LevelChoice';
 
 /** Rows shown above the current one when the list opens. */
 const CONTEXT_ROWS = 2;
@@ -25,14 +27,22 @@ const CONTEXT_ROWS = 2;
 /** A list this short is drawn whole. One that opens part-way draws its earlier rows only once it has scrolled. */
 const SHORT_LIST = 60;
 
+const loadHeadings = async () => openReading().index.headings();
+
 const indentOf = (heading: Heading) => heading.level * SPACE.md;
 
 export function ContentsScreen({ navigation }: ScreenProps<'Contents'>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { value: headings, failure, reload } = useLoaded(loadHeadings);
+  const { value: all, failure, reload } = useLoaded(loadHeadings);
+  const levels = usePlayer(({ now }) => now?.book.headingLevels) ?? [];
+  const wanted = useSettings(({ contentsLevel }) => contentsLevel);
+  // The setting serves every book, and this one may lack that level.
+  const deepest = levels.filter((level) => level <= wanted).at(-1) ?? levels[0] ?? 6;
+  const headings = useMemo(() => all?.filter(({ level }) => level <= deepest), [all, deepest]);
   // The tint stays where the list opened: a row that changed under the screen reader would be read out again.
-  const [currentOrder] = useState(usePlayer.getState().now?.heading?.order);
+  const [openedAt] = useState(usePlayer.getState().now?.heading?.order ?? -1);
+  const currentOrder = headings?.filter(({ order }) => order <= openedAt).at(-1)?.order;
   const width = Math.min(useWindowDimensions().width, COLUMN.maxWidth) - 3 * SPACE.md;
   const scale = useTextScale();
 
@@ -76,8 +86,10 @@ export function ContentsScreen({ navigation }: ScreenProps<'Contents'>) {
 
   return (
     <Screen loading={!headings && !failure}>
+      {levels.length > 1 && <LevelChoice levels={levels} deepest={deepest} />}
       {headings ? (
         <List
+          key={deepest}
           data={headings}
           extraData={layout}
           renderItem={renderHeading}

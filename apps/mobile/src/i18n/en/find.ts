@@ -1,0 +1,15 @@
+export const find = {
+  title: 'Find',
+  hint: 'Searches the text of this book',
+  headingsHint: 'Searches the headings of this book',
+  field: 'Words',
+  fieldHint: 'Capitals and accents do not matter',
+  headingsFieldHint: 'This book has no text, so its headings are searched',
+  needsWords: 'Type some words to find',
+  none: 'Not found: {{words}}',
+  found_one: '1 result',
+  found_other: '{{count, number}} results',
+  foundMany: '{{count, number}} results. The first {{listed, number}} from your place are listed.',
+  searching: 'Searching',
+  rowHint: 'Jumps to these words',
+} as const;
