@@ -5,7 +5,7 @@ export type Mark = { at: number } &
   /** The language from here on. Null is the book's. */
   (
     | { kind: 'language'; tag: string | null }
-    /** A list item starts, with its number or letter. */
+    /** A list item starts, with its number or letter. That is empty where its words give their own. */
     | { kind: 'item'; label: string }
     /** A table cell starts, with its column's header, which may be empty. */
     | { kind: 'cell'; label: string }
@@ -20,6 +20,13 @@ export type Script = 'superscript' | 'subscript';
 
 const PLAIN = '0123456789+-−=()n';
 const SMALL = { superscript: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾ⁿ', subscript: '₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎ₙ' };
+
+/** Captures a run of Unicode's raised characters, or one of its lowered ones. */
+export const SMALL_RUN = `([${SMALL.superscript}]+|[${SMALL.subscript}]+)`;
+
+export function scriptOfRun(run: string): Script {
+  return SMALL.superscript.includes(run.charAt(0)) ? 'superscript' : 'subscript';
+}
 
 /** Text in Unicode's raised or lowered characters. Null if some have none. */
 export function inScript(text: string, script: Script): string | null {

@@ -3,13 +3,10 @@ import { primaryLanguage } from './language';
 import type { Mark } from './marks';
 import { piecesOf, SAYABLE, type Marked, type Piece } from './pieces';
 import { isSkipped, type IsOff, type Span, type SpanKind } from './spans';
+import { sayScript, withScriptsFound } from './spokenScripts';
+import { UtteranceWriter, type Utterance } from './utteranceWriter';
 
-/** What one voice says in one go. */
-export interface Utterance {
-  text: string;
-  /** BCP 47. */
-  language: string | null;
-}
+export type { Utterance };
 
 export interface SpeechSettings {
   /** The book's. */
@@ -18,9 +15,6 @@ export interface SpeechSettings {
   /** Whether a passage in another language gets a voice of its own. */
   switchesTo(language: string): boolean;
 }
-
-/** Cues can make a sentence many times longer, and Android's engines take 4,000 characters. */
-const FULL_UTTERANCE = 1200;
 
 /** Each kind's cue, and the punctuation after it. A list has its numbers. */
 const SPAN_CUES: Partial<Record<SpanKind, [Cue, string]>> = {
@@ -39,64 +33,13 @@ const SIGN_CUES: [signs: string, Cue][] = [
   ['·⋅×*∗', 'times'],
   ['([{', 'open'],
   [')]}', 'close'],
+  ['!', 'factorial'],
+  ["′'", 'prime'],
+  ['|∣¯‾', 'bar'],
 ];
 
-/** Raised endings that belong to their word, by language. */
-const ENDINGS: Record<string, RegExp> = {
-  fr: /^(e|er|re|ère|è?me|de?|nde|lle|gr|r|o)s?$/,
-  es: /^(o|a|er)s?$/,
-  pt: /^[oa]s?$/,
-  it: /^[oaie]$/,
-  nl: /^(e|de|ste)$/,
-  sv: /^[ae]$/,
-};
-
-const BULLET = /^[•◦▪▫‣⁃●○■□►▶➢❖]\s*/;
-
-/** Gathers words into utterances, and sees to the spaces and pauses between them. */
-class Speech {
-  readonly utterances: Utterance[] = [];
-  /** What must stand before the next words. */
-  private gap: '' | ' ' | ', ' = '';
-
-  constructor(public language: string | null) {}
-
-  get said(): string {
-    return this.utterances.at(-1)?.text ?? '';
-  }
-
-  space(): void {
-    this.gap ||= ' ';
-  }
-
-  pause(): void {
-    this.gap = ', ';
-  }
-
-  say(written: string): void {
-    const text = written.trim().replace(/\s+/g, ' ');
-    if (/^\s/.test(written)) this.space();
-    if (text === '') return;
-    const last = this.utterances.at(-1);
-    const isFull = this.gap !== '' && this.said.length > FULL_UTTERANCE;
-    if (!last || (SAYABLE.test(text) && (isFull || last.language !== this.language))) {
-      // A stop or comma belongs to the words before it. At the start, some voices would name it.
-      const [stops = ''] = (last && /^[.,;:!?]+\s+/.exec(text)) ?? [];
-      if (last) last.text += stops.trim();
-      this.utterances.push({ text: text.slice(stops.length), language: this.language });
-    } else {
-      const punctuated = /^([.,;:!?)](?!\d)|[。，、])/.test(text);
-      last.text += (punctuated ? '' : this.gap && /[.,;:!?。，、]$/.test(last.text) ? ' ' : this.gap) + text;
-    }
-    this.gap = /\s$/.test(written) ? ' ' : '';
-  }
-
-  cue(cue: Cue, after = ''): void {
-    const word = cueWord(cue, this.language);
-    const startsSentence = /^$|[.!?]$/.test(this.said);
-    this.say(` ${startsSentence ? word.charAt(0).toUpperCase() + word.slice(1) : word}${after} `);
-  }
-}
+/** The last two are those of Word's symbol fonts. */
+const BULLET = /^[•◦▪▫‣⁃●○■□►▶➢❖·\uf0b7\uf0a7]\s*/;
 
 /** The spans that start with a piece and need their cue. None is said twice, or where the book's own words say it. */
 function announced({ opened, holders, text }: Piece, isOff: IsOff, language: string | null): Span[] {
@@ -116,43 +59,36 @@ function announced({ opened, holders, text }: Piece, isOff: IsOff, language: str
   });
 }
 
-function sayScript(speech: Speech, { text, script, before }: Piece, next: Piece | undefined): void {
-  const words = text.trim();
-  const isFirst = before.some(({ kind }) => kind === script);
-  const ending = ENDINGS[primaryLanguage(speech.language) ?? ''];
-  if (script === 'superscript' && (/^(st|nd|rd|th)$/i.test(words) || ending?.test(words))) return speech.say(text);
-  const isAtomCount = script === 'subscript' && /^\d+$/.test(words) && /[\p{L})\]]$/u.test(speech.said);
-  if (!isFirst || isAtomCount || !/[\p{L}\p{N}]/u.test(words)) speech.space();
-  else speech.cue(script === 'superscript' ? 'superscript' : 'sub');
-  speech.say(words.replace(/^[-−–](?=.)/, `${cueWord('minus', speech.language)} `));
-  if ((!isFirst || /.[\s+−=-]./.test(words)) && next?.script !== script)
-    speech.say(`, ${cueWord('end', speech.language)},`);
-  else if (/^\s*\d/.test(next?.text ?? '')) speech.pause();
-  speech.space();
-}
-
-function sayWords(speech: Speech, piece: Piece, next: Piece | undefined): void {
+function sayWords(speech: UtteranceWriter, piece: Piece, next: Piece | undefined): void {
   const { text, script, before } = piece;
   const sign = before.some(({ kind }) => kind === 'sign') && SIGN_CUES.find(([signs]) => signs.includes(text));
   if (sign) return speech.cue(sign[1]);
   if (script) return sayScript(speech, piece, next);
-  // Some voices read a raised digit as a plain one.
-  const raised = (_: string, digit: string, minus: string, power: string) =>
-    `${digit} ${cueWord('superscript', speech.language)} ${minus && `${cueWord('minus', speech.language)} `}${power.normalize('NFKC')} `;
-  speech.say(text.replace(BULLET, '').replace(/(\d)(⁻?)([⁰¹²³⁴-⁹]+)/g, raised));
+  // A bullet alone in a cell is that cell's value, and a dot in mid-sentence may multiply.
+  const startsCell = before.some(({ kind }) => kind === 'cell');
+  const mayBeBullet = startsCell ? text.trim().length > 1 : !/[\p{L}\p{N}]$/u.test(speech.said);
+  speech.say(mayBeBullet ? text.replace(BULLET, '') : text);
 }
 
-function sayMark(speech: Speech, mark: Mark): void {
-  if (mark.kind === 'item') speech.say(` ${mark.label}. `);
+/** A header is kept as it is shown: 10³, or 2^k. */
+function sayHeader(speech: UtteranceWriter, header: string): void {
+  const words = header.replace(/[:.]$/, '').replaceAll('^', ` ${cueWord('superscript', speech.language)} `);
+  const pieces = withScriptsFound(piecesOf({ bookChar: 0, sentenceText: `${words}: `, marks: null }, [], () => false));
+  pieces.forEach((piece, index) => sayWords(speech, piece, pieces[index + 1]));
+}
+
+function sayMark(speech: UtteranceWriter, mark: Mark): void {
+  if (mark.kind === 'item') speech.say(mark.label && ` ${mark.label}. `);
   else if (mark.kind === 'cell') {
     speech.pause();
-    if (mark.label) speech.say(`${mark.label.replace(/[:.]$/, '')}: `);
+    if (mark.label) sayHeader(speech, mark.label);
   } else if (mark.kind === 'part') {
     if (mark.cue) speech.cue(mark.cue);
     else speech.pause();
   } else if (mark.kind === 'endOfPart') {
     speech.pause();
-    if (mark.cue) speech.cue('end', mark.cue === 'end' ? ',' : ` ${cueWord(mark.cue, speech.language)},`);
+    if (mark.cue) speech.cue('end', ` ${cueWord(mark.cue, speech.language)}`);
+    speech.pause();
   }
 }
 
@@ -162,8 +98,8 @@ function sayMark(speech: Speech, mark: Mark): void {
  */
 export function utterancesOf(sentences: Marked[], spans: Span[], settings: SpeechSettings): Utterance[] {
   const { isOff, language: own } = settings;
-  const speech = new Speech(own);
-  const pieces = sentences.flatMap((sentence) => piecesOf(sentence, spans, isOff));
+  const speech = new UtteranceWriter(own);
+  const pieces = withScriptsFound(sentences.flatMap((sentence) => piecesOf(sentence, spans, isOff)));
   /** An item's number or a cell's header waits for the first of its words that is heard. */
   let labels: Mark[] = [];
 

@@ -11,6 +11,15 @@ describe('raised and lowered text', () => {
     ['101<sub>2</sub> and x<sub>i</sub>', '101 sub 2 and x sub i', '101₂ and x_i'],
     ['2<sup>k + 1</sup> ways', '2 superscript k + 1, end, ways', '2^(k + 1) ways'],
     ['10<sup>-</sup><sup>1</sup><sup>2</sup> m', '10 superscript minus 12 m', '10⁻¹² m'],
+    ['2<sup>1</sup>/<sub>2</sub> cups', '2 fraction 1 over 2, cups', '2¹/₂ cups'],
+    ['Add ³⁄₄ more', 'Add 3 over 4, more', 'Add ³⁄₄ more'],
+    [
+      '101₂, H₂O, (a+b)⁴, s⁻¹',
+      '101 sub 2, H 2 O, (a+b) superscript 4, s superscript minus 1',
+      '101₂, H₂O, (a+b)⁴, s⁻¹',
+    ],
+    ['Cl<sup>-</sup>, x<sup>n-1</sup>.', 'Cl minus, x superscript n minus 1, end.', 'Cl-, xⁿ⁻¹.'],
+    ['As shown<sup>3-5</sup>', 'As shown superscript 3-5, end', 'As shown³⁻⁵'],
     ['2<sup>e</sup>', '2 superscript e', '2^e'],
     ['It fell.<sup>4</sup> It rose.', 'It fell. Superscript 4 ¦ It rose.', 'It fell.⁴ ¦ It rose.'],
     ['Acme<sup>®</sup> glue<sup> </sup>', 'Acme ® glue', 'Acme® glue'],
@@ -42,10 +51,23 @@ test.each([
     '1. Tide ¦ (2) Wind ¦ 3 Sun ¦ 62. Rain ¦ 5. 5 eggs ¦ 6. 6.5 litres',
   ],
   ['<ol type="A"><li>A cat<li>B. Dog<li>J. Smith</ol>', 'A. A cat ¦ B. Dog ¦ C. J. Smith'],
+  ['<ol><li>G. Tide<li>H. Wind<li>J. Sun</ol>', 'G. Tide ¦ H. Wind ¦ J. Sun'],
+  ['<ol><li>a. Tide<li>b. Wind</ol><ol><li>iv. Sun<li>v. Rain</ol>', 'a. Tide ¦ b. Wind ¦ iv. Sun ¦ v. Rain'],
+  ['<ol><li>2.1. Tide<li>2.2. Wind</ol><ol><li>21. Sun</ol>', '2.1. Tide ¦ 2.2. Wind ¦ 21. Sun'],
+  [
+    '<ol><li>(a) Tide (b) Wind<li>(a) Sun<li>p. 45<li>12.</ol>',
+    '1. (a) Tide (b) Wind ¦ 2. (a) Sun ¦ 3. p. 45 ¦ 4. 12.',
+  ],
+  ['<ul><li>· Tide<li>&#xf0b7; Wind</ul>', 'Tide ¦ Wind'],
   ['<ol><li><p>Tide</p><ul><li>• Rope</ul></ol><li>Loose', '1. Tide ¦ Rope ¦ Loose'],
   ['<ol style="list-style: none"><li>Tide</ol><ul style="list-style-type:lower-roman"><li>Wind</ul>', 'Tide ¦ i. Wind'],
   ['<ol><li hidden>Tide<li><span class="page-normal">4</span> Wind</ol>', 'Page 4 ¦ 1. Wind'],
 ])('the list %s', async (list, speech) => expect(await said(htmlBookOf(list))).toBe(speech));
+
+test('a list that is longer than a chunk of its file is numbered throughout', async () => {
+  const items = await utterances(htmlBookOf(`<ol>${`<li>${'Tide '.repeat(100)}`.repeat(600)}</ol>`));
+  expect(items.map(({ text }) => parseInt(text, 10))).toEqual(Array.from({ length: 600 }, (_, index) => index + 1));
+});
 
 test('DTBook lists', async () => {
   const lists =
@@ -61,7 +83,7 @@ describe('maths', () => {
     });
   test.each([
     ['<mfrac>{1}{7}</mfrac>', '1 over 7', '1/7'],
-    ['{2}<mfrac>{1}{7}</mfrac>', '2 fraction 1 over 7, end fraction,', '2 (1/7)'],
+    ['{2}<mfrac>{1}{7}</mfrac>', '2 fraction 1 over 7, end fraction', '2 (1/7)'],
     [
       '<mfrac><mrow>{a}{+}{b}</mrow>{c}</mfrac>{-}{1}',
       'Fraction a + b over c, end fraction, minus 1',
@@ -70,9 +92,17 @@ describe('maths', () => {
     ['<msup>{x}<mrow>{n}{+}{1}</mrow></msup>{y}', 'x to the power n + 1, end superscript, y', 'x^(n + 1) y'],
     ['<msubsup>{x}{i}{2}</msubsup>', 'x sub i, to the power 2', 'x_i^2'],
     ['<msqrt>{x}{+}{1}</msqrt>{+}<msqrt>{9}</msqrt>', 'Root, x + 1, end root, + root 9', '√(x + 1) + √9'],
+    ['{|}{n}{!}{|}', 'Bar n factorial bar', '| n!|'],
+    ['{0}{.}<mover>{3}{¯}</mover>', '0.3 bar', '0.3 ¯'],
+    ['<menclose notation="radical">{2}</menclose>', 'Root 2', '√2'],
+    [
+      '<mmultiscripts>{C}<none/>{2}<mprescripts/>{6}{14}</mmultiscripts>',
+      'Sub 6, superscript 14, C superscript 2',
+      '_6^14 C^2',
+    ],
     ['<mroot>{8}{3}</mroot>', 'Root index 3, 8', '√[3] 8'],
     ['<msup><mfenced>{a}{b}</mfenced>{2}</msup>', 'Open bracket a, b close bracket to the power 2', '( a , b )^2'],
-    ['{2}{&#x2062;}<msup>{f}{′}</msup><mphantom>{9}</mphantom>', '2 f ′', '2 f ′'],
+    ['{2}{&#x2062;}<msup>{f}{′}</msup><mphantom>{9}</mphantom>', '2 f prime', '2 f ′'],
     ['<mfrac linethickness="0">{n}{k}</mfrac>', 'n, k', 'n, k'],
     ['<mtable><mtr><mtd>{1}</mtd><mtd>{2}</mtd></mtr><mtr><mtd>{3}</mtd></mtr></mtable>', '1, 2, 3', '1, 2; 3'],
     ['<mnew>{1}{2}</mnew><mfrac>{3}</mfrac><msup>{4}loose{5}</msup><msqrt/>', '1 2 3 4 loose 5', '1 2 3 4 loose 5'],
@@ -119,6 +149,27 @@ describe('tables', () => {
       `${HEAD}<tr><td>Ayr<td><table><tr><td>3<td>4</table><td>1`,
       'Table. Port, High, Low ¦ Port: Ayr ¦ Table. High: 3, 4, Low: 1',
     ],
+    [
+      `<thead>${HEAD}</thead><tfoot><tr><th>All<th>most<th>least</tfoot><tr><td>Ayr<td>3`,
+      'Table. Port, High, Low ¦ Port: All, High: most, Low: least ¦ Port: Ayr, High: 3',
+    ],
+    [
+      `${HEAD}<tr><td>Ayr<td>3<tr><th>Mean<th>3<tr><th>East<th><tr><td>Leith<td>5`,
+      'Table. Port, High, Low ¦ Port: Ayr, High: 3 ¦ Port: Mean, High: 3 ¦ East ¦ Port: Leith, High: 5',
+    ],
+    [
+      `${HEAD}<tr><td>Ayr<td>3<tr><th>Lake<th>Depth<tr><td>Ness<td>9`,
+      'Table. Port, High, Low ¦ Port: Ayr, High: 3 ¦ Lake, Depth ¦ Lake: Ness, Depth: 9',
+    ],
+    [
+      '<tr><td><th>1990<tr><td>Ayr<td>3<tr><td><th>1990<tr><td>Oban<td>4<tr><td><th>2000<tr><td>Ayr<td>5',
+      'Table. 1990 ¦ Ayr, 1990: 3 ¦ 1990 ¦ Oban, 1990: 4 ¦ 2000 ¦ Ayr, 5',
+    ],
+    [
+      '<tr><th>10<sup>3</sup> kg<th>2<sup>k</sup><tr><td>5<td>8',
+      'Table. 10 superscript 3 kg, 2 superscript k ¦ 10 superscript 3 kg: 5, 2 superscript k: 8',
+    ],
+    [`${HEAD}<tr><td>Ayr<td>•<td>• dry`, 'Table. Port, High, Low ¦ Port: Ayr, High: •, Low: dry'],
     ['<tr><td><p>Only a frame.</p><p>Truly.</p>', 'Only a frame. ¦ Truly.'],
     ['<tr><td><p>Green<p>Signed<td><p>Blue<p>Ratified', 'Table. Green ¦ Signed ¦ Blue ¦ Ratified'],
     ['<tr><td><img alt="A tick"><td>Done', 'Table. A tick, Done'],
@@ -210,6 +261,10 @@ describe('languages', () => {
       'de Dann so weiter.',
       'de Seite 9',
     ]);
+  });
+
+  test('a closing mark stays with the words before it', async () => {
+    expect(await said(htmlBookOf('<p>(<i lang="fr">oui</i>), then</p>'))).toBe('oui), ¦ then');
   });
 
   test('with no voice for it, a passage stays in its sentence', async () => {

@@ -29,6 +29,8 @@ const LEAVES = [
   ['# '],
   ['#. '],
   ['#, # '],
+  ['#⁴ #₂ '],
+  ['<sup>#</sup>/<sub>#</sub> '],
   ['<pagenum>#</pagenum>', 'readPageNumbers'],
   ['<noteref>#</noteref>', 'readNotes'],
   ['<img alt="#"/>', 'readImages'],
@@ -78,7 +80,7 @@ test('under any settings each word that is not skipped is uttered and shown once
     // The stored text holds every word and no cue, and listening leaves it as it is.
     const stored = contents.segments.map(({ sentenceText }) => sentenceText).join('');
     expect(wordsOf([stored])).toEqual(write(nodes, []).expected);
-    expect(stored.replace(/W\d+x|One|Head|Cell|[\s.,]/g, '')).toBe('');
+    expect(stored.replace(/W\d+x|One|Head|Cell|[\s.,⁴₂/]/g, '')).toBe('');
     expect(JSON.stringify(contents)).toBe(before);
   });
   await fc.assert(property, { seed: 14, numRuns: 600 });

@@ -1,3 +1,4 @@
+import type { Mark } from '@daisy-player/book';
 import type { TextCollector } from './collector';
 
 /** Digits, small or capital letters, and small or capital Roman numerals. */
@@ -35,12 +36,11 @@ export function itemLabel(number: number, numbering: Numbering): string {
   return numbering === 'A' || numbering === 'I' ? label.toUpperCase() : label;
 }
 
-/** `7.`, `b)` or `(iv)`. A capital with a full stop may be an initial. */
-const OWN_LABEL = /^(\(?(\d{1,3}(\.\d+)*|[a-z]|[ivx]+)[.)]\)?|\(?([A-Z]|[IVX]+)\))(\s|$)/;
+/** An item's first words are enough to tell whether it numbers itself. In characters. */
+const OPENING = 24;
 
-/** Whether an item's words start with a number of their own, which is then the one that the page shows. */
-function numbersItself(words: string, label: string): boolean {
-  if (OWN_LABEL.test(words)) return true;
+/** Whether an item's words start with the label that its list gives it. */
+function repeats(words: string, label: string): boolean {
   // In "2 eggs" and "A cat" the first word only looks like the label.
   const [, first, after = ''] = /^[([]?(?:\d+\.)*([\p{L}\d]+)([^]*)/u.exec(words) ?? [];
   return (
@@ -48,21 +48,46 @@ function numbersItself(words: string, label: string): boolean {
   );
 }
 
-/** Gives the item that has been added from `start` on its number or letter, unless it is empty or has its own. */
-export function labelItem(out: TextCollector, start: number, label: string): { label: string } | null {
+/** Gives the item that has been added from `start` on its number or letter, unless it is empty or says the same. */
+export function labelItem(out: TextCollector, start: number, label: string): void {
   const at = out.firstWord(start);
-  if (at === null || numbersItself(out.slice(at, at + 24), label)) return null;
-  const mark = { at, kind: 'item' as const, label };
-  out.mark(mark, 'first');
-  return mark;
+  if (at !== null && !repeats(out.slice(at, at + OPENING), label)) out.mark({ at, kind: 'item', label }, 'first');
 }
 
-/** Numbers the items of one list. */
+/** `7.`, `2.1.`, `b)` or `(iv)`. */
+const LIKE_A_LABEL = /^\(?(?:\d+\.)*(\d{1,3}|[a-z]|[ivx]+)[.)]\)?(\s|$)/i;
+const LIKE_AN_INITIAL = /^[A-Z]+\./;
+
+const NUMERALS = Array.from({ length: 40 }, (_, number) => roman(number));
+const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+
+interface Item {
+  mark: Mark & { kind: 'item' };
+  /** Its place in the list, in which empty items count. */
+  index: number;
+  /** Null in a list that counts down to 1, which does not know its numbers until it ends. */
+  number: number | null;
+  words: string;
+  /** What looks like a label of its own, in small letters. */
+  own: string | undefined;
+}
+
+/** Whether the own labels of two items count on. Answers leave out the even numbers, and choices the letter I. */
+function countOn(earlier: Item | undefined, later: Item | undefined): boolean {
+  if (!earlier?.own || !later?.own) return false;
+  const [from, to] = [earlier.own, later.own];
+  const steps = [LETTERS, NUMERALS].map((all) => (all.includes(from) ? all.indexOf(to) - all.indexOf(from) : 0));
+  return [Number(to) - Number(from), ...steps].some((step) => step === 1 || step === 2);
+}
+
+/**
+ * Numbers the items of one list. Producers often type the print's own labels into a numbered list, and then those are
+ * the real ones. An item that only starts with "(a)" or "p. 45" keeps its number, so the whole list has to decide.
+ */
 export class ListCounter {
   private next: number | null;
   private count = 0;
-  /** A list that counts down to 1 does not know its numbers until it ends. */
-  private readonly waiting: [mark: { label: string }, index: number][] = [];
+  private readonly items: Item[] = [];
 
   constructor(
     private readonly out: TextCollector,
@@ -75,14 +100,26 @@ export class ListCounter {
 
   /** The item has been added from `start` on. `value` is the number that it asks for. */
   endItem(start: number, value: number | null): void {
-    const number = value ?? this.next;
-    const mark = labelItem(this.out, start, number === null ? '' : itemLabel(number, this.numbering));
+    const [number, index] = [value ?? this.next, this.count++];
     if (number !== null) this.next = number + (this.reversed ? -1 : 1);
-    else if (mark) this.waiting.push([mark, this.count]);
-    this.count++;
+    const at = this.out.firstWord(start);
+    if (at === null) return;
+    const words = this.out.slice(at, at + OPENING);
+    const mark = { at, kind: 'item' as const, label: '' };
+    this.out.mark(mark, 'first');
+    this.items.push({ mark, index, number, words, own: LIKE_A_LABEL.exec(words)?.[1]?.toLowerCase() });
   }
 
   end(): void {
-    for (const [mark, index] of this.waiting) mark.label = itemLabel(this.count - index, this.numbering);
+    const { items } = this;
+    const labelOf = ({ number, index }: Item) => itemLabel(number ?? this.count - index, this.numbering);
+    const isSure = items.map(
+      (item, at) => repeats(item.words, labelOf(item)) || countOn(items[at - 1], item) || countOn(item, items[at + 1]),
+    );
+    const numbersItself = items.length === 1 || isSure.includes(true);
+    for (const [at, item] of items.entries()) {
+      const isLikely = numbersItself && item.own !== undefined && !LIKE_AN_INITIAL.test(item.words);
+      if (!isSure[at] && !isLikely) item.mark.label = labelOf(item);
+    }
   }
 }

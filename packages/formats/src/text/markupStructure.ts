@@ -32,7 +32,9 @@ export class MarkupStructure {
   /** The innermost table, unless it only lays a page out, and the innermost list, if it is numbered. */
   private table: TableWriter | null = null;
   private list: ListCounter | null = null;
-  private readonly inside = { thead: 0, nav: 0, imggroup: 0 };
+  private readonly inside = { nav: 0, imggroup: 0 };
+  /** The name of the innermost table's open group of rows. */
+  private rowGroup: string | null = null;
   /** The names of the notes that have been cited so far. */
   private readonly cited = new Set<string>();
   private lastNumberEnd = 0;
@@ -105,16 +107,18 @@ export class MarkupStructure {
       case 'td':
       case 'th':
         return table && this.openCell(table, name, attributes);
-      case 'tbody':
-        return table && (() => table.endRowGroup());
       case 'thead':
+      case 'tbody':
+      case 'tfoot':
+        this.rowGroup = name;
+        return () => {
+          table?.endRowGroup();
+          this.rowGroup = null;
+        };
       case 'nav':
       case 'imggroup':
         this.inside[name]++;
-        return () => {
-          this.inside[name]--;
-          if (name === 'thead') table?.endRowGroup();
-        };
+        return () => this.inside[name]--;
       default:
         if (!/^h[1-6]$/.test(name)) return null;
         return () => out.headings.push({ label: out.labelSince(start), offset: start, level: Number(name[1]) });
@@ -210,21 +214,22 @@ export class MarkupStructure {
   }
 
   private openTable({ role = '' }: Attributes): Ending {
-    const [outer, { thead }] = [this.table, this.inside];
+    const { table: outer, rowGroup } = this;
     const table = /^(presentation|none)$/.test(role) ? null : new TableWriter(this.out);
     this.table = table;
-    this.inside.thead = 0;
+    this.rowGroup = null;
     return () => {
       table?.end();
       this.table = outer;
-      this.inside.thead = thead;
+      this.rowGroup = rowGroup;
     };
   }
 
   private openCell(table: TableWriter, name: string, { scope = '', colspan, rowspan }: Attributes): Ending {
     const rows = wholeNumber(rowspan) ?? 1;
+    const isColumnHeader = name === 'th' && !/^row/i.test(scope) && this.rowGroup !== 'tfoot';
     table.startCell({
-      isHeader: this.inside.thead > 0 || scope.startsWith('col') || (name === 'th' && !scope.startsWith('row')),
+      isHeader: this.rowGroup === 'thead' || /^col/i.test(scope) || isColumnHeader,
       columns: Math.max(1, wholeNumber(colspan) ?? 1),
       // 0 means to the end of the group of rows.
       rows: rows === 0 ? Infinity : Math.max(1, rows),

@@ -15,23 +15,29 @@ const TOKENS = new Set(['mi', 'mn', 'mo', 'mtext', 'ms']);
 /** Function application, and invisible times, comma and plus. */
 const INVISIBLE = /[\u2061-\u2064]/g;
 
+/**
+ * The last two characters, a space and the next token, where that space is to be left out. Converters make a decimal
+ * point a token of its own, and a space after a factorial would end the sentence.
+ */
+const CLOSE_SEAM = /^(.?\d \.$|\d\. \d|.?! |.* !$)/;
+
 /** Scripts that are read as they stand: primes, degrees, and accents. */
 const ORNAMENT = /^[′″‴'°*†¯‾_^ˆ~˜˙→\u0300-\u036f\u20d7]+$/;
 
-/** For each element with scripts, the cue and the sign of those that follow its base. */
-const SCRIPTS: Record<string, [Cue, string][]> = {
-  msup: [['power', '^']],
-  msub: [['sub', '_']],
-  msubsup: [
-    ['sub', '_'],
-    ['power', '^'],
-  ],
-  mover: [['superscript', '^']],
-  munder: [['sub', '_']],
-  munderover: [
-    ['sub', '_'],
-    ['superscript', '^'],
-  ],
+type ScriptKind = [cue: Cue, sign: string];
+
+const POWER: ScriptKind = ['power', '^'];
+const RAISED: ScriptKind = ['superscript', '^'];
+const LOWERED: ScriptKind = ['sub', '_'];
+
+/** For each element with scripts, those that follow its base. */
+const SCRIPTS: Record<string, ScriptKind[]> = {
+  msup: [POWER],
+  msub: [LOWERED],
+  msubsup: [LOWERED, POWER],
+  mover: [RAISED],
+  munder: [LOWERED],
+  munderover: [LOWERED, RAISED],
 };
 
 const partsOf = ({ children }: Formula) => children.filter((child) => typeof child !== 'string');
@@ -60,6 +66,7 @@ export function prefersAlternative(alternative: string, formula: Formula): boole
 
 /** Adds a formula's symbols as words, and its layout as marks. Of an element that it does not know, it reads the content. */
 export function addFormula(out: TextCollector, formula: Formula): void {
+  const formulaStart = out.length;
   const start = (cue: Cue | null, shown: string) => {
     out.add(' ');
     out.mark({ at: out.length, kind: 'part', cue, shown });
@@ -70,7 +77,8 @@ export function addFormula(out: TextCollector, formula: Formula): void {
   function addToken(text: string, isSign: boolean): void {
     const token = text.replace(INVISIBLE, '').trim();
     if (token === '') return;
-    out.add(' ');
+    const seam = `${out.slice(Math.max(formulaStart, out.length - 2), out.length)} ${token}`;
+    if (!CLOSE_SEAM.test(seam)) out.add(' ');
     if (isSign && (token.length === 1 || /^[-−]\d/.test(token))) out.mark({ at: out.length, kind: 'sign' });
     out.add(token);
   }
@@ -99,12 +107,22 @@ export function addFormula(out: TextCollector, formula: Formula): void {
     end(long ? 'root' : null, long ? ')' : '');
   }
 
-  function addScript(script: Formula, [cue, sign]: [Cue, string]): void {
+  function addScript(script: Formula, [cue, sign]: ScriptKind): void {
     if (!hasWords(script) || ORNAMENT.test(tokensOf(script).join(''))) return add(script);
     const long = isLong(script);
     start(cue, long ? `${sign}(` : sign);
     add(script);
     end(long ? (cue === 'power' ? 'superscript' : cue) : null, long ? ')' : '');
+  }
+
+  /** After the base come pairs of a lowered and a raised script: its own, then those that stand before it. */
+  function addMultiscripts(base: Formula, scripts: Formula[]): void {
+    const divider = scripts.findIndex(({ name }) => name === 'mprescripts');
+    const addPairs = (pairs: Formula[]) =>
+      pairs.forEach((script, index) => addScript(script, index % 2 === 0 ? LOWERED : RAISED));
+    if (divider >= 0) addPairs(scripts.slice(divider + 1));
+    add(base, true);
+    addPairs(divider < 0 ? scripts : scripts.slice(0, divider));
   }
 
   function addRow(parts: Formula[], separator: string): void {
@@ -135,10 +153,12 @@ export function addFormula(out: TextCollector, formula: Formula): void {
     const isRegular = children.every((child) => typeof child !== 'string' || child.trim() === '');
 
     if (TOKENS.has(name)) addToken(tokensOf(node).join(' '), name !== 'mtext' && name !== 'ms');
-    else if (name === 'msqrt' && hasWords(node)) addRoot({ ...node, name: 'mrow' });
+    else if ((name === 'msqrt' || attributes.notation === 'radical') && hasWords(node))
+      addRoot({ name: 'mrow', attributes: {}, children });
     else if (!isRegular) children.forEach((child) => (typeof child === 'string' ? addToken(child, false) : add(child)));
     else if (name === 'mfrac' && isPair) addFraction(first, second, node, isBase);
     else if (name === 'mroot' && isPair) addRoot(first, second);
+    else if (name === 'mmultiscripts' && first) addMultiscripts(first, parts.slice(1));
     else if (name === 'mfenced') addFenced(parts, attributes);
     else if (name === 'mtable' || name === 'mtr') addRow(parts, name === 'mtr' ? ',' : ';');
     else if (scripts && first && parts.length === scripts.length + 1) {

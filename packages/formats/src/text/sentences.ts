@@ -52,7 +52,7 @@ export function createSplitter(language: string | null): Splitter {
     if (isLowerCase(next) || '.,;:'.includes(next)) return false;
     if (marks !== '.' || closing) return true;
     const word = wordBefore(text, match.index, start);
-    const numbersAList = match.index - start === word.length && /^[\d.]+$/.test(word);
+    const numbersAList = match.index - start === word.length && /^([\d.]+|[a-z]|[ivx]+|[IVX]{2,})$/.test(word);
     return !numbersAList && !rules.keepsStop(word, next);
   }
 

@@ -24,6 +24,8 @@ interface Cell extends CellShape {
   words: string;
 }
 
+const isNumber = (words: string) => /\d/.test(words) && !/\p{L}/u.test(words);
+
 /** Writes one table a row to a line, and marks each cell with its column's header. Rows may be ragged. */
 export class TableWriter {
   private readonly structure: TextStructure;
@@ -77,18 +79,14 @@ export class TableWriter {
     this.endCell();
     const { row } = this;
     if (row.length === 0) return;
-    // The corner of a table with two sets of headers is often a plain, empty cell.
-    const allHeaders = row.every((cell, index) => cell.isHeader || (index === 0 && cell.at === null));
-    const headsColumns = allHeaders && row.some(({ words }) => words);
-    // One cell across the table is a title, and heads no column.
-    const isTitle = row.length === 1 && row[0]?.column === 0 && this.freeFrom.length > 1;
-
+    const role = this.roleOfRow();
+    if (role === 'unclear' || (role === 'headers' && !this.afterHeaderRow)) this.headers = [];
     for (const cell of row) {
-      const label = headsColumns || (isTitle && cell.columns > 1) ? '' : this.headerOf(cell);
+      const label = role === 'data' ? this.headerOf(cell) : '';
       if (cell.at !== null) this.out.mark({ at: cell.at, kind: 'cell', label }, 'first');
     }
-    if (headsColumns && !isTitle) this.takeHeaders();
-    this.afterHeaderRow = headsColumns && (this.afterHeaderRow || !isTitle);
+    if (role === 'headers') this.takeHeaders();
+    if (role !== 'title') this.afterHeaderRow = role === 'headers';
     this.out.endLine();
     this.rowIndex++;
     this.row = [];
@@ -99,6 +97,7 @@ export class TableWriter {
   endRowGroup(): void {
     this.endRow();
     this.freeFrom.fill(0);
+    this.afterHeaderRow = false;
   }
 
   /** A table of one cell is only a frame. */
@@ -108,8 +107,27 @@ export class TableWriter {
     this.out.endLine();
   }
 
+  /** A title heads the rows below it, and no column. After an unclear row no header is safer than a wrong one. */
+  private roleOfRow(): 'data' | 'headers' | 'title' | 'unclear' {
+    const { row, headers } = this;
+    const [first, second] = row.filter(({ at }) => at !== null);
+    // The corner of a table with two sets of headers is often a plain, empty cell.
+    const allHeaders = row.every((cell, index) => cell.isHeader || (index === 0 && cell.at === null));
+    const isAlone = first?.column === 0 && !second && this.freeFrom.length > 1;
+    if (isAlone && (row.length === 1 ? allHeaders || first.columns > 1 : allHeaders && headers.length > 0))
+      return 'title';
+    if (!first || !allHeaders) return 'data';
+    if (this.afterHeaderRow) return 'headers';
+
+    // Totals are often marked as headers, to print them bold. Below headers that are years, they may be more years.
+    const aboveNewNumbers = row.flatMap(({ words, column }) =>
+      isNumber(words) && !headers[column]?.includes(words) ? (headers[column] ?? []) : [],
+    );
+    if (aboveNewNumbers.length === 0) return 'headers';
+    return aboveNewNumbers.some(isNumber) ? 'unclear' : 'data';
+  }
+
   private takeHeaders(): void {
-    if (!this.afterHeaderRow) this.headers = [];
     for (const { column, columns, words } of this.row) {
       for (let each = column; words && each < column + columns; each++) (this.headers[each] ??= []).push(words);
     }
