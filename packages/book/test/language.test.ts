@@ -18,6 +18,7 @@ test.each([
 });
 
 test('each language has every cue, and any other gets the English one', () => {
-  expect(inEveryLanguage('close')).not.toContain('close');
+  // A language that lacked a word would fall back on the name of the last cue, which only English has as its word.
+  expect(inEveryLanguage('bar').filter((word) => word === 'bar')).toHaveLength(1);
   expect([cueWord('page', 'nb-NO'), cueWord('page', 'cy'), cueWord('page', null)]).toEqual(['side', 'page', 'page']);
 });

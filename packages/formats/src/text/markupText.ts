@@ -14,11 +14,11 @@ import { sheetsIn, Styles } from './styles';
 
 const UNSPOKEN = names('head script style rt rp template annotation-xml');
 const INLINE = names(
-  'a abbr acronym b bdi bdo big cite code del dfn em font i ins kbd mark q rb ruby s samp small span strike ' +
+  'a abbr acronym b bdi bdo big cite code del dfn em font i ins kbd mark q rb ruby s samp sent small span strike ' +
     'strong sub sup time tt u var w wbr data label nobr',
 );
 /** Inside a sentence, but a word of their own. */
-const SET_APART = names('br img image math noteref annoref linenum lic pagenum sent');
+const SET_APART = names('br img image math noteref annoref linenum lic pagenum');
 /** They hold nearly all of a book's words, and their names mean nothing more. */
 const PLAIN = names('p span sent w a');
 
