@@ -21,6 +21,8 @@ export const LIMITS = {
   archiveEntries: 100_000,
   markupBytes: 100 * 2 ** 20,
   markupDepth: 500,
+  /** Headings, pages, notes, cells and other elements that a reader has to hold at once. */
+  bookParts: 300_000,
   pdfBytes: 200 * 2 ** 20,
 } as const;
 

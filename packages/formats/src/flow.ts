@@ -1,52 +1,82 @@
-import type { BookContents, BookMetadata } from '@daisy-player/book';
 import { BookBuilder } from './build/builder';
 import type { Target } from './build/landmarks';
-import type { Pace } from './source';
+import type { WriteRows } from './source';
+import type { TextCollector } from './text/collector';
 import type { Landmark, TextDocument } from './text/document';
 
-export interface FlowSection {
-  source: string;
-  document: TextDocument;
-}
-
-export interface FlowLandmark extends Landmark {
-  section: FlowSection;
-}
+/** `drain` takes text in steps of this many characters, and leaves at least as many for marks that are yet to come. */
+const STEP = 32_768;
 
 interface Navigation {
-  headings?: FlowLandmark[];
-  pages?: FlowLandmark[];
+  headings: Landmark[];
+  pages: Landmark[];
 }
 
-/** Builds a book with no audio. Where `navigation` lists no headings or no pages, the documents' own are used. */
-export async function buildFlow(
-  metadata: BookMetadata,
-  sections: FlowSection[],
-  navigation: Navigation,
-  pace: Pace,
-): Promise<BookContents> {
-  const landmarksOf = (kind: keyof Navigation) =>
-    navigation[kind]?.length
-      ? navigation[kind]
-      : sections.flatMap((section) => section.document[kind].map((landmark) => ({ ...landmark, section })));
-  const [headings, pages] = [landmarksOf('headings'), landmarksOf('pages')];
-  const bySection = new Map(sections.map((section) => [section, [] as FlowLandmark[]]));
-  for (const landmark of [...headings, ...pages]) bySection.get(landmark.section)?.push(landmark);
+/** Builds a book with no audio, and writes its rows as its text comes. */
+export class TextFlow {
+  private readonly builder: BookBuilder;
+  private readonly counts = { headings: 0, pages: 0 };
+  /** How much of the open section's text has been laid out. */
+  private done = 0;
+  /** Its headings and pages that lie further on, last first. */
+  private ahead: (Target & { offset: number })[] = [];
 
-  const builder = new BookBuilder(metadata);
-  const targets = new Map<FlowLandmark, Target>();
-  let done = 0;
-  for (const [{ source, document }, landmarks] of bySection) {
-    let offset = 0;
-    for (const landmark of landmarks.sort((a, b) => a.offset - b.offset)) {
-      builder.addText(document, offset, landmark.offset);
-      offset = landmark.offset;
-      targets.set(landmark, { label: landmark.label, level: landmark.level, at: builder.point({ target: true }) });
-    }
-    builder.addText(document, offset, document.text.length);
-    const fraction = done++ / sections.length;
-    await builder.endSection(source, () => pace(fraction));
+  /** `language` is the book's, as a tag. It decides where sentences end. */
+  constructor(language: string | null, write: WriteRows) {
+    this.builder = new BookBuilder({ hasAudio: false, hasText: true, language }, write);
   }
-  const targetsOf = (landmarks: FlowLandmark[]) => landmarks.flatMap((landmark) => targets.get(landmark) ?? []);
-  return builder.finish(targetsOf(headings), targetsOf(pages));
+
+  /**
+   * Lays out all but the latest text of the open section's collector, which then forgets it. It is cheap, may be called
+   * at any moment, also inside a table or a paragraph, and never changes the result.
+   */
+  async drain(out: TextCollector): Promise<void> {
+    if (out.length < this.done + 2 * STEP) return;
+    const document = out.finish();
+    this.expect(document);
+    while (out.length >= this.done + 2 * STEP) await this.layOut(document, this.done + STEP);
+    out.forget(this.done);
+  }
+
+  /** Lays out the document, or what `drain` has left of it. `navigation` stands in for its own headings and pages. */
+  async endSection(source: string, document: TextDocument, navigation: Navigation = document): Promise<void> {
+    this.expect(navigation);
+    while (this.done + STEP < document.text.length) await this.layOut(document, this.done + STEP);
+    await this.layOut(document, Infinity);
+    await this.builder.endSection(source);
+    this.done = 0;
+  }
+
+  /** After the last section. Rejects a book with no words as `no-text`. */
+  finish(): Promise<void> {
+    return this.builder.finish();
+  }
+
+  private expect(navigation: Navigation): void {
+    const targets = this.ahead.reverse();
+    for (const kind of ['headings', 'pages'] as const) {
+      for (const { label, offset, level = 1, order } of navigation[kind]) {
+        if (!label) continue;
+        targets.push({ label, offset, level: kind === 'pages' ? null : level, order: order ?? this.counts[kind]++ });
+      }
+    }
+    this.ahead = targets.sort((a, b) => a.offset - b.offset).reverse();
+  }
+
+  private async layOut(document: TextDocument, end: number): Promise<void> {
+    const { builder, ahead } = this;
+    builder.startPhrase([]);
+    for (let target = ahead.at(-1); target && target.offset < end; target = ahead.at(-1)) {
+      await this.addUpTo(document, target.offset);
+      builder.addPoint(ahead.splice(-1));
+    }
+    await this.addUpTo(document, end);
+  }
+
+  private addUpTo(document: TextDocument, end: number): Promise<void> {
+    const start = this.done;
+    this.done = Math.max(start, Math.min(end, document.text.length));
+    this.builder.addText(document, start, this.done);
+    return this.builder.flush();
+  }
 }

@@ -1,12 +1,12 @@
-import { BookError, type BookContents } from '@daisy-player/book';
+import { BookError, type BookMetadata } from '@daisy-player/book';
 import { readDaisy } from './daisy/readDaisy';
 import { CONTAINER, RELATIONSHIPS } from './detect';
 import type { FileEntry, ReadOptions, SourceFiles } from './source';
 
 /** Raise it whenever a reader's result changes. Stored books are then indexed again as they are opened. */
-export const READER_VERSION = 4;
+export const READER_VERSION = 5;
 
-type Reader = (files: SourceFiles, entry: FileEntry, options: ReadOptions) => Promise<BookContents>;
+type Reader = (files: SourceFiles, entry: FileEntry, options: ReadOptions) => Promise<BookMetadata>;
 
 /** The other readers and their libraries load only when they are needed. */
 async function readerFor(path: string): Promise<Reader> {
@@ -18,8 +18,11 @@ async function readerFor(path: string): Promise<Reader> {
   return readDaisy;
 }
 
-/** `entryPath` comes from `findBooks`, or is a lone file named by `detectFile`. It rejects only with a `BookError`. */
-export async function readBook(files: SourceFiles, entryPath: string, options: ReadOptions): Promise<BookContents> {
+/**
+ * Gives the book's rows to `options.write` as they are finished. `entryPath` comes from `findBooks`, or is a lone file
+ * named by `detectFile`. It rejects only with a `BookError`, and may have written rows by then.
+ */
+export async function readBook(files: SourceFiles, entryPath: string, options: ReadOptions): Promise<BookMetadata> {
   const entry = files.entries.find(({ path }) => path === entryPath);
   if (!entry) throw new BookError('files-gone');
   try {

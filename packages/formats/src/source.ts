@@ -1,3 +1,5 @@
+import type { BookContents } from '@daisy-player/book';
+
 export interface FileEntry {
   /** Relative, with forward slashes, spelled as on disk. */
   path: string;
@@ -14,9 +16,20 @@ export interface SourceFiles {
   entries: readonly FileEntry[];
   /** A range that runs past the end gives fewer bytes. */
   read(path: string, range?: ByteRange): Promise<Uint8Array>;
+  /** How much of a markup file is parsed between two pauses, in place of the usual amount. It never changes a result. */
+  chunkBytes?: number;
 }
 
+export type BookRows = Omit<BookContents, 'metadata'>;
+
+/**
+ * Takes the rows that a reader has finished. Sections, clips and segments come in order. Like a `Pace` it lets the
+ * interface run, and readers let its rejection through.
+ */
+export type WriteRows = (rows: Partial<BookRows>) => Promise<void>;
+
 export interface ReadOptions {
+  write: WriteRows;
   /** The name of the imported file, for a book that has no title. */
   fileName: string;
   /**

@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { createContext, runInContext } from 'node:vm';
 import { build } from 'esbuild';
 import { readBook } from '../src';
+import { contentsOf } from './support';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -57,7 +58,7 @@ export async function hermesComparer() {
     const characterMap = async (name) => new Bytes(readFileSync(resolve(`pdfjs-dist/cmaps/${name}`)));
     return JSON.parse(
       JSON.stringify(
-        await read(files, entryPath, { fileName: 'name', pace: async () => {}, characterMap }).catch(
+        await contentsOf(read, files, entryPath, { fileName: 'name', pace: async () => {}, characterMap }).catch(
           ({ code }) => code,
         ),
       ),

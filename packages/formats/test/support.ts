@@ -45,8 +45,20 @@ function expectSound({ metadata, sections, clips, segments, headings, pages, spa
   expect(faults).toEqual([]);
 }
 
+/** All that a reader writes and gives, as one book. */
+export async function contentsOf(reader, source, entryPath, options) {
+  const rows = { sections: [], clips: [], segments: [], headings: [], pages: [], spans: [] };
+  const write = async (more) => {
+    // A row is copied as it is written, so that a later change to it is lost here as it is in the library.
+    for (const table in more) for (const row of more[table]) rows[table].push({ ...row });
+  };
+  const metadata = await reader(source, entryPath, { ...options, write });
+  for (const table of ['headings', 'pages', 'spans']) rows[table].sort((a, b) => a.order - b.order);
+  return { metadata, ...rows };
+}
+
 async function readEntry(source, entryPath, fileName) {
-  const contents = await readBook(source, entryPath, {
+  const contents = await contentsOf(readBook, source, entryPath, {
     fileName,
     pace: async () => {},
     characterMap: () => Promise.reject(new Error('none')),

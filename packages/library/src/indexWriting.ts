@@ -1,5 +1,5 @@
-import { pageKey, type BookContents } from '@daisy-player/book';
-import type { Pace } from '@daisy-player/formats';
+import { pageKey, type Page } from '@daisy-player/book';
+import type { BookRows } from '@daisy-player/formats';
 import { COLUMNS, columnsOf, KEYS, type Table } from './indexTables';
 import type { Store } from './store';
 
@@ -12,20 +12,37 @@ export async function createIndex(store: Store): Promise<number> {
   return row.id;
 }
 
-/** Each batch crosses to SQLite as one JSON string, which costs far less than binding every value. */
-export async function fillIndex(store: Store, indexId: number, contents: BookContents, pace: Pace): Promise<void> {
-  const rows = { ...contents, pages: contents.pages.map((page) => ({ ...page, key: pageKey(page.label) })) };
-  const total = TABLES.reduce((sum, table) => sum + rows[table].length, 0);
-  let done = 0;
-  for (const table of TABLES) {
+/** Gathers a book's rows as they come, and writes them a batch at a time. */
+export class IndexWriter {
+  private readonly waiting = new Map<Table, object[]>();
+
+  constructor(
+    private readonly store: Store,
+    private readonly indexId: number,
+  ) {}
+
+  async add(rows: Partial<BookRows>): Promise<void> {
+    for (const table of TABLES) {
+      const added = rows[table];
+      if (!added?.length) continue;
+      const all = (this.waiting.get(table) ?? []).concat(added);
+      let done = 0;
+      while (done + BATCH_ROWS <= all.length) await this.insert(table, all.slice(done, (done += BATCH_ROWS)));
+      this.waiting.set(table, all.slice(done));
+    }
+  }
+
+  async finish(): Promise<void> {
+    for (const [table, rows] of this.waiting) if (rows.length > 0) await this.insert(table, rows);
+  }
+
+  /** A batch crosses to SQLite as one JSON string, which costs far less than binding every value. */
+  private async insert(table: Table, batch: object[]): Promise<void> {
+    const rows = table === 'pages' ? (batch as Page[]).map((page) => ({ ...page, key: pageKey(page.label) })) : batch;
     const values = COLUMNS[table].map((_, column) => `value ->> ${column}`);
     const sql = `INSERT INTO ${table} (indexId, ${columnsOf(table)}) SELECT ?, ${values.join()} FROM jsonb_each(?)`;
     const valuesOf = (row: object) => COLUMNS[table].map((name) => (row as Record<string, unknown>)[name]);
-    for (let start = 0; start < rows[table].length; start += BATCH_ROWS) {
-      const batch = rows[table].slice(start, start + BATCH_ROWS);
-      await store.write(sql, indexId, JSON.stringify(batch.map(valuesOf)));
-      await pace((done += batch.length) / total);
-    }
+    await this.store.write(sql, this.indexId, JSON.stringify(rows.map(valuesOf)));
   }
 }
 

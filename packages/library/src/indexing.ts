@@ -1,20 +1,23 @@
-import type { BookContents } from '@daisy-player/book';
-import { stage, type FileEntry, type Pace } from '@daisy-player/formats';
+import type { BookRows, FileEntry, Pace } from '@daisy-player/formats';
 import type { IndexedFields, StoredBook } from './bookRows';
 import type { Context } from './context';
-import { createIndex, fillIndex } from './indexWriting';
+import { createIndex, IndexWriter } from './indexWriting';
 
-function fieldsOf({ metadata, sections, headings, pages }: BookContents) {
-  const { title: ownTitle, ...described } = metadata;
-  const last = sections.at(-1);
-  return {
-    ...described,
-    ownTitle,
-    durationSec: metadata.hasAudio && last ? (last.bookMs + last.durationMs) / 1000 : null,
-    charLength: last ? last.bookChar + last.charLength : 0,
-    headingLevels: [...new Set(headings.map(({ level }) => level))].sort(),
-    pageCount: pages.length,
-  };
+/** What a book's row says of its index. */
+class Totals {
+  lengthMs = 0;
+  charLength = 0;
+  pageCount = 0;
+  readonly levels = new Set<number>();
+
+  add({ sections = [], headings = [], pages = [] }: Partial<BookRows>): void {
+    for (const { durationMs, charLength } of sections) {
+      this.lengthMs += durationMs;
+      this.charLength += charLength;
+    }
+    for (const { level } of headings) this.levels.add(level);
+    this.pageCount += pages.length;
+  }
 }
 
 /** Reads a book into a new index, which no book names yet. A failure leaves no rows. */
@@ -25,17 +28,37 @@ export async function indexBook(
   pace: Pace,
 ): Promise<IndexedFields> {
   const { store, reader, ports } = context;
-  const contents = await reader.readBook(
-    { entries, read: (path, range) => ports.files.read(`${book.folderPath}/${path}`, range) },
-    book.entryPath,
-    { fileName: book.fileName, characterMap: ports.characterMap, pace: stage(pace, 0, 0.8) },
-  );
   const indexId = await createIndex(store);
+  const [writer, totals] = [new IndexWriter(store, indexId), new Totals()];
+  let done = 0;
   try {
-    await fillIndex(store, indexId, contents, stage(pace, 0.8, 1));
+    const { title: ownTitle, ...described } = await reader.readBook(
+      { entries, read: (path, range) => ports.files.read(`${book.folderPath}/${path}`, range) },
+      book.entryPath,
+      {
+        fileName: book.fileName,
+        characterMap: ports.characterMap,
+        pace: (fraction) => pace((done = Math.max(done, fraction))),
+        async write(rows) {
+          totals.add(rows);
+          await writer.add(rows);
+          await pace(done);
+        },
+      },
+    );
+    await writer.finish();
+    return {
+      ...described,
+      ownTitle,
+      durationSec: described.hasAudio ? totals.lengthMs / 1000 : null,
+      charLength: totals.charLength,
+      headingLevels: [...totals.levels].sort(),
+      pageCount: totals.pageCount,
+      indexId,
+      readerVersion: reader.version,
+    };
   } catch (error) {
     await context.tidy({ indexIds: [indexId] });
     throw error;
   }
-  return { ...fieldsOf(contents), indexId, readerVersion: reader.version };
 }

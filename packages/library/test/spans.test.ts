@@ -5,7 +5,7 @@ import { nodeDatabase } from '../../../tools/node/ports';
 import { testLibrary } from '../../../tools/testing/library';
 import { dtbookOf } from '../../../tools/testing/markup';
 import { readIndex } from '../src/indexReading';
-import { fillIndex } from '../src/indexWriting';
+import { IndexWriter } from '../src/indexWriting';
 import { spans as toSpans } from '../src/migrations/spans';
 import { migrate, MIGRATIONS } from '../src/schema';
 import { Store } from '../src/store';
@@ -22,8 +22,9 @@ test('the spans over any stretch are found, whatever their sizes', async () => {
       ...{ order, kind: 'list', required: order % 2 === 0, noteName: null },
       ...{ startMs: start, endMs: start + each, startChar: 2 * start, endChar: 2 * start + each },
     }));
-    const contents = { sections: [], clips: [], segments: [], headings: [], pages: [], spans };
-    await fillIndex(store, ++indexId, contents, async () => {});
+    const writer = new IndexWriter(store, ++indexId);
+    await writer.add({ spans });
+    await writer.finish();
     for (const axis of ['bookMs', 'bookChar']) {
       const expected = spansOver(spans, axis, from, from + length + 1).sort(
         (a, b) => a.startMs - b.startMs || b.endMs - a.endMs,

@@ -1,171 +1,126 @@
-import {
-  BookError,
-  type BookContents,
-  type BookMetadata,
-  type Clip,
-  type Position,
-  type Section,
-  type TextSegment,
-} from '@daisy-player/book';
+import { BookError, type BookMetadata } from '@daisy-player/book';
+import type { WriteRows } from '../source';
 import { structuresIn, type Structure, type TextDocument } from '../text/document';
 import { createSplitter, type Splitter } from '../text/sentences';
-import { placeLandmarks, type Target } from './landmarks';
+import { Landmarks, type Target } from './landmarks';
+import { SectionRows, type Modes } from './sectionRows';
 import { SectionText } from './sectionText';
-import { SentenceCutter, type AddSentence } from './sentenceCutter';
+import { SentenceCutter } from './sentenceCutter';
 import { SpanRecorder } from './spanRecorder';
 
-const SEGMENTS_PER_BREATH = 200;
+/** Rows are made whenever this many characters, or this many points and clips, have been added. */
+const BATCH_CHARACTERS = 16_384;
+const BATCH_ITEMS = 1000;
 
 /**
- * Lays a book out in reading order, for every format. A reader opens a section, adds its points, clips and text as they
- * come, and ends it. The character offsets of points and clips are final once their section has ended.
+ * Lays a book out in reading order, for every format, and writes its rows as they are finished. A reader adds points,
+ * clips and text as they come. Whenever the builder `isFull` after a text, the reader awaits `flush` before it adds more.
  */
 export class BookBuilder {
-  private readonly sections: Section[] = [];
-  private readonly clips: Clip[] = [];
-  private readonly segments: TextSegment[] = [];
+  isFull = false;
   private readonly spans = new SpanRecorder();
+  private readonly landmarks = new Landmarks();
   private readonly split: Splitter;
-  private bookMs = 0;
-  private bookChar = 0;
+  /** Since the last rows were made. */
+  private added = { characters: 0, items: 0 };
+  /** What is left of a text that was too long for one batch. */
+  private rest: Parameters<BookBuilder['addText']> | null = null;
 
-  // Of the open section. Until it ends, a point's `bookChar` is an offset that `text` has yet to settle.
-  private text = new SectionText();
-  private sectionMs = 0;
-  private points: { at: Position; firstClip: number }[] = [];
-  private targets: Position[] = [];
+  // Of the open section.
+  private text = new SectionText(0);
+  private cutter: SentenceCutter;
+  private rows: SectionRows;
+  private cuts: number[] = [];
 
-  constructor(private readonly metadata: BookMetadata) {
-    this.split = createSplitter(metadata.language);
+  constructor(
+    private readonly book: Modes & Pick<BookMetadata, 'language'>,
+    private readonly write: WriteRows,
+  ) {
+    this.split = createSplitter(book.language);
+    this.cutter = new SentenceCutter(this.text, this.split);
+    this.rows = new SectionRows(book, this.text, this.landmarks);
   }
 
   /**
-   * The point at which the clips and text added next begin. One that `continues` narrates more of the last point's text.
-   * A sentence starts at a `target`.
+   * The point at which the clips and text added next begin, with its headings and pages, which start a sentence.
+   * One that `continues` narrates more of the last point's text.
    */
-  point({ target = false, continues = false } = {}): Position {
-    const at = {
-      sectionIndex: this.sections.length,
-      offsetMs: this.metadata.hasAudio ? this.sectionMs : null,
-      charOffset: null,
-      bookMs: this.bookMs + this.sectionMs,
-      bookChar: continues ? (this.points.at(-1)?.at.bookChar ?? this.text.length) : this.text.length,
-    };
-    this.points.push({ at, firstClip: this.clips.length });
-    if (target && !continues) this.targets.push(at);
-    return at;
+  addPoint(targets?: Target[], continues = false): void {
+    this.rows.addPoint(targets, continues);
+    if (targets && !continues && this.cuts.at(-1) !== this.text.end) this.cuts.push(this.text.end);
+    if (++this.added.items >= BATCH_ITEMS) this.isFull = true;
   }
 
-  /** For a book whose reading order may leave a structure and come back. `holders` are those that the phrase lies in. */
+  /** A structure that a whole phrase has lain outside has ended. `holders` are those that the phrase lies in. */
   startPhrase(holders: Structure[]): void {
     this.spans.startPhrase(holders);
   }
 
   addClip(file: string | null, beginMs: number, durationMs: number, holders: Structure[] = []): void {
-    if (!this.metadata.hasAudio || durationMs <= 0) return;
-    const bookMs = this.bookMs + this.sectionMs;
-    this.clips.push({
-      order: this.clips.length,
-      sectionIndex: this.sections.length,
-      offsetMs: this.sectionMs,
-      charOffset: null,
-      bookMs,
-      bookChar: 0,
-      file,
-      beginMs,
-      durationMs,
-    });
-    this.sectionMs += durationMs;
+    if (!this.book.hasAudio || durationMs <= 0) return;
+    const bookMs = this.rows.addClip(file, beginMs, durationMs);
     if (holders.length > 0) for (const holder of holders) this.spans.coverAudio(holder, bookMs, bookMs + durationMs);
+    if (++this.added.items >= BATCH_ITEMS) this.isFull = true;
   }
 
   /** Adds a stretch of a document, with the structure that the document gives it. `holders` hold all of it besides. */
-  addText(document: TextDocument, start: number, end: number, holders?: Structure[]): void {
-    if (!this.metadata.hasText || start >= end) return;
-    const shift = this.text.length - start;
-    holders?.forEach((holder) => this.spans.coverText(holder, start + shift, end + shift));
+  addText(document: TextDocument, start: number, wholeEnd: number, holders?: Structure[]): void {
+    if (!this.book.hasText || start >= wholeEnd) return;
+    if (this.rest) throw new Error('Text was added to a builder that was full');
+    const end = Math.min(wholeEnd, start + BATCH_CHARACTERS);
+    if (end < wholeEnd) this.rest = [document, end, wholeEnd, holders];
+    const shift = this.text.add(document, start, end);
+    if (holders) for (const holder of holders) this.spans.coverText(holder, start + shift, end + shift);
     const structures = structuresIn(document, start, end);
     for (let index = 0, each; (each = structures[index]); index++) {
       this.spans.coverText(each, Math.max(start, each.start) + shift, Math.min(end, each.end) + shift);
     }
-    this.text.add(document, start, end);
+    if ((this.added.characters += end - start) >= BATCH_CHARACTERS) this.isFull = true;
   }
 
   /** Keeps what comes next out of the sentence before it. If it `resumes`, it goes on with a block that was interrupted. */
   endBlock({ resumes = false } = {}): void {
-    if (this.metadata.hasText) this.text.endBlock(resumes);
+    if (this.book.hasText) this.text.endBlock(resumes);
   }
 
-  async endSection(source: string, breathe: () => Promise<void>): Promise<void> {
-    const { bookMs, bookChar, sectionMs, segments } = this;
-    const section = this.text.finish();
-    if (this.metadata.hasText) this.placePoints(section.settle);
-    const spans = this.spans.endSection((offset) => bookChar + section.settle(offset));
-    const targets = this.targets.map(({ charOffset }) => charOffset ?? 0);
-    const cutter = new SentenceCutter(section, spans, targets, bookChar, this.split);
-    const add = this.sentenceAdder(section.text);
-    for (let breathAt = segments.length; cutter.next(add);) {
-      if (segments.length < breathAt) continue;
-      breathAt = segments.length + SEGMENTS_PER_BREATH;
-      await breathe();
+  async flush(): Promise<void> {
+    while (this.isFull) {
+      await this.writeRows(false);
+      const { rest } = this;
+      this.rest = null;
+      if (rest) this.addText(...rest);
     }
-
-    const charLength = section.text.length;
-    this.sections.push({ index: this.sections.length, source, bookMs, durationMs: sectionMs, bookChar, charLength });
-    this.bookMs += sectionMs;
-    this.bookChar += charLength;
-    [this.text, this.points, this.targets, this.sectionMs] = [new SectionText(), [], [], 0];
   }
 
-  /** Rejects a book with nothing to hear as `no-text`. */
-  finish(headings: Target[], pages: Target[]): BookContents {
-    const { metadata, sections, clips, segments } = this;
-    if (clips.length === 0 && segments.length === 0) throw new BookError('no-text');
-    return {
-      metadata,
-      sections,
-      clips,
-      segments,
-      spans: this.spans.spans,
-      ...placeLandmarks(headings, pages, segments),
-    };
+  /** `source` is the file that defines the section. */
+  async endSection(source: string): Promise<void> {
+    if (this.isFull) await this.flush();
+    await this.writeRows(true);
+    await this.write({ sections: [{ ...this.rows.section, source, charLength: this.text.end - this.text.start }] });
+    this.spans.endSection();
+    this.text = new SectionText(this.text.end);
+    this.cutter = new SentenceCutter(this.text, this.split);
+    this.rows = new SectionRows(this.book, this.text, this.landmarks, this.rows);
   }
 
-  private placePoints(settle: (offset: number) => number): void {
-    this.points.forEach(({ at, firstClip }, index) => {
-      const charOffset = settle(at.bookChar);
-      const bookChar = this.bookChar + charOffset;
-      at.charOffset = charOffset;
-      at.bookChar = bookChar;
-      for (const clip of this.clips.slice(firstClip, this.points[index + 1]?.firstClip)) {
-        clip.charOffset = charOffset;
-        clip.bookChar = bookChar;
-      }
-    });
+  /** After the last section. Rejects a book with nothing to hear as `no-text`. */
+  async finish(): Promise<void> {
+    if (this.rows.isSilent) throw new BookError('no-text');
+    this.landmarks.moveOn();
+    await this.write({ ...this.landmarks.release(), spans: this.spans.endBook() });
   }
 
-  /** Takes the section's sentences in order, and gives each the narration that holds its first word. */
-  private sentenceAdder(text: string): AddSentence {
-    const { points, segments } = this;
-    let [point, index] = [points[0], 0];
-    return (start, end, opens, marks) => {
-      // Of points at one character the first is taken, so that a switch to audio skips no narration.
-      for (let next = points[index]; next && (next.at.charOffset ?? 0) <= start; next = points[++index]) {
-        if (next.at.charOffset !== point?.at.charOffset) point = next;
-      }
-      segments.push({
-        order: segments.length,
-        sectionIndex: this.sections.length,
-        offsetMs: point?.at.offsetMs ?? null,
-        charOffset: start,
-        bookMs: point?.at.bookMs ?? 0,
-        bookChar: this.bookChar + start,
-        sentenceText: text.slice(start, end),
-        page: null,
-        audioClipRef: point && point.firstClip < this.clips.length ? point.firstClip : null,
-        opens,
-        marks,
-      });
-    };
+  private writeRows(isLast: boolean): Promise<void> {
+    const { text, rows } = this;
+    text.gather();
+    const cuts = this.cuts.map((offset) => text.settle(offset));
+    const { sentences, end } = this.cutter.cut(this.spans.settle(text), cuts, isLast);
+    const done = isLast || !this.book.hasText ? Infinity : end;
+    const [clips, segments] = [rows.releaseClips(isLast), rows.releaseSegments(sentences, done)];
+    text.forget(end);
+    this.cuts = cuts.filter((offset) => offset >= done);
+    this.added = { characters: 0, items: 0 };
+    this.isFull = false;
+    return this.write({ clips, segments, ...this.landmarks.release(), spans: this.spans.release(done) });
   }
 }

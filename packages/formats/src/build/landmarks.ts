@@ -1,38 +1,46 @@
-import type { Heading, Page, Position, TextSegment } from '@daisy-player/book';
+import type { Heading, Page, Position } from '@daisy-player/book';
 
-/** A heading or page, at a position that the builder's `mark` gave. */
+/** A heading or a page. */
 export interface Target {
   label: string;
-  level?: number;
-  at: Position;
+  /** Null for a page. */
+  level: number | null;
+  /** Among the book's headings, or among its pages. */
+  order: number;
 }
 
-const byPosition = (a: Position, b: Position) => a.bookMs - b.bookMs || a.bookChar - b.bookChar;
+/** Makes the rows of headings and pages, in reading order, and tells each heading which page it is on. */
+export class Landmarks {
+  /** The label of the last page so far. */
+  page: string | null = null;
+  private headings: Heading[] = [];
+  private pages: Page[] = [];
+  /** The headings at the last position, where a page may yet start. */
+  private waiting: Heading[] = [];
 
-/** Makes the rows of headings and pages, and tells each heading and sentence which page it is on. */
-export function placeLandmarks(
-  headingTargets: Target[],
-  pageTargets: Target[],
-  segments: TextSegment[],
-): { headings: Heading[]; pages: Page[] } {
-  const pages: Page[] = pageTargets
-    .filter(({ label }) => label)
-    .map(({ label, at }, order) => ({ ...at, order, label }));
-  const inOrder = [...pages].sort(byPosition);
-  const labelPages = <Row extends Position & { page: string | null }>(
-    rows: Row[],
-    isPast: (page: Page, row: Row) => boolean,
-  ) => {
-    let next = 0;
-    for (const row of rows) {
-      for (let page = inOrder[next]; page && !isPast(page, row); page = inOrder[next]) next++;
-      row.page = inOrder[next - 1]?.label ?? null;
+  add({ label, level, order }: Target, at: Position): void {
+    const [last] = this.waiting;
+    if (last && (last.bookMs !== at.bookMs || last.bookChar !== at.bookChar)) this.moveOn();
+    if (level !== null) this.waiting.push({ ...at, order, level: Math.min(6, level), label, page: null });
+    else {
+      this.pages.push({ ...at, order, label });
+      this.page = label;
     }
-  };
-  const headings = headingTargets
-    .filter(({ label }) => label)
-    .map(({ label, level = 1, at }, order) => ({ ...at, order, level: Math.min(6, level), label, page: null }));
-  labelPages([...headings].sort(byPosition), (page, heading) => byPosition(page, heading) > 0);
-  labelPages(segments, (page, segment) => page.bookChar > segment.bookChar);
-  return { headings, pages };
+  }
+
+  /** Says that nothing more starts at the last position. */
+  moveOn(): void {
+    for (const heading of this.waiting) {
+      heading.page = this.page;
+      this.headings.push(heading);
+    }
+    this.waiting = [];
+  }
+
+  /** Gives the rows that are finished, and forgets them. */
+  release(): { headings: Heading[]; pages: Page[] } {
+    const { headings, pages } = this;
+    [this.headings, this.pages] = [[], []];
+    return { headings, pages };
+  }
 }

@@ -1,49 +1,64 @@
 import type { Mark } from '@daisy-player/book';
-import { countBefore, skipBlanks, type Range, type TextDocument } from '../text/document';
+import { countBefore, skipBlanks, type Range, type Text, type TextDocument } from '../text/document';
 
-/** A section's text with no white space at its start, and what lies in it. Offsets are those of words. */
-export interface SettledText {
-  text: string;
-  /** In order. */
-  marks: Mark[];
-  /** Where a block that other text was read into goes on. */
-  resumptions: Set<number>;
-  /** Turns an offset that `length` gave into one into `text`. White space belongs to the word before it. */
-  settle(offset: number): number;
-}
-
-/** Gathers one section's text out of stretches of documents. */
+/** Gathers one section's text out of stretches of documents, and holds its latest part. Offsets are the book's. */
 export class SectionText {
-  length = 0;
-  private readonly parts: (Range & { source: string })[] = [];
-  private readonly marks: Mark[] = [];
-  private readonly resumptions: number[] = [];
+  /** Where the next text goes. */
+  end: number;
+  /** What `gather` has joined and `forget` has left. It starts at `windowStart`. */
+  window = '';
+  windowStart: number;
+  /** In order. */
+  marks: Mark[] = [];
+  /** Where a block that other text was read into goes on. */
+  resumptions: number[] = [];
+  private parts: (Range & { source: Text })[] = [];
   private language: string | null = null;
 
-  add(document: TextDocument, start: number, end: number): void {
+  constructor(readonly start: number) {
+    this.end = this.windowStart = start;
+  }
+
+  /** Gives what to add to an offset in the stretch to have it in the book. A section never starts with white space. */
+  add(document: TextDocument, start: number, end: number): number {
+    const from = this.end > this.start ? start : Math.min(end, skipBlanks(document.text, start));
+    const shift = this.end - from;
     if (document.marks.length > 0 || document.languages.length > 0 || this.language)
-      this.addMarks(document, start, end);
-    this.append(document.text, start, end);
+      this.addMarks(document, start, end, shift);
+    this.append(document.text, from, end);
+    return shift;
   }
 
   endBlock(resumes: boolean): void {
-    if (this.length > 0) this.append('\n', 0, 1);
-    if (resumes) this.resumptions.push(this.length);
+    if (this.end > this.start) this.append('\n', 0, 1);
+    if (resumes) this.resumptions.push(this.end);
   }
 
-  finish(): SettledText {
-    const text = this.parts.reduce((all, part) => all + part.source.slice(part.start, part.end), '').trimStart();
-    const lead = this.length - text.length;
-    const settle = (offset: number) => skipBlanks(text, Math.max(0, offset - lead));
-    for (const mark of this.marks) mark.at = settle(mark.at);
-    const marks = this.marks.sort((a, b) => a.at - b.at);
-    return { text, marks, resumptions: new Set(this.resumptions.map(settle)), settle };
+  /** Brings all that has been added into the window. */
+  gather(): void {
+    this.window = this.parts.reduce((all, part) => all + part.source.slice(part.start, part.end), this.window);
+    this.parts = [];
+    for (const mark of this.marks) mark.at = this.settle(mark.at);
+    this.marks.sort((a, b) => a.at - b.at);
+    this.resumptions = this.resumptions.map((offset) => this.settle(offset));
   }
 
-  private addMarks({ marks, languages }: TextDocument, start: number, end: number): void {
-    const shift = this.length - start;
+  /** Moves an offset on to a word, since white space belongs to the word before it. At `end` it may yet move further. */
+  settle(offset: number): number {
+    const inWindow = (offset < this.start ? this.start : offset) - this.windowStart;
+    return this.windowStart + (inWindow < 0 ? inWindow : skipBlanks(this.window, inWindow));
+  }
+
+  forget(before: number): void {
+    this.window = this.window.slice(before - this.windowStart);
+    this.windowStart = before;
+    this.marks = this.marks.slice(countBefore(this.marks, 'at', before));
+    this.resumptions = this.resumptions.filter((offset) => offset >= before);
+  }
+
+  private addMarks({ marks, languages }: TextDocument, start: number, end: number, shift: number): void {
     let index = countBefore(languages, 'at', start + 1);
-    this.setLanguage(this.length, languages[index - 1]?.tag ?? null);
+    this.setLanguage(this.end, languages[index - 1]?.tag ?? null);
     for (let change = languages[index]; change && change.at < end; change = languages[++index]) {
       this.setLanguage(change.at + shift, change.tag);
     }
@@ -58,11 +73,11 @@ export class SectionText {
     this.language = tag;
   }
 
-  private append(source: string, start: number, end: number): void {
-    // As a rule a section is one unbroken stretch of its document, and then needs no copy.
-    const last = this.parts.at(-1);
+  private append(source: Text, start: number, end: number): void {
+    // As a rule a section is one unbroken stretch of its document, and is then cut from it once.
+    const last = this.parts[this.parts.length - 1];
     if (last?.end === start && last.source === source) last.end = end;
     else this.parts.push({ source, start, end });
-    this.length += end - start;
+    this.end += end - start;
   }
 }

@@ -1,13 +1,21 @@
 import { interrupts, type Mark, type Span, type TextSegment } from '@daisy-player/book';
 import { startsBlock, type Range } from '../text/document';
-import type { Splitter } from '../text/sentences';
-import type { SettledText } from './sectionText';
+import { MAX_SENTENCE, type Splitter } from '../text/sentences';
+import type { SectionText } from './sectionText';
 
 /** The characters on each side of a cut that tell whether a sentence ends there. */
 const CONTEXT = 40;
 
-/** Takes one sentence: its offsets in the section, what it opens, and its marks. */
-export type AddSentence = (start: number, end: number, opens: TextSegment['opens'], marks: Mark[] | null) => void;
+/** Text that is yet to come cannot change a sentence that ends this many characters before it. */
+const UNCERTAIN = 3 * MAX_SENTENCE;
+
+export type Sentence = Pick<TextSegment, 'bookChar' | 'sentenceText' | 'opens' | 'marks'>;
+
+/** What the text was like where a cut fell. */
+interface Break {
+  startsBlock: boolean;
+  before: string;
+}
 
 /** The text with note references and superscripts written as closing brackets, so that they stay with the stop before them. */
 function masked(text: string, ranges: Range[]): string {
@@ -23,73 +31,110 @@ function masked(text: string, ranges: Range[]): string {
   return result + text.slice(done);
 }
 
-/** Cuts one section's text into sentences, which also end at every heading, page, note and sidebar. */
+/**
+ * Cuts one section's text into sentences as it comes. They also end at every heading, page, note and sidebar.
+ * Offsets are the book's.
+ */
 export class SentenceCutter {
-  private start = 0;
-  private readonly text: string;
-  private readonly cuts: number[];
-  private readonly pageNumbers = new Set<number>();
+  /** The masked window with some of what went before it, and where that starts. */
+  private text = '';
+  private base: number;
+  private pageNumbers = new Set<number>();
   /** Of the spans that interrupt the text: where they start, and by each end the start of the longest. */
-  private readonly interruptions = { starts: new Set<number>(), byEnd: new Map<number, number>() };
-  private readonly lineBreak = /\n[ \n]*/g;
-  private lineEnd = 0;
-  private nextCut = 0;
+  private interruptions = { starts: new Set<number>(), byEnd: new Map<number, number>() };
+  /** By the start of each interruption, where the text broke off for it or for those straight before it. */
+  private readonly breaks = new Map<number, Break>();
+  /** The last sentence ended by itself, and not at a cut or a line break. */
+  private inLine = false;
   private nextMark = 0;
   private language: string | null = null;
 
-  /** `targets` are the offsets of headings and pages, and `bookChar` is where the section starts. */
   constructor(
-    private readonly section: SettledText,
-    spans: Span[],
-    targets: number[],
-    bookChar: number,
+    private readonly section: SectionText,
     private readonly split: Splitter,
   ) {
+    this.base = section.start;
+  }
+
+  /**
+   * Gives the sentences of the section's window that nothing later can change, and where they end.
+   * `spans` are those that reach the window, and `targets` the offsets of its headings and pages.
+   */
+  cut(spans: Span[], targets: number[], isLast: boolean): { sentences: Sentence[]; end: number } {
+    const cuts = [...targets, ...this.load(spans)].sort((a, b) => a - b);
+    const { text, base, section } = this;
+    const { window, windowStart } = section;
+    const limit = isLast ? section.end : section.end - UNCERTAIN;
+    const lineBreak = /\n[ \n]*/g;
+    const sentences: Sentence[] = [];
+    let from = windowStart;
+    lineBreak.lastIndex = from - base;
+
+    for (let lineEnd = 0, nextCut = 0; from < limit;) {
+      while ((cuts[nextCut] ?? Infinity) <= from) nextCut++;
+      if (lineEnd <= from) lineEnd = base + (lineBreak.test(text) ? lineBreak.lastIndex : text.length);
+      const start = from;
+      for (const length of this.split(text.slice(start - base, Math.min(lineEnd, cuts[nextCut] ?? Infinity) - base))) {
+        const end = start + length;
+        if (end > limit) return { sentences, end: from };
+        sentences.push({
+          bookChar: from,
+          sentenceText: window.slice(from - windowStart, end - windowStart),
+          opens: this.inLine ? 'sentence' : this.opensAt(from),
+          marks: this.marksOf(from, end),
+        });
+        this.inLine = true;
+        from = end;
+      }
+      this.inLine = false;
+    }
+    return { sentences, end: from };
+  }
+
+  /** Takes up the section's window, and gives the offsets at which its spans cut it. */
+  private load(spans: Span[]): number[] {
+    const { section } = this;
+    const before = this.textBefore(section.windowStart);
+    const base = section.windowStart - before.length;
     const raised = section.marks.flatMap((mark) =>
-      mark.kind === 'superscript' ? { start: mark.at, end: mark.at + mark.length } : [],
+      mark.kind === 'superscript' ? { start: mark.at - base, end: mark.at + mark.length - base } : [],
     );
-    const cuts = [...targets];
-    for (const { kind, startChar, endChar } of spans) {
-      const [start, end] = [Math.max(0, startChar - bookChar), endChar - bookChar];
-      if (kind === 'noteReference') raised.push({ start, end });
+    const cuts: number[] = [];
+    const { starts, byEnd } = (this.interruptions = { starts: new Set<number>(), byEnd: new Map<number, number>() });
+    this.pageNumbers = new Set();
+    for (const { kind, startChar, endChar: end } of spans) {
+      const start = Math.max(section.start, startChar);
+      if (kind === 'noteReference') raised.push({ start: start - base, end: end - base });
       else if (kind !== 'image') cuts.push(start, end);
       if (kind === 'pageNumber') this.pageNumbers.add(start);
       if (!interrupts(kind)) continue;
-      const { starts, byEnd } = this.interruptions;
       starts.add(start);
       byEnd.set(end, Math.min(start, byEnd.get(end) ?? start));
     }
-    this.cuts = cuts.sort((a, b) => a - b);
-    this.text = masked(section.text, raised);
+    for (const start of this.breaks.keys()) if (!starts.has(start)) this.breaks.delete(start);
+    this.text = masked(before + section.window, raised);
+    this.base = base;
+    this.nextMark = 0;
+    return cuts;
   }
 
-  /** Gives the sentences up to the next cut or line break. False at the end of the section. */
-  next(add: AddSentence): boolean {
-    const { text, start, cuts, lineBreak } = this;
-    if (start >= text.length) return false;
-    while ((cuts[this.nextCut] ?? Infinity) <= start) this.nextCut++;
-    if (this.lineEnd <= start) this.lineEnd = lineBreak.test(text) ? lineBreak.lastIndex : text.length;
-    this.start = Math.min(this.lineEnd, cuts[this.nextCut] ?? Infinity);
-
-    let from = start;
-    for (const length of this.split(text.slice(start, this.start))) {
-      add(from, start + length, from === start ? this.opensAt(start) : 'sentence', this.marksOf(from, start + length));
-      from = start + length;
-    }
-    return true;
+  private textBefore(offset: number): string {
+    return this.text.slice(Math.max(0, offset - this.base - CONTEXT), offset - this.base);
   }
 
   private opensAt(start: number): TextSegment['opens'] {
-    const { text } = this;
     const { starts, byEnd } = this.interruptions;
+    const at = start - this.base;
+    const here = { startsBlock: startsBlock(this.text, at), before: this.textBefore(start) };
+    const cut = this.breaks.get(byEnd.get(start) ?? -1) ?? here;
+    if (starts.has(start)) this.breaks.set(start, cut);
+
     if (this.pageNumbers.has(start)) return 'sentence';
-    if (starts.has(start)) return startsBlock(text, start) || byEnd.has(start) ? 'paragraph' : 'sentence';
-    let cutAt = start;
-    for (let earlier = byEnd.get(cutAt); earlier !== undefined; earlier = byEnd.get(cutAt)) cutAt = earlier;
-    const resumes = cutAt > 0 && cutAt < start && this.section.resumptions.has(start);
-    if (!resumes && (startsBlock(text, start) || startsBlock(text, cutAt))) return 'paragraph';
-    const before = text.slice(Math.max(0, cutAt - CONTEXT), cutAt).replace(/\s+$/, ' ');
-    return this.split(before + text.slice(start, start + CONTEXT)).includes(before.length) ? 'sentence' : 'nothing';
+    if (starts.has(start)) return here.startsBlock || byEnd.has(start) ? 'paragraph' : 'sentence';
+    const resumes = cut !== here && cut.before !== '' && this.section.resumptions.includes(start);
+    if (!resumes && (here.startsBlock || cut.startsBlock)) return 'paragraph';
+    const before = cut.before.replace(/\s+$/, ' ');
+    return this.split(before + this.text.slice(at, at + CONTEXT)).includes(before.length) ? 'sentence' : 'nothing';
   }
 
   /** Each sentence states its own language. */

@@ -1,12 +1,16 @@
 import type { Span } from '@daisy-player/book';
 import type { Structure } from '../text/document';
+import type { SectionText } from './sectionText';
 
 interface Recording {
+  structure: Structure;
   span: Span;
   /** The counts of phrases when it last held one. */
   phrases: number;
   mainPhrases: number;
-  listed: boolean;
+  /** The stretch of the open section's text that it holds. */
+  from: number;
+  to: number;
 }
 
 const isNote = ({ kind }: Structure) => kind === 'note';
@@ -16,10 +20,8 @@ const isNote = ({ kind }: Structure) => kind === 'note';
  * a second span, unless only notes came between: those are read where they are cited, and belong inside it.
  */
 export class SpanRecorder {
-  readonly spans: Span[] = [];
-  private readonly recordings = new Map<Structure, Recording>();
-  /** Those that the open section has added to, each with the stretch of its unsettled text that it holds. */
-  private touched = new Map<Recording, { from: number; to: number }>();
+  private readonly latest = new Map<Structure, Recording>();
+  private held: Recording[] = [];
   private phrases = 0;
   private mainPhrases = 0;
   private count = 0;
@@ -36,41 +38,64 @@ export class SpanRecorder {
   }
 
   coverText(structure: Structure, from: number, to: number): void {
-    const stretch = this.touched.get(this.touch(structure));
-    if (!stretch) return;
-    stretch.from = Math.min(stretch.from, from);
-    stretch.to = Math.max(stretch.to, to);
+    const recording = this.touch(structure);
+    recording.from = Math.min(recording.from, from);
+    recording.to = Math.max(recording.to, to);
   }
 
-  /** `bookCharOf` settles an offset into the section's text. Gives the spans that hold some of that text. */
-  endSection(bookCharOf: (offset: number) => number): Span[] {
+  /** Gives the spans that hold some of the section's text and have not been released. */
+  settle(text: SectionText): Span[] {
     const inText: Span[] = [];
-    for (const [recording, { from, to }] of this.touched) {
-      const { span } = recording;
-      if (from < to && bookCharOf(from) < bookCharOf(to)) {
-        if (span.startChar === span.endChar) span.startChar = bookCharOf(from);
-        span.endChar = bookCharOf(to);
-        inText.push(span);
-      }
-      if (recording.listed || (span.startChar === span.endChar && span.startMs === span.endMs)) continue;
-      recording.listed = true;
-      this.spans.push(span);
+    for (const recording of this.held) {
+      if (recording.from >= recording.to) continue;
+      recording.from = text.settle(recording.from);
+      recording.to = text.settle(recording.to);
+      const { span, from, to } = recording;
+      if (from === to) continue;
+      if (span.startChar === span.endChar) span.startChar = from;
+      span.endChar = to;
+      inText.push(span);
     }
-    this.touched = new Map();
     return inText;
   }
 
+  /** Gives the spans that end before the character `before` and can grow no more, and forgets them. */
+  release(before: number): Span[] {
+    const ended = (recording: Recording) => recording.to < before && this.isLeft(recording);
+    const released = this.held.filter(ended);
+    this.held = this.held.filter((recording) => !ended(recording));
+    for (const each of released) if (this.latest.get(each.structure) === each) this.latest.delete(each.structure);
+    return released
+      .filter(({ structure }) => !structure.withdrawn)
+      .map(({ span }) => span)
+      .filter((span) => span.startChar < span.endChar || span.startMs < span.endMs);
+  }
+
+  endSection(): void {
+    for (const recording of this.held) [recording.from, recording.to] = [Infinity, 0];
+  }
+
+  endBook(): Span[] {
+    this.phrases = this.mainPhrases = Infinity;
+    return this.release(Infinity);
+  }
+
+  private isLeft({ structure, phrases, mainPhrases }: Recording): boolean {
+    return (isNote(structure) ? this.phrases - phrases : this.mainPhrases - mainPhrases) > 1;
+  }
+
   private touch(structure: Structure): Recording {
-    let recording = this.recordings.get(structure);
+    let recording = this.latest.get(structure);
     const { phrases, mainPhrases } = this;
-    if (!recording || (isNote(structure) ? phrases - recording.phrases : mainPhrases - recording.mainPhrases) > 1) {
+    if (!recording || this.isLeft(recording)) {
       const { kind, required, noteName } = structure;
       const span = { order: this.count++, kind, startMs: 0, endMs: 0, startChar: 0, endChar: 0, required, noteName };
-      this.recordings.set(structure, (recording = { span, phrases, mainPhrases, listed: false }));
+      recording = { structure, span, phrases, mainPhrases, from: Infinity, to: 0 };
+      this.latest.set(structure, recording);
+      this.held.push(recording);
     }
     recording.phrases = phrases;
     recording.mainPhrases = mainPhrases;
-    if (!this.touched.has(recording)) this.touched.set(recording, { from: Infinity, to: 0 });
     return recording;
   }
 }

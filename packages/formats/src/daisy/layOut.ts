@@ -1,7 +1,8 @@
-import type { BookContents, BookMetadata, Position } from '@daisy-player/book';
+import type { BookMetadata } from '@daisy-player/book';
 import { BookBuilder } from '../build/builder';
+import type { Target } from '../build/landmarks';
 import type { NavigationEntry } from '../outline';
-import type { Pace } from '../source';
+import type { Pace, WriteRows } from '../source';
 import { skipBlanks, startsBlock } from '../text/document';
 import { holderFinder, type Listed } from './holders';
 import type { Phrase, Smil } from './smil';
@@ -20,12 +21,19 @@ export async function layOut(
   passageOf: (phrase: Phrase) => Passage | null,
   stops: { headings: Stop[]; pages: Stop[]; asides: Stop[] },
   pace: Pace,
-): Promise<BookContents> {
-  const builder = new BookBuilder(metadata);
+  write: WriteRows,
+): Promise<void> {
+  const builder = new BookBuilder(metadata, write);
   const headingPhrases = new Set(stops.headings.map(({ phrase }) => phrase));
-  const positions = new Map<Phrase, Position | null>(
-    [...stops.headings, ...stops.pages].map(({ phrase }) => [phrase, null]),
-  );
+  const targets = new Map<Phrase, Target[]>();
+  for (const list of [stops.headings, stops.pages]) {
+    list
+      .filter(({ label }) => label)
+      .forEach(({ phrase, label, level = 1 }, order) => {
+        if (!targets.has(phrase)) targets.set(phrase, []);
+        targets.get(phrase)?.push({ label, level: list === stops.pages ? null : level, order });
+      });
+  }
   const listed = new Map<Phrase, Listed>();
   for (const { phrase, kind = 'pageNumber', label } of [...stops.pages, ...stops.asides]) {
     if (!headingPhrases.has(phrase)) listed.set(phrase, { kind, label });
@@ -33,7 +41,7 @@ export async function layOut(
   const holdersOf = holderFinder(listed);
   let previous: Passage | null = null;
 
-  function addPhrase(phrase: Phrase, passage: Passage | null): void {
+  async function addPhrase(phrase: Phrase, passage: Passage | null): Promise<void> {
     const holders = holdersOf(phrase, passage);
     builder.startPhrase(holders.audio);
     // A note that is cited twice is read twice. Any other text that comes again is one passage narrated in parts.
@@ -48,12 +56,11 @@ export async function layOut(
       builder.endBlock({ resumes: !startsBlock(speaks.document.text, speaks.start) });
     }
     if (speaks && speaks.leadStart < speaks.start) {
-      builder.point();
+      builder.addPoint();
       builder.addText(speaks.document, speaks.leadStart, speaks.start);
+      await builder.flush();
     }
-    const target = positions.has(phrase);
-    const at = builder.point({ target, continues });
-    if (target) positions.set(phrase, at);
+    builder.addPoint(targets.get(phrase), continues);
 
     for (const { audio, beginMs, endMs } of phrase.clips) {
       builder.addClip(audio.file?.path ?? null, beginMs, (endMs ?? 0) - beginMs, holders.audio);
@@ -63,6 +70,7 @@ export async function layOut(
     // Loose text after the phrase's own is read only once, and is no part of what the SMIL says that the phrase is.
     const takesRest = repeats ? skipBlanks(document.text, ownEnd) >= end : !holders.text;
     builder.addText(document, start, takesRest ? end : ownEnd, holders.text);
+    if (builder.isFull) await builder.flush();
     if (!takesRest && repeats) builder.endBlock();
     else if (!takesRest) builder.addText(document, ownEnd, end);
     previous = speaks;
@@ -72,16 +80,11 @@ export async function layOut(
   let done = 0;
   for (const { file, phrases } of smils) {
     for (const phrase of phrases) {
-      addPhrase(phrase, passageOf(phrase));
+      await addPhrase(phrase, passageOf(phrase));
+      if (builder.isFull) await builder.flush();
       if (++done % PHRASES_PER_BREATH === 0) await pace(done / total);
     }
-    await builder.endSection(file.path, () => pace(done / total));
+    await builder.endSection(file.path);
   }
-
-  const targetsOf = (list: Stop[]) =>
-    list.flatMap(({ label, level, phrase }) => {
-      const at = positions.get(phrase);
-      return at ? { label, level, at } : [];
-    });
-  return builder.finish(targetsOf(stops.headings), targetsOf(stops.pages));
+  await builder.finish();
 }

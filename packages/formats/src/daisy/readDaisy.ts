@@ -1,4 +1,4 @@
-import { BookError, type BookContents, type BookMetadata } from '@daisy-player/book';
+import { BookError, type BookMetadata } from '@daisy-player/book';
 import { BookFolder, folderOf, nameOf, type Link } from '../folder';
 import { creditsOf, warningsOf } from '../metadata';
 import type { NavigationEntry, Outline } from '../outline';
@@ -98,7 +98,7 @@ function hasFullText(documents: Iterable<TextDocument>, entries: NavigationEntry
 }
 
 /** Reads a DAISY 2.02 book from its NCC, or a DAISY 3 book from its package file. */
-export async function readDaisy(files: SourceFiles, entry: FileEntry, options: ReadOptions): Promise<BookContents> {
+export async function readDaisy(files: SourceFiles, entry: FileEntry, options: ReadOptions): Promise<BookMetadata> {
   const { pace, fileName } = options;
   const folder = new BookFolder(files, folderOf(entry.path));
   const outline = await readOutline(folder, entry, pace);
@@ -157,11 +157,13 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
   await pace(0.83);
   const passageOf = hasText ? planText(phrases, documents) : () => null;
   await pace(0.85);
-  return layOut(
+  await layOut(
     metadata,
     [...smils.values()],
     passageOf,
     { headings: headings.stops, pages: pages.stops, asides },
     stage(pace, 0.85, 1),
+    options.write,
   );
+  return metadata;
 }

@@ -1,43 +1,13 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import sniffEncoding from 'html-encoding-sniffer';
 
-const DOCTYPE = /<!DOCTYPE[^>[]*(?:\[([^]*?)\]\s*)?>/i;
-const PLAIN_ENTITY = /<!ENTITY\s+([\w.-]+)\s+(["'])([^]{0,200}?)\2\s*>/g;
-
-const CHUNK_BYTES = 32_768;
-
-/** The first chunk is longer, so that it holds all of a DOCTYPE. */
-const HEAD_BYTES = 2 * CHUNK_BYTES;
-
-/**
- * A markup file as text with no DOCTYPE, a chunk at a time, each with the share of the file that is done.
- * Short entities that the DOCTYPE declares are filled in, one level deep.
- */
-export function* decodeInChunks(bytes: Uint8Array, defaultEncoding = 'UTF-8'): Iterable<[string, number]> {
-  const decoder = new TextDecoder(sniffEncoding(bytes, { defaultEncoding }));
-  let entities = new Map<string | undefined, string | undefined>();
-  let carried = '';
-  for (let start = 0, end = HEAD_BYTES; start < bytes.length; start = end, end += CHUNK_BYTES) {
-    const stream = end < bytes.length;
-    let text = carried + decoder.decode(bytes.subarray(start, end), { stream });
-    if (start === 0) {
-      entities = new Map(
-        Array.from((DOCTYPE.exec(text)?.[1] ?? '').matchAll(PLAIN_ENTITY), (match) => [match[1], match[3]]),
-      );
-      text = text.replace(DOCTYPE, '');
-    }
-    if (entities.size > 0) {
-      carried = (stream && /&[\w.-]*$/.exec(text)?.[0]) || '';
-      text = text
-        .slice(0, text.length - carried.length)
-        .replace(/&([\w.-]+);/g, (whole, name: string) => entities.get(name) ?? whole);
-    }
-    yield [text, Math.min(1, end / bytes.length)];
-  }
+/** For a markup file that starts with these bytes. */
+export function decoderFor(head: Uint8Array, defaultEncoding = 'UTF-8'): InstanceType<typeof TextDecoder> {
+  return new TextDecoder(sniffEncoding(head, { defaultEncoding }));
 }
 
 export function decodeMarkup(bytes: Uint8Array, defaultEncoding?: string): string {
-  return Array.from(decodeInChunks(bytes, defaultEncoding), ([text]) => text).join('');
+  return decoderFor(bytes, defaultEncoding).decode(bytes);
 }
 
 /** Composed, with runs of white space as one space and none at the ends. */

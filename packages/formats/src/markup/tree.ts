@@ -1,77 +1,13 @@
-import { checkLimit, inScript, LIMITS } from '@daisy-player/book';
-import { report } from '@daisy-player/support';
+import { inScript } from '@daisy-player/book';
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import { Parser } from 'htmlparser2';
-import { localName, tidy } from './decode';
+import { tidy } from './decode';
+import { HTML } from './htmlGrammar';
+import { parseXml, type Element } from './xml';
 
-export interface Element {
-  /** A `localName`. */
-  name: string;
-  /** Undecoded: read them with `attribute`. */
-  attributes: Record<string, string | undefined>;
-  /** Text is undecoded: read it with `textOf`. */
-  children: (Element | string)[];
-}
-
-type RawNode = Record<string, RawNode[]> & { '#text'?: string; ':@'?: Element['attributes'] };
-
-const NO_ATTRIBUTES = {};
-
-// fast-xml-parser's defaults turn labels such as 007 into numbers, and lose spaces and entities.
-const OPTIONS = {
-  preserveOrder: true,
-  ignoreAttributes: false,
-  attributeNamePrefix: '',
-  parseTagValue: false,
-  trimValues: false,
-  processEntities: false,
-  ignorePiTags: true,
-  jPath: false,
-  maxNestedTags: LIMITS.markupDepth,
-};
-
-function adopt(nodes: RawNode[]): Element['children'] {
-  return nodes.map((node) => {
-    for (const key in node) {
-      if (key === '#text') break;
-      if (key === ':@') continue;
-      return { name: localName(key), attributes: node[':@'] ?? NO_ATTRIBUTES, children: adopt(node[key] ?? []) };
-    }
-    return node['#text'] ?? '';
-  });
-}
-
-/** For old HTML, and for XML that was cut short or mangled. */
-function parseForgivingly(text: string, xmlMode: boolean): Element {
-  const root: Element = { name: '', attributes: NO_ATTRIBUTES, children: [] };
-  const open = [root];
-  const handlers = {
-    onopentag(name: string, attributes: Element['attributes']) {
-      const element = { name: localName(name), attributes, children: [] };
-      open.at(-1)?.children.push(element);
-      checkLimit('markupDepth', open.push(element) - 1);
-    },
-    ontext: (data: string) => open.at(-1)?.children.push(data),
-    onclosetag: () => open.pop(),
-  };
-  new Parser(handlers, { xmlMode, decodeEntities: false, recognizeSelfClosing: true }).end(text);
-  return root;
-}
-
-/** Gives a nameless element that holds the document. */
-export function parseXml(text: string): Element {
-  try {
-    const nodes = new XMLParser(OPTIONS).parse(text) as RawNode[];
-    return { name: '', attributes: NO_ATTRIBUTES, children: adopt(nodes) };
-  } catch (error) {
-    report('Strict parsing', error);
-    return parseForgivingly(text, true);
-  }
-}
+export { parseXml, type Element };
 
 export function parseHtml(text: string): Element {
-  return XMLValidator.validate(text) === true ? parseXml(text) : parseForgivingly(text, false);
+  return parseXml(text, HTML);
 }
 
 /** Whether a document reaches the end of its root element. The parsers accept one that does not, in silence. */

@@ -1,4 +1,4 @@
-import { BookError, type BookContents } from '@daisy-player/book';
+import { BookError, type BookMetadata } from '@daisy-player/book';
 import { BookBuilder } from '../build/builder';
 import { creditsOf } from '../metadata';
 import type { FileEntry, ReadOptions, SourceFiles } from '../source';
@@ -10,21 +10,23 @@ const TYPICAL_BYTES_PER_MS = 16;
 export async function readAudioFile(
   files: SourceFiles,
   file: FileEntry,
-  { fileName, pace }: ReadOptions,
-): Promise<BookContents> {
+  { fileName, pace, write }: ReadOptions,
+): Promise<BookMetadata> {
   const tags = await readAudioTags(files, file, { exactLength: false, pace });
   if (!tags) throw new BookError('damaged');
   if (tags.protected) throw new BookError('protected');
 
-  const builder = new BookBuilder({
+  const metadata: BookMetadata = {
     ...creditsOf(tags, fileName),
     kind: 'audioFile',
     hasAudio: true,
     hasText: false,
     durationIsEstimate: true,
     warnings: [],
-  });
+  };
+  const builder = new BookBuilder(metadata, write);
   builder.addClip(file.path, 0, tags.durationMs || Math.ceil(file.size / TYPICAL_BYTES_PER_MS));
-  await builder.endSection(file.path, () => pace(1));
-  return builder.finish([], []);
+  await builder.endSection(file.path);
+  await builder.finish();
+  return metadata;
 }

@@ -1,5 +1,5 @@
-import { BookError, type BookContents } from '@daisy-player/book';
-import { buildFlow } from '../flow';
+import { BookError, type BookMetadata } from '@daisy-player/book';
+import { TextFlow } from '../flow';
 import { BookFolder, folderOf, nameOf } from '../folder';
 import { decodeMarkup } from '../markup/decode';
 import {
@@ -13,7 +13,7 @@ import {
   type Element,
 } from '../markup/tree';
 import { textMetadata, warningsOf } from '../metadata';
-import { stage, type FileEntry, type ReadOptions, type SourceFiles } from '../source';
+import type { FileEntry, ReadOptions, SourceFiles } from '../source';
 import { TextCollector } from '../text/collector';
 
 /** Tracked removals, ruby readings, second copies of drawings, and properties. */
@@ -50,7 +50,7 @@ export async function readDocx(
   files: SourceFiles,
   relationships: FileEntry,
   options: ReadOptions,
-): Promise<BookContents> {
+): Promise<BookMetadata> {
   const folder = new BookFolder(files, '');
   const read = async (file: FileEntry | null | undefined) => (file ? decodeMarkup(await folder.readMarkup(file)) : '');
   /** Finds a part by the last word of its relationship's type. */
@@ -123,11 +123,9 @@ export async function readDocx(
     language: descendants(styles, 'lang')[0]?.attributes['w:val'],
   };
   const warnings = warningsOf({ 'missing-sections': Number(!isWhole(source, 'document')) });
-  const sections = [{ source: main.path, document: out.finish() }];
-  return buildFlow(
-    textMetadata('docx', credits, options.fileName, warnings),
-    sections,
-    {},
-    stage(options.pace, 0.7, 1),
-  );
+  const metadata = textMetadata('docx', credits, options.fileName, warnings);
+  const flow = new TextFlow(metadata.language, options.write);
+  await flow.endSection(main.path, out.finish());
+  await flow.finish();
+  return metadata;
 }

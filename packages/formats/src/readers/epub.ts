@@ -1,4 +1,4 @@
-import { BookError, type BookContents } from '@daisy-player/book';
+import { BookError, type BookMetadata } from '@daisy-player/book';
 import { bookRoot } from '../detect';
 import { BookFolder } from '../folder';
 import { decodeMarkup } from '../markup/decode';
@@ -11,7 +11,7 @@ import { readSpineText } from './spineText';
 const FONT_OBFUSCATION = new Set(['http://www.idpf.org/2008/embedding', 'http://ns.adobe.com/pdf/enc#RC']);
 
 /** `container` is the book's `META-INF/container.xml`. */
-export async function readEpub(files: SourceFiles, container: FileEntry, options: ReadOptions): Promise<BookContents> {
+export async function readEpub(files: SourceFiles, container: FileEntry, options: ReadOptions): Promise<BookMetadata> {
   const root = bookRoot(container.path);
   const folder = new BookFolder(files, root);
   const elementsOf = async (file: FileEntry | null, name: string) =>

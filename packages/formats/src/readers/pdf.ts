@@ -1,10 +1,10 @@
-import { BookError, checkLimit, type BookContents } from '@daisy-player/book';
+import { BookError, checkLimit, type BookMetadata } from '@daisy-player/book';
 import { report, reporting } from '@daisy-player/support';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
-import { buildFlow } from '../flow';
+import { TextFlow } from '../flow';
 import { tidy } from '../markup/decode';
 import { textMetadata, warningsOf } from '../metadata';
-import { stage, type FileEntry, type ReadOptions, type SourceFiles } from '../source';
+import type { FileEntry, ReadOptions, SourceFiles } from '../source';
 import { TextCollector } from '../text/collector';
 import { addWrappedLines } from '../text/lines';
 import { loadPdfEngine } from './pdfEngine';
@@ -41,8 +41,8 @@ async function headingsOf(pdf: PDFDocumentProxy, items: OutlineItem[], level = 1
 async function readPages(
   pdf: PDFDocumentProxy,
   source: string,
-  { fileName, pace }: ReadOptions,
-): Promise<BookContents> {
+  { fileName, pace, write }: ReadOptions,
+): Promise<BookMetadata> {
   const labels = await pdf.getPageLabels();
   const outline = await headingsOf(pdf, (await pdf.getOutline()) ?? []);
   const out = new TextCollector();
@@ -72,10 +72,13 @@ async function readPages(
   const { Title, Author, Language } = (await pdf.getMetadata()).info as Record<string, string | null | undefined>;
   const credits = { title: Title ?? '', authors: [Author ?? ''], language: Language ?? '' };
   const metadata = textMetadata('pdf', credits, fileName, warningsOf({ 'missing-sections': unreadable }));
-  return buildFlow(metadata, [{ source, document: out.finish() }], {}, stage(pace, 0.9, 1));
+  const flow = new TextFlow(metadata.language, write);
+  await flow.endSection(source, out.finish());
+  await flow.finish();
+  return metadata;
 }
 
-export async function readPdf(files: SourceFiles, file: FileEntry, options: ReadOptions): Promise<BookContents> {
+export async function readPdf(files: SourceFiles, file: FileEntry, options: ReadOptions): Promise<BookMetadata> {
   checkLimit('pdfBytes', file.size);
   const { getDocument } = await loadPdfEngine();
   const task = getDocument({

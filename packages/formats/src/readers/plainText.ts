@@ -1,7 +1,7 @@
-import { BookError, checkLimit, type BookContents } from '@daisy-player/book';
+import { BookError, checkLimit, type BookMetadata } from '@daisy-player/book';
 import { labelToName, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
-import { buildFlow } from '../flow';
+import { TextFlow } from '../flow';
 import { textMetadata } from '../metadata';
 import type { FileEntry, ReadOptions, SourceFiles } from '../source';
 import { TextCollector } from '../text/collector';
@@ -9,7 +9,7 @@ import { addWrappedLines } from '../text/lines';
 
 const SAMPLE_BYTES = 32_768;
 
-export async function readPlainText(files: SourceFiles, file: FileEntry, options: ReadOptions): Promise<BookContents> {
+export async function readPlainText(files: SourceFiles, file: FileEntry, options: ReadOptions): Promise<BookMetadata> {
   checkLimit('markupBytes', file.size);
   const bytes = await files.read(file.path);
   // Detection is slow, so it gets the stretch around the first byte that can tell encodings apart.
@@ -23,6 +23,8 @@ export async function readPlainText(files: SourceFiles, file: FileEntry, options
 
   const out = new TextCollector();
   addWrappedLines(out, text.split(/\r*\n|[\r\f\u2028\u2029]/));
-  const sections = [{ source: file.path, document: out.finish() }];
-  return buildFlow(textMetadata('txt', {}, options.fileName), sections, {}, options.pace);
+  const flow = new TextFlow(null, options.write);
+  await flow.endSection(file.path, out.finish());
+  await flow.finish();
+  return textMetadata('txt', {}, options.fileName);
 }

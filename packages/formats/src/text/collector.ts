@@ -1,5 +1,6 @@
 import { shownText, type Mark, type Script, type Span, type SpanKind } from '@daisy-player/book';
 import { countBefore, skipBlanks, type Landmark, type TextDocument, type TextStructure } from './document';
+import { PiecedText } from './piecedText';
 
 /** White space but a lone space, control characters, invisible ones, and accents that are not composed. */
 const UNTIDY = /[^\S ]| {2}|[\0-\x1f\u00ad\u200b\u0300-\u036f\u1160-\u11ff\u3099\u309a]/;
@@ -17,7 +18,7 @@ export class TextCollector {
   readonly ids: TextDocument['ids'] = new Map();
   readonly headings: Landmark[] = [];
   readonly pages: Landmark[] = [];
-  private readonly structures: TextStructure[] = [];
+  private structures: TextStructure[] = [];
   private readonly marks: Mark[] = [];
   private readonly languages: TextDocument['languages'] = [];
   private readonly parts: string[] = [];
@@ -73,7 +74,8 @@ export class TextCollector {
 
   /** One that has turned out to be none is closed with `keep` false. */
   close(structure: TextStructure, keep = true): void {
-    if (keep) structure.end = Math.max(structure.start, this.wordsEnd);
+    structure.end = keep ? Math.max(structure.start, this.wordsEnd) : structure.start;
+    if (!keep) structure.withdrawn = true;
     this.structure = structure.parent;
   }
 
@@ -124,10 +126,23 @@ export class TextCollector {
     this.compacted = this.parts.length;
   }
 
+  /** Lets go of the text before an offset and of what lies in it, and of all headings and pages. Offsets stay as they are. */
+  forget(before: number): void {
+    this.parts.splice(0, Infinity, this.slice(before, this.length));
+    this.compacted = 1;
+    this.structures = this.structures.filter(({ end }) => end >= before);
+    this.marks.splice(0, countBefore(this.marks, 'at', before));
+    this.languages.splice(0, countBefore(this.languages, 'at', before) - 1);
+    this.headings.length = this.pages.length = 0;
+  }
+
+  /** The document so far, in which open structures reach to the last word. */
   finish(): TextDocument {
+    this.compact();
+    for (let open = this.structure; open; open = open.parent) open.end = Math.max(open.start, this.wordsEnd);
     const { ids, structures, marks, languages, headings, pages } = this;
     return {
-      text: this.parts.join(''),
+      text: new PiecedText(this.parts, this.length),
       ids,
       structures,
       plain: { start: 0, end: 0 },

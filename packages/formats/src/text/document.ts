@@ -6,11 +6,20 @@ export interface Range {
   end: number;
 }
 
+/** As much of a string as is needed of a document's text. */
+export interface Text {
+  readonly length: number;
+  charAt(offset: number): string;
+  slice(start: number, end: number): string;
+}
+
 export interface Landmark {
   label: string;
   offset: number;
   /** Of a heading. */
   level?: number;
+  /** Its place in the book's own list, where that need not be reading order. All of its kind have one, or none. */
+  order?: number;
 }
 
 /** Something that becomes a span wherever it is read. The text, the SMIL or the NCC may name it. */
@@ -18,6 +27,8 @@ export interface Structure {
   kind: SpanKind;
   required: boolean;
   noteName: string | null;
+  /** It has turned out to be none, perhaps after a part of it was laid out. */
+  withdrawn?: boolean;
 }
 
 /** It ends with its last word. One with no words is empty, and counts for nothing. */
@@ -27,7 +38,7 @@ export interface TextStructure extends Structure, Range {
 
 /** What a document says aloud. A line break ends a block, and so a sentence. */
 export interface TextDocument {
-  text: string;
+  text: Text;
   ids: Map<string, Range>;
   /** By start, and outermost first. */
   structures: TextStructure[];
@@ -73,20 +84,18 @@ export function structuresIn(document: TextDocument, start: number, end: number)
   return found;
 }
 
-const isBlank = (character: string | undefined) => character === ' ' || character === '\n';
-
 /** The offset of the first word at or after `offset`. */
-export function skipBlanks(text: string, offset: number): number {
+export function skipBlanks(text: Text, offset: number): number {
   let at = offset;
-  while (isBlank(text[at])) at++;
+  for (let next = text.charAt(at); next === ' ' || next === '\n';) next = text.charAt(++at);
   return at;
 }
 
 /** Whether the word at or after `offset` is the first of its block. */
-export function startsBlock(text: string, offset: number): boolean {
+export function startsBlock(text: Text, offset: number): boolean {
   let at = skipBlanks(text, offset) - 1;
-  while (text[at] === ' ') at--;
-  return at < 0 || text[at] === '\n';
+  while (text.charAt(at) === ' ') at--;
+  return at < 0 || text.charAt(at) === '\n';
 }
 
 export function countNonSpace(text: string): number {

@@ -1,9 +1,8 @@
-import { checkLimit, languageTag } from '@daisy-player/book';
+import { languageTag } from '@daisy-player/book';
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
-import { Parser } from 'htmlparser2';
 import type { BookFolder } from '../folder';
-import { decodeInChunks, decodeMarkup, localName } from '../markup/decode';
-import { isWhole } from '../markup/tree';
+import { decodeMarkup } from '../markup/decode';
+import { readHtml } from '../markup/html';
 import type { FileEntry, Pace } from '../source';
 import { TextCollector } from './collector';
 import type { Range, TextDocument } from './document';
@@ -28,6 +27,9 @@ const HEARD_THOUGH_HIDDEN = names('pageNumber note producerNote');
 /** A larger style sheet is mostly embedded fonts and pictures, and is not read. */
 const MAX_SHEET_BYTES = 500_000;
 
+/** Style sheets are looked for in this much of a document. */
+const HEAD = { offset: 0, length: 65_536 };
+
 function saysNothing(attributes: Attributes): boolean {
   for (const name in attributes) if (name !== 'id' && name !== 'smilref') return false;
   return true;
@@ -47,21 +49,20 @@ class Walker {
   readonly out = new TextCollector();
   readonly styles = new Styles();
   private readonly structure: MarkupStructure;
-  private readonly open: Open[] = [];
+  private readonly elements: Open[] = [];
   private silent = 0;
   /** The open elements of a formula, which is read once it is whole, and the range that its ids lead to. */
   private formula: { nodes: Formula[]; range: Range } | null = null;
-  /** The parser may cut text, and an entity with it, at the end of a chunk. */
+  /** Text comes in parts, and an accent may lie in the part after its letter. */
   private pending = '';
 
   constructor(path: string) {
     this.structure = new MarkupStructure(this.out, path, this.styles);
   }
 
-  onopentag(tag: string, attributes: Attributes): void {
+  open(name: string, attributes: Attributes): void {
     this.flush();
     const { out, formula } = this;
-    const name = localName(tag);
     // An unclosed head must not silence the book.
     if (name === 'body' || name === 'book') this.unsilence();
     const isBare = PLAIN.has(name) && saysNothing(attributes);
@@ -74,7 +75,7 @@ class Walker {
     const silent = hidden || UNSPOKEN.has(name);
     if (!silent) this.separate(name);
     const element: Open = { name, silent, range: { start: out.length, end: out.length }, endings: null };
-    checkLimit('markupDepth', this.open.push(element));
+    this.elements.push(element);
 
     const id = attributes.id ?? attributes['xml:id'] ?? (name === 'a' ? attributes.name : undefined);
     if (id !== undefined && !out.ids.has(id)) out.ids.set(id, formula?.range ?? element.range);
@@ -94,13 +95,13 @@ class Walker {
     if (this.structure.isCell(name)) element.range.start = out.length;
   }
 
-  ontext(text: string): void {
+  text(text: string): void {
     if (this.silent === 0) this.pending += text;
   }
 
-  onclosetag(): void {
+  close(): void {
     this.flush();
-    const element = this.open.pop();
+    const element = this.elements.pop();
     if (!element) return;
     if (element.silent) this.silent--;
     if (element.endings) for (const ending of element.endings.reverse()) ending();
@@ -147,7 +148,7 @@ class Walker {
   }
 
   private unsilence(): void {
-    for (const element of this.open) element.silent = false;
+    for (const element of this.elements) element.silent = false;
     this.silent = 0;
   }
 
@@ -158,38 +159,26 @@ class Walker {
   }
 }
 
-async function sheetsOf(folder: BookFolder, path: string, head: string): Promise<string[]> {
+async function sheetsOf(folder: BookFolder, path: string): Promise<string[]> {
+  const head = decodeMarkup(await folder.files.read(path, HEAD));
   const { written, links } = sheetsIn(head);
   const files = links.flatMap((link) => folder.follow(path, link).file ?? []);
   const linked = files.filter(({ size }) => size <= MAX_SHEET_BYTES).map((file) => folder.readMarkup(file));
   return [...(await Promise.all(linked)).map((bytes) => decodeMarkup(bytes)), ...written];
 }
 
+/** A document that was cut short, or is empty, is not `whole`. Nor is old HTML that never closes its body. */
 export async function readMarkupText(
   folder: BookFolder,
   file: FileEntry,
   pace: Pace,
 ): Promise<TextDocument & { whole: boolean }> {
-  const bytes = await folder.readMarkup(file);
   const walker = new Walker(file.path);
-  let parser: Parser | undefined;
-  let tail = '';
-  for (const [text, fraction] of decodeInChunks(bytes)) {
-    if (!parser) for (const sheet of await sheetsOf(folder, file.path, text)) walker.styles.addSheet(sheet);
-    // HTML mode closes what old HTML leaves open, but would read DTBook's title element as raw text.
-    const isDtbook = () => /<(\w+:)?dtbook[\s>]/.test(text);
-    parser ??= new Parser(walker, {
-      xmlMode: isDtbook(),
-      decodeEntities: false,
-      recognizeSelfClosing: true,
-      recognizeCDATA: true,
-    });
-    parser.write(text);
+  for (const sheet of await sheetsOf(folder, file.path)) walker.styles.addSheet(sheet);
+  const { whole } = await readHtml(folder.files, file, walker, (fraction) => {
     walker.out.compact();
-    tail = tail.slice(-100) + text;
-    await pace(fraction);
-  }
-  parser?.end();
+    return pace(fraction);
+  });
   walker.flush();
-  return { ...walker.out.finish(), whole: isWhole(tail, 'html|body|dtbook') };
+  return { ...walker.out.finish(), whole };
 }

@@ -36,6 +36,7 @@ export const book = {
     archiveEntries: 'Too large: the limit is {{value, number}} files in an archive',
     markupBytes: 'Too large: the limit is {{size}} for one text file',
     markupDepth: 'Too large: the limit is {{value, number}} levels of nesting',
+    bookParts: 'Too large: the limit is {{value, number}} headings, pages, notes and other parts in a book',
     pdfBytes: 'Too large: the limit is {{size}} for a PDF',
   },
   warning: {

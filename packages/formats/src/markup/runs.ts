@@ -1,0 +1,75 @@
+import { checkLimit } from '@daisy-player/book';
+import type { FileEntry, SourceFiles } from '../source';
+import { decoderFor } from './decode';
+import { filledIn, growthOf } from './entities';
+import { Mender } from './mender';
+
+/** Each read crosses to native code, so it fetches many chunks. */
+const READ_BYTES = 524_288;
+
+/** Parsing this much of the densest markup takes about 30 ms with no JIT. */
+const CHUNK_BYTES = 16_384;
+
+/** Takes a part of a file's text, with the share of the file that is then done. */
+type Take = (text: string, fraction: number) => Promise<void>;
+
+/** The encoding of a file that names none in the usual ways, from its first bytes. */
+export type DefaultEncoding = (head: Uint8Array) => string | undefined;
+
+async function readChunks(files: SourceFiles, { path, size }: FileEntry, take: Take, encodingOf?: DefaultEncoding) {
+  const { chunkBytes = CHUNK_BYTES } = files;
+  let decoder: ReturnType<typeof decoderFor> | undefined;
+  for (let offset = 0; offset < size; offset += READ_BYTES) {
+    const bytes = await files.read(path, size > READ_BYTES ? { offset, length: READ_BYTES } : undefined);
+    decoder ??= decoderFor(bytes, encodingOf?.(bytes));
+    for (let start = 0; start < bytes.length; start += chunkBytes) {
+      const stream = start + chunkBytes < bytes.length || offset + READ_BYTES < size;
+      const text = decoder.decode(bytes.subarray(start, start + chunkBytes), { stream });
+      await take(text, stream ? Math.min(offset + start, size - 1) / size : 1);
+    }
+  }
+}
+
+/**
+ * Hands a markup file over in short runs of text and whole, well-formed tags, and never holds all of it.
+ * Its size counts with its entities filled in, and one that is too large is refused before its first element is read.
+ */
+export async function readRuns(
+  files: SourceFiles,
+  file: FileEntry,
+  take: Take,
+  encodingOf?: DefaultEncoding,
+): Promise<void> {
+  checkLimit('markupBytes', file.size);
+  const mender = new Mender();
+  let entities: Mender['entities'] | undefined;
+
+  async function checkFilledSize(declared: Mender['entities']): Promise<void> {
+    const counter = new Mender();
+    let { size } = file;
+    const count: Take = (chunk, fraction) => {
+      checkLimit('markupBytes', (size += growthOf(counter.mend(chunk, fraction === 1), declared)));
+      return take('', 0);
+    };
+    await readChunks(files, file, count, encodingOf);
+  }
+
+  const takeChunk: Take = async (chunk, fraction) => {
+    const run = mender.mend(chunk, fraction === 1);
+    if (!entities && run.includes('<')) {
+      entities = new Map(mender.entities);
+      if (entities.size > 0) await checkFilledSize(entities);
+    }
+    if (entities?.size) for (const filled of filledIn(run, entities)) await take(filled, fraction);
+    else await take(run, fraction);
+  };
+  await readChunks(files, file, takeChunk, encodingOf);
+}
+
+/** The same runs, of a small file's text. */
+export function* runsOf(text: string): Iterable<string> {
+  const mender = new Mender();
+  const run = mender.mend(text, true);
+  checkLimit('markupBytes', text.length + growthOf(run, mender.entities));
+  yield* filledIn(run, mender.entities);
+}
