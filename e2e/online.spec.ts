@@ -1,3 +1,4 @@
+import { silentMp3 } from '../tools/documents';
 import { PATRON } from '../tools/fake-library/protocol';
 import { startFakeLibrary } from '../tools/fake-library/server';
 import { test as base, expect } from './support/app';
@@ -72,6 +73,43 @@ test('a patron adds a service, downloads a book, plays it and returns it', async
   await expect(app.button('Silence to keep')).toHaveAccessibleName(/DAISY audio and text/);
   await expect(app.button('Words on loan')).toBeHidden();
 });
+
+for (const textScale of [1, 2]) {
+  test.describe(`with text ${textScale} times the size`, () => {
+    test.use({ device: { textScale } });
+
+    test('double taps download a book once, over a connection that breaks', async ({ app, service }, testInfo) => {
+      service.lender.books[1].files.set('long.mp3', silentMp3(15 * 60_000));
+      await addService(app, service);
+      await app.hears('Connected');
+      service.onFile = (name) => (name === 'long.mp3' ? 'stalledFile' : undefined);
+      await app.button('Silence to keep').dblclick({ delay: 60 });
+      await expect.poll(() => service.fetches.at(-1)?.name).toBe('long.mp3');
+      await app.button('Cancel download').scrollIntoViewIfNeeded();
+      await app.expectAccessible();
+      await app.page.screenshot({ path: testInfo.outputPath('downloading.png') });
+      await app.button('Cancel download').dblclick({ delay: 60 });
+      await app.hears('Download cancelled');
+      await expect(app.button('Silence to keep')).toHaveAccessibleName(/Not downloaded$/);
+
+      const faults = [undefined, 'brokenFile', 'shortFile', 'loginPage'];
+      service.onFile = (name) => (name === 'long.mp3' ? faults.shift() : undefined);
+      await app.button('Silence to keep').dblclick({ delay: 60 });
+      await app.hears('1 added');
+      expect(service.calls.filter(({ body }) => /issueContent.*(loan|locked)/.test(body))).toEqual([]);
+      expect((await app.announced()).filter((words) => /added|protected/.test(words))).toEqual(['1 added']);
+
+      service.failure = 'refusal';
+      service.expireSessions();
+      await app.button('Refresh').dblclick();
+      await app.hears('Wrong username or password');
+      await app.button('Edit service').scrollIntoViewIfNeeded();
+      await app.page.screenshot({ path: testInfo.outputPath('refused.png') });
+      await app.press('Edit service');
+      await expect(app.page.getByLabel('Username', { exact: true })).toHaveValue(PATRON.username);
+    });
+  });
+}
 
 test('the form says what is wrong, keeps what was typed, and stores no password', async ({
   app,

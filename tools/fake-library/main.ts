@@ -1,6 +1,7 @@
 // Runs the stand-in DAISY Online service: npm run fake-library -- [FAILURE]
+import { FAILURES } from './failures';
 import { PATRON } from './protocol';
-import { FAILURES, startFakeLibrary } from './server';
+import { startFakeLibrary } from './server';
 
 const [name] = process.argv.slice(2);
 const failure = FAILURES.find((each) => each === name) ?? null;

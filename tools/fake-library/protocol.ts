@@ -1,5 +1,6 @@
 import { escapeUTF8 } from 'entities/escape';
 import { AUTHOR, libraryBooks, type LibraryBook } from './books';
+import type { Failure } from './failures';
 
 export const PATRON = { username: 'patron', password: 'open & <shut>' };
 
@@ -10,6 +11,11 @@ export interface Visit {
   steps: number;
   /** The books whose metadata was asked for. */
   described: Set<string>;
+}
+
+interface Setting {
+  origin: string;
+  failure: Failure | null;
 }
 
 const HANDSHAKE = ['logOn', 'getServiceAttributes', 'setReadingSystemAttributes'];
@@ -25,7 +31,7 @@ export class Lender {
   addressOf = (path: string, book: LibraryBook, origin: string) => (book.sloppy ? path : origin + path);
 
   /** Gives the content of the response element. */
-  answer(operation: string, fields: Record<string, string | undefined>, visit: Visit, origin: string): string {
+  answer(operation: string, fields: Record<string, string | undefined>, visit: Visit, setting: Setting): string {
     const result = (value: boolean) => `<${operation}Result>${value}</${operation}Result>`;
     if (operation === 'logOn') {
       visit.steps = Number(fields.username === PATRON.username && fields.password === PATRON.password);
@@ -38,7 +44,8 @@ export class Lender {
       if (visit.steps === 0) throw new Fault('invalidOperation');
       return operation === 'getServiceAttributes' ? '<serviceAttributes/>' : result(true);
     }
-    if (operation === 'getContentList') return this.list(fields.id, Number(fields.firstItem), Number(fields.lastItem));
+    if (operation === 'getContentList')
+      return this.list(fields.id, Number(fields.firstItem), Number(fields.lastItem), setting);
 
     const book = this.books.find(({ id }) => id === fields.contentID);
     if (!book || (operation === 'returnContent' && !book.requiresReturn)) throw new Fault('invalidParameter');
@@ -54,7 +61,7 @@ export class Lender {
         return result(true);
       case 'getContentResources':
         if (!this.issued.has(book.id)) throw new Fault('invalidOperation');
-        return this.resources(book, origin);
+        return this.resources(book, setting);
       case 'returnContent':
         this.issued.delete(book.id);
         return result(true);
@@ -63,17 +70,19 @@ export class Lender {
     }
   }
 
-  private list(id: string | undefined, first: number, last: number): string {
-    if (id !== 'issued' && id !== 'new') throw new Fault('invalidParameter');
-    const all = this.books.filter((book) => this.issued.has(book.id) === (id === 'issued'));
+  private list(id: string | undefined, first: number, last: number, { failure }: Setting): string {
+    if (id !== 'issued' && id !== 'new' && id !== 'expired') throw new Fault('invalidParameter');
+    const loans = failure === 'overdue' ? 'expired' : 'issued';
+    const all = this.books.filter((book) => (this.issued.has(book.id) ? loans : 'new') === id);
     const page = last >= all.length ? [] : all.slice(first, last < 0 ? undefined : last + 1).slice(0, this.pageSize);
     const items = page.map((book) => `<contentItem id="${escapeUTF8(book.id)}">${label(book.title)}</contentItem>`);
     return `<contentList id="${id}" totalItems="${all.length}">${items.join('')}</contentList>`;
   }
 
-  private resources(book: LibraryBook, origin: string): string {
+  private resources(book: LibraryBook, { origin, failure }: Setting): string {
+    const odd = failure === 'oddAddresses' ? '&key[0]={a|b}^100%' : '';
     const rows = [...book.files].map(([name, data]) => {
-      const uri = this.addressOf(`/file?${new URLSearchParams({ book: book.id, name })}`, book, origin);
+      const uri = this.addressOf(`/file?${new URLSearchParams({ book: book.id, name })}${odd}`, book, origin);
       const size = book.sloppy ? 0 : Buffer.byteLength(data);
       return `<resource uri="${escapeUTF8(uri)}" mimeType="application/octet-stream" size="${size}" localURI="${encodeURI(name)}"/>`;
     });

@@ -2,21 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { XMLParser } from 'fast-xml-parser';
+import { CALL_FAILURES, FILE_FAULTS, type CallFault, type Failure, type FileFault } from './failures';
+import { LOGIN_PAGE, sendFile } from './files';
 import { Fault, Lender, type Visit } from './protocol';
 
-export const FAILURES = [
-  'refusal',
-  'timeout',
-  'malformed',
-  'version2',
-  'outage',
-  'expiry',
-  'brokenFile',
-  'failedReturn',
-] as const;
+type Fields = Record<string, string | undefined>;
 
-type Failure = (typeof FAILURES)[number];
+const SLOW_MS = 3000;
 
 const parser = new XMLParser({ removeNSPrefix: true, parseTagValue: false, trimValues: false });
 
@@ -25,13 +19,12 @@ const envelope = (body: string) =>
 
 const NAMESPACE = 'xmlns="http://www.daisy.org/ns/daisy-online/"';
 
-/** A DAISY Online 1.0 service on loopback. Set `failure` to make it misbehave. */
+/** A DAISY Online 1.0 service on loopback. Set `failure` to make it misbehave, or `onCall` and `onFile` to say just when. */
 export async function startFakeLibrary(port = 0) {
   const lender = new Lender();
   const visits = new Map<string, Visit>();
   const server = createServer((request, response) => void handle(request, response));
   await new Promise<void>((resolve) => server.listen(port, '127.0.0.1', resolve));
-  let filesServed = 0;
 
   const service = {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/service`,
@@ -39,6 +32,11 @@ export async function startFakeLibrary(port = 0) {
     failure: null as Failure | null,
     /** Every call that it has had. */
     calls: [] as { operation: string; body: string }[],
+    /** Every request for a file's bytes. */
+    fetches: [] as { name: string; bytes: number }[],
+    /** The call waits for it. */
+    onCall: (_operation: string, _fields: Fields): CallFault | undefined | Promise<CallFault | undefined> => undefined,
+    onFile: (_name: string): FileFault | undefined => undefined,
     expireSessions: () => visits.clear(),
     stop() {
       server.closeAllConnections();
@@ -47,27 +45,38 @@ export async function startFakeLibrary(port = 0) {
   };
 
   function serveFile(url: URL, visit: Visit | undefined, request: IncomingMessage, response: ServerResponse) {
-    const data = lender.books
-      .find(({ id }) => id === url.searchParams.get('book'))
-      ?.files.get(url.searchParams.get('name') ?? '');
-    // Each of these strikes at the third file.
-    const strikes = request.method === 'GET' && ++filesServed === 3;
-    if (strikes && service.failure === 'expiry') visits.clear();
-    if (!visit || visits.size === 0) return response.writeHead(403).end('<html>Log on first</html>');
-    if (data === undefined) return response.writeHead(404).end();
-    response.writeHead(200, { 'Content-Length': Buffer.byteLength(data) });
-    if (strikes && service.failure === 'brokenFile') response.write(data.slice(0, 10), () => response.destroy());
-    else response.end(data);
+    const name = url.searchParams.get('name') ?? '';
+    const data = lender.books.find(({ id }) => id === url.searchParams.get('book'))?.files.get(name);
+    const fetch = { name, bytes: 0 };
+    let fault: FileFault | undefined;
+    if (request.method === 'GET') {
+      const isThird = service.fetches.push(fetch) === 3;
+      fault = FILE_FAULTS.find((each) => isThird && each === service.failure) ?? service.onFile(name);
+    }
+    if (fault === 'expiry' || fault === 'loginPage') visits.clear();
+    if (fault === 'loginPage') response.end(LOGIN_PAGE);
+    else if (!visit || fault === 'expiry') response.writeHead(403).end(LOGIN_PAGE);
+    else if (data === undefined) response.writeHead(404).end();
+    else {
+      const range = service.failure === 'noRanges' ? undefined : request.headers.range;
+      fetch.bytes = sendFile(response, Buffer.from(data), range, fault);
+    }
   }
 
-  function answer(body: string, visit: Visit, origin: string): string {
-    const request = parser.parse(body) as { Envelope?: { Body?: Record<string, Record<string, string>> } };
+  /** Null if the connection is to drop. */
+  async function answer(body: string, visit: Visit, origin: string): Promise<string | null> {
+    const request = parser.parse(body) as { Envelope?: { Body?: Record<string, Fields> } };
     const [operation = '', fields = {}] = Object.entries(request.Envelope?.Body ?? {})[0] ?? [];
+    const { failure } = service;
     service.calls.push({ operation, body });
-    if (service.failure === 'version2') throw new Fault('invalidParameter');
-    if (service.failure === 'failedReturn' && operation === 'returnContent') throw new Fault('internalServerError');
-    const content = lender.answer(operation, service.failure === 'refusal' ? {} : fields, visit, origin);
-    return envelope(`<${operation}Response ${NAMESPACE}>${content}</${operation}Response>`);
+    if (failure === 'slow') await sleep(SLOW_MS);
+    if (failure === 'version2') throw new Fault('invalidParameter');
+    const switched = Object.entries(CALL_FAILURES).find(([name, [at]]) => name === failure && at === operation);
+    const fault = switched?.[1][1] ?? (await service.onCall(operation, fields));
+    if (fault === 'lostRequest') return null;
+    if (fault && fault !== 'lostReply') throw new Fault(fault);
+    const content = lender.answer(operation, failure === 'refusal' ? {} : fields, visit, { origin, failure });
+    return fault ? null : envelope(`<${operation}Response ${NAMESPACE}>${content}</${operation}Response>`);
   }
 
   async function handle(request: IncomingMessage, response: ServerResponse) {
@@ -79,6 +88,9 @@ export async function startFakeLibrary(port = 0) {
     if (request.method === 'OPTIONS') return response.end();
     if (service.failure === 'timeout') return;
     if (service.failure === 'outage') return response.writeHead(503).end('<html>Back soon</html>');
+    if (service.failure === 'errorPage') return response.writeHead(500).end('<html>Fatal error<br></html>');
+    if (service.failure === 'redirect' && url.pathname === '/service')
+      return response.writeHead(301, { Location: `${url.origin}/service/` }).end();
 
     const known = visits.get(/visit=([\w-]+)/.exec(request.headers.cookie ?? '')?.[1] ?? '');
     if (url.pathname === '/file') return serveFile(url, known, request, response);
@@ -90,8 +102,9 @@ export async function startFakeLibrary(port = 0) {
     }
     response.setHeader('Content-Type', 'text/xml; charset=utf-8');
     try {
-      const reply = answer(await text(request), visit, url.origin);
-      response.end(service.failure === 'malformed' ? reply.slice(0, -30) : reply);
+      const reply = await answer(await text(request), visit, url.origin);
+      if (reply === null) response.destroy();
+      else response.end(service.failure === 'malformed' ? reply.slice(0, -30) : reply);
     } catch (error) {
       const detail = `<${error instanceof Fault ? error.message : 'internalServerError'}Fault ${NAMESPACE}/>`;
       response

@@ -1,5 +1,5 @@
 export { isSecure, parseAddress } from './address';
-export * from './download';
+export type * from './api';
+export { unlessCancelled } from './download/patience';
 export * from './errors';
-export * from './session';
-export * from './shelf';
+export { Shelf } from './shelf';

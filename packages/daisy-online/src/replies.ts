@@ -55,13 +55,16 @@ function faultCode(fault: Reply, operation: Operation): OnlineErrorCode {
   return kind ? 'refused' : 'serviceError';
 }
 
+/** Whether an HTTP status says that the server is in trouble, and not that the request was wrong. */
+export const isPassingFault = (status: number) => status >= 500 || status === 408 || status === 429;
+
 /** The response element of a reply. Faults come with HTTP 500, so the body is read before the status is. */
 export function parseReply(operation: Operation, status: number, body: string): Reply {
   const whole = XMLValidator.validate(body) === true;
   const soap = whole ? child(parser.parse(body) as Reply, 'Envelope') : undefined;
   const fault = child(child(soap, 'Body'), 'Fault') ?? child(soap, 'Fault');
   if (fault) throw new OnlineError(faultCode(fault, operation));
-  if (!soap && status >= 502 && status <= 504) throw new OnlineError('serviceError');
+  if (!soap && isPassingFault(status)) throw new OnlineError('serviceError');
   return required(child(soap, 'Body'), `${operation}Response`);
 }
 

@@ -2,30 +2,32 @@ import { createQueue, report } from '@daisy-player/support';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { parseSetCookie } from 'set-cookie-parser';
 import { secureAddress } from './address';
+import type { Account, Device } from './api';
 import { hasCode, OnlineError } from './errors';
 import { parseReply, resultOf, type Reply } from './replies';
 import { envelope, readingSystem, type Fields, type Operation } from './requests';
 
 const TIMEOUT_MS = 20_000;
 
-export interface Account {
-  url: string;
-  username: string;
-  password: string;
-}
+export const MAX_REDIRECTS = 5;
 
-export interface Device {
-  appVersion: string;
-  /** Settings for axios that suit the platform's networking. */
-  http: AxiosRequestConfig;
+export type Call = (operation: Operation, fields: Fields) => Promise<Reply>;
+
+/** Where a reply to a request for `from` redirects, if it does. */
+export function redirectOf({ status, headers }: AxiosResponse, from: URL): URL | null {
+  const location: unknown = headers.location;
+  return status >= 300 && status < 400 && typeof location === 'string' ? secureAddress(location, from) : null;
 }
 
 /** One account's session with its service. It keeps its own cookies, since a phone's jar is shared by host. */
 export class ServiceSession {
-  readonly address: URL;
+  /** Where the service last answered. It never leaves the origin that the patron typed. */
+  address: URL;
   private readonly cookies = new Map<string, string>();
-  private handshake: Promise<void> | null = null;
   private readonly inTurn = createQueue();
+  private loggedOn = false;
+  private failedLogOn: unknown;
+  private closed = false;
 
   constructor(
     private readonly account: Account,
@@ -34,26 +36,36 @@ export class ServiceSession {
     this.address = secureAddress(account.url);
   }
 
-  /** Logs on first if need be. If the session has expired it logs on once more, and starts the task again. */
-  async run<Result>(task: () => Promise<Result>): Promise<Result> {
-    for (let again = true; ; again = false) {
-      const handshake = (this.handshake ??= this.inTurn(() => this.logOn()));
-      let loggedOn = false;
-      try {
-        await handshake;
-        loggedOn = true;
-        return await task();
-      } catch (error) {
-        // A refusal can end the session on the server too, so the next task starts a new one.
-        if (this.handshake === handshake) this.handshake = null;
-        if (!again || !loggedOn || !hasCode(error, 'expired')) throw error;
+  /**
+   * Gives a task the session to itself, since a stray call or logon undoes what the calls before it have set up.
+   * Logs on first if need be. If the session has expired it logs on once more, and starts the task again.
+   */
+  run<Result>(task: (call: Call) => Promise<Result>): Promise<Result> {
+    const { failedLogOn } = this;
+    return this.inTurn(async () => {
+      // Tasks that waited for a logon share its failure, and do not each wait out one of their own.
+      if (this.failedLogOn !== failedLogOn) throw this.failedLogOn;
+      for (let again = true; ; again = false) {
+        if (!this.loggedOn) await this.logOn().catch((error: unknown) => Promise.reject((this.failedLogOn = error)));
+        try {
+          return await task(this.call);
+        } catch (error) {
+          // A refusal can end the session on the server too.
+          this.forget();
+          if (!again || !hasCode(error, 'expired')) throw error;
+        }
       }
-    }
+    });
   }
 
-  /** Calls are made one at a time, because a stray one in the middle of a handshake destroys the session. */
-  call(operation: Operation, fields: Fields): Promise<Reply> {
-    return this.inTurn(() => this.post(operation, fields));
+  /** The next task logs on afresh. */
+  forget(): void {
+    this.loggedOn = false;
+  }
+
+  /** Nothing is sent after this. */
+  close(): void {
+    this.closed = true;
   }
 
   /** Nothing, unless the address is the service's own. */
@@ -64,6 +76,7 @@ export class ServiceSession {
 
   /** It follows no redirect, which could carry a password or cookie to another host. */
   async request(config: AxiosRequestConfig): Promise<AxiosResponse<string>> {
+    if (this.closed) throw new OnlineError('cancelled');
     const fixed = { maxRedirects: 0, responseType: 'text', validateStatus: null } as const;
     return axios
       .request<string>({ timeout: TIMEOUT_MS, ...this.device.http, ...config, ...fixed })
@@ -73,33 +86,45 @@ export class ServiceSession {
       });
   }
 
-  private async post(operation: Operation, fields: Fields): Promise<Reply> {
-    const { status, data, headers } = await this.request({
-      method: 'POST',
-      url: this.address.href,
-      data: envelope(operation, fields),
-      headers: {
-        'Content-Type': 'text/xml; charset=utf-8',
-        SOAPAction: `"/${operation}"`,
-        ...this.cookieHeader(this.address),
-      },
-    });
-    for (const { name, value } of parseSetCookie(headers['set-cookie'] ?? [], { decodeValues: false, split: true })) {
-      this.cookies.set(name, value);
+  private readonly call: Call = async (operation, fields) => {
+    for (let url = this.address, hops = 0; hops <= MAX_REDIRECTS; hops++) {
+      const reply = await this.request({
+        method: 'POST',
+        url: url.href,
+        data: envelope(operation, fields),
+        headers: {
+          'Content-Type': 'text/xml; charset=utf-8',
+          SOAPAction: `"/${operation}"`,
+          ...this.cookieHeader(url),
+        },
+      });
+      const cookies = parseSetCookie(reply.headers['set-cookie'] ?? [], { decodeValues: false, split: true });
+      for (const { name, value } of cookies) this.cookies.set(name, value);
+      const next = redirectOf(reply, url);
+      if (!next) {
+        const response = parseReply(operation, reply.status, reply.data);
+        this.address = url;
+        return response;
+      }
+      if (next.origin !== url.origin) throw new OnlineError('moved');
+      url = next;
     }
-    return parseReply(operation, status, data);
-  }
+    throw new OnlineError('unsupported');
+  };
 
   private async logOn(): Promise<void> {
-    const { username, password } = this.account;
-    if (!resultOf('logOn', await this.post('logOn', { username, password }))) throw new OnlineError('authFailed');
+    const { username } = this.account;
+    const password = await this.account.password();
+    if (password === null) throw new OnlineError('noPassword');
+    if (!resultOf('logOn', await this.call('logOn', { username, password }))) throw new OnlineError('authFailed');
     try {
-      await this.post('getServiceAttributes', {});
-      const reply = await this.post('setReadingSystemAttributes', readingSystem(this.device.appVersion));
+      await this.call('getServiceAttributes', {});
+      const reply = await this.call('setReadingSystemAttributes', readingSystem(this.device.appVersion));
       if (!resultOf('setReadingSystemAttributes', reply)) throw new OnlineError('unsupported');
     } catch (error) {
       // No session straight after a logon means that its cookie was lost, and trying again would not help.
       throw hasCode(error, 'expired') ? new OnlineError('unsupported') : error;
     }
+    this.loggedOn = true;
   }
 }

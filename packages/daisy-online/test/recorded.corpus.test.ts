@@ -2,19 +2,17 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { listShelf, returnBook } from '../src';
 import { localPath } from '../src/address';
 import { detailsOf, listOf, parseReply, resourcesOf, resultOf } from '../src/replies';
-import { visit } from './support';
+import { browse } from './support';
 
 const FOLDER = process.env.TEST_DAISY_ONLINE;
 const read = (name) => readFileSync(join(FOLDER, 'replies', name), 'utf8');
 
 test("every request is valid by the protocol's schema, with & and < in the password", async () => {
-  const { service, session, download } = await visit();
-  await listShelf(session);
-  await download('loan&1');
-  await returnBook(session, 'loan&1');
+  const { service, shelf } = await browse();
+  await shelf.download('loan&1');
+  await shelf.giveBack('loan&1');
   expect(new Set(service.calls.map(({ operation }) => operation)).size).toBe(8);
   expect(service.calls[0].body).toContain('open &amp; &lt;shut&gt;');
   for (const { body } of service.calls) {

@@ -20,3 +20,9 @@ export function showPlayerOf(bookId: string): void {
   if (routes?.some(({ name }) => name === 'Player'))
     navigationHandle.dispatch(StackActions.popTo('Player', { bookId }));
 }
+
+/** For a book that is about to go. A listener who is not in it is left where they are. */
+export function leavePlayerOf(bookId: string): void {
+  const routes = navigationHandle.isReady() ? navigationHandle.getRootState()?.routes : [];
+  if (routes?.some(({ params }) => params && 'bookId' in params && params.bookId === bookId)) showLibrary();
+}

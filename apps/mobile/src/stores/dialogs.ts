@@ -55,6 +55,11 @@ function setQueue(queue: Dialog[]): void {
   useDialogs.setState((was) => ({ queue, changing: was.changing || queue[0] !== was.queue[0] }));
 }
 
+/** For a button outside a dialog that goes when it is pressed, and uncovers another. */
+export function pauseTouches(): void {
+  useDialogs.setState({ changing: true });
+}
+
 export function showDialog(dialog: Menu | Prompt | Switchboard): void {
   count += 1;
   setQueue([...useDialogs.getState().queue, { ...dialog, id: count }]);

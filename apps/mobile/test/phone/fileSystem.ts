@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { FileSystemDownloadTask } from './http';
 
 // The native half of expo-file-system, on a folder of this machine. The library's own JavaScript runs on top of it.
 
@@ -76,14 +77,16 @@ class FileSystemFile extends Entry {
   async copy(target) {
     fs.copyFileSync(this.path, target.path, fs.constants.COPYFILE_EXCL);
   }
-  open() {
-    const descriptor = fs.openSync(this.path, 'r');
+  open(mode) {
+    if (!this.exists) throw new Error('No such file');
+    const descriptor = fs.openSync(this.path, mode === 'wa' ? 'a' : 'r');
     const handle = {
       offset: 0,
       async readBytes(length) {
         const bytes = new Uint8Array(length);
         return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, handle.offset));
       },
+      writeBytes: async (bytes) => fs.writeFileSync(descriptor, bytes),
       close: () => fs.closeSync(descriptor),
     };
     return handle;
@@ -101,6 +104,7 @@ export const nativeFileSystem = {
   getFreeDiskStorageAsync: async () => disk.freeBytes + disk.purgeableBytes,
   FileSystemDirectory,
   FileSystemFile,
+  FileSystemDownloadTask,
   get documentDirectory() {
     return `${uriOf(systemFolder('app'))}/`;
   },

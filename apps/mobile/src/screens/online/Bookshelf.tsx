@@ -1,26 +1,28 @@
 import type { OnlineService } from '@daisy-player/library';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { refreshShelf, silenceRefresh } from '@/actions/online/shelf';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Group } from '@/components/Group';
 import { ImportProgress } from '@/components/ImportProgress';
 import { Pending } from '@/components/Pending';
-import { ProgressCard } from '@/components/ProgressCard';
 import { Row } from '@/components/Row';
 import { List, Scroller } from '@/components/Scroller';
+import { FocusScopeContext } from '@/hooks/useFocusScope';
 import { useLoaded } from '@/hooks/useLoaded';
 import { themed } from '@/hooks/useTheme';
-import { announce, attempt } from '@/stores/announcer';
+import { attempt } from '@/stores/announcer';
 import { showDialog } from '@/stores/dialogs';
-import { loadServices, useServices } from '@/stores/onlineServices';
+import { findService, loadServices, useServices } from '@/stores/onlineServices';
 import { changeSettings, useSettings } from '@/stores/settings';
-import { refreshShelf, useShelf } from '@/stores/shelf';
+import { useShelves } from '@/stores/shelf';
 import { SPACE } from '@/utils/theme';
 import { NoServices } from './NoServices';
 import { ShelfCard } from './ShelfCard';
+import { ShelfFailure } from './ShelfFailure';
 
 /** The home screen's list while it is switched to DAISY Online. */
 export function Bookshelf() {
@@ -36,21 +38,22 @@ function Shelf({ service, services }: { service: OnlineService; services: Online
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { rows, failure, download, serviceId } = useShelf();
   const { id } = service;
+  const rows = useShelves((shelves) => shelves[id]?.rows);
+  const failure = useShelves((shelves) => shelves[id]?.failure);
+  const focus = useContext(FocusScopeContext);
+  useEffect(() => focus?.recover(), [focus, rows]);
 
   // By id, since the service's record changes with each status that is noted.
   useFocusEffect(
     useCallback(() => {
-      const latest = useServices.getState().services?.find((each) => each.id === id);
+      const latest = findService(id);
       if (latest) attempt(refreshShelf(latest));
+      return silenceRefresh;
     }, [id]),
   );
 
-  async function refresh() {
-    if (await refreshShelf(service))
-      announce(t('online.shelf.count', { count: useShelf.getState().rows?.length ?? 0 }));
-  }
+  const refresh = () => attempt(refreshShelf(service, { asked: true }));
 
   function chooseService() {
     const choices = services.map((each) => ({
@@ -79,39 +82,29 @@ function Shelf({ service, services }: { service: OnlineService; services: Online
           onPress={chooseService}
         />
       </Group>
-      <Button
-        icon="refresh"
-        label={t('online.shelf.refresh')}
-        hint={t('online.shelf.refreshHint')}
-        onPress={() => attempt(refresh())}
-      />
-      {download && (
-        <ProgressCard
-          report={t('online.shelf.progressReport', download)}
-          percent={download.percent}
-          cancel={{ label: t('online.shelf.cancel'), hint: t('online.shelf.cancelHint'), onPress: download.cancel }}
-        />
-      )}
-      <ImportProgress />
+      <Button icon="refresh" label={t('online.shelf.refresh')} hint={t('online.shelf.refreshHint')} onPress={refresh} />
+      {!rows?.some(({ state }) => state === 'importing') && <ImportProgress />}
     </View>
   );
 
+  const failed = failure ? <ShelfFailure serviceId={id} failure={failure} /> : undefined;
+
   return (
     <List
-      data={serviceId === id ? (rows ?? []) : []}
+      data={rows ?? []}
       renderItem={({ item }) => <ShelfCard service={service} row={item} />}
       keyExtractor={(row) => row.contentId}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        rows ? (
+        failed ??
+        (rows ? (
           <EmptyState icon="library-outline" title={t('online.shelf.empty')} advice={t('online.shelf.emptyAdvice')} />
-        ) : failure ? (
-          <EmptyState icon="cloud-offline-outline" title={failure} />
         ) : (
-          <Pending onRetry={() => attempt(refresh())} />
-        )
+          <Pending onRetry={refresh} />
+        ))
       }
+      ListFooterComponent={rows?.length ? failed : undefined}
     />
   );
 }

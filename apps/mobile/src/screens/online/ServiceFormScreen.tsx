@@ -27,7 +27,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceFor
   const { t } = useTranslation();
   const styles = useStyles();
   const headerHeight = useHeaderHeight();
-  const form = useServiceForm(route.params.serviceId);
+  const form = useServiceForm(route.params.serviceId, navigation.isFocused);
 
   usePreventRemove(form.unsaved, ({ data }) => {
     const discard = { label: t('online.form.discard'), hint: t('online.form.discardHint'), destructive: true };
@@ -40,7 +40,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceFor
   async function save() {
     if (!(await form.submit())) return;
     noteSceneChange();
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
     announce(t('online.status.ok'));
   }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { askToDeleteService } from '@/actions/deleteService';
+import { askToDeleteService } from '@/actions/online/services';
 import { Card } from '@/components/Card';
 import { Pending } from '@/components/Pending';
 import { Screen } from '@/components/Screen';

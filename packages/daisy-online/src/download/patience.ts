@@ -1,0 +1,78 @@
+import { report } from '@daisy-player/support';
+import type { Downloader, FileRequest, Patience } from '../api';
+import { OnlineError } from '../errors';
+
+/** The first wait needs no timer, which would not run on a locked Android phone. */
+const PATIENCE: Patience = { stallMs: 30_000, waitsMs: [0, 1000, 2000, 4000, 8000, 15_000, 30_000] };
+
+/** Rejects as soon as the signal is aborted. The work itself is left to end. */
+export function unlessCancelled<Result>(work: Promise<Result>, signal: AbortSignal): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const cancel = () => reject(new OnlineError('cancelled'));
+    if (signal.aborted) cancel();
+    signal.addEventListener('abort', cancel);
+    void work.then(resolve, reject).finally(() => signal.removeEventListener('abort', cancel));
+  });
+}
+
+/** `listen` gives the function that stops listening. */
+function waitFor(listen: (done: () => void) => () => void, signal: AbortSignal): Promise<void> {
+  let stop = () => {};
+  return unlessCancelled(new Promise<void>((done) => (stop = listen(done))), signal).finally(() => stop());
+}
+
+function after(ms: number, run: () => void): () => void {
+  const timer = setTimeout(run, ms);
+  return () => clearTimeout(timer);
+}
+
+/**
+ * Tries a step again for as long as `mayPass` says so of its failures, the latest first. A phone cuts off an app that
+ * is in the background, so tries that failed there are all made again once the app is in front.
+ */
+export async function persist(
+  { patience = PATIENCE, isInBackground, onForeground }: Downloader,
+  signal: AbortSignal,
+  step: () => Promise<void>,
+  mayPass: (failures: unknown[]) => boolean,
+): Promise<void> {
+  let failures: unknown[] = [];
+  let wasAway = false;
+  for (;;) {
+    try {
+      return await step();
+    } catch (error) {
+      const waitMs = patience.waitsMs[failures.length];
+      failures.unshift(error);
+      wasAway ||= isInBackground();
+      if (signal.aborted || !mayPass(failures) || (waitMs === undefined && !wasAway)) throw error;
+      report('A try at a file', error);
+      if (waitMs) await waitFor((done) => after(waitMs, done), signal);
+      if (waitMs !== undefined) continue;
+      if (isInBackground()) await waitFor(onForeground, signal);
+      failures = [];
+      wasAway = false;
+    }
+  }
+}
+
+/** Fetches a file, and breaks off if nothing comes for too long. */
+export async function fetchUnlessStalled(downloader: Downloader, request: FileRequest): Promise<number> {
+  if (request.signal.aborted) throw new OnlineError('cancelled');
+  const { stallMs } = downloader.patience ?? PATIENCE;
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  let stopWatch = after(stallMs, abort);
+  const onBytes = (bytes: number) => {
+    stopWatch();
+    stopWatch = after(stallMs, abort);
+    request.onBytes(bytes);
+  };
+  request.signal.addEventListener('abort', abort);
+  try {
+    return await downloader.fetchFile({ ...request, signal: controller.signal, onBytes });
+  } finally {
+    stopWatch();
+    request.signal.removeEventListener('abort', abort);
+  }
+}
