@@ -7,8 +7,8 @@ export type Mark = { at: number } &
     | { kind: 'language'; tag: string | null }
     /** A list item starts, with its number or letter. That is empty where its words give their own. */
     | { kind: 'item'; label: string }
-    /** A table cell starts, with its column's header, which may be empty. */
-    | { kind: 'cell'; label: string }
+    /** A table cell starts, with its column's header, which may be empty, and that header's language if it has one. */
+    | { kind: 'cell'; label: string; tag?: string }
     | { kind: 'superscript' | 'subscript'; length: number }
     /** The character is a sign of maths. */
     | { kind: 'sign' }

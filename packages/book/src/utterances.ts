@@ -97,16 +97,16 @@ function sayMark(speech: UtteranceWriter, mark: Mark): void {
  * keep the page's meaning. `spans` are those over the sentences, in the order that the index gives.
  */
 export function utterancesOf(sentences: Marked[], spans: Span[], settings: SpeechSettings): Utterance[] {
-  const { isOff, language: own } = settings;
-  const speech = new UtteranceWriter(own);
+  const { isOff } = settings;
+  const speech = new UtteranceWriter(settings.language);
   const pieces = withScriptsFound(sentences.flatMap((sentence) => piecesOf(sentence, spans, isOff)));
   /** An item's number or a cell's header waits for the first of its words that is heard. */
   let labels: Mark[] = [];
 
   for (const [index, piece] of pieces.entries()) {
     const { language, before, skipped } = piece;
-    const isForeign = language !== null && primaryLanguage(language) !== primaryLanguage(own);
-    speech.language = isForeign && settings.switchesTo(language) ? language : own;
+    const voiced = spokenIn(language, settings);
+    speech.language = voiced;
 
     const cues = announced(piece, isOff, speech.language);
     const sayCues = (inline: boolean) => {
@@ -123,7 +123,11 @@ export function utterancesOf(sentences: Marked[], spans: Span[], settings: Speec
       speech.space();
       continue;
     }
-    for (const label of labels.splice(0)) sayMark(speech, label);
+    for (const label of labels.splice(0)) {
+      if (label.kind === 'cell') speech.language = spokenIn(label.tag ?? null, settings);
+      sayMark(speech, label);
+      speech.language = voiced;
+    }
     sayCues(true);
     for (const mark of before) if (!isLabel(mark)) sayMark(speech, mark);
     sayWords(speech, piece, pieces[index + 1]);
@@ -131,6 +135,12 @@ export function utterancesOf(sentences: Marked[], spans: Span[], settings: Speec
     if (piece.closed.some(isInline)) speech.pause();
   }
   return speech.utterances.filter(({ text }) => SAYABLE.test(text));
+}
+
+/** The language of the voice that reads words in some language. Null stands for the book's. */
+function spokenIn(language: string | null, settings: SpeechSettings): string | null {
+  const isForeign = language !== null && primaryLanguage(language) !== primaryLanguage(settings.language);
+  return isForeign && settings.switchesTo(language) ? language : settings.language;
 }
 
 function isLabel({ kind }: Mark): boolean {

@@ -267,6 +267,12 @@ describe('languages', () => {
     expect(await said(htmlBookOf('<p>(<i lang="fr">oui</i>), then</p>'))).toBe('oui), ¦ then');
   });
 
+  test("a column's header keeps its own language before each cell", async () => {
+    const table = '<table><tr><th>German<th lang="fr">Français<tr><td lang="de">Hund<td lang="fr">chien</table>';
+    const row = (await utterances(htmlBookOf(table))).slice(2).map(({ text, language }) => `${language} ${text}`);
+    expect(row).toEqual(['en German:', 'de Hund', 'fr Français: chien']);
+  });
+
   test('with no voice for it, a passage stays in its sentence', async () => {
     expect(await said(htmlBookOf(TEXT), { switchesTo: () => false })).toBe(
       'She said bonne nuit, and left. ¦ Erst. ¦ Dann so weiter. ¦ Page 9',

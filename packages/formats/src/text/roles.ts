@@ -43,9 +43,9 @@ const KIND_OF_ROLE: [RegExp, SpanKind][] = [
 
 /** The kind that some class names or roles give. */
 export function kindOfRole(roles: string): SpanKind | null {
-  return /page|note|anno|sidebar/i.test(roles)
-    ? (KIND_OF_ROLE.find(([words]) => words.test(roles.replace(ABOUT_ANOTHER, '')))?.[1] ?? null)
-    : null;
+  if (!/page|note|anno|sidebar/i.test(roles)) return null;
+  const own = roles.replace(ABOUT_ANOTHER, '');
+  return KIND_OF_ROLE.find(([words]) => words.test(own))?.[1] ?? null;
 }
 
 /** These only start a new page, or refer to one from a table of contents. */

@@ -22,6 +22,7 @@ interface Cell extends CellShape {
   at: number | null;
   /** Read only for a header. */
   words: string;
+  language: string | null;
 }
 
 const isNumber = (words: string) => /\d/.test(words) && !/\p{L}/u.test(words);
@@ -31,6 +32,8 @@ export class TableWriter {
   private readonly structure: TextStructure;
   /** By column, from the top header row down. */
   private headers: string[][] = [];
+  /** By column, the language of its lowest header. */
+  private readonly headerLanguages: (string | null)[] = [];
   private afterHeaderRow = false;
   /** By column, the first row that no cell from above reaches into. */
   private readonly freeFrom: number[] = [];
@@ -58,7 +61,7 @@ export class TableWriter {
       this.out.endLine();
       this.lineLength = 0;
     } else this.out.joinBlocks();
-    this.cell = { ...shape, columns, column, start: this.out.length, at: null, words: '' };
+    this.cell = { ...shape, columns, column, start: this.out.length, at: null, words: '', language: this.out.language };
     this.row.push(this.cell);
   }
 
@@ -83,7 +86,8 @@ export class TableWriter {
     if (role === 'unclear' || (role === 'headers' && !this.afterHeaderRow)) this.headers = [];
     for (const cell of row) {
       const label = role === 'data' ? this.headerOf(cell) : '';
-      if (cell.at !== null) this.out.mark({ at: cell.at, kind: 'cell', label }, 'first');
+      const tag = label && this.headerLanguages[cell.column];
+      if (cell.at !== null) this.out.mark({ at: cell.at, kind: 'cell', label, ...(tag && { tag }) }, 'first');
     }
     if (role === 'headers') this.takeHeaders();
     if (role !== 'title') this.afterHeaderRow = role === 'headers';
@@ -128,8 +132,11 @@ export class TableWriter {
   }
 
   private takeHeaders(): void {
-    for (const { column, columns, words } of this.row) {
-      for (let each = column; words && each < column + columns; each++) (this.headers[each] ??= []).push(words);
+    for (const { column, columns, words, language } of this.row) {
+      for (let each = column; words && each < column + columns; each++) {
+        (this.headers[each] ??= []).push(words);
+        this.headerLanguages[each] = language;
+      }
     }
   }
 
