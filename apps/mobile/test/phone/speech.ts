@@ -20,6 +20,8 @@ export class FakeSpeech {
   /** On Android the screen reader's utterances share it. They have no `options`. */
   queue = [];
   isDead = false;
+  /** How long the engine takes to start, before it can list its voices. */
+  startUpMs = 0;
 
   constructor(phone) {
     this.phone = phone;
@@ -41,7 +43,7 @@ export class FakeSpeech {
   speak(text, options) {
     const utterance = { text, options, askedAt: this.phone.now, spentMs: 0, wordsBegun: 0 };
     this.asked.push(utterance);
-    if (this.isDead) return;
+    if (this.isDead) return this.tell(utterance, 'onError', new Error('The engine has gone'));
     // These throw in native code, where `speak` drops the promise.
     const unknownVoice = options.voice && !this.voices.some(({ identifier }) => identifier === options.voice);
     if (this.phone.os === 'ios' ? unknownVoice : text.length > ANDROID_MAX_LENGTH) return;
@@ -63,14 +65,15 @@ export class FakeSpeech {
     this.queue = [{ leftMs: ms }];
   }
 
-  /** Android has killed or updated the engine. It says nothing more, until listing the voices starts a new one. */
+  /** Android has killed or updated the engine. It drops its queue unreported, and refuses more until the voices are listed. */
   die() {
     this.isDead = true;
     this.queue = [];
   }
 
   async getAvailableVoicesAsync() {
-    this.isDead = false;
+    if (this.startUpMs) await new Promise((resolve) => this.phone.after(this.startUpMs, resolve));
+    Object.assign(this, { isDead: false, startUpMs: 0 });
     return this.voices;
   }
 

@@ -68,3 +68,21 @@ test('when the speech engine dies, a new one goes on from the same word', async 
   expect(heard.length).toBeGreaterThan(before + 20);
   expect([heard, notices]).toEqual([words.slice(0, heard.length), []]);
 });
+
+test('an engine that died during a pause is replaced as soon as the book plays', async () => {
+  const { player, play, notices } = await listen('android', filesOf(PLAN), { mode: 'text' });
+  await play(5000);
+  player.pause();
+  await phone.wait(1000);
+  phone.speech.die();
+  phone.speech.words = [];
+  await play(2000);
+  expect([phone.speech.words.length > 0, notices]).toEqual([true, []]);
+});
+
+test('an engine that is slow to start is not taken for a phone without voices', async () => {
+  const { play, notices } = await listen('android', filesOf(PLAN), { mode: 'text' });
+  phone.speech.startUpMs = 8000;
+  await play(10_000);
+  expect([phone.speech.words.length > 0, notices]).toEqual([true, []]);
+});

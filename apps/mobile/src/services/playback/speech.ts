@@ -4,8 +4,8 @@ import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 import { rankVoices } from './deviceVoices';
 
-/** With no engine, Android and browsers never answer. */
-const VOICES_WAIT_MS = 4000;
+/** A browser with no engine never answers. Android does, but only once its engine has started or failed to. */
+const VOICES_WAIT_MS = Platform.OS === 'web' ? 4000 : 30_000;
 
 /** iOS's scale is far steeper above normal speed: its 2 is about four times as fast. */
 function deviceRate(rate: number): number {
