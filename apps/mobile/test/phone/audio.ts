@@ -8,7 +8,8 @@ const MAX_RATE = 3;
 
 /**
  * A test's audio file holds its length in milliseconds, as text. Anything else will not decode. A word may follow:
- * `mp2` for a coding that Android has no decoder for, or `unseekable` for a file in which every seek ends at the start.
+ * `mp2` for a coding that Android has no decoder for, `unseekable` for a file in which every seek ends at the start, or
+ * `damaged` for one whose second half will not decode.
  */
 function contentsOf(path) {
   if (basename(path) === 'silence.wav') return { lengthMs: 60_000 };
@@ -30,6 +31,7 @@ export class FakeAudioPlayer {
   quirk = undefined;
   /** Android fills its buffer again after each seek. */
   buffering = false;
+  hasFailed = false;
   lockScreen = null;
   activations = 0;
   seeks = 0;
@@ -53,7 +55,7 @@ export class FakeAudioPlayer {
     return this.wantsToPlay && this.state === 'ready' && !this.buffering;
   }
   get undecodable() {
-    return !this.ios && this.quirk === 'mp2';
+    return this.hasFailed || (!this.ios && this.quirk === 'mp2');
   }
   get currentTime() {
     return this.atMs / 1000;
@@ -98,15 +100,21 @@ export class FakeAudioPlayer {
     const item = ++this.item;
     const path = source && fileURLToPath(source.uri);
     Object.assign(this, { file: path && basename(path), atMs: 0, state: source ? 'loading' : 'idle' });
-    Object.assign(this, { quirk: undefined, buffering: false });
+    Object.assign(this, { quirk: undefined, buffering: false, hasFailed: false });
     if (!this.ios) this.report();
     if (!source) return;
     this.phone.after(LOAD_MS, () => {
       if (item !== this.item) return;
       Object.assign(this, contentsOf(path));
-      this.state = this.lengthMs > 0 ? 'ready' : 'idle';
-      this.report(this.state === 'ready' ? {} : { error: 'Cannot open' });
+      if (!(this.lengthMs > 0)) return this.fail();
+      this.state = 'ready';
+      this.report();
     });
+  }
+
+  fail() {
+    Object.assign(this, { state: 'idle', buffering: false, hasFailed: true });
+    this.report({ error: 'Cannot decode' });
   }
 
   play() {
@@ -131,6 +139,7 @@ export class FakeAudioPlayer {
 
   /** Android's media session does this before a Play from outside the app. */
   prepare() {
+    this.hasFailed = false;
     if (this.state === 'idle' && this.lengthMs > 0) this.state = 'ready';
     else if (this.state === 'ended') this.land(0);
   }
@@ -173,6 +182,7 @@ export class FakeAudioPlayer {
 
   step(ms) {
     if (!this.playing) return;
+    if (this.quirk === 'damaged' && this.atMs >= this.lengthMs / 2) return this.fail();
     const toMs = Math.min(this.lengthMs, this.atMs + ms * this.rate);
     const last = this.heard.at(-1);
     if (last?.file === this.file && last.toMs === this.atMs) last.toMs = toMs;

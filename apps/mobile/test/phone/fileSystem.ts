@@ -72,6 +72,7 @@ class FileSystemFile extends Entry {
     return fs.readFileSync(this.path, 'utf8');
   }
   async write(content, { encoding, append } = {}) {
+    if (disk.freeBytes === 0) throw new Error('write failed: ENOSPC (No space left on device)');
     fs.writeFileSync(this.path, content, { encoding, flag: append ? 'a' : 'w' });
   }
   async copy(target) {

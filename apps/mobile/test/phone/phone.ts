@@ -111,9 +111,10 @@ class Phone {
     if (button === 'play') {
       if (this.os === 'android') audio.prepare();
       audio.play();
-    } else if (button === 'stop' && this.os === 'android') audio.stop();
-    else if (button === 'pause' || button === 'stop') audio.pause();
-    else audio.report({ remoteEvent: button });
+    } else if (button === 'pause' || button === 'stop') {
+      audio[this.os === 'android' ? button : 'pause']();
+      audio.report({ remoteEvent: 'pause' });
+    } else audio.report({ remoteEvent: button });
   }
 
   /** As an assistant, a car or a watch may, inside the one file that the player holds. */
@@ -122,6 +123,14 @@ class Phone {
   }
 
   unplugHeadphones() {
+    this.audio.pause();
+    this.audio.report({ remoteEvent: 'pause' });
+  }
+
+  /** Music or a video takes the audio for good. iOS tells of it as it does of a call, and never of its end. */
+  playAnotherApp() {
+    const events = this.os === 'ios' ? ['interruptionBegan'] : ['pause', 'interruptionEndedWithoutResume'];
+    for (const remoteEvent of events) this.audio.report({ remoteEvent });
     this.audio.pause();
   }
 
@@ -134,7 +143,8 @@ class Phone {
       void this.speech.stop();
       this.after(NOTICE_MS, notify);
     } else notify();
-    audio.pause();
+    // Android's module passes over a player that is filling its buffer.
+    if (this.os === 'ios' || audio.playing) audio.pause();
   }
 
   endCall({ systemResumes = true } = {}) {

@@ -53,6 +53,34 @@ describe.each(['ios', 'android'])('what happens to the player from outside, on %
     expect([notices, heard().at(-1)[0]]).toEqual([['audio-undecodable'], 'a2.mp3']);
   });
 
+  test.each([0, 50, 100])('damage inside a file is reported, with reports %i ms late', async (lateMs) => {
+    const { player, notices, heard, playing } = await pocket(os, { files: { 'a1.mp3': '60000 damaged' }, ms: 1000 });
+    phone.lateness = () => lateMs;
+    await player.step('seconds30', 1);
+    await phone.wait(2000);
+    expect([notices, heard().at(-1)[0], playing()]).toEqual([['audio-undecodable'], 'a2.mp3', true]);
+  });
+
+  test.each([
+    ['the Pause key', () => phone.pressRemote('pause')],
+    ['the Stop key', () => phone.pressRemote('stop')],
+    ['unplugging', () => phone.unplugHeadphones()],
+    ['another app', () => phone.playAnotherApp()],
+  ])('%s pauses the book at every moment between two files', async (_, act) => {
+    const { player, play, playing } = await pocket(os, { ms: 0 });
+    const nearEnd = { ...player.getState().position, bookMs: 59_000, offsetMs: 59_000 };
+    phone.lateness = () => 50;
+    for (let ms = 900; ms <= 1500; ms += 25) {
+      await player.jumpTo(nearEnd);
+      await phone.wait(500);
+      await play(ms);
+      act();
+      await phone.wait(1000);
+      expect([playing(), phone.audio.playing], `after ${ms} ms`).toEqual([false, false]);
+    }
+    expect(phone.audio.heard.at(-1).file).toBe('a2.mp3');
+  });
+
   describe.each(['audio', 'text'])('in %s mode', (mode) => {
     const sounding = () => phone.audio.playing && (mode === 'audio' || phone.speech.sounding !== null);
 

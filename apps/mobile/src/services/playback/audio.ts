@@ -34,6 +34,8 @@ export class ExpoAudioOutput implements AudioOutput {
   private phaseAt = 0;
   /** The number of the latest cue. */
   private turn = 0;
+  /** What the latest cue asked for, which may have failed to load. */
+  private wanted: Source | null = null;
   private loaded: { source: Source; uri: string } | null = null;
   private endLoad: ((ready: boolean) => void) | null = null;
   private poll: ReturnType<typeof setInterval> | undefined;
@@ -53,6 +55,7 @@ export class ExpoAudioOutput implements AudioOutput {
   async cue(source: Source, fileMs: number): Promise<Cued> {
     const turn = ++this.turn;
     const superseded = () => turn !== this.turn;
+    this.wanted = source;
     this.endLoad?.(false);
     this.halt();
     this.enter('cueing');
@@ -79,6 +82,7 @@ export class ExpoAudioOutput implements AudioOutput {
   }
 
   play(): void {
+    if (this.loaded?.source !== this.wanted) return this.stopForFailure();
     this.time.read(this.time.ms);
     this.player.play();
     // Waiting for a report would miss a pause that came before it.
@@ -180,7 +184,12 @@ export class ExpoAudioOutput implements AudioOutput {
   private fail(): void {
     if (this.endLoad) return this.endLoad(false);
     this.unload();
-    if (this.phase === 'starting' || this.phase === 'playing') this.stopFor({ type: 'failed' });
+    if (this.phase === 'starting' || this.phase === 'playing') this.stopForFailure();
+  }
+
+  /** Speech without its silence would have no ticks and no controls, so it pauses. */
+  private stopForFailure(): void {
+    this.stopFor({ type: this.wanted === SILENCE ? 'pause' : 'failed' });
   }
 
   /** Android still wants to play after an end, an error or a Stop key, and would by itself after the next seek or load. */
@@ -194,7 +203,9 @@ export class ExpoAudioOutput implements AudioOutput {
   private settle(status: Status): void {
     const paused = device.isPaused(this.player, status);
     const waitedMs = Date.now() - this.phaseAt;
-    if (status.undecodable || hasLetGo(status)) this.endLoad?.(false);
+    // The error's own report may still be on its way, and until then the player only looks paused.
+    if (status.undecodable) this.fail();
+    else if (hasLetGo(status)) this.endLoad?.(false);
     else if (this.endLoad && (this.player.isLoaded || waitedMs > LOAD_MS)) this.endLoad(this.player.isLoaded);
 
     if (this.phase === 'paused' || this.phase === 'cueing') {

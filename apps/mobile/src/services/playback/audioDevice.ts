@@ -1,6 +1,5 @@
 import type { Direction } from '@daisy-player/book';
 import { setAudioModeAsync, type AudioMetadata, type AudioPlayer, type AudioStatus } from 'expo-audio';
-import { File, Paths } from 'expo-file-system';
 import { silentWav } from './silence';
 import { fileAt } from '../storage/paths';
 
@@ -15,20 +14,23 @@ export const LEAD_MS: number = 0;
 /** iOS's algorithm for speech. */
 export const PITCH_QUALITY: 'medium' | 'high' = 'medium';
 
-export function startAudioSession(): Promise<void> {
-  return setAudioModeAsync({
+export async function startAudioSession(): Promise<void> {
+  await setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
     interruptionMode: 'doNotMixPersistent',
   });
+  // By the time that a book is first spoken, the phone may be full.
+  await silenceUri();
 }
 
 export async function playableUri(path: string): Promise<string> {
   return fileAt(path).uri;
 }
 
+/** The file is kept out of the cache, which a full phone clears. */
 export async function silenceUri(): Promise<string> {
-  const file = new File(Paths.cache, 'silence.wav');
+  const file = fileAt('silence.wav');
   const wav = silentWav();
   if (!file.exists || file.size !== wav.length) await file.write(wav);
   return file.uri;

@@ -6,6 +6,8 @@ const END_MS = 100;
 
 /** What each event of this project's patch of expo-audio means to the engine. */
 export const REMOTE_EVENTS = {
+  // A player at rest between two files shows no other sign of a Pause key or of headphones coming out.
+  pause: { type: 'pause' },
   skipForward: { type: 'skip', direction: 1 },
   skipBackward: { type: 'skip', direction: -1 },
   interruptionBegan: { type: 'interruption-began' },
@@ -16,7 +18,7 @@ export const REMOTE_EVENTS = {
 /** The two extra fields come from the patch. */
 export type Status = AudioStatus & {
   remoteEvent?: keyof typeof REMOTE_EVENTS;
-  /** Android has no decoder for the file, and would play it as silence. */
+  /** The file has failed, or Android has no decoder for it and would play it as silence. */
   undecodable?: boolean;
 };
 
