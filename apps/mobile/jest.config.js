@@ -11,4 +11,9 @@ const projects = ['ios', 'android'].map((platform) => ({
   ],
 }));
 
-module.exports = { projects, testTimeout: 120_000 };
+module.exports = {
+  projects,
+  testTimeout: 120_000,
+  // A worker needs more than the default half second to free its memory, and Jest would kill it as leaking.
+  workerGracefulExitTimeout: 10_000,
+};
