@@ -2,12 +2,13 @@ const MAX_CAUSES = 4;
 const MAX_FRAMES = 8;
 const MAX_MESSAGE_CHARS = 300;
 
-/** What a message may repeat of its input: a quotation, markup, and the account and query of an address. */
-const ECHOES = /["“][^]*|<[^]*|(?<=\/\/)\S*@|(?<=\/\/\S*)\?\S*/g;
+/** What a message may repeat of its input: quotations, markup, and the account and query of an address. */
+const ECHOES = /["“](?:[^]*["”]|[^]*)|<[^]*|(?<=\/\/)\S*@|(?<=\/\/\S*)\?\S*/g;
 
 /** Only these fields are read. An error's others can hold a whole request. */
 function describe(error: unknown): string {
-  const { name = typeof error, code, message = '', stack = '' } = Object(error) as Record<string, unknown>;
+  const fields = (typeof error === 'string' ? { message: error } : Object(error)) as Record<string, unknown>;
+  const { name = typeof error, code, message = '', stack = '' } = fields;
   // The message of a syntax error quotes the JSON or the pattern, in a way that differs by engine.
   const words = name === 'SyntaxError' ? '' : String(message).replace(ECHOES, '…').slice(0, MAX_MESSAGE_CHARS);
   const frames =

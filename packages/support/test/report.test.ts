@@ -25,6 +25,12 @@ test('a report names the task, each cause with its code, and where it was thrown
 });
 
 test.each([
+  [new Error('The file “a.mp3” couldn’t be opened: no such file.'), 'The file … couldn’t be opened: no such file.'],
+  [new Error('near "x": syntax error'), 'near …: syntax error'],
+  ['disk I/O error', 'disk I/O error'],
+])('a report keeps the reason of %s', (error, words) => expect(logOf(() => report('Reading', error))).toContain(words));
+
+test.each([
   ['a request', Object.assign(new Error('Network Error'), { config: { data: '<password>secret</password>' } })],
   ['an account in an address', new Error('Cannot fetch https://ann:se@secret@host.invalid/a.mp3')],
   ['a query', new Error('Cannot fetch https://host.invalid/a.mp3?key=secret')],
@@ -32,7 +38,8 @@ test.each([
   ['markup', new Error('Unexpected <p>secret</p>')],
   ['JSON', thrownBy(() => JSON.parse('secret'))],
   ['a pattern', thrownBy(() => new RegExp('secret('))],
-  ['a thrown string', 'secret'],
+  ['a quotation with another inside', new Error('Bad tag in "He said "secret" twice" at line 3')],
+  ['a quotation in a thrown string', 'Cannot read "secret"'],
 ])('a report leaves out %s', (_, error) => {
   const log = logOf(() => report('Reading', new Error('Outer', { cause: error })));
   expect(log).toContain('Caused by');
