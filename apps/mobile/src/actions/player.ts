@@ -53,7 +53,7 @@ function checkStatusLine(before: PlayerState | null, now: PlayerState | null): v
 export async function openAndAnnounce(bookId: string): Promise<void> {
   const opened = await openInPlayer(bookId);
   const now = getPlayer().getState();
-  if (!opened || now?.book.id !== bookId || now.playing) return;
+  if (!opened || !now || now.playing) return;
   noteSceneChange();
   announce(describeOpening(now));
 }

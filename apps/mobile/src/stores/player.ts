@@ -55,6 +55,8 @@ export async function openInPlayer(bookId: string): Promise<boolean> {
     loaded = true;
     return { book, options: optionsFor(useSettings.getState(), settings) };
   });
+  // Another book may have been chosen meanwhile.
+  if (getPlayer().getState()?.book.id !== bookId) return false;
   if (loaded) attempt(loadBookmarks(bookId));
   await getLibrary().markOpened(bookId);
   return loaded;

@@ -1,5 +1,5 @@
-import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { expect, jest, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
 import { filesOf, phrase, planOf } from '../../../../tools/testing/books';
 import { phone } from '../phone/phone';
 import { chooseAction, doubleTap, eventually, gesture, hears, importBook, launch, valueOf } from './device';
@@ -45,4 +45,19 @@ test('each book keeps its own speed and units, and the one opened last comes fir
   expect(phone.audio.rate).toBe(1.25);
   await doubleTap('Bravo');
   await eventually(async () => expect(await valueOf('Speed')).toBe('1.5 times'));
+});
+
+test('a book whose opening was overtaken does not come first', async () => {
+  const library = jest.requireActual('@/stores/books').getLibrary();
+  const { openInPlayer } = jest.requireActual('@/stores/player');
+  const [bravo, alpha] = await library.listBooks();
+  const [slow, { openBook }] = [Promise.withResolvers(), library];
+  library.openBook = async (id) => (await slow.promise, openBook(id));
+  await act(async () => {
+    const overtaken = openInPlayer(alpha.id);
+    await openInPlayer(bravo.id);
+    setTimeout(slow.resolve, 5);
+    await overtaken;
+  });
+  expect((await library.listBooks()).map(({ title }) => title)).toEqual(['Bravo', 'Alpha']);
 });
