@@ -9,8 +9,8 @@ export class Interruption {
   private devicePausedAt = -Infinity;
   private sleepAt = Infinity;
 
-  /** The listener has paused the book. */
-  notePause(): void {
+  /** The listener has paused the book, changed it or had it play again, so no call is waited for. */
+  forget(): void {
     this.owesResume = false;
     this.devicePausedAt = -Infinity;
     this.sleepAt = Infinity;
@@ -30,7 +30,7 @@ export class Interruption {
   /** Gives whether to resume, if the system allows it. */
   end(now: number): boolean {
     const resumes = this.owesResume && now < this.sleepAt;
-    this.notePause();
+    this.forget();
     return resumes;
   }
 }

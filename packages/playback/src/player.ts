@@ -71,7 +71,7 @@ export function createPlayer(ports: PlayerPorts): Player {
   }
 
   /** The sound stops at once, before any earlier command has had its turn. */
-  function pause(note: (state: PlayerState) => void = () => interruption.notePause()): Promise<void> {
+  function pause(note: (state: PlayerState) => void = () => interruption.forget()): Promise<void> {
     if (session?.state.playing) session.silence();
     return command((target) => {
       note(target.state);
@@ -94,6 +94,8 @@ export function createPlayer(ports: PlayerPorts): Player {
       case 'interruption-ended':
         return command((target) => (interruption.end(now) && event.shouldResume ? target.play() : undefined));
       default:
+        // The system does not always say that an interruption has ended.
+        if (event.type === 'tick' && session?.state.playing) interruption.forget();
         return session?.onAudio(event);
     }
   }
@@ -101,6 +103,7 @@ export function createPlayer(ports: PlayerPorts): Player {
   function replaceSession(next: Session | null): void {
     if (session) closing = Promise.all([closing, session.close()]);
     session = next;
+    interruption.forget();
     waitingStep = null;
     audio.present(next?.state.book ?? null);
     context.publish();
@@ -163,7 +166,7 @@ export function createPlayer(ports: PlayerPorts): Player {
     pause: () => void pause(),
     toggle: () =>
       void command((target) => {
-        interruption.notePause();
+        interruption.forget();
         return target.state.playing ? target.pause() : target.play();
       }),
     step,
