@@ -4,15 +4,15 @@ import type { Axis, Position } from './position';
 import type { Span, SpanKind } from './spans';
 
 /**
- * The nearest row to `at` along `axis`. Of several rows at one point, `after` gives the first by `order`,
- * and `atOrBefore` the last.
+ * The rows on one side of `at` along `axis`, nearest first. Of several rows at one point, `after` starts with the first
+ * by `order`, and `atOrBefore` with the last.
  */
 export interface Search {
   axis: Axis;
   at: number;
   side: 'after' | 'atOrBefore';
-  /** Goes this many points with rows away, or as far as there are any. The default is 1. */
-  count?: number;
+  /** The most rows to give. The default is 1. */
+  limit?: number;
 }
 
 /** Reads one stored book. Only `headings` and `pages` take longer in a longer book. */
@@ -23,10 +23,10 @@ export interface BookIndex {
   segmentsFrom(bookChar: number, limit: number): Promise<TextSegment[]>;
   /** The same segments' words as one string, and where each starts. It is much quicker than their rows. */
   textFrom(bookChar: number, limit: number): Promise<{ text: string; starts: number[] }>;
-  nearestHeading(search: Search, maxLevel: number): Promise<Heading | null>;
-  nearestPage(search: Search): Promise<Page | null>;
-  /** The first sentence of the nearest paragraph, heading, list item or table row. */
-  nearestParagraph(search: Omit<Search, 'axis'>): Promise<Position | null>;
+  nearestHeadings(search: Search, maxLevel: number): Promise<Heading[]>;
+  nearestPages(search: Search): Promise<Page[]>;
+  /** The first sentences of the nearest paragraphs, headings, list items and table rows. */
+  nearestParagraphs(search: Omit<Search, 'axis'>): Promise<Position[]>;
   /** The spans that hold some point from `from` up to `to`, by their starts, and outermost first. */
   spansIn(axis: Axis, from: number, to: number): Promise<Span[]>;
   /** The note that a reference leads to: the next or last of its name, or else one that follows it at once. */

@@ -34,17 +34,24 @@ function nearestBookmark({ bookmarks }: Reading, { axis, at, side }: Search): Bo
 
 async function nearestParagraph(reading: Reading, { at, side }: Search): Promise<Row | null> {
   for (let from = at; ;) {
-    const start = await reading.index.nearestParagraph({ at: from, side });
-    const row = start && (await reading.sentences.rowAt(start.bookChar));
+    const [start] = await reading.index.nearestParagraphs({ at: from, side });
+    const row = start ? await reading.sentences.rowAt(start.bookChar) : null;
     if (!row || !(await reading.skips(row))) return row;
     from = side === 'after' ? row.bookChar : row.bookChar - 1;
   }
 }
 
+/** The nearest headings or pages, which the index lists. Null for other items. */
+function listedStops({ index, mode }: Reading, items: Items, where: Omit<Search, 'axis'>): Promise<Stop[]> | null {
+  const search = { ...where, axis: axisOf(mode) };
+  if (items.kind === 'heading') return index.nearestHeadings(search, items.level);
+  return items.kind === 'page' ? index.nearestPages(search) : null;
+}
+
 async function nearestStop(reading: Reading, items: Items, where: Omit<Search, 'axis'>): Promise<Stop | null> {
+  const listed = await listedStops(reading, items, where);
+  if (listed) return listed[0] ?? null;
   const search = { ...where, axis: axisOf(reading.mode) };
-  if (items.kind === 'page') return reading.index.nearestPage(search);
-  if (items.kind === 'heading') return reading.index.nearestHeading(search, items.level);
   if (items.kind === 'bookmark') return nearestBookmark(reading, search);
   if (items.kind === 'paragraph') return nearestParagraph(reading, search);
   const track = trackOf(reading);
@@ -82,6 +89,20 @@ export async function previousStop(
   return stop && from[axis] - stop[axis] <= grace ? before(stop[axis]) : stop;
 }
 
+/** The stops that up to `limit` steps from one lead through. There are fewer where each must be looked at. */
+async function stopsBeyond(reading: Reading, items: Items, from: Stop, direction: Direction, limit: number) {
+  const axis = axisOf(reading.mode);
+  const where =
+    direction > 0
+      ? ({ at: from[axis], side: 'after' } as const)
+      : ({ at: from[axis] - 1, side: 'atOrBefore' } as const);
+  if (direction > 0 && (await isInNotableGap(reading, from))) return [await nextStop(reading, items, from)];
+  const stops = await listedStops(reading, items, { ...where, limit });
+  if (!stops) return [await nearestStop(reading, items, where)];
+  const shared = stops.findIndex((stop, index) => stop[axis] === stops[index - 1]?.[axis]);
+  return shared < 0 ? stops : stops.slice(0, shared);
+}
+
 /** The stop `count` stops on from another, or the last that there is. */
 export async function furtherStop(
   reading: Reading,
@@ -90,18 +111,12 @@ export async function furtherStop(
   direction: Direction,
   count: number,
 ): Promise<Stop> {
-  const axis = axisOf(reading.mode);
-  const beyond = (stop: Stop, points: number) =>
-    direction > 0
-      ? nearestStop(reading, items, { at: stop[axis], side: 'after', count: points })
-      : nearestStop(reading, items, { at: stop[axis] - 1, side: 'atOrBefore', count: points });
-  // The index counts headings and pages itself. Of the others, some may be skipped.
-  const stride = items.kind === 'heading' || items.kind === 'page' ? count : 1;
   let stop = from;
-  for (let left = count; left > 0; left -= stride) {
-    const next = await beyond(stop, stride);
-    if (!next) break;
-    stop = next;
+  for (let left = count; left > 0;) {
+    const stops = await stopsBeyond(reading, items, stop, direction, left);
+    const last = stops.at(-1);
+    if (!last) break;
+    [stop, left] = [last, left - stops.length];
   }
   return stop;
 }

@@ -30,13 +30,14 @@ export class Track<Row extends Clip | TextSegment> {
     const known = this.rows.find(holds);
     if (known) return known;
     const [first, last] = [this.rows[0], this.rows.at(-1)];
-    if (first && last && first[this.axis] - 1 === at) {
-      // Going backwards, the window starts earlier by as many rows of the sizes seen so far as it is likely to hold.
-      const reach = ((this.endOf(last) - first[this.axis]) / this.rows.length) * (MANY / 2);
-      const row = (this.rows = await this.load(Math.max(0, at - reach), MANY)).find(holds);
+    const meanSize = first && last ? (this.endOf(last) - first[this.axis]) / this.rows.length : 0;
+    const isNear = (edge: number) => Math.abs(at - edge) <= FEW * meanSize;
+    if (first && at < first[this.axis] && isNear(first[this.axis])) {
+      // Going backwards, the window starts earlier by as many rows as it is likely to hold.
+      const row = (this.rows = await this.load(Math.max(0, at - (meanSize * MANY) / 2), MANY)).find(holds);
       if (row) return row;
     }
-    return (this.rows = await this.load(at, last && this.endOf(last) === at ? MANY : FEW)).find(holds) ?? null;
+    return (this.rows = await this.load(at, last && isNear(this.endOf(last)) ? MANY : FEW)).find(holds) ?? null;
   }
 
   neighbour(row: Row, direction: 1 | -1): Promise<Row | null> {

@@ -50,9 +50,9 @@ export async function locate(reading: Reading, position: Position): Promise<Wher
   const inGap = await isInNotableGap(reading, position);
   const axis = axisOf((inGap ? inOtherMode(reading) : reading).mode);
   const search = { axis, at: position[axis], side: 'atOrBefore' } as const;
-  const [heading, page, text, lacksFile] = await Promise.all([
-    reading.index.nearestHeading(search, 6),
-    reading.index.nearestPage(search),
+  const [[heading = null], [page = null], text, lacksFile] = await Promise.all([
+    reading.index.nearestHeadings(search, 6),
+    reading.index.nearestPages(search),
     sentenceAt(reading, position),
     isAudioMissing(reading, position),
   ]);
@@ -63,10 +63,10 @@ export async function locate(reading: Reading, position: Position): Promise<Wher
 export async function headingTrail({ index, mode }: Reading, heading: Heading | null): Promise<Heading[]> {
   const axis = axisOf(mode);
   const trail: Heading[] = [];
-  for (let next = heading; next;) {
+  for (let next = heading ?? undefined; next;) {
     trail.unshift(next);
-    next =
-      next.level > 1 ? await index.nearestHeading({ axis, at: next[axis], side: 'atOrBefore' }, next.level - 1) : null;
+    if (next.level === 1) break;
+    [next] = await index.nearestHeadings({ axis, at: next[axis], side: 'atOrBefore' }, next.level - 1);
   }
   return trail;
 }

@@ -1,5 +1,6 @@
 import {
   SPAN_KINDS,
+  spanEnd,
   spanStart,
   type Axis,
   type BookIndex,
@@ -35,20 +36,13 @@ export function readIndex(store: Store, indexId: number): BookIndex {
   }
 
   /** Of the rows that `source` gives: a FROM clause with its conditions, whose own parameters start at ?3. */
-  function nearest<Row>(
-    columns: string,
-    source: string,
-    search: Search,
-    ...parameters: SqlValue[]
-  ): Promise<Row | null> {
-    const { axis, side, count = 1 } = search;
-    const [comparison, direction, farthest] = side === 'after' ? ['>', 'ASC', 'max'] : ['<=', 'DESC', 'min'];
-    const onThatSide = `${source} AND ${axis} ${comparison} ?2 ORDER BY ${axis} ${direction}`;
-    const point = `SELECT ${farthest}(${axis}) FROM (SELECT DISTINCT ${axis} ${onThatSide} LIMIT ${count})`;
-    const rows = count === 1 ? onThatSide : `${source} AND ${axis} = (${point}) ORDER BY ${axis}`;
+  function nearest<Row>(columns: string, source: string, search: Search, ...parameters: SqlValue[]): Promise<Row[]> {
+    const { axis, at, side, limit = 1 } = search;
+    const [comparison, direction] = side === 'after' ? ['>', 'ASC'] : ['<=', 'DESC'];
     // Only headings and pages can share a point.
     const tieBreak = columns.includes('"order"') ? `, "order" ${direction}` : '';
-    return store.first(`SELECT ${columns} ${rows}${tieBreak} LIMIT 1`, indexId, search.at, ...parameters);
+    const rows = `${source} AND ${axis} ${comparison} ?2 ORDER BY ${axis} ${direction}${tieBreak}`;
+    return store.all(`SELECT ${columns} ${rows} LIMIT ${limit}`, indexId, at, ...parameters);
   }
 
   async function spans(clauses: string, ...parameters: SqlValue[]): Promise<Span[]> {
@@ -70,15 +64,18 @@ export function readIndex(store: Store, indexId: number): BookIndex {
     return found.sort((a, b) => a[start] - b[start] || b[end] - a[end] || a.order - b.order);
   }
 
-  async function noteOf({ order, noteName, startChar, endChar, endMs }: Span): Promise<Span | null> {
-    const [axis, at] = endChar > startChar ? (['bookChar', endChar] as const) : (['bookMs', endMs] as const);
+  async function noteOf(reference: Span): Promise<Span | null> {
     const named = await spans(
       `spans INDEXED BY spansByKind WHERE indexId = ?1 AND kind = 'note' AND noteName = ?2 ORDER BY "order"`,
-      noteName,
+      reference.noteName,
     );
-    const follows = (span: Span) => span.kind === 'note' && spanStart(span, axis) === at;
-    const note = named.find((each) => each.order > order) ?? named.at(-1);
-    return note ?? (await spansIn(axis, at, at + 1)).find(follows) ?? null;
+    async function following(axis: Axis): Promise<Span | undefined> {
+      const at = spanEnd(reference, axis);
+      const found = at > spanStart(reference, axis) ? await spansIn(axis, at, at + 1) : [];
+      return found.find((span) => span.kind === 'note' && spanStart(span, axis) === at);
+    }
+    const note = named.find(({ order }) => order > reference.order) ?? named.at(-1);
+    return note ?? (await following('bookChar')) ?? (await following('bookMs')) ?? null;
   }
 
   return {
@@ -97,10 +94,10 @@ export function readIndex(store: Store, indexId: number): BookIndex {
       );
       return { text: row?.text ?? '', starts: JSON.parse(row?.starts ?? '[]') as number[] };
     },
-    nearestHeading: (search, maxLevel) =>
+    nearestHeadings: (search, maxLevel) =>
       nearest(columnsOf('headings'), 'FROM headings WHERE indexId = ?1 AND level <= ?3', search, maxLevel),
-    nearestPage: (search) => nearest(columnsOf('pages'), 'FROM pages WHERE indexId = ?1', search),
-    nearestParagraph: (search) =>
+    nearestPages: (search) => nearest(columnsOf('pages'), 'FROM pages WHERE indexId = ?1', search),
+    nearestParagraphs: (search) =>
       nearest(POSITION.join(), "FROM segments INDEXED BY paragraphs WHERE indexId = ?1 AND opens = 'paragraph'", {
         ...search,
         axis: 'bookChar',

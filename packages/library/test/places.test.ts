@@ -93,8 +93,8 @@ test('no query of opening, jumping, saving or listing scans or sorts a table', a
   for (const search of ['bookMs', 'bookChar'].flatMap((axis) =>
     ['after', 'atOrBefore'].map((side) => ({ axis, side, at: 9 })),
   )) {
-    await Promise.all([index.nearestHeading(search, 2), index.nearestPage(search)]);
-    await Promise.all([index.nearestParagraph(search), index.spansIn(search.axis, 9, 10)]);
+    await Promise.all([index.nearestHeadings(search, 2), index.nearestPages(search)]);
+    await Promise.all([index.nearestParagraphs(search), index.spansIn(search.axis, 9, 10)]);
   }
   await Promise.all([
     index.spanKinds(),

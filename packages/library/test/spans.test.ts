@@ -49,7 +49,7 @@ test('a book gives its kinds, its paragraphs, and the note of each reference', a
   expect(notes).toEqual(['Second.', 'First.', null, 'Next.']);
 
   const paragraph = async (side) =>
-    wordsAt((await index.nearestParagraph({ at: references[1].startChar, side })).bookChar);
+    wordsAt((await index.nearestParagraphs({ at: references[1].startChar, side }))[0].bookChar);
   expect([await paragraph('atOrBefore'), await paragraph('after')]).toEqual(['A 2 .', 'B 3 .']);
 });
 

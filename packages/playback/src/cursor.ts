@@ -1,6 +1,7 @@
 import {
+  gapBetween,
+  gapLeftMs,
   isInNotableGap,
-  otherModeAfter,
   positionOf,
   spansAround,
   sparing,
@@ -49,14 +50,14 @@ export class Cursor<From extends Row, Item> {
       const row = (await (last ? track.neighbour(last, 1) : track.rowAt(from[track.axis]))) as From | null;
       if (!row) return null;
 
-      const startsSection = row.sectionIndex > (last ?? from).sectionIndex;
-      const between = startsSection && (last ? await otherModeAfter(reading, last) : from);
-      if (between && (await isInNotableGap(reading, between))) gap ??= between;
+      if (last) gap ??= await gapBetween(reading, last, row);
+      else if (await isInNotableGap(reading, from)) gap = from;
+      const startsInRow = !last && row.sectionIndex <= from.sectionIndex && (await gapLeftMs(reading, from)) === 0;
 
       this.spared ??= await spansAround(reading, row);
       const { item, last: taken } = await this.itemAt(reading, row, sparing(reading.isOff, this.spared));
       this.last = taken;
-      if (item !== null) return { item, position: last || startsSection ? positionOf(row) : from, gap };
+      if (item !== null) return { item, position: startsInRow ? from : positionOf(row), gap };
     }
   }
 }

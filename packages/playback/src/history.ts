@@ -43,9 +43,14 @@ export class History {
   noteJump(kind: JumpKind, from: Position, to: Position, previousAt?: number): void {
     this.lastPrevious = previousAt === undefined ? null : { landing: to, pressedAt: previousAt };
     if (kind === 'nudge' || isSamePosition(from, to)) return;
-    if (kind === 'return') this.recent = this.recent.slice(1);
+    if (kind === 'return') this.recent = this.recent.filter((place) => !isSamePosition(place, to));
     if (kind !== 'browse' || this.listenedMs >= RUN_ENDS_MS) this.mark(from);
     if (kind === 'browse') this.listenedMs = 0;
+  }
+
+  /** The next Previous counts from the present place. */
+  forgetPrevious(): void {
+    this.lastPrevious = null;
   }
 
   noteTick(now: number): void {

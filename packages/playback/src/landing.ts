@@ -26,14 +26,15 @@ export async function endNotice(reading: Reading, position: Position): Promise<N
   return { type: 'end-of-book', otherModeGoesOn: await isInNotableGap(reading, position) };
 }
 
-export function missingNotice({ mode }: Reading): Notice {
-  return { type: `${mode}-missing`, outcome: 'stopped' };
+export function missingNotice({ mode }: Reading, outcome: 'skipped' | 'stopped'): Notice {
+  return { type: `${mode}-missing`, outcome };
 }
 
 export async function findLanding(reading: Reading, to: Jump['to']): Promise<Landing> {
   const position = to === 'start' ? bookStart(reading) : to === 'end' ? await bookEnd(reading) : positionOf(to);
   // The book's own edges are named as such, also where a gap lies at one.
   const inGap = typeof to !== 'string' && (await isInNotableGap(reading, position));
-  if (inGap || (await isAudioMissing(reading, position))) return { position, obstacle: missingNotice(reading) };
+  if (inGap || (await isAudioMissing(reading, position)))
+    return { position, obstacle: missingNotice(reading, 'stopped') };
   return { position, obstacle: isAtEnd(reading, position) ? await endNotice(reading, position) : null };
 }

@@ -4,6 +4,7 @@ import {
   escapeFrom,
   findTarget,
   furtherStop,
+  isSamePosition,
   jumpByTime,
   nextStop,
   previousStop,
@@ -64,13 +65,19 @@ function graceOf({ reading, audioSpeed, soundedMs }: Origin): number {
   return charsIn(RESTART_AFTER_MS - soundedMs, reading.speechRate);
 }
 
+async function stepByTime({ reading, position }: Origin, ms: number, count: number): Promise<Jump['to']> {
+  let to: Jump['to'] = position;
+  for (let left = count; left > 0 && typeof to !== 'string'; left--) to = await jumpByTime(reading, to, ms);
+  return to;
+}
+
 /** `count` presses of Previous or Next. `pressedAt` is the time of the first. */
 export function step(unit: NavigationUnit, direction: Direction, pressedAt: number, count = 1): Move {
   const { stops } = UNITS[unit];
   return async (origin) => {
     const { reading, position, history } = origin;
     if (stops.kind === 'time') {
-      return { to: await jumpByTime(reading, position, direction * count * stops.ms), kind: 'nudge', unit };
+      return { to: await stepByTime(origin, direction * stops.ms, count), kind: 'nudge', unit };
     }
     const landing = direction < 0 ? history.repeatedLanding(pressedAt) : null;
     const from = landing ?? position;
@@ -127,7 +134,7 @@ export function readNote(note: Span): Move {
   };
 }
 
-export const goBack: Move = async ({ history }) => {
-  const [place] = history.places;
+export const goBack: Move = async ({ history, position }) => {
+  const place = history.places.find((each) => !isSamePosition(each, position));
   return place ? { to: place, kind: 'return' } : { type: 'nowhere-to-go-back' };
 };

@@ -1,6 +1,7 @@
 import {
   BookError,
   gapLeftMs,
+  gapPassed,
   isAudioMissing,
   type Bookmark,
   type Mode,
@@ -32,8 +33,15 @@ export interface SessionContext {
   tell(notice: Notice): void;
 }
 
-/** What to tell the listener once the place has its names. */
-type Outcome = (at: Whereabouts) => Notice | null;
+/** What the last command leaves to be done once no other is waiting. */
+interface Outcome {
+  /** The book cannot simply play on from here. */
+  pauses?: boolean;
+  /** What to tell the listener once the place has its names. */
+  notice(at: Whereabouts): Notice | null;
+}
+
+const READ_FAILED: Outcome = { notice: () => ({ type: 'read-failed' }) };
 
 /**
  * One open book, and the only owner of its place, its mode and whether it plays. Commands change those in the order in
@@ -48,6 +56,8 @@ export class Session {
   private readonly inTurn = createQueue();
   private waiting = 0;
   private outcome: Outcome | null = null;
+  /** A step has passed over a gap. Later presses do not outdate that. */
+  private skipped: Notice | null = null;
   private closed = false;
 
   constructor(
@@ -97,7 +107,7 @@ export class Session {
         if (!this.closed) await run();
       } catch (error) {
         report('A command of the player', error);
-        this.outcome = () => ({ type: 'read-failed' });
+        this.outcome = READ_FAILED;
       }
     });
     if (--this.waiting === 0 && !this.closed) await this.settle();
@@ -110,9 +120,10 @@ export class Session {
     const { position, playing } = this.state;
     if (playing) return;
     this.clearSleepIfDue();
+    if (this.outcome?.pauses) this.outcome = null;
     if (!isAtEnd(reading, position)) return this.setPlaying(true);
     const notice = this.forVolume(await endNotice(reading, position), true);
-    this.outcome = () => notice;
+    this.outcome = { notice: () => notice };
   }
 
   pause(): void {
@@ -130,7 +141,7 @@ export class Session {
       soundedMs: sound.soundedMs,
     });
     if (result && 'to' in result) await this.jump(result);
-    else if (result) this.outcome = () => result;
+    else if (result) this.outcome = { notice: () => result };
   }
 
   async setMode(mode: Mode): Promise<void> {
@@ -139,11 +150,10 @@ export class Session {
     this.sound.stop();
     this.playhead.change({ mode });
     const { reading, state } = this.playhead;
-    this.history.noteJump('nudge', state.position, state.position);
+    this.history.forgetPrevious();
     // However short a gap is, playing on from it would pass something unheard.
     const missing = (await gapLeftMs(reading, state.position)) > 0 || (await isAudioMissing(reading, state.position));
-    if (missing) this.pause();
-    this.outcome = () => (missing ? missingNotice(reading) : null);
+    this.outcome = missing ? { pauses: true, notice: () => missingNotice(reading, 'stopped') } : null;
   }
 
   setSleepTimer(minutes: number | null): void {
@@ -195,24 +205,33 @@ export class Session {
     { to, kind, unit, label, previousAt, names, announced, notice }: Jump,
     wasPlaying = this.state.playing,
   ): Promise<void> {
-    const { position, obstacle } = await findLanding(this.playhead.reading, to);
+    const { reading } = this.playhead;
+    const { position, obstacle } = await findLanding(reading, to);
+    const gap = kind === 'nudge' && unit && (await gapPassed(reading, this.state.position, position));
     this.sound.stop();
     this.history.noteJump(kind, this.state.position, position, previousAt);
     this.context.sleep.noteJump();
     this.playhead.land(position, names);
-    if (obstacle) this.pause();
+    if (gap) {
+      this.history.mark(gap);
+      this.skipped = missingNotice(reading, 'skipped');
+    }
     const told =
       (obstacle && this.forVolume(obstacle, wasPlaying)) ??
       notice ??
       (to === 'start' ? { type: 'start-of-book' } : null);
-    // A playing book is its own feedback.
-    this.outcome = (at) =>
-      told ?? (announced || !this.state.playing ? { type: 'landed', at, unit: unit ?? null, label } : null);
+    this.outcome = {
+      pauses: obstacle !== null,
+      // A playing book is its own feedback.
+      notice: (at) =>
+        told ?? (announced || !this.state.playing ? { type: 'landed', at, unit: unit ?? null, label } : null),
+    };
   }
 
   private async end(ending: Ending | 'failed'): Promise<void> {
+    if (this.context.sleep.isDue) return this.fallAsleep();
     this.pause();
-    if (ending === 'failed') this.outcome = () => ({ type: 'read-failed' });
+    if (ending === 'failed') this.outcome = READ_FAILED;
     else await this.jump({ ...ending, kind: 'nudge' }, true);
   }
 
@@ -230,12 +249,13 @@ export class Session {
     sleep.returnPlace(this.state.position);
     if (volume > 0) return ports.audio.setVolume(volume);
     this.sound.stop();
-    void this.command(() => {
-      // The listener may have set the timer anew meanwhile.
-      if (!sleep.isDue) return;
-      this.pause();
-      this.playhead.land(sleep.returnPlace(this.state.position), {});
-    });
+    // The listener may have set the timer anew before this has its turn.
+    void this.command(() => sleep.isDue && this.fallAsleep());
+  }
+
+  private fallAsleep(): void {
+    this.pause();
+    this.playhead.land(this.context.sleep.returnPlace(this.state.position), {});
   }
 
   /** A timer that ends while the book is paused only clears. */
@@ -246,6 +266,7 @@ export class Session {
   private async settle(): Promise<void> {
     const { sleep, ports, isHushed, tell } = this.context;
     const { outcome } = this;
+    if (outcome?.pauses) this.pause();
     this.clearSleepIfDue();
     ports.audio.setVolume(sleep.volume);
     this.sound.start(this.state.position, this.state.playing && !isHushed());
@@ -255,8 +276,8 @@ export class Session {
     void this.saver.save();
     const at = await named;
     if (outcome !== this.outcome || this.closed) return;
-    this.outcome = null;
-    const notice = outcome && (at ? outcome(at) : ({ type: 'read-failed' } as const));
-    if (notice) tell(notice);
+    const notices = [outcome && (at ? outcome.notice(at) : ({ type: 'read-failed' } as const)), this.skipped];
+    this.outcome = this.skipped = null;
+    for (const notice of notices) if (notice) tell(notice);
   }
 }

@@ -61,6 +61,13 @@ export async function rig(...contents) {
     state: player.getState,
     open: (id, { adapt = (book) => book, ...options } = {}) =>
       player.open(id, async () => ({ book: adapt(await library.openBook(id)), options: { ...OPTIONS, ...options } })),
+    /** The device reports something, after some time. */
+    async report(event, afterMs = 0) {
+      await settled();
+      device.now += afterMs;
+      device.emit(event);
+      await settled();
+    },
     /** The voice starts the first utterance of its queue and, unless told otherwise, ends it a second later. */
     async utter({ ms = 1000, ends = true } = {}) {
       await settled();
@@ -73,4 +80,12 @@ export async function rig(...contents) {
       return text;
     },
   };
+}
+
+/** The same with its first book open, in `mode` if one is given. */
+export async function opened(content, { mode, ...options } = {}, ...others) {
+  const listener = await rig(content, ...others);
+  await listener.open(listener.ids[0], options);
+  if (mode) await listener.player.setMode(mode);
+  return listener;
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { syntheticPlan } from '../../../tools/daisy/synthetic';
 import { filesOf, phrase, planOf } from '../../../tools/testing/books';
 import { chaptersBook, sentenceOf } from '../../../tools/testing/chapters';
-import { rig, settled } from './rig';
+import { opened, rig, settled } from './rig';
 
 const THREE = () => chaptersBook('whole', 'whole', 'whole');
 const PAGED = () =>
@@ -20,12 +20,6 @@ const PAGED = () =>
       ],
     ]),
   );
-
-async function opened(content, options) {
-  const listener = await rig(content);
-  await listener.open(listener.ids[0], options);
-  return listener;
-}
 
 test.each([
   [{}, ['One', 'First.', /7$/, /A note\.$/, 'Second.']],
@@ -117,7 +111,7 @@ test('a slow look-up of an earlier place does not rename a later one', async () 
     ...book,
     index: {
       ...book.index,
-      nearestPage: async (search) => (search.at === 30_000 && (await slow.promise), book.index.nearestPage(search)),
+      nearestPages: async (search) => (search.at === 30_000 && (await slow.promise), book.index.nearestPages(search)),
     },
   });
   const { player, state, notices } = await opened(THREE(), { adapt });
@@ -287,4 +281,53 @@ test.each([
     expect(results[0]).toEqual(results[1]);
   });
   await fc.assert(property, { seed: 3, numRuns: 12 });
+});
+
+test.each([
+  ['another unit', (player) => player.step('phrase', 1), 92],
+  ['a jump', (player) => player.jumpMinutes(-5), 30],
+])('quick presses are not joined across %s', async (_, between, seconds) => {
+  const { player, state } = await opened(THREE());
+  const next = () => player.step('seconds30', 1);
+  await Promise.all([next(), between(player), next(), ...(seconds > 60 ? [next()] : [])]);
+  expect(state().position.bookMs).toBe(1000 * seconds);
+});
+
+test('the name that was chosen gives way as the book plays on', async () => {
+  const { player, state, utter } = await opened(PAGED());
+  await player.goTo('7');
+  player.play();
+  for (const ends of [true, true, true, false]) await utter({ ends });
+  expect(state().page.label).toBe('8');
+});
+
+test('a jump made just before the book ends stands', async () => {
+  const { player, device, state, notices } = await opened(chaptersBook('whole'));
+  player.play();
+  await player.jumpMinutes(39 / 60);
+  await settled();
+  const slow = Promise.withResolvers();
+  const { index } = player.getReading();
+  const { nearestHeadings } = index;
+  index.nearestHeadings = async (...search) => (await slow.promise, nearestHeadings(...search));
+  void player.step('heading1', -1);
+  await settled();
+  device.emit({ type: 'tick', fileMs: 40_000 });
+  await settled();
+  slow.resolve();
+  await settled();
+  expect([state().position.bookMs, state().playing, notices]).toEqual([0, true, []]);
+});
+
+test('a book that is closed and opened at once has the place that was still being saved', async () => {
+  const slow = Promise.withResolvers();
+  const adapt = (book) => ({ ...book, savePlace: async (place) => (await slow.promise, book.savePlace(place)) });
+  const { player, ids, open, state } = await opened(THREE(), { adapt });
+  await player.jumpMinutes(1);
+  void player.close(ids[0]);
+  const opening = open(ids[0]);
+  await settled();
+  slow.resolve();
+  await opening;
+  expect(state().position.bookMs).toBe(60_000);
 });

@@ -2,12 +2,10 @@ import { describe, expect, test } from 'vitest';
 import { chaptersBook } from '../../../tools/testing/chapters';
 import { dtbookOf } from '../../../tools/testing/markup';
 import { secondsAt, textbook } from '../../../tools/testing/textbook';
-import { rig } from './rig';
+import { opened } from './rig';
 
-async function opened(content, mode, options) {
-  const listener = await rig(content);
-  await listener.open(listener.ids[0], options);
-  await listener.player.setMode(mode);
+async function study(content, mode, options) {
+  const listener = await opened(content, { mode, ...options });
   const clipOf = (id) => listener.player.getReading().clips.rowAt(1000 * secondsAt(id));
   return {
     ...listener,
@@ -25,7 +23,7 @@ describe.each(['audio', 'text'])('in %s mode', (mode) => {
     ['box', 'sidebar', 'afterBox'],
     ['boxEnd', 'sidebar', 'afterBox'],
   ])('at %s, skipping the %s leads to %s, also when it is asked for twice', async (from, kind, to) => {
-    const { player, state, visit, seconds } = await opened(textbook(), mode);
+    const { player, state, visit, seconds } = await study(textbook(), mode);
     await visit(from);
     const { escapable } = state();
     await Promise.all([player.skip(escapable.span), player.skip(escapable.span)]);
@@ -33,7 +31,7 @@ describe.each(['audio', 'text'])('in %s mode', (mode) => {
   });
 
   test('a note is offered at its reference and just after, and Go back returns from it', async () => {
-    const { player, state, visit, seconds } = await opened(textbook(), mode);
+    const { player, state, visit, seconds } = await study(textbook(), mode);
     const offers = [];
     for (const id of ['tide', 'td1', 'ref', 'between']) {
       await visit(id);
@@ -48,14 +46,14 @@ describe.each(['audio', 'text'])('in %s mode', (mode) => {
   });
 
   test('skipping what ends the book says so', async () => {
-    const { player, state, visit, notices } = await opened(textbook(), mode);
+    const { player, state, visit, notices } = await study(textbook(), mode);
     await visit('noteText');
     await player.skip(state().escapable.span);
     expect(notices.at(-1).type).toBe('end-of-book');
   });
 
   test('steps by bookmark go in book order, name each, and are each remembered', async () => {
-    const { player, clipOf, notices } = await opened(textbook(), mode);
+    const { player, clipOf, notices } = await study(textbook(), mode);
     const marks = ['box', 'boats', 'afterTable'].map(async (label) => ({
       ...(await clipOf(label)),
       label,
@@ -83,7 +81,7 @@ describe.each(['audio', 'text'])('in %s mode', (mode) => {
     ['2:01', 'time-past-end'],
     ['1:75', 'no-such-page'],
   ])('Go to refuses %s as %s, and the place stays', async (typed, refusal) => {
-    const { player, state } = await opened(chaptersBook('whole', 'whole', 'whole'), mode);
+    const { player, state } = await study(chaptersBook('whole', 'whole', 'whole'), mode);
     await player.goTo('0:20');
     const { position } = state();
     expect([await player.goTo(typed), state().position, player.getRecentPlaces().length]).toEqual([
@@ -101,20 +99,20 @@ describe.each(['audio', 'text'])('in %s mode', (mode) => {
     ['1:20', 'Chapter 3'],
     ['0:00:40', 'Chapter 2'],
   ])('Go to %s leads into %s', async (typed, heading) => {
-    const { player, notices } = await opened(chaptersBook('whole', 'whole', 'whole'), mode);
+    const { player, notices } = await study(chaptersBook('whole', 'whole', 'whole'), mode);
     player.play();
     expect([await player.goTo(typed), notices.at(-1).at.heading.label]).toEqual([null, heading]);
   });
 
   test('a label that the book has wins over a percent', async () => {
-    const { player, seconds } = await opened(textbook(), mode);
+    const { player, seconds } = await study(textbook(), mode);
     await player.goTo('50%');
     expect(seconds()).toBe(secondsAt('p2'));
   });
 });
 
 test('a book with no recording has no times', async () => {
-  const { player } = await opened(dtbookOf('<p>Some words.</p>'), 'text');
+  const { player } = await study(dtbookOf('<p>Some words.</p>'), 'text');
   expect(await player.goTo('0:01')).toBe('no-times');
 });
 
@@ -123,7 +121,7 @@ test.each([
   [{}, 'part', ['box', 'li1', 'li2']],
   [{ readSidebars: false }, 'part', ['afterBox']],
 ])('with %j, Next by paragraph from %s leads to %j', async (options, from, ids) => {
-  const { player, seconds, visit } = await opened(textbook(), 'text', options);
+  const { player, seconds, visit } = await study(textbook(), 'text', options);
   await visit(from);
   const landings = [];
   while (landings.length < ids.length) {

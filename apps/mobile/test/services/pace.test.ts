@@ -29,6 +29,7 @@ const BOOKS = [
   unevenBook(),
   chaptersBook('whole', 'no text', 'no audio', 'whole', 'no audio'),
   chaptersBook('no text', 'whole', 'no file', 'whole', 'no text'),
+  chaptersBook('some audio', 'some text', 'whole'),
 ];
 
 const command = fc.constantFrom(
