@@ -19,6 +19,10 @@ async function tour(app, visit) {
   await app.press('Go to', 'Go');
   await visit('go to');
   await app.press('Cancel');
+  await app.find('phrase');
+  await expect(app.page.getByRole('heading', { name: '18 results' })).toBeVisible();
+  await visit('find');
+  await app.back();
   for (const screen of ['Table of contents', 'Bookmarks', 'Voice settings', 'Book details']) {
     await app.press('More', screen);
     await expect(app.button('More')).toBeHidden();
@@ -105,22 +109,27 @@ test('the core job can be done with the keyboard alone', async ({ app }) => {
   await keys('Tab', 'Space');
   await app.hears('Bookmark added');
   await keys('Tab', 'Enter');
-  await expect(app.button('Bookmarks')).toBeFocused();
+  await expect(app.button('Where am I')).toBeFocused();
   await keys('Escape');
   await expect(app.button('More')).toBeFocused();
   await keys('Enter');
-  await expect(app.button('Bookmarks')).toBeFocused();
-  await keys('Tab', 'Enter');
+  await expect(app.button('Where am I')).toBeFocused();
+  await keys('Tab', 'Tab', 'Enter');
   await expect(app.button('Chapter 2')).toBeFocused();
   await keys('Tab', 'Enter');
   await app.isAt(60);
   await expect(app.button('Play')).toBeFocused();
+  await keys('w');
+  await app.hears(/^Chapter 2, Part 2\. Page 2, 1 minute of/);
+  await keys('b');
+  await app.isAt(40);
   await keys('Escape');
   await expect(app.button('Tones')).toBeFocused();
 });
 
 test('a minute of play announces nothing, and changes the spoken text of no control', async ({ app }) => {
   await app.importAndOpen('dual.zip', 'Dual');
+  await app.hears('Chapter 1, 0 percent');
   await app.listen(200);
   const before = await app.announced();
   await app.page.evaluate(() => {

@@ -128,6 +128,12 @@ class App {
     await this.page.keyboard.press('Enter');
   }
 
+  async find(words) {
+    await this.press('More', 'Find');
+    await this.page.getByRole('textbox', { name: 'Words' }).fill(words);
+    await this.page.keyboard.press('Enter');
+  }
+
   /** The time that the Player shows, in seconds. */
   async seconds() {
     const [time] = (await this.page.getByTestId('position').innerText()).split('\n');

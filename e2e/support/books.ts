@@ -7,6 +7,7 @@ import { metas } from '../../tools/daisy/plan';
 import { zipFiles } from '../../tools/daisy/zip';
 import { epubFiles } from '../../tools/documents';
 import { dtbookOf } from '../../tools/testing/markup';
+import { textbook } from '../../tools/testing/textbook';
 
 // The narration is one rising tone over three files, so its pitch names the moment.
 const START_HZ = 400;
@@ -91,6 +92,8 @@ export async function writeBooks() {
     'contents.zip': writeDaisy202(plan('Many headings', true, [contents])),
     'mixed.zip': dtbookOf(`<p>She said <q xml:lang="fre">bonne nuit</q> twice.</p><sidebar><p>Boxed.</p></sidebar>
       <p xml:lang="de">Guten Morgen.</p><p>Take 10<sup>3</sup> units.</p>`),
+    'textbook.zip': textbook().set('a.mp3', Buffer.concat(tones.map(([, bytes]) => bytes))),
+    'long.zip': dtbookOf(`<p>It starts here, ${'and then it goes on, '.repeat(9)}until the end.</p>`),
     'volume1.zip': [...volume(1), ...tones],
     'volume2.zip': [...volume(2), ...tones],
     'story.epub': epubFiles('A story', [
