@@ -16,5 +16,6 @@ patchedDependencies:
   expo-audio: patches/expo-audio.patch
   expo-share-intent: patches/expo-share-intent.patch
   expo-speech: patches/expo-speech.patch
+  pdfjs-dist: patches/pdfjs-dist.patch
   react-native: patches/react-native.patch
   react-native-http-bridge-refurbished: patches/react-native-http-bridge-refurbished.patch

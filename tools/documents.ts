@@ -38,26 +38,80 @@ export function docxFiles(chapters: string[][]): BookFiles {
     paragraph(headingOf(index), '<w:pPr><w:outlineLvl w:val="0"/></w:pPr>'),
     ...paragraphs.map((text) => paragraph(text)),
   ]);
-  const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/officeDocument';
+  return wordFiles(body.join(''));
+}
+
+/** A Word file with this body. `parts` has the content of `styles`, `numbering`, `footnotes` and the like. */
+export function wordFiles(body: string, parts: Record<string, string> = {}): BookFiles {
+  const base = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const link = (type: string, target = `${type}.xml`) =>
+    `<Relationship Id="${type}" Type="${base}/${type}" Target="${target}"/>`;
+  const links = Object.keys(parts).map((type) => link(type));
   return new Map([
     ['[Content_Types].xml', '<Types/>'],
-    ['_rels/.rels', `<Relationships><Relationship Id="r1" Type="${type}" Target="word/document.xml"/></Relationships>`],
-    ['word/document.xml', `<w:document><w:body>${body.join('')}</w:body></w:document>`],
+    ['_rels/.rels', `<Relationships>${link('officeDocument', 'word/document.xml')}</Relationships>`],
+    ['word/_rels/document.xml.rels', `<Relationships>${links.join('')}</Relationships>`],
+    ['word/document.xml', `<w:document><w:body>${body}</w:body></w:document>`],
+    ...Object.entries(parts).map(([type, xml]): [string, string] => [
+      `word/${type}.xml`,
+      `<w:${type}>${xml}</w:${type}>`,
+    ]),
   ]);
 }
 
-/** A PDF with each list of ASCII lines on a page of its own. */
-export function pdfBytes(pages: string[][]): Uint8Array {
+/** In ASCII. A line with no height of its own, in points from the foot of the page, is set below the last. */
+export type PdfLine = string | { text: string; x?: number; y?: number; size?: number };
+
+export interface PdfExtras {
+  title?: string;
+  /** A view is a destination without its page, such as `/XYZ 20 700 0`. */
+  outline?: { label: string; page: number; view: string }[];
+  /** The size of the picture that a page shows, in bytes. 0 for none. */
+  pictureBytes?(pageIndex: number): number;
+  /** More operations for each page. */
+  drawing?: string;
+}
+
+const pdfString = (text: string) => `(${text.replace(/[\\()]/g, '\\$&')})`;
+const pdfStream = (data: string, entries = '') => `<<${entries}/Length ${data.length}>>\nstream\n${data}\nendstream`;
+
+function pdfText(lines: PdfLine[]): string {
+  let height = 780;
+  const operations = lines.map((line) => {
+    const { text, x = 20, y = height - 10, size = 8 } = typeof line === 'string' ? { text: line } : line;
+    return `BT /F1 ${size} Tf ${x} ${(height = y)} Td ${pdfString(text)}Tj ET`;
+  });
+  return operations.join('\n');
+}
+
+/** A PDF with each list of lines on a page of its own. */
+export function pdfBytes(
+  pages: PdfLine[][],
+  { title = '', outline = [], pictureBytes, drawing = '' }: PdfExtras = {},
+): Uint8Array {
+  const pageAt = (index: number, part = 0) => `${6 + 3 * index + part} 0 R`;
+  const entryAt = (index: number) => pageAt(pages.length, index);
   const objects = [
-    '<</Type/Catalog/Pages 2 0 R>>',
-    `<</Type/Pages/Count ${pages.length}/Kids[${pages.map((_, index) => `${4 + 2 * index} 0 R`).join(' ')}]>>`,
+    '<</Type/Catalog/Pages 2 0 R/Outlines 5 0 R>>',
+    `<</Type/Pages/Count ${pages.length}/Kids[${pages.map((_, index) => pageAt(index)).join(' ')}]>>`,
     '<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>',
+    `<</Title${pdfString(title)}>>`,
+    `<</Type/Outlines${outline.length > 0 ? `/First ${entryAt(0)}` : ''}>>`,
     ...pages.flatMap((lines, index) => {
-      const text = `BT /F1 8 Tf 10 TL 20 780 Td ${lines.map((line) => `(${line.replace(/[\\()]/g, '\\$&')})'`).join(' ')} ET`;
+      const width = pictureBytes?.(index) ?? 0;
+      const resources = `<</Font<</F1 3 0 R>>/XObject<</I ${pageAt(index, 2)}>>>>`;
       return [
-        `<</Type/Page/Parent 2 0 R/MediaBox[0 0 612 792]/Resources<</Font<</F1 3 0 R>>>>/Contents ${5 + 2 * index} 0 R>>`,
-        `<</Length ${text.length}>>\nstream\n${text}\nendstream`,
+        `<</Type/Page/Parent 2 0 R/MediaBox[0 0 612 792]/Resources${resources}/Contents ${pageAt(index, 1)}>>`,
+        pdfStream(`${width > 0 ? '/I Do ' : ''}${drawing} ${pdfText(lines)}`),
+        pdfStream(
+          'x'.repeat(width || 1),
+          `/Subtype/Image/Width ${width || 1}/Height 1/ColorSpace/DeviceGray/BitsPerComponent 8`,
+        ),
       ];
+    }),
+    ...outline.map(({ label, page, view }, index) => {
+      const next = index + 1 < outline.length ? `/Next ${entryAt(index + 1)}` : '';
+      return `<</Title${pdfString(label)}/Parent 5 0 R${next}/Dest[${pageAt(page)}${view}]>>`;
     }),
   ];
   let pdf = '%PDF-1.4\n';
@@ -67,7 +121,7 @@ export function pdfBytes(pages: string[][]): Uint8Array {
     pdf += `${index + 1} 0 obj\n${object}\nendobj\n`;
   });
   return new TextEncoder().encode(
-    `${pdf}${table}trailer\n<</Size ${objects.length + 1}/Root 1 0 R>>\nstartxref\n${pdf.length}\n%%EOF`,
+    `${pdf}${table}trailer\n<</Size ${objects.length + 1}/Root 1 0 R/Info 4 0 R>>\nstartxref\n${pdf.length}\n%%EOF`,
   );
 }
 

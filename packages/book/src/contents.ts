@@ -59,9 +59,17 @@ export interface Page extends Position {
   label: string;
 }
 
-/** A part that the book names and lacks. `count` is in files, or in links for `dead-links`. */
+/** A part that the book names and lacks. `count` is in files, in links for `dead-links`, or in pages. */
 export interface BookWarning {
-  code: 'missing-audio' | 'no-audio' | 'missing-text' | 'missing-sections' | 'dead-links' | 'other-volumes';
+  code:
+    | 'missing-audio'
+    | 'no-audio'
+    | 'missing-text'
+    | 'missing-sections'
+    | 'dead-links'
+    | 'other-volumes'
+    | 'audio-cut-short'
+    | 'pages-without-text';
   count: number;
 }
 
@@ -69,6 +77,7 @@ export interface BookWarning {
 export interface Volume {
   /** From 1 to `of`. */
   number: number;
+  /** 0 for the audio files of one album, whose numbers only put them in order. */
   of: number;
   /** The title of the whole set. */
   setTitle: string;

@@ -16,6 +16,11 @@ export type Mark = { at: number } &
     | { kind: 'part' | 'endOfPart'; cue: Cue | null; shown: string }
   );
 
+/** An item's number with its stop, unless it has a mark of its own: `6.`, `3.2.`, `(b)`. */
+export function itemNumber(label: string): string {
+  return /[.):\]、]$/.test(label) ? label : `${label}.`;
+}
+
 export type Script = 'superscript' | 'subscript';
 
 const PLAIN = '0123456789+-−=()n';

@@ -1,9 +1,9 @@
-import { inScript, type Mark } from './marks';
+import { inScript, itemNumber, type Mark } from './marks';
 import { piecesOf, type Marked, type Piece } from './pieces';
 import type { IsOff, Span } from './spans';
 
 function withMark(shown: string, mark: Mark): string {
-  if (mark.kind === 'item') return mark.label ? `${shown}${mark.label}. ` : shown;
+  if (mark.kind === 'item') return mark.label ? `${shown}${itemNumber(mark.label)} ` : shown;
   if (mark.kind === 'part') return (/^[)^_/\]]/.test(mark.shown) ? shown.trimEnd() : shown) + mark.shown;
   if (mark.kind === 'endOfPart') return shown + mark.shown;
   if (mark.kind !== 'cell') return shown;

@@ -1,6 +1,6 @@
 import { cueWord, type Cue } from './cues';
 import { primaryLanguage } from './language';
-import type { Mark } from './marks';
+import { itemNumber, type Mark } from './marks';
 import { piecesOf, SAYABLE, type Marked, type Piece } from './pieces';
 import { isSkipped, type IsOff, type Span, type SpanKind } from './spans';
 import { sayScript, withScriptsFound } from './spokenScripts';
@@ -78,7 +78,7 @@ function sayHeader(speech: UtteranceWriter, header: string): void {
 }
 
 function sayMark(speech: UtteranceWriter, mark: Mark): void {
-  if (mark.kind === 'item') speech.say(mark.label && ` ${mark.label}. `);
+  if (mark.kind === 'item') speech.say(mark.label && ` ${itemNumber(mark.label)} `);
   else if (mark.kind === 'cell') {
     speech.pause();
     if (mark.label) sayHeader(speech, mark.label);

@@ -67,6 +67,16 @@ function readNavDocument(root: Element, follow: Follow): Navigation {
   return { headings: listOf('toc'), pages: listOf('page-list'), asides: [] };
 }
 
+/** An EPUB may also give the titles of its collection and edition, and its subtitle, in any order. */
+function mainTitle(about: Element[]): string | undefined {
+  const types = about.filter((meta) => attribute(meta, 'property') === 'title-type');
+  const typeOf = (title: Element) =>
+    textOf(types.find((meta) => attribute(meta, 'refines') === `#${attribute(title, 'id')}`));
+  const titles = about.filter((element) => element.name === 'title' && textOf(element));
+  const [title] = [...['main', ''].flatMap((type) => titles.filter((each) => typeOf(each) === type)), ...titles];
+  return title && textOf(title);
+}
+
 export async function readPackage(folder: BookFolder, entry: FileEntry): Promise<Outline> {
   const text = decodeMarkup(await folder.readMarkup(entry));
   const opf = parseXml(text);
@@ -93,7 +103,7 @@ export async function readPackage(folder: BookFolder, entry: FileEntry): Promise
   return {
     ...(navFile ? readNavDocument(parseHtml(contents), follow) : readNcx(parseXml(contents), follow)),
     credits: {
-      title: values('title').find(Boolean),
+      title: mainTitle(about),
       authors: values('creator'),
       language: values('language')[0],
       identifier: textOf(identifier) || values('identifier').find(Boolean),

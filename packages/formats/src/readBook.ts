@@ -11,8 +11,8 @@ type Reader = (files: SourceFiles, entry: FileEntry, options: ReadOptions) => Pr
 /** The other readers and their libraries load only when they are needed. */
 async function readerFor(path: string): Promise<Reader> {
   if (CONTAINER.test(path)) return (await import('./readers/epub')).readEpub;
-  if (path === RELATIONSHIPS) return (await import('./readers/docx')).readDocx;
-  if (path.endsWith('.pdf')) return (await import('./readers/pdf')).readPdf;
+  if (path === RELATIONSHIPS) return (await import('./readers/word/readDocx')).readDocx;
+  if (path.endsWith('.pdf')) return (await import('./readers/pdf/readPdf')).readPdf;
   if (path.endsWith('.txt')) return (await import('./readers/plainText')).readPlainText;
   if (/\.(mp3|m4a|mp4)$/.test(path)) return (await import('./readers/audioFile')).readAudioFile;
   return readDaisy;

@@ -42,3 +42,7 @@ const heard = async (files, options) => (await listen((await read(files)).conten
 export const utterances = async (files, options) => (await heard(files, options)).flatMap((each) => each.utterances);
 export const said = async (files, options) => (await utterances(files, options)).map(({ text }) => text).join(' ¦ ');
 export const shown = async (files) => (await heard(files)).map((each) => each.shown).join(' ¦ ');
+
+/** Every utterance of a book that has been read. */
+export const allSaid = async ({ contents }, options) =>
+  (await listen(contents, options)).flatMap((each) => each.utterances.map(({ text }) => text));

@@ -3,6 +3,11 @@ import { update, type Statement, type Store } from './store';
 
 type Titled = Pick<StoredBook, 'id' | 'title' | 'ownTitle' | 'date'>;
 
+function isNameFor(title: string, ownTitle: string, date: string | null): boolean {
+  const names = [ownTitle, `${ownTitle}, ${date}`];
+  return names.includes(title) || names.includes(title.replace(/ \(\d+\)$/, ''));
+}
+
 /** Tells the books of one title apart: by their dates if those differ, and else by a number. */
 export class Titles {
   /** For the books that were stored and have been renamed. */
@@ -17,12 +22,12 @@ export class Titles {
     return new Titles(await store.all<Titled>('SELECT id, title, ownTitle, date FROM books ORDER BY rowid'));
   }
 
-  /** Names a new book, or a stored one whose own title has just been read. That keeps its name if no date is needed. */
+  /** Names a new book, or a stored one whose own title has just been read. With `keep`, that keeps a name that still fits. */
   name({ id, ownTitle, date }: Pick<Titled, 'id' | 'date'> & { ownTitle: string }, { keep = false } = {}): void {
     let book = this.books.find((each) => each.id === id);
     if (book) Object.assign(book, { ownTitle, date });
     else this.books.push((book = { id, title: '', ownTitle, date }));
-    if (!keep) this.rename(book, ownTitle);
+    if (!keep || !isNameFor(book.title, ownTitle, date)) this.rename(book, ownTitle);
 
     const namesakes = this.books.filter((each) => each.ownTitle === ownTitle);
     if (namesakes.every((each) => each.date === date)) return;

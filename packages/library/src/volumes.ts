@@ -7,12 +7,23 @@ function setOf({ volume, identifier, date }: Book): string | null {
   return volume && JSON.stringify([volume.setTitle, volume.of, identifier, date]);
 }
 
+/** Sorts "Part 9" before "Part 10". */
+const sortKey = (name: string) => name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+
+/** Audio files with no track numbers go by their files' names. */
+function byNumber(a: Book, b: Book): number {
+  const difference = (a.volume?.number ?? 0) - (b.volume?.number ?? 0);
+  if (difference !== 0) return difference;
+  const [first, second] = [sortKey(a.fileName), sortKey(b.fileName)];
+  return Number(first > second) - Number(first < second);
+}
+
 /** The volumes of a set that have not been opened swap places among themselves, so that the first comes first. */
 export function inVolumeOrder<Listed extends Book>(books: Listed[]): Listed[] {
   const keys = books.map((book) => (book.lastOpenedAt === null ? setOf(book) : null));
   const sets = new Map<string | null, Listed[]>();
   books.forEach((book, at) => keys[at] && sets.set(keys[at], [...(sets.get(keys[at]) ?? []), book]));
-  for (const volumes of sets.values()) volumes.sort((a, b) => (a.volume?.number ?? 0) - (b.volume?.number ?? 0));
+  for (const volumes of sets.values()) volumes.sort(byNumber);
   return books.map((book, at) => sets.get(keys[at] ?? null)?.shift() ?? book);
 }
 

@@ -1,31 +1,54 @@
 import { BookError, type BookMetadata } from '@daisy-player/book';
 import { BookBuilder } from '../build/builder';
-import { creditsOf } from '../metadata';
+import { creditsOf, realTitle, warningsOf, withoutExtension } from '../metadata';
 import type { FileEntry, ReadOptions, SourceFiles } from '../source';
-import { readAudioTags } from './audioTags';
+import { readAudioTags, type AudioTags } from './audioTags';
+import { lengthIfCutShort } from './cutMp3';
 
 /** 128 kbit/s. It stands in for a length that the file does not state, until the player has loaded the file. */
 const TYPICAL_BYTES_PER_MS = 16;
+
+const TRACKS_PER_DISC = 10_000;
+
+const wordsOf = (text: string) => ` ${text.toLowerCase()} `.replace(/[^\p{L}\p{N}]+/gu, ' ');
+
+/** A file with an album is a part of that book, and is named after both. */
+function asPart({ album, title, disc, track }: AudioTags, fileName: string): Partial<BookMetadata> {
+  const setTitle = realTitle(album);
+  if (!setTitle) return {};
+  // Some producers give every part the book's title, so that only the file's name tells them apart.
+  const tagged = realTitle(title);
+  const isNumbered = /\d/.test(withoutExtension(fileName)) && track !== null;
+  const part = tagged === null || (tagged === setTitle && isNumbered) ? withoutExtension(fileName) : tagged;
+  return {
+    title: wordsOf(part).includes(wordsOf(setTitle)) ? part : `${setTitle}, ${part}`,
+    volume: { setTitle, number: ((disc || 1) - 1) * TRACKS_PER_DISC + (track ?? 0), of: 0, otherPages: [] },
+  };
+}
 
 export async function readAudioFile(
   files: SourceFiles,
   file: FileEntry,
   { fileName, pace, write }: ReadOptions,
 ): Promise<BookMetadata> {
-  const tags = await readAudioTags(files, file, { exactLength: false, pace });
+  const tags = await readAudioTags(files, file, { exactLength: false, pace: () => pace(0) });
   if (!tags) throw new BookError('damaged');
   if (tags.protected) throw new BookError('protected');
+  const cutMs = file.path.endsWith('.mp3') ? await lengthIfCutShort(files, file, pace) : null;
+  if (cutMs === 0) throw new BookError('damaged');
 
   const metadata: BookMetadata = {
     ...creditsOf(tags, fileName),
+    ...asPart(tags, fileName),
     kind: 'audioFile',
     hasAudio: true,
     hasText: false,
-    durationIsEstimate: true,
-    warnings: [],
+    // A player believes the header of a file that was cut short.
+    durationIsEstimate: cutMs === null,
+    warnings: warningsOf({ 'audio-cut-short': Number(cutMs !== null) }),
   };
   const builder = new BookBuilder(metadata, write);
-  builder.addClip(file.path, 0, tags.durationMs || Math.ceil(file.size / TYPICAL_BYTES_PER_MS));
+  builder.addClip(file.path, 0, cutMs ?? (tags.durationMs || Math.ceil(file.size / TYPICAL_BYTES_PER_MS)));
   await builder.endSection(file.path);
   await builder.finish();
   return metadata;

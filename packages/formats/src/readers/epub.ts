@@ -1,8 +1,8 @@
 import { BookError, type BookMetadata } from '@daisy-player/book';
 import { bookRoot } from '../detect';
 import { BookFolder } from '../folder';
-import { decodeMarkup } from '../markup/decode';
-import { attribute, descendants, parseXml } from '../markup/tree';
+import { attribute, descendants } from '../markup/tree';
+import { readTree } from '../markup/xml';
 import { readPackage } from '../packageFile';
 import type { FileEntry, ReadOptions, SourceFiles } from '../source';
 import { readSpineText } from './spineText';
@@ -15,7 +15,7 @@ export async function readEpub(files: SourceFiles, container: FileEntry, options
   const root = bookRoot(container.path);
   const folder = new BookFolder(files, root);
   const elementsOf = async (file: FileEntry | null, name: string) =>
-    file ? descendants(parseXml(decodeMarkup(await folder.readMarkup(file))), name) : [];
+    file ? descendants(await readTree(files, file, () => options.pace(0)), name) : [];
 
   const methods = await elementsOf(folder.follow(container.path, 'encryption.xml').file, 'encryptionmethod');
   if (methods.some((method) => !FONT_OBFUSCATION.has(attribute(method, 'Algorithm')))) throw new BookError('protected');

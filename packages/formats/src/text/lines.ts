@@ -1,31 +1,146 @@
 import type { TextCollector } from './collector';
+import { Spelling } from './hyphens';
 
-/** Text that was wrapped by hand or by a page is this wide, in characters. Longer lines are whole paragraphs. */
-const WRAP_WIDTHS = { min: 20, max: 140 };
+/** A line of a text file or of a page. */
+export interface Line {
+  /** With no white space at its ends. A tab stands for a gap between columns. */
+  text: string;
+  /** How it stands to the line before, where the layout tells. `same` is more of the same paragraph. */
+  follows?: 'apart' | 'same';
+  /** Called just before its words are added. */
+  onStart?(): void;
+}
 
-/** A line this full was ended by the margin. */
-const FULL = 0.7;
+/** In letters. No margin is narrower than `min`. Few items of a list are `wide`, and lines past `max` are paragraphs. */
+const WIDTHS = { min: 16, wide: 45, max: 140 };
 
-const UNSPACED_END = /[\u3000-\u9fff\uff00-\uffef]$/;
+/** The share of the width that a line and the next word must fill for the margin to have ended it. */
+const FULL = { beforeCapital: 0.8, beforeOther: 0.5 };
 
-/** Adds lines that may have been wrapped, rejoining those of one paragraph. `beforeLine` is told each line's index. */
-export function addWrappedLines(out: TextCollector, lines: string[], beforeLine?: (index: number) => void): void {
-  const trimmed = lines.map((line) => line.trim());
-  const lengths = Int32Array.from(trimmed, (line) => line.length)
-    .filter((length) => length > 0)
-    .sort();
-  const width = lengths[Math.floor(0.9 * lengths.length)] ?? 0;
-  const wrapped = width >= WRAP_WIDTHS.min && width <= WRAP_WIDTHS.max;
+/** Lines are written this many characters late, so that the spelling of those after them is known. */
+const LOOK_AHEAD = 100_000;
 
-  trimmed.forEach((line, index) => {
-    beforeLine?.(index);
-    const next = trimmed[index + 1] ?? '';
-    const goesOn = /^\p{Ll}/u.test(next);
-    const startsItem = /^([-*•]|\d+[.)])\s/.test(next);
-    if (!line || !next || startsItem || !(goesOn || (wrapped && line.length >= FULL * width))) {
-      out.add(line);
+/** So many lines show whether they are prose. */
+const MAX_RUN = 200;
+
+const UNSPACED = /[\u3000-\u9fff\uff00-\uffef]/;
+const ITEM = /^([-*•◦▪‣●○■□]|\(?(\d{1,3}|[a-z]|[ivx]{1,4})[.)]|\d{1,2}(\.\d{1,2})+\.)\s/;
+const RULE = /^[-=_*~#^+|\s]+$/;
+const STOP = /[.!?…:;。！？：؟۔।]["'”’»)\]」』]*$/;
+const INNER_STOP = /[^\s.]{4}[.!?;؟۔।]["'”’»)]* |[。、，]/;
+const COLUMNS = /\t.*\t|\S {3,}\S.* {3,}\S|(\. ?){5}/;
+
+export const startsSmall = (text: string) => text.charAt(0) !== text.charAt(0).toUpperCase();
+const startsCapital = (text: string) => text.charAt(0) !== text.charAt(0).toLowerCase() || /^\d/.test(text);
+export const endsInStop = (text: string) => STOP.test(text.slice(-4));
+
+/** A Chinese or Japanese character is as wide as two letters. */
+function widthOf(text: string): number {
+  return text.length <= WIDTHS.max && UNSPACED.test(text) ? text.length + text.split(UNSPACED).length - 1 : text.length;
+}
+
+/** Whether a line's own end shows that its sentence goes on in the next. */
+function breaksOff(line: string, next: string): boolean {
+  const end = line.slice(-2);
+  return /[^\s-][-‐\u00ad]$/.test(end) || (end.endsWith(',') && startsSmall(next));
+}
+
+/** Whether the margin may have ended a line. The margin is judged by the lines on each side. */
+function mayRunOn(before: string, line: string, next: string): boolean {
+  if (!line || !next || ITEM.test(next) || RULE.test(next) || RULE.test(line)) return false;
+  if (breaksOff(line, next)) return true;
+  const width = widthOf(line);
+  if (width > WIDTHS.max) return startsSmall(next) && !endsInStop(line);
+  if (!startsSmall(next) && COLUMNS.test(line)) return false;
+  const space = next.indexOf(' ');
+  const needed = width + 1 + (UNSPACED.test(next.charAt(0)) ? 2 : space < 0 ? next.length : space);
+  const margin = Math.max(widthOf(before), width, widthOf(next));
+  return needed >= Math.max(WIDTHS.min, margin * (startsSmall(next) ? FULL.beforeOther : FULL.beforeCapital));
+}
+
+/** Lines of much the same length are a wrapped paragraph, or else a list. Only a paragraph reads as sentences. */
+function isProse(lines: string[]): boolean {
+  const [first = '', ...rest] = lines;
+  const isWide = lines.some((line) => widthOf(line) >= WIDTHS.wide);
+  const ends = endsInStop(rest.at(-1) ?? '');
+  if (rest.every(startsCapital)) return (isWide && ends) || lines.some((line) => INNER_STOP.test(line));
+  if (ITEM.test(first) || (!startsSmall(first) && (ends || isWide))) return true;
+  if (lines.every(endsInStop)) return false;
+  return (isWide && ends) || INNER_STOP.test(lines.join(' '));
+}
+
+/** Writes lines that may have been wrapped, and rejoins those of one paragraph. */
+export class LineWriter {
+  private readonly spelling = new Spelling();
+  private waiting: Line[] = [];
+  private taken = 0;
+  private waitingChars = 0;
+  /** Each of these may run on into the next. */
+  private run: Line[] = [];
+  private inProse = false;
+
+  /** `breathe` is awaited after each few thousand characters. */
+  constructor(
+    private readonly out: TextCollector,
+    private readonly breathe: () => Promise<void>,
+  ) {}
+
+  async add(lines: Line[]): Promise<void> {
+    for (const line of lines) {
+      this.spelling.learn(line.text);
+      this.waiting.push(line);
+      this.waitingChars += line.text.length + 1;
+    }
+    await this.writeDownTo(LOOK_AHEAD);
+  }
+
+  async end(): Promise<void> {
+    await this.writeDownTo(0);
+    this.writeRun();
+  }
+
+  private async writeDownTo(chars: number): Promise<void> {
+    while (this.waitingChars > chars) {
+      const until = Math.max(0, this.waitingChars - 4000);
+      for (let line; this.waitingChars > until && (line = this.waiting[this.taken]); this.taken++) {
+        this.waitingChars -= line.text.length + 1;
+        this.take(line);
+      }
+      if (2 * this.taken > this.waiting.length) [this.waiting, this.taken] = [this.waiting.slice(this.taken), 0];
+      await this.breathe();
+    }
+  }
+
+  private take(line: Line): void {
+    const { run } = this;
+    if (line.follows === 'same') this.inProse = true;
+    const runsOn = line.follows
+      ? line.follows === 'same'
+      : mayRunOn(run.at(-2)?.text ?? '', run.at(-1)?.text ?? '', line.text);
+    if (!runsOn) this.writeRun();
+    else if (run.length >= MAX_RUN || line.text.length > WIDTHS.max) this.writeRun(line);
+    this.run.push(line);
+  }
+
+  /** `more` is the line with which the run goes on. */
+  private writeRun(more?: Line): void {
+    const { out, run } = this;
+    const texts = (more ? [...run, more] : run).map(({ text }) => text);
+    const joins = this.inProse || (texts.length > 1 && isProse(texts));
+    run.forEach(({ text, onStart }, index) => {
+      const next = texts[index + 1];
+      onStart?.();
+      if (next !== undefined && (joins || breaksOff(text, next))) return out.add(this.joined(text, next));
+      out.add(text);
       out.endBlock();
-    } else if (goesOn && /\p{Ll}[-\u00ad]$/u.test(line.slice(-2))) out.add(line.slice(0, -1));
-    else out.add(UNSPACED_END.test(line.slice(-1)) ? line : `${line} `);
-  });
+    });
+    this.run = [];
+    this.inProse = joins && more !== undefined;
+  }
+
+  private joined(line: string, next: string): string {
+    const end = line.slice(-2);
+    if (/[^\s-][-‐]$/.test(end)) return this.spelling.rejoin(line, next);
+    return end.endsWith('\u00ad') || UNSPACED.test(end.slice(-1)) ? line : `${line} `;
+  }
 }

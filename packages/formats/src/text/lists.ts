@@ -41,6 +41,8 @@ const OPENING = 24;
 
 /** Whether an item's words start with the label that its list gives it. */
 function repeats(words: string, label: string): boolean {
+  // Word's labels come with their own stop or brackets.
+  if (/[.)]$/.test(label)) return words.startsWith(`${label} `);
   // In "2 eggs" and "A cat" the first word only looks like the label.
   const [, first, after = ''] = /^[([]?(?:\d+\.)*([\p{L}\d]+)([^]*)/u.exec(words) ?? [];
   return (

@@ -50,5 +50,8 @@ export const book = {
     'dead-links_one': '1 heading or page has a broken link',
     'dead-links_other': '{{count}} headings or pages have broken links',
     'other-volumes': 'The rest of the book is in other volumes',
+    'audio-cut-short': 'The recording is cut short, so its end is missing',
+    'pages-without-text_one': '1 page has no readable text',
+    'pages-without-text_other': '{{count}} pages have no readable text',
   },
 } as const;
