@@ -6,6 +6,8 @@ import { create } from './create';
 const FIRST_ROWS = 12;
 
 let library: Library | undefined;
+/** Shared, so that a double tap on Try again does not open two libraries on one database. */
+let opening: Promise<Library> | undefined;
 
 interface Books {
   books: ListedBook[];
@@ -16,7 +18,7 @@ interface Books {
 export const useBooks = create<Books>(() => ({ books: [], focusId: null }));
 
 export async function openBooks(questions: Questions): Promise<void> {
-  library ??= await openDeviceLibrary(questions);
+  library ??= await (opening ??= openDeviceLibrary(questions).finally(() => (opening = undefined)));
   useBooks.setState({ books: await library.listBooks(FIRST_ROWS) });
 }
 
