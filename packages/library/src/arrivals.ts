@@ -37,13 +37,14 @@ export async function holdsFile(context: Context, fileName: string, fileSize: nu
 /** The stored copies of a book, the last used first. */
 async function copiesOf(context: Context, arrival: Arrival): Promise<StoredBook[]> {
   const { store, ports, hidden } = context;
-  const { ownTitle } = arrival;
+  const { ownTitle, fileName, entryPath } = arrival;
   // After an upgrade, a namesake may not have given its identity yet.
   for (const book of await selectBooks(store, 'WHERE ownTitle IS NULL AND instr(title, ?) = 1', ownTitle)) {
     if (await filesAreGone(ports.files, book)) continue;
     await bringUpToDate(context, book.id).catch(reporting('Reading an identity'));
   }
-  const books = await selectBooks(store, `WHERE ownTitle = ? OR ownTitle IS NULL ${BY_USE}`, ownTitle);
+  const mayBeIt = 'ownTitle = ? OR ownTitle IS NULL OR (fileName = ? AND entryPath = ?)';
+  const books = await selectBooks(store, `WHERE ${mayBeIt} ${BY_USE}`, ownTitle, fileName, entryPath);
   return books.filter((book) => !hidden.has(book.id) && isSameBook(arrival, book));
 }
 

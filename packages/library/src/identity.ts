@@ -1,5 +1,5 @@
 import type { BookWarning } from '@daisy-player/book';
-import type { IndexedFields } from './bookRows';
+import type { IndexedFields, StoredBook } from './bookRows';
 import type { RecordedBook } from './records/bookRecord';
 import type { Store } from './store';
 
@@ -18,7 +18,7 @@ function isSameLoan({ loan: a }: Arrival, { loan: b }: RecordedBook): boolean {
 
 /**
  * Producers reuse identifiers, and services content ids, so the title and date must agree too. A volume's number is
- * part of its title.
+ * part of its title. The same file is the same book, whatever another reader makes of its title.
  */
 export function isSameBook(arrival: Arrival, known: RecordedBook): boolean {
   if (known.ownTitle === null) {
@@ -28,9 +28,8 @@ export function isSameBook(arrival: Arrival, known: RecordedBook): boolean {
       known.durationSec === arrival.durationSec && (known.hasAudio || known.charLength === arrival.charLength);
     return isSameFile(arrival, known) || (sameName && (sameLength || isSameLoan(arrival, known)));
   }
-  if (arrival.ownTitle !== known.ownTitle || arrival.date !== known.date) return false;
-  if (isSameLoan(arrival, known)) return true;
-  return arrival.identifier === known.identifier && (arrival.identifier !== null || isSameFile(arrival, known));
+  const sameId = isSameLoan(arrival, known) || (arrival.identifier !== null && arrival.identifier === known.identifier);
+  return arrival.date === known.date && (isSameFile(arrival, known) || (sameId && arrival.ownTitle === known.ownTitle));
 }
 
 export function hasEveryMode(arrival: Arrival, known: RecordedBook): boolean {
@@ -56,11 +55,9 @@ async function sectionsOf(store: Store, indexId: number): Promise<Map<string, bo
 }
 
 /** Whether the arrival has every mode and every part that the stored book has. */
-export async function canReplace(
-  store: Store,
-  arrival: Arrival,
-  known: RecordedBook & { indexId: number },
-): Promise<boolean> {
+export async function canReplace(store: Store, arrival: Arrival, known: StoredBook): Promise<boolean> {
+  // A book whose files are gone has not been read again, and two readers' measures of one file may differ.
+  if (isSameFile(arrival, known) && arrival.readerVersion !== known.readerVersion) return true;
   if (!hasEveryMode(arrival, known)) return false;
   const shorter = !known.durationIsEstimate && (arrival.durationSec ?? 0) < NEARLY_ALL * (known.durationSec ?? 0);
   if (shorter || arrival.charLength < NEARLY_ALL * known.charLength) return false;
