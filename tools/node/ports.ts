@@ -8,9 +8,12 @@ import type { Database, Files, IncomingFile, LibraryPorts } from '@daisy-player/
 import { openNodeArchive } from './archive';
 import { readRange } from './readRange';
 
+const SUFFIXES = ['', '-wal', '-shm'];
+
 export function nodeDatabase(path: string): Database & { close(): void } {
   let connection = new DatabaseSync(path);
   const statements = new Map<string, StatementSync>();
+  const removeSetAside = async () => SUFFIXES.forEach((suffix) => rmSync(`${path}.damaged${suffix}`, { force: true }));
   return {
     exec: async (sql) => connection.exec(sql),
     async all<Row>(sql: string, parameters: Parameters<Database['all']>[1]) {
@@ -18,16 +21,17 @@ export function nodeDatabase(path: string): Database & { close(): void } {
       statements.set(sql, statement);
       return statement.all(...parameters) as Row[];
     },
-    async reopen(old) {
+    async reopen(how) {
       connection.close();
       statements.clear();
-      for (const suffix of old === 'keep' ? [] : ['', '-wal', '-shm']) {
-        rmSync(`${path}.damaged${suffix}`, { force: true });
-        if (old === 'remove') rmSync(path + suffix, { force: true });
-        else if (existsSync(path + suffix)) renameSync(path + suffix, `${path}.damaged${suffix}`);
+      if (how === 'set-aside' || how === 'remove') await removeSetAside();
+      for (const suffix of SUFFIXES.filter((each) => existsSync(path + each))) {
+        if (how === 'remove') rmSync(path + suffix);
+        if (how === 'set-aside') renameSync(path + suffix, `${path}.damaged${suffix}`);
       }
-      connection = new DatabaseSync(path);
+      connection = new DatabaseSync(how === 'memory' ? ':memory:' : path);
     },
+    removeSetAside,
     close() {
       if (connection.isOpen) connection.close();
     },

@@ -18,6 +18,7 @@ function mortal({ database, files }, step, onKill) {
       exec: guarded(database.exec),
       all: guarded(database.all, (sql) => !/^\s*SELECT/.test(sql)),
       reopen: guarded(database.reopen),
+      removeSetAside: guarded(database.removeSetAside),
     },
     files: {
       ...files,
@@ -31,17 +32,17 @@ function mortal({ database, files }, step, onKill) {
  * Starts the library in `root` and runs `task`, each time on a fresh copy and killed one write later, until it ends
  * unharmed. After each run `check` is given the folder in which to start again. Gives the number of kills.
  */
-export async function killAtEveryStep(root, { adapt = {}, task = async (_shelf) => {}, check }) {
+export async function killAtEveryStep(root, { adapt = (_ports) => ({}), task = async (_shelf) => {}, check }) {
   for (let step = 1; ; step++) {
     const folder = temporaryFolder();
     cpSync(root, join(folder, 'app'), { recursive: true });
     const kill = Promise.withResolvers();
     let ports;
     const life = async () => {
-      const shelf = await testLibrary(
-        (plain) => ({ ...mortal((ports = plain), step, () => kill.resolve(true)), ...adapt }),
-        folder,
-      );
+      const shelf = await testLibrary((plain) => {
+        const doomed = mortal((ports = plain), step, () => kill.resolve(true));
+        return { ...doomed, ...adapt(doomed) };
+      }, folder);
       await shelf.library.upkeep.idle();
       await task(shelf);
       return false;

@@ -109,14 +109,19 @@ export interface UpkeepWork {
   progress: number;
 }
 
-/** Why the database lost books: it was damaged or gone, or there was no room to upgrade it. */
-export type Loss = 'damage' | 'no-room';
+/**
+ * Why the database lost books: it was damaged or gone, or there was no room to upgrade it.
+ * With `damaged-marks` the damage also reached marks that no record had.
+ */
+export type Loss = 'damage' | 'damaged-marks' | 'no-room';
 
 export type LibraryNotice =
   /** The database had lost books. `unrecorded` of them come back without their places and bookmarks. */
   | { type: 'restoring'; loss: Loss; count: number; unrecorded: number }
   /** `failed` are the titles of the books that could not be read. */
   | { type: 'upkeep-ended'; task: UpkeepWork['task']; failed: string[] }
+  /** The books cannot be restored or upgraded until there is more room. */
+  | { type: 'no-room' }
   | { type: 'import-cut-short'; fileName: string }
   /** A book that has been opened has a better index, which it takes when it is opened again. */
   | { type: 'index-ready'; bookId: string }

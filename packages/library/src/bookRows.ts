@@ -23,6 +23,8 @@ export interface StoredBook extends ListedBook {
   /** How often the reader of that version has been set to index the book again. */
   triedVersion: number;
   tries: number;
+  /** It rises with each change to the book's marks, settings or folder. */
+  revision: number;
 }
 
 /** What comes from reading a book. */

@@ -14,7 +14,7 @@ async function change(context: Context, bookId: string, statement: (book: Stored
     inUse.set(bookId, inUse.get(bookId) ?? book.indexId);
     await store.write(...(await statement(book)));
   });
-  await records.write(bookId);
+  await records.save([bookId]);
 }
 
 export function createBookmarks(run: Run): Bookmarks {

@@ -12,6 +12,9 @@ export const BOOKS_FOLDER = 'books';
 /** About one frame. */
 const WORK_SLICE_MS = 12;
 
+/** Where the database is. In memory, for want of room, it lasts for one run and the records alone keep a change. */
+export type Home = 'disk' | 'memory';
+
 /** What lasts when a damaged database gives way to a new one. */
 export interface Lasting {
   ports: LibraryPorts;
@@ -35,12 +38,15 @@ export class Context {
   readonly indexing = new Map<string, Promise<void>>();
   private readonly turns = new Map<string, Queue>();
 
-  constructor({ ports, reports, hidden, onDamage }: Lasting) {
+  constructor(
+    { ports, reports, hidden, onDamage }: Lasting,
+    readonly home: Home,
+  ) {
     this.ports = ports;
     this.reports = reports;
     this.hidden = hidden;
     this.store = new Store(ports, onDamage);
-    this.records = new Recorder(this.store, ports.files);
+    this.records = new Recorder(this.store, ports.files, home);
     this.reader = ports.reader ?? { version: READER_VERSION, readBook };
   }
 

@@ -9,8 +9,17 @@ export function isDamage(error: unknown): boolean {
   return /(image|schema) is malformed|malformed (database|JSON)|not a database|unsupported file format/i.test(words);
 }
 
+export function isNoStorage(error: unknown): boolean {
+  return error instanceof BookError && error.code === 'no-storage';
+}
+
+/** A measure that fails counts as plenty. */
+export function freeBytes(files: Files): Promise<number> {
+  return files.freeBytes().catch(reporting('Measuring free storage', Infinity));
+}
+
 export async function isOutOfRoom(files: Files, error: unknown): Promise<boolean> {
-  return isDiskFull(error, await files.freeBytes().catch(reporting('Measuring free storage', Infinity)));
+  return isDiskFull(error, await freeBytes(files));
 }
 
 /** A failed write as the listener should hear of it: as `no-storage` if that is its cause. */

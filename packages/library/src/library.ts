@@ -61,9 +61,9 @@ export async function openLibrary(ports: LibraryPorts): Promise<Library> {
     saveBookSettings: (bookId, changes) =>
       run(async ({ store, records }) => {
         await store.write(...upsertion('bookSettings', { bookId, ...changes }));
-        await records.write(bookId);
+        await records.save([bookId]);
       }),
-    writeRecords: () => run(({ records }) => records.catchUp()),
+    writeRecords: () => run(({ records }) => records.save()),
     bookmarks: createBookmarks(run),
     imports: createImportQueue(lifetime),
     online: createOnlineRecords(run),

@@ -1,13 +1,15 @@
 import { reporting } from '@daisy-player/support';
-import { INCOMING_FOLDER, type Loss } from './api';
-import { connect, replaceDamaged } from './connect';
-import { Context, type Lasting, type Run } from './context';
-import { isDamage, isOutOfRoom, writeFailure } from './failures';
+import { INCOMING_FOLDER } from './api';
+import { connect, rebuild } from './connect';
+import { Context, type Home, type Lasting, type Run } from './context';
+import { isDamage, writeFailure } from './failures';
 import type { LibraryPorts } from './ports';
+import { restore } from './records/restore';
+import { finishUnfinished } from './removal';
 import { Reports } from './reports';
 import { createTurns } from './turns';
 import { readUnfinished } from './unfinished';
-import { finishUnfinished, keepUp, restore } from './upkeep';
+import { keepUp } from './upkeep';
 
 const ORPHANS = `
   SELECT id FROM indexes EXCEPT SELECT indexId FROM books EXCEPT SELECT nextIndex ->> 'indexId' FROM books`;
@@ -38,7 +40,7 @@ export class Lifetime implements Lasting {
       .remove(INCOMING_FOLDER)
       .catch(reporting('Removing what had come in'))
       .then(() => connect(ports))
-      .then((loss) => this.start(loss ?? 'damage'));
+      .then((home) => this.start(home));
   }
 
   readonly run: Run = async (task) => {
@@ -74,18 +76,18 @@ export class Lifetime implements Lasting {
     await this.context?.close();
   }
 
-  private async start(loss: Loss): Promise<Context> {
-    const context = (this.context = new Context(this));
+  private async start(home: Home): Promise<Context> {
+    const context = (this.context = new Context(this, home));
     const { store, ports } = context;
     const unfinished = await readUnfinished(ports.files);
     for (const { bookId } of unfinished.removals) this.hidden.add(bookId);
     const orphanIds = (await store.all<{ id: number }>(ORPHANS)).map(({ id }) => id);
     // An empty list must not be shown while there are books to bring back.
     const isEmpty = !(await store.first('SELECT 1 FROM books'));
-    if (isEmpty) await restore(context, unfinished, loss);
+    if (isEmpty) await restore(context, unfinished);
 
     this.background = this.withFolders(async () => {
-      if (!isEmpty) await restore(context, unfinished, loss);
+      if (!isEmpty) await restore(context, unfinished);
       await finishUnfinished(context, unfinished).catch(reporting('Finishing what was cut short'));
     })
       .then(() => keepUp(context, orphanIds))
@@ -95,13 +97,9 @@ export class Lifetime implements Lasting {
 
   private async repair(damaged: Context): Promise<Context> {
     const { ports } = this;
-    // With no room for a new database, what is left of this one serves better than none.
-    if (await isOutOfRoom(ports.files, null)) return damaged;
-    await damaged.records.writeAll(this.hidden).catch(reporting('Salvaging'));
     await damaged.close();
     try {
-      await replaceDamaged(ports);
-      const context = await this.start('damage');
+      const context = await this.start(await rebuild(ports, 'damage'));
       this.reports.tell({ type: 'indexes-lost' });
       return context;
     } catch (error) {

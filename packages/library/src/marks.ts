@@ -11,7 +11,7 @@ import {
 } from '@daisy-player/book';
 import { bookRoot, type Pace } from '@daisy-player/formats';
 import { anchorIndex, type IndexedBook } from './anchorIndex';
-import type { StoredBook } from './bookRows';
+import { UNREAD, type StoredBook } from './bookRows';
 import { findPlace, placeStatement, type Anchored } from './places';
 import type { Statement, Store } from './store';
 
@@ -40,10 +40,10 @@ export function anchorsOf({ place, bookmarks }: Marks): Anchor[] {
 }
 
 /** With a `pace`, an anchor of the first version is made afresh from the book's index, which gives it all it lacks. */
-export async function readMarks(store: Store, book: IndexedBook, pace?: Pace): Promise<Marks> {
+export async function readMarks(store: Store, book: StoredBook, pace?: Pace): Promise<Marks> {
   const [index, root] = [anchorIndex(store, book), bookRoot(book.entryPath)];
   async function current({ position, anchor }: Anchored): Promise<Anchor> {
-    if (!pace || 'version' in anchor) return currentAnchor(anchor, root);
+    if (!pace || book.readerVersion === UNREAD || 'version' in anchor) return currentAnchor(anchor, root);
     await pace(0);
     return anchorAt(index, position);
   }

@@ -9,8 +9,13 @@ export interface Database {
   exec(sql: string): Promise<void>;
   /** Runs one statement, and gives its rows. */
   all<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
-  /** Closes the connection and opens a new one. Unless the old database is kept, that is to a new, empty one. */
-  reopen(old: 'keep' | 'set-aside' | 'remove'): Promise<void>;
+  /**
+   * Closes the connection and opens a new one: to the same file, to an empty file in place of one that is set aside
+   * or removed, or to an empty database in memory, which leaves the file as it is.
+   */
+  reopen(how: 'keep' | 'set-aside' | 'remove' | 'memory'): Promise<void>;
+  /** There may be none. */
+  removeSetAside(): Promise<void>;
 }
 
 /** The app's own storage. Paths are relative, with forward slashes, and folders are made as they are needed. */

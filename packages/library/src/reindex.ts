@@ -72,14 +72,14 @@ async function reindex(context: Context, bookId: string, pace: Pace): Promise<vo
   let unused = waiting ? [] : [indexId];
   try {
     // This is done before the book is held, so that opening it never waits. Opening it makes the result void.
-    const switching = isUsed() ? [] : await statementsFor(context, book, indexed, stage(pace, READING, 1));
+    const switching = isUsed() ? null : await statementsFor(context, book, indexed, stage(pace, READING, 1));
     const changed = await context.holding(bookId, async () => {
       const now = await findBook(store, bookId);
       if (now?.indexId !== book.indexId) return [];
       const titles = await Titles.load(store);
       titles.name({ id: bookId, ownTitle, date }, { keep: book.ownTitle !== null || book.fileSize > 0 });
       const aside = { ownTitle, identifier, date, publisher, volume, nextIndex: indexed };
-      const switches = !isUsed();
+      const switches = switching !== null && !isUsed();
       await store.writeTogether([
         ...(switches ? switching : [update('books', bookId, bookColumns(aside))]),
         ...titles.statements(),

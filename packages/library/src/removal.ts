@@ -5,11 +5,14 @@ import type { Context } from './context';
 import { isDamage } from './failures';
 import { recordOf } from './records/bookRecord';
 import { keepReturned } from './records/returned';
-import { removalNote, type FolderNote, type Removal } from './unfinished';
+import { removalNote, type FolderNote, type Removal, type Unfinished } from './unfinished';
+
+const PLAYED = 'SELECT DISTINCT file FROM books JOIN clips USING (indexId) WHERE folderPath = ? AND id != ?';
 
 /**
  * Removes a folder that no book lies in, or else the files of the note's books that no book keeps.
- * Books from one archive share its folder, and each has the files under its own root. Gives whether any book stays.
+ * Books from one archive share its folder, and each has the files under its own root and the audio that it plays.
+ * Gives whether any book stays.
  */
 export async function clearFolder(
   context: Context,
@@ -27,7 +30,10 @@ export async function clearFolder(
   const gone = entryPaths.filter((entryPath) => !staying.some((book) => book.entryPath === entryPath));
   if (gone.length === 0 || (await files.stat(folderPath)) === null) return true;
   const keptRoots = staying.map(({ entryPath }) => bookRoot(entryPath));
-  const entries = await files.walk(folderPath);
+  const played = new Set(
+    (await context.store.all<{ file: string }>(PLAYED, folderPath, leavingId ?? '')).map(({ file }) => file),
+  );
+  const entries = (await files.walk(folderPath)).filter(({ path }) => !played.has(path));
   for (const entryPath of gone) {
     const root = bookRoot(entryPath);
     const inside = keptRoots.filter((kept) => kept.startsWith(root));
@@ -62,10 +68,22 @@ export async function removeBook(context: Context, bookId: string, removal: Remo
       await store.write('DELETE FROM books WHERE id = ?', bookId);
       return indexesOf(book);
     });
-    await context.tidy({ paths: [notePath], indexIds });
+    // The database that one in memory stands in for may still have the book.
+    await context.tidy({ paths: context.home === 'disk' ? [notePath] : [], indexIds });
   } catch (error) {
     if (noted && !isDamage(error)) return reporting('Removing a book')(error);
     if (!noted) hidden.delete(bookId);
     throw error;
+  }
+}
+
+/** Ends what a kill cut short. Only after `restore` can a row's absence be trusted. */
+export async function finishUnfinished(context: Context, { folders, removals }: Unfinished): Promise<void> {
+  for (const { bookId, removal } of removals) await removeBook(context, bookId, removal);
+  for (const note of folders) {
+    const kept = await clearFolder(context, note);
+    await context.ports.files.remove(note.path);
+    if (!kept && note.fileName !== undefined)
+      context.reports.tell({ type: 'import-cut-short', fileName: note.fileName });
   }
 }

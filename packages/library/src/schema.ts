@@ -5,17 +5,22 @@ import { identity } from './migrations/identity';
 import { loans } from './migrations/loans';
 import { recentPlaces } from './migrations/recentPlaces';
 import { records } from './migrations/records';
+import { revisions } from './migrations/revisions';
 import { settingsByMode } from './migrations/settingsByMode';
 import { spans } from './migrations/spans';
 import type { Database } from './ports';
 
 /** Each takes the database to the next version. A released one is never edited. */
-export const MIGRATIONS = [firstRelease, settingsByMode, identity, recentPlaces, spans, records, loans];
+export const MIGRATIONS = [firstRelease, settingsByMode, identity, recentPlaces, spans, records, loans, revisions];
+
+export async function versionOf(database: Database): Promise<number> {
+  const [row] = await database.all<{ user_version: number }>('PRAGMA user_version', []);
+  return row?.user_version ?? 0;
+}
 
 /** Brings the database up to date, one whole version at a time. One from a newer release is not written to. */
 export async function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {
-  const [row] = await database.all<{ user_version: number }>('PRAGMA user_version', []);
-  const version = row?.user_version ?? 0;
+  const version = await versionOf(database);
   if (version > migrations.length) throw new BookError('newer-library');
 
   // It gives the room of a deleted book back to the device. It writes, so it is set only once.

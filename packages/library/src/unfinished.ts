@@ -1,3 +1,5 @@
+import { reporting } from '@daisy-player/support';
+import type { Loss } from './api';
 import type { Files } from './ports';
 import { newId } from './store';
 
@@ -19,6 +21,8 @@ export type Removal = 'delete' | 'return';
 export interface Unfinished {
   folders: (FolderNote & { path: string })[];
   removals: { removal: Removal; bookId: string }[];
+  /** What the listener is told if there are books to restore. */
+  loss: Loss;
 }
 
 /** Gives the note's path. */
@@ -36,15 +40,26 @@ export function removalNote(removal: Removal, bookId: string): string {
   return `${FOLDER}/${removal}-${bookId}`;
 }
 
+const NOTED_LOSSES: Loss[] = ['damaged-marks', 'no-room'];
+
+/** An empty file too. It keeps the cause of a rebuild until the books have been restored. */
+export function noteLoss(files: Files, loss: Loss): Promise<void> {
+  return files.write(`${FOLDER}/${loss}`, '').catch(reporting('Noting a rebuild'));
+}
+
+export async function forgetLoss(files: Files): Promise<void> {
+  for (const loss of NOTED_LOSSES) await files.remove(`${FOLDER}/${loss}`);
+}
+
 export async function readUnfinished(files: Files): Promise<Unfinished> {
-  const unfinished: Unfinished = { folders: [], removals: [] };
-  for (const name of await files.names(FOLDER)) {
+  const names = await files.names(FOLDER);
+  const loss = NOTED_LOSSES.find((each) => names.includes(each)) ?? 'damage';
+  const unfinished: Unfinished = { folders: [], removals: [], loss };
+  for (const name of names) {
     const path = `${FOLDER}/${name}`;
     const [, removal, bookId] = /^(delete|return)-(.+)/.exec(name) ?? [];
-    if (bookId) {
-      unfinished.removals.push({ removal: removal as Removal, bookId });
-      continue;
-    }
+    if (bookId) unfinished.removals.push({ removal: removal as Removal, bookId });
+    if (!name.startsWith('folder-')) continue;
     const text = new TextDecoder().decode(await files.read(path));
     try {
       unfinished.folders.push({ ...(JSON.parse(text) as FolderNote), path });

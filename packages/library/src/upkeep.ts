@@ -1,34 +1,14 @@
-import { BookError } from '@daisy-player/book';
 import { hasRoom, report, reporting } from '@daisy-player/support';
-import type { Loss } from './api';
 import { BY_USE, filesAreGone, findBook, selectBooks, UNREAD, type StoredBook } from './bookRows';
 import type { Context } from './context';
-import { isDamage } from './failures';
-import { restoreBooks, restoreServices } from './records/restore';
+import { isDamage, isNoStorage } from './failures';
 import { bringUpToDate, isOutdated } from './reindex';
-import { clearFolder, removeBook } from './removal';
 import { update } from './store';
-import type { Unfinished } from './unfinished';
 
 /** A book whose reading has been cut short this often may be what ends the app, and is left as it is. */
 const MAX_TRIES = 3;
-
-/** Brings back whatever the database has lost. */
-export async function restore(context: Context, unfinished: Unfinished, loss: Loss): Promise<void> {
-  await restoreServices(context);
-  await restoreBooks(context, unfinished, loss);
-}
-
-/** Ends what a kill cut short. Only after `restore` can a row's absence be trusted. */
-export async function finishUnfinished(context: Context, { folders, removals }: Unfinished): Promise<void> {
-  for (const { bookId, removal } of removals) await removeBook(context, bookId, removal);
-  for (const note of folders) {
-    const kept = await clearFolder(context, note);
-    await context.ports.files.remove(note.path);
-    if (!kept && note.fileName !== undefined)
-      context.reports.tell({ type: 'import-cut-short', fileName: note.fileName });
-  }
-}
+/** The `tries` of a book whose failure the listener has been told of. */
+const GIVEN_UP = MAX_TRIES + 1;
 
 /** Gives false if the book cannot be read. That is remembered, so that it is said once and not tried at each start. */
 async function tryToUpdate(
@@ -41,6 +21,7 @@ async function tryToUpdate(
     store.write(...update('books', book.id, { triedVersion: reader.version, tries }));
   const tries = book.triedVersion === reader.version ? book.tries : 0;
   await noteTries(tries + 1);
+  if (tries >= MAX_TRIES) return false;
   try {
     await bringUpToDate(context, book.id, context.pacer(undefined, onProgress));
     await noteTries(0);
@@ -48,9 +29,8 @@ async function tryToUpdate(
   } catch (error) {
     if (isDamage(error)) throw error;
     report('Indexing a book again', error);
-    const noRoom = error instanceof BookError && error.code === 'no-storage';
-    await noteTries(noRoom ? tries : MAX_TRIES);
-    if (noRoom) throw error;
+    await noteTries(isNoStorage(error) ? tries : GIVEN_UP);
+    if (isNoStorage(error)) throw error;
     return context.hidden.has(book.id);
   }
 }
@@ -60,10 +40,12 @@ async function updateBooks(context: Context, books: StoredBook[]): Promise<void>
   const { ports, reader, reports } = context;
   const due: StoredBook[] = [];
   for (const book of books) {
-    const givenUp = book.triedVersion === reader.version && book.tries >= MAX_TRIES;
+    const givenUp = book.triedVersion === reader.version && book.tries >= GIVEN_UP;
     if (isOutdated(context, book) && !givenUp && !(await filesAreGone(ports.files, book))) due.push(book);
   }
   const task = due.some((book) => book.readerVersion === UNREAD) ? 'restore' : 'update';
+  // A damaged database stays aside for as long as there are books to restore.
+  if (task === 'update') await ports.database.removeSetAside().catch(reporting('Removing a damaged database'));
   if (due.length === 0 || (task === 'update' && !hasRoom(0, await ports.files.freeBytes()))) return;
 
   const failed: string[] = [];
@@ -86,7 +68,13 @@ async function updateBooks(context: Context, books: StoredBook[]): Promise<void>
 export async function keepUp(context: Context, orphanIds: number[]): Promise<void> {
   const { store, records, hidden } = context;
   const books = (await selectBooks(store, BY_USE)).filter(({ id }) => !hidden.has(id));
-  await records.writeAll(hidden);
+  await records.writeServices();
+  await records.writeBooks(hidden);
   await context.tidy({ indexIds: orphanIds });
-  await updateBooks(context, books).catch(reporting('Updating the books'));
+  // Memory could not hold every index, so there a book is read when it is opened.
+  if (context.home === 'memory') return;
+  await updateBooks(context, books).catch((error: unknown) => {
+    report('Updating the books', error);
+    if (isNoStorage(error)) context.reports.tell({ type: 'no-room' });
+  });
 }

@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { readBook } from '@daisy-player/formats';
 import { expect, test } from 'vitest';
 import { writeDaisy3 } from '../../../tools/daisy/daisy3';
 import { filesOf } from '../../../tools/testing/books';
@@ -54,6 +55,18 @@ test.each([
   rmSync(join(root, folderPath, lost), { recursive: true });
   expect((await importBook(bookNamed('Book'), 'a.zip')).id).toBe(id);
   expect([asked, await marksIn(library, id)]).toEqual([['Book'], marks]);
+});
+
+test('the same file mends a book whose files are gone, though a later reader finds another title and less text', async () => {
+  const first = await testLibrary();
+  const { id, folderPath } = await first.importBook(bookNamed('Book'), 'a.zip');
+  await markUp(first.library, id);
+  rmSync(join(first.root, folderPath), { recursive: true });
+  const later = bookNamed('Book: a novel', {}, { ...PLAN, fullText: false });
+  const read = async (path) => new TextEncoder().encode(later.get(path));
+  const reader = { version: 99, readBook: (source, ...rest) => readBook({ ...source, read }, ...rest) };
+  const { importFile } = await first.reopen(() => ({ reader, askToReplace: async () => 'replace' }));
+  expect(await importFile(bookNamed('Book'), 'a.zip')).toMatchObject({ books: [{ id }], kept: { bookmarks: 4 } });
 });
 
 test('marks reach the same words in another edition, whose files have other names', async () => {
@@ -117,6 +130,18 @@ test('getting back one book of a ZIP does not double the other', async () => {
   expect(asked).toEqual(['copy?']);
 });
 
+test('deleting one book of a ZIP leaves the audio that the other plays from its folder', async () => {
+  const { library, importFile, ports } = await asking();
+  const borrower = [...bookNamed('B')]
+    .filter(([name]) => !name.endsWith('.mp3'))
+    .map(([name, text]) => [name, text.replace(/a\d\.mp3/g, '../a/$&')]);
+  const { books } = await importFile(new Map([...inFolder('a', bookNamed('A')), ...inFolder('b', borrower)]));
+  const [a, b] = ['A', 'B'].map((name) => books.find(({ title }) => title === name));
+  expect(b).toMatchObject({ hasAudio: true, warnings: [] });
+  await library.deleteBook(a.id);
+  expect((await ports.files.names(`${a.folderPath}/a`)).sort()).toEqual(['a1.mp3', 'a2.mp3', 'a3.mp3', 'a4.mp3']);
+});
+
 test('a loan that is borrowed again has its marks back, and a deleted book has not', async () => {
   const { library, incoming, leftovers } = await asking();
   async function borrow(serviceId, identifier) {
@@ -160,7 +185,7 @@ test.each(['kept', 'lost'])(
     await shutDown(shelf);
     const files = new Set();
     await killAtEveryStep(shelf.root, {
-      adapt: { askToReplace: async () => 'replace' },
+      adapt: () => ({ askToReplace: async () => 'replace' }),
       task: ({ importBook }) => importBook(new Map(inFolder('new', bookNamed('Book'))), 'new.zip'),
       async check(folder) {
         if (database === 'lost') rmSync(join(folder, 'app/library.db'));

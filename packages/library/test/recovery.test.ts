@@ -1,5 +1,6 @@
 import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { DatabaseSync } from 'node:sqlite';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { killAtEveryStep } from '../../../tools/testing/kills';
@@ -71,6 +72,9 @@ test.each(Object.keys(HARMS))(
     ]);
     await used.expectWhole(shelf);
     expect(existsSync(join(shelf.root, 'library.db.damaged'))).toBe(!['removed', 'emptied'].includes(harm));
+    await shutDown(shelf);
+    expect((await started(join(shelf.root, '..'))).notices).toEqual([]);
+    expect(readdirSync(shelf.root).filter((name) => name.includes('damaged'))).toEqual([]);
   },
 );
 
@@ -89,6 +93,47 @@ test('with any one page of the database zeroed, the marks come back and every bo
   }
   expect(rebuilt).toBeGreaterThan(10);
 }, 240_000);
+
+test('damage that SQLite reads past without a word costs no marks', async () => {
+  const used = await usedLibrary();
+  const database = new DatabaseSync(join(used.root, 'library.db'));
+  const pages = database
+    .prepare(
+      `SELECT pageno FROM dbstat JOIN sqlite_schema USING (name)
+       WHERE tbl_name IN ('books', 'positions', 'bookmarks', 'bookSettings', 'onlineServices')`,
+    )
+    .all();
+  database.close();
+  expect(pages.length).toBeGreaterThan(10);
+  for (const { pageno } of pages) {
+    // A page's rows lie at its end.
+    const shelf = await started(used.copy((path) => zero(path, pageno * PAGE_BYTES - 512, pageno * PAGE_BYTES)));
+    await used.expectWhole(shelf);
+    await shutDown(shelf);
+  }
+});
+
+test.each(['marked', 'replaced'])('a book that was %s stays so when the database loses its log', async (change) => {
+  const shelf = await testLibrary(() => ({ askToReplace: async () => 'replace' }));
+  const { library, ports } = shelf;
+  const { id } = await shelf.importBook(bookNamed('A'));
+  const save = (name) => library.online.saveService({ ...SERVICE, id: name, lastStatus: 'ok', lastCheckedAt: 1 });
+  await save('first');
+  if (change === 'replaced') await markUp(library, id);
+  await ports.database.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+  await (change === 'replaced' ? shelf.importBook(bookNamed('A')) : markUp(library, id));
+  await save('second');
+  const marks = await marksIn(library, id);
+
+  // An app is killed and never closed, so its latest changes are in the log alone.
+  const folder = temporaryFolder();
+  cpSync(shelf.root, join(folder, 'app'), { recursive: true });
+  zero(join(folder, 'app/library.db-wal'), 0, 100);
+  const again = await started(folder);
+  expect([await titlesIn(again.library), await marksIn(again.library, id)]).toEqual([['A'], marks]);
+  expect(await again.library.online.services()).toHaveLength(2);
+  expect(again.notices[0]).toEqual({ type: 'restoring', loss: 'damage', count: 1, unrecorded: 0 });
+});
 
 test('a damaged record loses nothing, even along with the database', async () => {
   const used = await usedLibrary();

@@ -68,15 +68,26 @@ export function describeLibraryNotice(notice: LibraryNotice): string | null {
   switch (notice.type) {
     case 'restoring': {
       const { loss, count, unrecorded } = notice;
-      const marks =
-        unrecorded > 0 ? t('library.upkeep.unrecorded', { count: unrecorded }) : t('library.upkeep.allKept');
-      return listOf([t(`library.upkeep.loss.${loss}`), t('library.upkeep.restoring', { count }), marks], ' ');
+      return listOf(
+        [
+          t(loss === 'no-room' ? 'library.upkeep.lackedRoom' : 'library.upkeep.damaged'),
+          t('library.upkeep.restoring', { count }),
+          loss === 'damaged-marks'
+            ? t('library.upkeep.someLost')
+            : unrecorded > 0
+              ? t('library.upkeep.unrecorded', { count: unrecorded })
+              : t('library.upkeep.allKept'),
+        ],
+        ' ',
+      );
     }
     case 'upkeep-ended': {
       const titles = notice.failed.join('; ');
       if (notice.task === 'update') return titles ? t('library.upkeep.notUpdated', { titles }) : null;
       return titles ? t('library.upkeep.notRestored', { titles }) : t('library.upkeep.restored');
     }
+    case 'no-room':
+      return t('library.upkeep.noRoom');
     case 'import-cut-short':
       return t('library.upkeep.importCutShort', notice);
     default:

@@ -4,7 +4,7 @@ import { systemFolder } from './fileSystem';
 
 const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
 
-const pathOf = (name) => join(systemFolder('app/SQLite'), name);
+const pathOf = (name) => (name === ':memory:' ? name : join(systemFolder('app/SQLite'), name));
 
 /** The connection that was opened last, through which a test can fill the disk. */
 export const sqlite = { connection: null };

@@ -6,7 +6,7 @@ import { upsertion, type Statement, type Store } from '../store';
 /** Raise it when a release that knows only this one would misread a record. Adding a field needs no rise. */
 export const RECORD_FORMAT = 1;
 
-const IDENTITY = ['ownTitle', 'identifier', 'date', 'loan', 'fileName', 'fileSize', 'booksInFile'] as const;
+const IDENTITY = ['ownTitle', 'identifier', 'date', 'volume', 'loan', 'fileName', 'fileSize', 'booksInFile'] as const;
 const WHEREABOUTS = ['id', 'folderPath', 'entryPath', 'source', 'onlineServiceId', 'onlineContentId'] as const;
 const USE = ['mode', 'importedAt', 'lastOpenedAt'] as const;
 /** Enough to list the book, and to judge a replacement, before it has been read again. */
@@ -20,6 +20,8 @@ export type RecordedBook = Pick<StoredBook, (typeof FIELDS)[number]>;
 /** All that the library knows of a book and cannot read from its files. */
 export interface BookRecord extends Marks {
   format: number;
+  /** The book's when the record was made. A row that has a lower one has lost changes. */
+  revision?: number;
   book: RecordedBook;
   settings: BookSettings | null;
 }
@@ -34,7 +36,7 @@ export async function recordOf(store: Store, bookId: string): Promise<BookRecord
   const book = await findBook(store, bookId);
   if (!book) return null;
   const [marks, settings] = await Promise.all([readMarks(store, book), findSettings(store, bookId)]);
-  return { format: RECORD_FORMAT, book: recordedFields(book), ...marks, settings };
+  return { format: RECORD_FORMAT, revision: book.revision, book: recordedFields(book), ...marks, settings };
 }
 
 /** Takes only the settings that this release has columns for. */

@@ -69,3 +69,13 @@ export async function readRecord(files: Files, path: string): Promise<BookRecord
   if (record && record.format > RECORD_FORMAT) throw new BookError('newer-library');
   return record;
 }
+
+/** The whole records of the books in the library. */
+export async function readRecords(files: Files): Promise<BookRecord[]> {
+  const records: BookRecord[] = [];
+  for (const name of await recordNames(files, RECORDS_FOLDER)) {
+    const record = await readRecord(files, `${RECORDS_FOLDER}/${name}`);
+    if (record) records.push(record);
+  }
+  return records;
+}

@@ -1,4 +1,6 @@
+import { BookError } from '@daisy-player/book';
 import { createQueue, reporting } from '@daisy-player/support';
+import type { Home } from '../context';
 import type { Files } from '../ports';
 import type { Store } from '../store';
 import { recordOf } from './bookRecord';
@@ -7,7 +9,7 @@ import { forget, keep, RECORDS_FOLDER, SERVICES_RECORD } from './recordFiles';
 const WHILE_PLAYING_MS = 60_000;
 const AFTER_JUMP_MS = 2000;
 
-/** Keeps the record files in step with the database. The database has the change already, so a failure is only logged. */
+/** Keeps the record files in step with the database. */
 export class Recorder {
   private readonly inTurn = createQueue();
   /** Writes that have not begun, which a second request can share. */
@@ -22,6 +24,7 @@ export class Recorder {
   constructor(
     private readonly store: Store,
     private readonly files: Files,
+    private readonly home: Home,
   ) {}
 
   /** Gives whether the record is now up to date. It writes nothing if it was. */
@@ -49,13 +52,17 @@ export class Recorder {
     if (Math.abs(Date.now() - since) >= WHILE_PLAYING_MS) void this.write(bookId);
     if (!jumped || this.closed) return;
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => void this.catchUp(), AFTER_JUMP_MS);
+    this.timer = setTimeout(() => void this.save().catch(reporting('Recording a jump')), AFTER_JUMP_MS);
   }
 
-  /** Writes every record that lags. */
-  async catchUp(): Promise<void> {
-    await Promise.all([...this.behind.keys()].map((bookId) => this.write(bookId)));
+  /**
+   * Records a change to these books, or else to all whose records lag.
+   * A database on disk has the change already, so only with one in memory does a failure reject.
+   */
+  async save(bookIds = [...this.behind.keys()]): Promise<void> {
+    const written = await Promise.all(bookIds.map((bookId) => this.write(bookId)));
     await this.inTurn(() => {});
+    if (this.home === 'memory' && written.includes(false)) throw new BookError('no-storage');
   }
 
   /** The services hold no passwords, only the keys to them. */
@@ -69,9 +76,9 @@ export class Recorder {
     }).catch(reporting('Writing the record of the services', false));
   }
 
-  /** Gives whether the services and every book, those in `except` aside, now have their records. */
-  async writeAll(except = new Set<string>()): Promise<boolean> {
-    let all = await this.writeServices();
+  /** Gives whether every book, those in `except` aside, now has its record. */
+  async writeBooks(except = new Set<string>()): Promise<boolean> {
+    let all = true;
     for (const { id } of await this.store.all<{ id: string }>('SELECT id FROM books')) {
       if (!except.has(id)) all = (await this.write(id)) && all;
     }

@@ -1,16 +1,16 @@
 import { startOf } from '@daisy-player/book';
 import { bookRoot, findBooks, isMacLeftover, type FileEntry } from '@daisy-player/formats';
 import { reporting } from '@daisy-player/support';
-import type { Loss, OnlineService } from '../api';
+import type { OnlineService } from '../api';
 import { bookColumns, UNREAD } from '../bookRows';
 import { BOOKS_FOLDER, type Context } from '../context';
 import { createIndex } from '../indexWriting';
 import { markStatements, NO_MARKS } from '../marks';
 import { insertion, newId, type Statement } from '../store';
-import type { Unfinished } from '../unfinished';
+import { forgetLoss, type Unfinished } from '../unfinished';
 import { LONE_FILE, totalSize } from '../unpack';
 import { RECORD_FORMAT, recordedFields, settingsStatements, type BookRecord, type RecordedBook } from './bookRecord';
-import { readKept, readRecord, recordNames, RECORDS_FOLDER, SERVICES_RECORD } from './recordFiles';
+import { readKept, readRecords, SERVICES_RECORD } from './recordFiles';
 
 type Held = Pick<RecordedBook, 'id' | 'folderPath' | 'entryPath' | 'booksInFile'>;
 
@@ -19,7 +19,16 @@ function blankRecord(folderPath: string, entryPath: string, entries: FileEntry[]
   const sizeBytes = totalSize(entries.filter(({ path }) => path.startsWith(bookRoot(entryPath))));
   const book: RecordedBook = {
     ...{ id: newId(), folderPath, entryPath, source: 'files', onlineServiceId: null, onlineContentId: null },
-    ...{ ownTitle: null, identifier: null, date: null, loan: null, fileName: name, fileSize: 0, booksInFile: null },
+    ...{
+      ownTitle: null,
+      identifier: null,
+      date: null,
+      volume: null,
+      loan: null,
+      fileName: name,
+      fileSize: 0,
+      booksInFile: null,
+    },
     ...{ mode: 'audio', importedAt: Date.now(), lastOpenedAt: null, warnings: [] },
     ...{ title: name, author: null, language: null, kind: 'daisyAudio', hasAudio: false, hasText: false },
     ...{ sizeBytes, durationSec: null, durationIsEstimate: false, charLength: 0 },
@@ -37,20 +46,22 @@ async function unrecordedIn({ ports }: Context, folderPath: string, held: Held[]
 }
 
 function restoringStatements(record: BookRecord, indexId: number): Statement[] {
-  const { book } = record;
+  const { book, revision = 0 } = record;
   const position = startOf(book);
   const unread = { indexId, readerVersion: UNREAD, headingLevels: [], pageCount: 0 };
   return [
-    insertion('books', bookColumns({ ...recordedFields(book), ...unread })),
+    ['DELETE FROM books WHERE id = ?', book.id],
+    insertion('books', bookColumns({ ...recordedFields(book), ...unread, revision })),
     ...markStatements(book.id, record, (anchor) => ({ position, anchor })),
     ...settingsStatements(book.id, record.settings),
   ];
 }
 
-export async function restoreServices({ store, ports }: Context): Promise<void> {
-  if (await store.first('SELECT 1 FROM onlineServices')) return;
-  const services = await readKept<OnlineService[]>(ports.files, SERVICES_RECORD);
-  if (!services) return;
+async function restoreServices({ store, ports }: Context): Promise<void> {
+  const rows = await store.all<{ id: string }>('SELECT id FROM onlineServices');
+  const recorded = (await readKept<OnlineService[]>(ports.files, SERVICES_RECORD)) ?? [];
+  const services = recorded.filter(({ id }) => !rows.some((row) => row.id === id));
+  if (services.length === 0) return;
   await store.writeTogether(
     services.map(({ id, name, url, username, passwordRef }) =>
       insertion('onlineServices', { id, name, url, username, passwordRef, lastStatus: 'unknown' }),
@@ -59,20 +70,21 @@ export async function restoreServices({ store, ports }: Context): Promise<void> 
 }
 
 /**
- * Gives a row, in one step, to every record and every book on disk that has none. Each is listed at once, and plays
- * when it has been read. A folder that an import or a replacement had not done with gives only its recorded books.
+ * Gives a row, in one step, to every record that is ahead of the database and every book on disk that has none. Each is
+ * listed at once, and plays when it has been read. A folder that an import or a replacement had not done with gives
+ * only its recorded books.
  */
-export async function restoreBooks(context: Context, { folders }: Unfinished, loss: Loss): Promise<void> {
+async function restoreBooks(context: Context, { folders, loss }: Unfinished): Promise<void> {
   const { store, ports, reports, hidden } = context;
   const { files } = ports;
   const unfinished = new Set(folders.map(({ folderPath }) => folderPath));
-  const rows = await store.all<Held>('SELECT id, folderPath, entryPath, booksInFile FROM books');
-  const ids = new Set(rows.map(({ id }) => id));
-  const recorded: BookRecord[] = [];
-  for (const name of await recordNames(files, RECORDS_FOLDER)) {
-    const record = ids.has(name) ? null : await readRecord(files, `${RECORDS_FOLDER}/${name}`);
-    if (record) recorded.push(record);
-  }
+  // The records are read first, so that a change which is made meanwhile cannot put one ahead.
+  const records = await readRecords(files);
+  const rows = await store.all<Held & { revision: number }>(
+    'SELECT id, folderPath, entryPath, booksInFile, revision FROM books',
+  );
+  const revisions = new Map(rows.map(({ id, revision }) => [id, revision]));
+  const recorded = records.filter(({ book, revision = 0 }) => revision > (revisions.get(book.id) ?? -1));
 
   const byFolder = new Map<string, Held[]>();
   for (const book of [...rows, ...recorded.map((record) => record.book)]) {
@@ -82,7 +94,8 @@ export async function restoreBooks(context: Context, { folders }: Unfinished, lo
   for (const name of await files.names(BOOKS_FOLDER)) {
     const folderPath = `${BOOKS_FOLDER}/${name}`;
     const held = byFolder.get(folderPath) ?? [];
-    const mayHoldMore = held.length === 0 || (rows.length === 0 && held.length < (held[0]?.booksInFile ?? 0));
+    const mayHoldMore =
+      held.length === 0 || loss === 'damaged-marks' || (rows.length === 0 && held.length < (held[0]?.booksInFile ?? 0));
     if (!mayHoldMore || unfinished.has(folderPath)) continue;
     unrecorded.push(...(await unrecordedIn(context, folderPath, held).catch(reporting('Looking into a folder', []))));
   }
@@ -92,7 +105,20 @@ export async function restoreBooks(context: Context, { folders }: Unfinished, lo
     (a, b) => a.book.importedAt - b.book.importedAt || a.book.entryPath.localeCompare(b.book.entryPath),
   );
   for (const record of all) statements.push(...restoringStatements(record, await createIndex(store)));
-  if (statements.length > 0) await store.writeTogether(statements);
+  const open = all.filter(({ book }) => context.inUse.delete(book.id));
+  try {
+    if (statements.length > 0) await store.writeTogether(statements);
+  } finally {
+    for (const { book } of open) reports.tell({ type: 'replaced', bookId: book.id });
+  }
   const count = all.filter(({ book }) => !hidden.has(book.id)).length;
   if (count > 0) reports.tell({ type: 'restoring', loss, count, unrecorded: unrecorded.length });
+}
+
+/** Brings back whatever the database has lost. */
+export async function restore(context: Context, unfinished: Unfinished): Promise<void> {
+  await restoreServices(context);
+  await restoreBooks(context, unfinished);
+  if (context.home === 'memory') context.reports.tell({ type: 'no-room' });
+  else if (unfinished.loss !== 'damage') await forgetLoss(context.ports.files);
 }

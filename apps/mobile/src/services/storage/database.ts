@@ -8,13 +8,20 @@ const NAME = 'library.db';
 /** Where expo-sqlite keeps it in a phone's app folder. */
 const PATH = `SQLite/${NAME}`;
 
-/** The last damaged database is kept beside the new one. A browser's is out of reach, and can only be deleted. */
-async function setAside(): Promise<void> {
+/** The database goes first. SQLite ignores a log that has none. */
+const SUFFIXES = ['', '-wal', '-shm'];
+
+async function removeSetAside(): Promise<void> {
+  for (const suffix of SUFFIXES) await files.remove(`${PATH}.damaged${suffix}`);
+}
+
+/** A browser's database is out of reach, and can only be deleted. */
+async function clearAway(how: 'set-aside' | 'remove'): Promise<void> {
   if ((await files.stat(PATH)) === null) return deleteDatabaseAsync(NAME);
-  // The database goes first. SQLite ignores a log that has none.
-  for (const suffix of ['', '-wal', '-shm']) {
-    await files.remove(`${PATH}.damaged${suffix}`);
-    if ((await files.stat(PATH + suffix)) !== null) await files.move(PATH + suffix, `${PATH}.damaged${suffix}`);
+  await removeSetAside();
+  for (const suffix of SUFFIXES) {
+    if ((await files.stat(PATH + suffix)) === null) continue;
+    await (how === 'remove' ? files.remove(PATH + suffix) : files.move(PATH + suffix, `${PATH}.damaged${suffix}`));
   }
 }
 
@@ -34,14 +41,14 @@ export async function openDatabase(): Promise<Database> {
         throw error;
       }
     },
-    async reopen(old) {
+    async reopen(how) {
       await connection.closeAsync().catch(reporting('Closing the database'));
       try {
-        if (old === 'set-aside') await setAside();
-        if (old === 'remove') await deleteDatabaseAsync(NAME);
+        if (how === 'set-aside' || how === 'remove') await clearAway(how);
       } finally {
-        connection = await openDatabaseAsync(NAME, { useNewConnection: true });
+        connection = await openDatabaseAsync(how === 'memory' ? ':memory:' : NAME, { useNewConnection: true });
       }
     },
+    removeSetAside,
   };
 }

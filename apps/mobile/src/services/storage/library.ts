@@ -12,6 +12,8 @@ let database: Database | undefined;
 
 export async function openDeviceLibrary(questions: Questions): Promise<Library> {
   if (!database && !(await isSoleInstance())) throw new BookError('open-elsewhere');
+  // An opening that failed may have left it in memory.
+  await database?.reopen('keep');
   database ??= await openDatabase();
   const restoredName = t('library.restoredName');
   return openLibrary({ database, files, openArchive, characterMap, restoredName, ...questions });
