@@ -10,8 +10,11 @@ import { readRange } from './readRange';
 
 const SUFFIXES = ['', '-wal', '-shm'];
 
+/** A phone's SQLite is not defensive, which lets it read a file that was cut short. */
+const connectTo = (path: string) => new DatabaseSync(path, { defensive: false });
+
 export function nodeDatabase(path: string): Database & { close(): void } {
-  let connection = new DatabaseSync(path);
+  let connection = connectTo(path);
   const statements = new Map<string, StatementSync>();
   const removeSetAside = async () => SUFFIXES.forEach((suffix) => rmSync(`${path}.damaged${suffix}`, { force: true }));
   return {
@@ -29,7 +32,7 @@ export function nodeDatabase(path: string): Database & { close(): void } {
         if (how === 'remove') rmSync(path + suffix);
         if (how === 'set-aside') renameSync(path + suffix, `${path}.damaged${suffix}`);
       }
-      connection = new DatabaseSync(how === 'memory' ? ':memory:' : path);
+      connection = connectTo(how === 'memory' ? ':memory:' : path);
     },
     removeSetAside,
     close() {

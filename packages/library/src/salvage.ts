@@ -25,6 +25,8 @@ export async function marksAreSound(database: Database): Promise<boolean> {
 /** Takes the rows one at a time, and steps over those that cannot be read. */
 async function readableRows(database: Database, table: string): Promise<Row[]> {
   const rows: Row[] = [];
+  const isInSchema = await database.all(`SELECT 1 FROM ${table} LIMIT 0`, []).catch(reporting('Finding a table'));
+  if (!isInSchema) return rows;
   for (let from = 1, gap = 0; gap < MAX_GAP_ROWS;) {
     try {
       const [row] = await database.all<Row>(`SELECT rowid, * FROM ${table} WHERE rowid >= ? LIMIT 1`, [from + gap]);

@@ -26,15 +26,18 @@ test.each([
   }
 });
 
-/** Format 1, with the first page of a table's rows zeroed. */
-function withDamaged(table, prepare = '') {
+const zeroing = (bytes, from) => bytes.fill(0, from, from + 4096);
+const cutting = (bytes, from) => bytes.subarray(0, from);
+
+/** Format 1, with `harm` done to the last page of a table's rows. */
+function withDamaged(table, harm = zeroing, prepare = '') {
   const folder = inFormat1();
   const path = join(folder, 'app/library.db');
   const database = new DatabaseSync(path);
   database.exec(prepare);
-  const { pageno } = database.prepare("SELECT pageno FROM dbstat WHERE name = ? AND pagetype = 'leaf'").get(table);
+  const { page } = database.prepare('SELECT max(pageno) AS page FROM dbstat WHERE name = ?').get(table);
   database.close();
-  writeFileSync(path, readFileSync(path).fill(0, (pageno - 1) * 4096, pageno * 4096));
+  writeFileSync(path, harm(readFileSync(path), (page - 1) * 4096));
   return folder;
 }
 
@@ -56,12 +59,15 @@ test.each(['positions', 'bookSettings', 'onlineServices'])(
   },
 );
 
-test('a damaged page of bookmarks in format 1 costs only those, and the listener is told', async () => {
+test.each([
+  ['zeroed', zeroing],
+  ['cut off', cutting],
+])('a page of bookmarks that is %s in format 1 costs only those, and the listener is told', async (_, harm) => {
   const many = `
     WITH RECURSIVE numbers (n) AS (SELECT 1 UNION SELECT n + 1 FROM numbers WHERE n < 99)
     INSERT INTO bookmarks
     SELECT n, bookId, n, sectionIndex, offsetMs, charOffset, bookMs, bookChar, createdAt, anchor FROM bookmarks, numbers`;
-  const { library, notices } = await started(withDamaged('bookmarks', many));
+  const { library, notices } = await started(withDamaged('bookmarks', harm, many));
   expect(notices[0]).toMatchObject({ type: 'restoring', loss: 'damaged-marks' });
   expect((await library.bookmarks.list((await library.listBooks())[0].id)).length).toBeGreaterThan(75);
 });

@@ -11,7 +11,10 @@ export const sqlite = { connection: null };
 
 /** expo-sqlite on Node's SQLite. */
 export async function openDatabaseAsync(name) {
-  const connection = (sqlite.connection = new DatabaseSync(pathOf(name), { enableForeignKeyConstraints: false }));
+  const connection = (sqlite.connection = new DatabaseSync(pathOf(name), {
+    enableForeignKeyConstraints: false,
+    defensive: false,
+  }));
   return {
     execAsync: async (sql) => connection.exec(sql),
     async prepareAsync(sql) {

@@ -47,6 +47,7 @@ export class Recorder {
 
   /** For each saved place. Saves go on when timers have stopped, so they are what counts the minute. */
   notePlace(bookId: string, { jumped }: { jumped: boolean }): void {
+    if (this.removed.has(bookId)) return;
     const since = this.behind.get(bookId) ?? Date.now();
     this.behind.set(bookId, since);
     if (Math.abs(Date.now() - since) >= WHILE_PLAYING_MS) void this.write(bookId);
