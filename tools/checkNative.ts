@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, globSync, readFileSync, rmSync } from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
-import { checkPatches } from './checkPatches';
+import { checkPatches, syntaxErrors } from './checkPatches';
 
 const PROJECTS = ['apps/mobile/ios', 'apps/mobile/android'];
 const HERMES_MAGIC = 'c61fbc03c103191f';
@@ -29,7 +29,7 @@ function permissionsIn(manifest: string): { 'android:name': string; 'tools:node'
   return parser.parse(manifest).manifest['uses-permission'] ?? [];
 }
 
-function checkAndroid(): void {
+async function checkAndroid(): Promise<void> {
   const [manifest = ''] = read('apps/mobile/android/app/src/main/AndroidManifest.xml');
   // Gradle merges the libraries' permissions into the app's, less those that the app removes.
   const all = [
@@ -45,6 +45,11 @@ function checkAndroid(): void {
   assert.match(manifest, /foregroundServiceType="mediaPlayback"/);
   assert.match(manifest, /allowBackup="false"/);
   assert.match(manifest, /android\.intent\.action\.SEND_MULTIPLE/);
+
+  // An old share must be forgotten before the listeners are told of the activity.
+  const [activity = ''] = read('apps/mobile/android/app/src/main/java/**/MainActivity.kt');
+  assert.match(activity, /savedInstanceState != null\) setIntent.*super\.onCreate/s);
+  assert.deepEqual(await syntaxErrors('MainActivity.kt', activity), []);
 }
 
 function checkIos(): void {
@@ -68,7 +73,7 @@ for (const platform of ['ios', 'android']) {
 const generated = PROJECTS.filter((folder) => !existsSync(folder));
 try {
   execFileSync(process.execPath, ['tools/expo.mjs', 'prebuild', '--no-install'], { stdio: 'inherit' });
-  checkAndroid();
+  await checkAndroid();
   checkIos();
   console.log('Both bundles are Hermes bytecode, and the native projects ask for nothing unused.');
 } finally {

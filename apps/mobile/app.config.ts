@@ -61,6 +61,7 @@ const config: ExpoConfig = {
         iosShareExtensionName: 'Daisy Player Import',
       },
     ],
+    './plugins/forgetOldShare',
     'expo-sqlite',
     'expo-asset',
     'expo-font',

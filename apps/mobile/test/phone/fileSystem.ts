@@ -94,7 +94,7 @@ class FileSystemFile extends Entry {
   }
 }
 
-/** One of the folders that the system gives the app: `app` for its documents, or `cache`. */
+/** One of the folders that the system gives the app: `app` for its documents, `cache`, or iOS's `group`. */
 export function systemFolder(name) {
   fs.mkdirSync(join(disk.root, name), { recursive: true });
   return join(disk.root, name);
@@ -111,6 +111,9 @@ export const nativeFileSystem = {
   },
   get cacheDirectory() {
     return `${uriOf(systemFolder('cache'))}/`;
+  },
+  get appleSharedContainers() {
+    return { 'group.org.daisyplayer.app': uriOf(systemFolder('group')) };
   },
   get availableDiskSpace() {
     return disk.freeBytes;

@@ -5,9 +5,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { openLibrary } from '@daisy-player/library';
-import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { onSharedFiles } from '@/services/incoming/share';
 import { nodePorts } from '../../../../tools/node/ports';
+import { disk, systemFolder } from '../phone/fileSystem';
 
 const phone = vi.hoisted(() => ({
   on(event, listener) {
@@ -17,6 +18,10 @@ const phone = vi.hoisted(() => ({
 }));
 
 vi.mock('react-native', () => ({ Platform: phone, AppState: { addEventListener: phone.on } }));
+vi.mock('expo-modules-core', async () => {
+  const { nativeFileSystem } = await import('../phone/fileSystem');
+  return { requireNativeModule: () => nativeFileSystem, NativeModule: class {} };
+});
 vi.mock('expo-linking', () => ({ addEventListener: phone.on, getLinkingURL: () => phone.link }));
 vi.mock('expo-share-intent', () => ({
   getScheme: () => 'daisyplayer',
@@ -85,7 +90,7 @@ async function openPhoneLibrary() {
 }
 
 beforeEach(() => {
-  root = fs.mkdtempSync(join(tmpdir(), 'share-'));
+  root = disk.root = fs.mkdtempSync(join(tmpdir(), 'share-'));
   fs.mkdirSync(join(root, 'outside'));
   Object.assign(phone, { events: new EventEmitter(), link: null, waiting: null });
 });
@@ -160,4 +165,47 @@ test('a file whose provider gives no name or size is still delivered', async () 
   expect(listener).toHaveBeenCalledExactlyOnceWith([
     { name: 'memo.m4a', source: 'share', location: { uri: `${PROVIDER}memo.m4a`, size: null, temporary: false } },
   ]);
+});
+
+describe('on iOS after a kill', () => {
+  /** As the share extension makes one. */
+  function copyInGroup() {
+    const path = join(systemFolder('group'), `${randomUUID().toUpperCase()}.txt`);
+    fs.writeFileSync(path, NOTES.bytes);
+    return path;
+  }
+
+  async function launch() {
+    phone.OS = 'ios';
+    vi.resetModules();
+    const listener = vi.fn();
+    const fresh = await import('@/services/incoming/share');
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    onTestFinished(() => vi.useRealTimers());
+    fresh.onSharedFiles(listener);
+    await settle();
+    return listener;
+  }
+
+  test('copies that no share names are removed, and nothing else is', async () => {
+    const [stranded, systemFile] = [copyInGroup(), join(systemFolder('group'), '.metadata.plist')];
+    fs.writeFileSync(systemFile, '');
+    expect(await launch()).not.toHaveBeenCalled();
+    const arriving = copyInGroup();
+    await vi.runAllTimersAsync();
+    expect([stranded, systemFile, arriving].map(fs.existsSync)).toEqual([false, true, true]);
+  });
+
+  test('a share that was never collected is delivered with no link, and its copy is left to the import', async () => {
+    const path = copyInGroup();
+    phone.waiting = JSON.stringify({ files: [{ path: pathToFileURL(path).href, fileName: NOTES.name }] });
+    const { waiting } = phone;
+    const listener = await launch();
+    expect(listener.mock.calls).toMatchObject([[[{ name: NOTES.name }]]]);
+    // Its link may also just have been late.
+    await arrive(waiting);
+    expect(listener).toHaveBeenCalledOnce();
+    await vi.runAllTimersAsync();
+    expect(fs.existsSync(path)).toBe(true);
+  });
 });

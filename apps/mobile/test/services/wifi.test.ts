@@ -20,7 +20,7 @@ vi.mock('@/services/wifi/uploadStore', () => ({
   },
 }));
 vi.mock('expo-network', () => ({
-  NetworkStateType: { WIFI: 'WIFI', ETHERNET: 'ETHERNET' },
+  NetworkStateType: { WIFI: 'WIFI', ETHERNET: 'ETHERNET', VPN: 'VPN', UNKNOWN: 'UNKNOWN' },
   getNetworkStateAsync: async () => ({ type: phone.type }),
   getIpAddressAsync: async () => phone.address,
   addNetworkStateListener(listener) {
@@ -74,12 +74,21 @@ test('serves on Wi-Fi without advertising itself, and stops once', async () => {
 test.each([
   ['CELLULAR', '10.64.0.7'],
   ['NONE', '0.0.0.0'],
+  ['UNKNOWN', '0.0.0.0'],
   ['WIFI', '0.0.0.0'],
   ['WIFI', '169.254.3.4'],
 ])('does not serve on %s at %s', async (type, address) => {
   Object.assign(phone, { type, address });
   expect((await start()).statuses()).toEqual([{ state: 'noWifi' }]);
   expect(bridge.start).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['iOS', 'UNKNOWN'],
+  ['Android', 'VPN'],
+])('serves under a VPN, for which %s gives the type %s', async (_, type) => {
+  phone.type = type;
+  expect((await start()).statuses()).toEqual([SERVING]);
 });
 
 test('an upload goes on after a gap in the Wi-Fi, and reaches the import as a Wi-Fi file', async () => {

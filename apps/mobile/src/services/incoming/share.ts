@@ -1,8 +1,9 @@
 import type { IncomingFile } from '@daisy-player/library';
-import { report } from '@daisy-player/support';
+import { report, reporting } from '@daisy-player/support';
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { getScheme, getShareExtensionKey, ShareIntentModule } from 'expo-share-intent';
 import { AppState, Platform } from 'react-native';
+import { claimCopy, removeStrandedCopies } from './sharedCopies';
 
 /** The library's own parser is not used: it drops `contentUri`, the only address that Android lets us read. */
 interface NativeFile {
@@ -14,12 +15,14 @@ interface NativeFile {
   fileSize?: number | string | null;
 }
 
+type SharedFile = IncomingFile & { location: { uri: string; temporary: boolean } };
+
 type NativeShare = { files?: (NativeFile | null)[] };
 
 /** The iOS extension opens the app with a new link for each share. */
 let lastLink: string | undefined;
 
-function toIncoming(file: NativeFile | null): IncomingFile[] {
+function toIncoming(file: NativeFile | null): SharedFile[] {
   const uri = file?.contentUri ?? file?.path;
   // Android adds an element that is no file to a share of one.
   if (!file || !uri) return [];
@@ -47,11 +50,14 @@ export function onSharedFiles(listener: (files: IncomingFile[]) => void): () => 
     // Android forgets a share as it sends it. Clearing there could drop the next one.
     if (Platform.OS === 'ios') void native.clearShareIntent(getShareExtensionKey());
     const share: NativeShare = typeof value === 'string' ? JSON.parse(value) : value;
-    listener(share.files?.flatMap(toIncoming) ?? []);
+    const files = share.files?.flatMap(toIncoming) ?? [];
+    const fresh = files.filter(({ location }) => !location.temporary || claimCopy(location.uri));
+    if (fresh.length > 0 || files.length === 0) listener(fresh);
   };
 
+  const linkStart = `${getScheme()}://dataUrl=`;
   const onLink = (link: string | null) => {
-    if (!link?.startsWith(`${getScheme()}://dataUrl=`) || link === lastLink) return;
+    if (!link?.startsWith(linkStart) || link === lastLink) return;
     lastLink = link;
     collect(link);
   };
@@ -65,5 +71,10 @@ export function onSharedFiles(listener: (files: IncomingFile[]) => void): () => 
     AppState.addEventListener('change', (state) => state === 'active' && check()),
   ];
   check();
+  if (Platform.OS === 'ios') {
+    // After a kill, a share may be waiting whose link is gone.
+    if (!lastLink) onLink(`${linkStart}${getShareExtensionKey()}#file`);
+    removeStrandedCopies().catch(reporting('Removing shared copies'));
+  }
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }

@@ -6,10 +6,17 @@ import { AppState } from 'react-native';
 /** None at all, or one that the phone gave itself because the router gave none. */
 const UNUSABLE_ADDRESS = /^(0\.0\.0\.0$|169\.254\.)/;
 
+const { WIFI, ETHERNET, VPN, UNKNOWN } = NetworkStateType;
+
+/**
+ * A VPN hides the kind of network under it, and iOS calls it unknown. The address then decides: iOS gives only that of
+ * Wi-Fi or a cable, and with its patch so does Android.
+ */
+const MAY_BE_LOCAL = [WIFI, ETHERNET, VPN, UNKNOWN];
+
 async function wifiAddress(state?: NetworkState): Promise<string | null> {
   const { type } = state ?? (await getNetworkStateAsync());
-  // Android gives the mobile network's address when that is the one in use.
-  if (type !== NetworkStateType.WIFI && type !== NetworkStateType.ETHERNET) return null;
+  if (!type || !MAY_BE_LOCAL.includes(type)) return null;
   const address = await getIpAddressAsync();
   return UNUSABLE_ADDRESS.test(address) ? null : address;
 }
