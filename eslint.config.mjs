@@ -89,6 +89,8 @@ export default defineConfig([
     },
   },
   ...packageRules,
+  // The upload page's script runs in a computer's browser.
+  { files: ['packages/wifi-import/src/page/browser/*'], rules: { 'no-restricted-globals': 'off' } },
   { files: ['apps/mobile/src/*'], rules: { 'no-restricted-imports': ['error', { patterns: [ONLY_SERVICES] }] } },
   ...appRules,
 ]);

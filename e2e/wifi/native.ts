@@ -12,7 +12,13 @@ export const requireOptionalNativeModule = requireNativeModule;
 export class NativeModule {}
 export const UnavailabilityError = Error;
 export const uuid = { v4: randomUUID };
-export const AppState = { addEventListener: subscribe };
+export const AppState = {
+  listeners: new Set(),
+  addEventListener(_, listener) {
+    this.listeners.add(listener);
+    return { remove: () => this.listeners.delete(listener) };
+  },
+};
 export const Platform = { OS: process.env.PHONE_OS };
 
 export const NetworkStateType = { WIFI: 'WIFI', ETHERNET: 'ETHERNET' };

@@ -6,6 +6,7 @@ import { startWifiImport } from '@/services/wifi/wifiImport';
 import { PALETTES } from '@/utils/theme';
 import { nodePorts } from '../../tools/node/ports';
 import { faults } from './bridge';
+import { AppState } from './native';
 
 // The question about a copy is never answered, which keeps an import running.
 const opening = openLibrary({ ...nodePorts(process.env.PHONE_FOLDER), confirmCopy: () => new Promise(() => {}) });
@@ -36,6 +37,10 @@ const commands = {
   books: async () => (await opening).listBooks(),
   peakMegabytes: () => process.resourceUsage().maxRSS / 1024,
   loseReplies: (count) => (faults.lostReplies = count),
+  moveTo(state) {
+    AppState.currentState = state;
+    AppState.listeners.forEach((listener) => listener(state));
+  },
   skipMinutes(minutes) {
     const { now } = Date;
     Date.now = () => now() + minutes * 60_000;

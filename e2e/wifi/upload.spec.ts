@@ -116,12 +116,24 @@ test('a 500 MB upload arrives byte for byte, with flat memory', async ({ page, p
   expect(large.peak - small.peak).toBeLessThan(100);
 });
 
-test('an upload goes on when the phone answers again', async ({ page, phone }) => {
+test('an upload goes on after the phone has been locked for half an hour', async ({ page, phone }) => {
   await page.goto(phone.address);
   await stallUpload(page, phone);
+  await phone.ask('moveTo', 'background');
+  await phone.ask('skipMinutes', 30);
+  await page.clock.setSystemTime(Date.now() + 30 * 60_000);
   await expect(page.getByRole('status')).toContainText('Waiting for the phone');
+  await phone.ask('moveTo', 'active');
   await page.unrouteAll();
   await expect(rows(page)).toHaveText([/Done/], { timeout: 15_000 });
+});
+
+test('after an hour of silence the page says why, for every file at once', async ({ page, phone }) => {
+  await page.goto(phone.address);
+  await stallUpload(page, phone);
+  await choose(page, textFile('Next.txt'));
+  await page.clock.setSystemTime(Date.now() + 61 * 60_000);
+  await expect(rows(page)).toHaveText(Array(2).fill(/Failed\. The phone has been locked or out of reach for an hour/));
 });
 
 test('closing the page discards a half-sent file', async ({ page, phone }) => {
@@ -148,22 +160,25 @@ test('leaving the screen stops the server and discards a half-sent file', async 
   await phone.ask('enter', phone.port);
   await page.unrouteAll();
   await choose(page, textFile('Notes.txt'));
-  await expect(rows(page)).toHaveText([/Failed\. The upload broke off/, /Done/]);
+  await expect(rows(page)).toHaveText([/Failed\. Wi-Fi Import was closed on the phone/, /Done/]);
 });
 
-test('a file that is being imported when the listener leaves is not called failed', async ({ page, phone }) => {
+test('a question about a copy holds up no other file, and its file is not called failed when the listener leaves', async ({
+  page,
+  phone,
+}) => {
   await page.goto(phone.address);
-  await choose(page, [textFile('Notes.txt'), textFile('Notes.txt')]);
-  await expect(rows(page)).toHaveText([/Done/, /Importing/]);
+  await choose(page, [textFile('Notes.txt'), textFile('Notes.txt'), textFile('Next.txt')]);
+  await expect(rows(page)).toHaveText([/Done/, /Importing/, /Done/]);
   await phone.ask('leave');
-  await expect(rows(page).last()).toContainText('Sent. The result is on the phone.');
+  await expect(rows(page).nth(1)).toContainText('Sent. The result is on the phone.');
   expect(phone.incoming()).toHaveLength(1);
 
   const answered = page.waitForResponse('**/upload');
   await phone.ask('enter', phone.port);
   await answered;
   await choose(page, textFile('Other.txt'));
-  await expect(rows(page)).toHaveText([/Done/, /Sent/, /Importing/]);
+  await expect(rows(page)).toHaveText([/Done/, /Sent/, /Done/, /Done/]);
 });
 
 test('the server stops after 10 idle minutes, with the page still open', async ({ page, phone }) => {

@@ -27,7 +27,8 @@ export interface UploadStore {
   emptyBytes(): number;
 }
 
-export type UploadProblem = 'too-large' | 'no-storage' | 'broken-off' | 'unsaved';
+/** `stopped` is for an upload that began before the receiver was last closed. */
+export type UploadProblem = 'too-large' | 'no-storage' | 'broken-off' | 'stopped' | 'unsaved';
 
 export interface ImportOutcome {
   added: boolean;
@@ -106,6 +107,8 @@ export interface ReceiverOptions extends UploadPorts {
   token: string;
   /** The receiver has closed itself. */
   onIdle(): void;
+  isInBackground(): boolean;
+  onForeground(listener: () => void): () => void;
 }
 
 export interface Receiver {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { PageWords, Upload } from './api';
 
 // A phone's server takes no binary body and holds each request in memory, so a file arrives as base64 in pieces.
 // It passes on no headers either, so everything is in the JSON body. Any message can safely be sent twice.
@@ -7,6 +8,8 @@ export const UPLOAD_PATH = '/upload';
 export const CHUNK_BYTES = 512 * 1024;
 export const IDLE_MINUTES = 10;
 export const IDLE_MS = IDLE_MINUTES * 60_000;
+/** How long a locked phone keeps an upload that is under way, and the page waits for it. */
+export const LOCKED_MS = 60 * 60_000;
 
 const MAX_NAME_LENGTH = 255;
 
@@ -34,6 +37,21 @@ export const messageSchema = z.discriminatedUnion('action', [
 ]);
 
 export type Message = z.infer<typeof messageSchema>;
+
+export interface Answer extends Pick<Upload, 'state' | 'message'> {
+  received: number;
+  /** The phone knows nothing of the upload. */
+  lost?: boolean;
+}
+
+/** What the page's script is told. */
+export interface PageSettings {
+  token: string;
+  words: PageWords;
+  path: string;
+  chunkBytes: number;
+  patienceMs: number;
+}
 
 export function decodedLength(base64: string): number {
   const padding = base64.endsWith('==') ? 2 : base64.endsWith('=') ? 1 : 0;

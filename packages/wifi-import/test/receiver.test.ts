@@ -42,6 +42,8 @@ function setUp({ words = {}, ...overrides } = {}) {
     onUpload: (upload) => changes.push(upload),
     onProblem: vi.fn(),
     onIdle: vi.fn(),
+    isInBackground: () => false,
+    onForeground: () => () => {},
     ...overrides,
   };
   const receiver = createReceiver(options);
@@ -157,7 +159,7 @@ describe('a failed upload leaves nothing behind', () => {
 
   test('a chunk of an upload that the phone has forgotten is told so', async () => {
     const { chunk, disk } = setUp();
-    expect(await chunk(3, 'def')).toMatchObject({ state: 'failed', message: 'broken-off' });
+    expect(await chunk(3, 'def')).toMatchObject({ state: 'failed', message: 'stopped' });
     expect(disk.made).toBe(0);
   });
 });
@@ -227,5 +229,38 @@ describe('idle time', () => {
     expect(options.onIdle).not.toHaveBeenCalled();
     await vi.advanceTimersByTimeAsync(MINUTE);
     expect(options.onIdle).toHaveBeenCalledOnce();
+  });
+});
+
+describe('a locked phone', () => {
+  async function unlockedAfter(minutes, size) {
+    let locked = true;
+    const listeners = new Set();
+    const onForeground = (listener) => (listeners.add(listener), () => listeners.delete(listener));
+    const phone = setUp({ isInBackground: () => locked, onForeground });
+    await phone.begin(size);
+    await phone.chunk(0, 'x');
+    await vi.advanceTimersByTimeAsync(1);
+    vi.setSystemTime(Date.now() + minutes * MINUTE);
+    // An overdue timer may fire before the app hears that it is in front.
+    await vi.advanceTimersByTimeAsync(1000);
+    locked = false;
+    listeners.forEach((listener) => listener());
+    await vi.advanceTimersByTimeAsync(MINUTE);
+    return phone;
+  }
+
+  test('goes on with an upload after 59 minutes', async () => {
+    const { chunk, imported } = await unlockedAfter(59, 2);
+    await chunk(1, 'y');
+    expect(imported).toMatchObject([{ bytes: Buffer.from('xy') }]);
+  });
+
+  test.each([
+    [60, 'half an upload', 2],
+    [10, 'no upload under way', 1],
+  ])('stops after %i minutes with %s', async (minutes, _, size) => {
+    const { options, disk } = await unlockedAfter(minutes, size);
+    expect([options.onIdle.mock.calls.length, disk.files.size]).toEqual([1, 0]);
   });
 });

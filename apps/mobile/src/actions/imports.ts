@@ -56,14 +56,20 @@ export function cancelImports(): void {
   getLibrary().imports.cancel();
 }
 
-/** Imports a batch, refreshes the Library and announces the result. It never rejects. */
-export async function importFiles(files: IncomingFile[], onEnded?: (jobs: ImportJob[]) => void): Promise<ImportJob[]> {
-  const slow = setTimeout(() => announce(t('imports.started', { count: files.length })), QUIET_MS);
+/** Imports a batch and refreshes the Library. It never rejects. */
+export async function importQuietly(files: IncomingFile[]): Promise<ImportJob[]> {
   const jobs = await getLibrary().imports.add(files);
-  clearTimeout(slow);
   useImports.setState({ lastBatch: jobs });
   useBooks.setState({ focusId: null });
   attempt(refreshBooks());
+  return jobs;
+}
+
+/** The same, and announces the result. */
+export async function importFiles(files: IncomingFile[], onEnded?: (jobs: ImportJob[]) => void): Promise<ImportJob[]> {
+  const slow = setTimeout(() => announce(t('imports.started', { count: files.length })), QUIET_MS);
+  const jobs = await importQuietly(files);
+  clearTimeout(slow);
   onEnded?.(jobs);
   announce(describeImport(jobs));
   return jobs;

@@ -2,16 +2,9 @@ import { LIMITS } from '@daisy-player/book';
 import type { Upload } from '@daisy-player/wifi-import';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { importFiles } from '@/actions/imports';
+import { uploadHandlers } from '@/actions/uploads';
 import { t } from '@/i18n';
-import {
-  describeOutcome,
-  describeProblem,
-  describeStop,
-  pageWords,
-  shownAddress,
-  spokenAddress,
-} from '@/i18n/describeWifi';
+import { describeProblem, describeStop, pageWords, shownAddress, spokenAddress } from '@/i18n/describeWifi';
 import { startWifiImport } from '@/services/wifi/wifiImport';
 import { announce, announceAloud } from '@/stores/announcer';
 import { PALETTES } from '@/utils/theme';
@@ -42,14 +35,17 @@ export function useWifiImport(): { status: WifiStatus | null; uploads: Upload[];
   useEffect(() => {
     if (!inFront) return;
     let isFirst = restarts === 0;
+    const handlers = uploadHandlers();
     return startWifiImport({
+      ...handlers,
       port: WIFI_PORT,
       page: { words: pageWords(), colors: PALETTES },
       maxBytes: LIMITS.archiveBytes,
-      importFile: (file) => importFiles([file]).then(describeOutcome),
       describeProblem,
-      onUpload: (upload) => setUploads((known) => withUpload(known, upload)),
-      onProblem: ({ name, message }) => announce(t('wifi.uploadFailed', { name, message })),
+      onUpload(upload) {
+        handlers.onUpload(upload);
+        setUploads((known) => withUpload(known, upload));
+      },
       onStatus(next) {
         setStatus(next);
         announceStatus(next, isFirst);

@@ -1,3 +1,4 @@
+import { BookError } from '@daisy-player/book';
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -5,6 +6,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { importQuietly } from '@/actions/imports';
 import { i18n } from '@/i18n';
 import { WifiImportScreen } from '@/screens/WifiImportScreen';
 import { startWifiImport } from '@/services/wifi/wifiImport';
@@ -14,7 +16,7 @@ const mockSay = jest.fn();
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('@/services/wifi/wifiImport', () => ({ startWifiImport: jest.fn() }));
 jest.mock('@/stores/engine', () => ({ getPlayer: () => ({ say: mockSay }) }));
-jest.mock('@/actions/imports', () => ({}));
+jest.mock('@/actions/imports', () => ({ importQuietly: jest.fn() }));
 jest.mock('@/actions/player', () => ({}));
 
 const Stack = createNativeStackNavigator();
@@ -83,10 +85,31 @@ test('lists each upload once, and says nothing of its progress', async () => {
   await report('onUpload', { ...upload, state: 'done', percent: 100, message: 'Added' });
   expect(screen.getAllByText('Report.docx')).toHaveLength(1);
   expect(screen.getByText('Done. Added')).toBeOnTheScreen();
-  expect(announced()).toEqual([]);
+  expect(announced()).toEqual(['Receiving files']);
 
   await report('onProblem', { name: 'Novel.zip', message: 'Not enough storage' });
-  expect(announced()).toEqual(['Novel.zip failed. Not enough storage']);
+  expect(announced().at(-1)).toBe('Novel.zip failed. Not enough storage');
+});
+
+test('eleven uploads are announced as one, and the one that fails is named', async () => {
+  jest.useFakeTimers();
+  await open(SERVING);
+  const kept = { places: 0, bookmarks: 0 };
+  for (let number = 1; number <= 11; number++) {
+    const upload = { id: `${number}`, name: `${number}.zip`, percent: 100, message: '' };
+    const job =
+      number === 4
+        ? { state: 'failed', books: [], error: new BookError('unsupported'), kept }
+        : { state: 'done', books: [{ warnings: [] }], error: null, kept };
+    importQuietly.mockResolvedValue([job]);
+    await report('onUpload', { ...upload, state: 'importing' });
+    await report('importFile', upload);
+    await report('onUpload', { ...upload, state: job.state });
+    await act(() => jest.advanceTimersByTime(300));
+  }
+  await act(() => jest.advanceTimersByTime(5000));
+  jest.useRealTimers();
+  expect(announced().slice(1)).toEqual(['Receiving files', '4.zip failed. Unsupported format', '10 added']);
 });
 
 test.each([

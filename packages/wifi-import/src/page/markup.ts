@@ -1,6 +1,6 @@
 import type { PageContent } from '../api';
-import { CHUNK_BYTES, IDLE_MS, UPLOAD_PATH } from '../protocol';
-import { SCRIPT } from './script';
+import { CHUNK_BYTES, LOCKED_MS, UPLOAD_PATH, type PageSettings } from '../protocol';
+import script from './script.json';
 import { styleSheet } from './style';
 
 const POLICY =
@@ -12,7 +12,7 @@ function escaped(text: string): string {
 
 /** The whole page. It loads nothing else, since the network may have no way out. */
 export function renderPage({ words, colors }: PageContent, token: string): string {
-  const settings = { token, words, path: UPLOAD_PATH, chunkBytes: CHUNK_BYTES, patienceMs: IDLE_MS };
+  const settings: PageSettings = { token, words, path: UPLOAD_PATH, chunkBytes: CHUNK_BYTES, patienceMs: LOCKED_MS };
   return `<!doctype html>
 <html lang="${escaped(words.language)}">
 <head>
@@ -38,7 +38,7 @@ export function renderPage({ words, colors }: PageContent, token: string): strin
 <p id="none">${escaped(words.none)}</p>
 <ul id="uploads" role="list" aria-labelledby="heading"></ul>
 </main>
-<script>${SCRIPT}</script>
+<script>${script}</script>
 </body>
 </html>`;
 }

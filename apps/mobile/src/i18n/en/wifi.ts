@@ -43,10 +43,12 @@ export const wifi = {
     done: 'Done. {{message}}',
     failed: 'Failed. {{message}}',
   },
+  receiving: 'Receiving files',
   uploadFailed: '{{name}} failed. {{message}}',
   problem: {
     'too-large': 'Too large: the limit is {{size}}',
     'broken-off': 'The upload broke off. Send the file again.',
+    stopped: 'Wi-Fi Import was closed on the phone before the file had arrived. Send it again.',
     unsaved: 'The phone could not save the file. Send it again.',
   },
   page: {
@@ -66,7 +68,8 @@ export const wifi = {
     failed: 'Failed',
     noFiles: 'That held no files. Copy or drag the files themselves, or use Choose files.',
     unreadable: 'This computer could not read the file. If it is a folder, make a ZIP of it and send that.',
-    unreachable: 'The phone does not answer. Open Wi-Fi Import on it and send the file again.',
+    unreachable:
+      'The phone has been locked or out of reach for an hour. Open Wi-Fi Import on it and send the file again.',
     outdated: 'This page is out of date. Reload it and send the file again.',
   },
 } as const;

@@ -1,6 +1,7 @@
 import { report } from '@daisy-player/support';
 import { createReceiver, type Receiver } from '@daisy-player/wifi-import';
 import { uuid } from 'expo';
+import { isInBackground, onForeground } from '../system/foreground';
 import { watchWifiAddress } from './network';
 import { serve, type Server } from './server';
 import { uploadStore } from './uploadStore';
@@ -37,6 +38,8 @@ export function startWifiImport({ port, importFile, onStatus, ...options }: Wifi
       store: uploadStore,
       importFile: ({ name, path }) => importFile({ name, source: 'wifi', location: { path } }),
       onIdle: () => end('idle'),
+      isInBackground,
+      onForeground,
     });
     server = serve(port, receiver.handle);
     server.started.then(
