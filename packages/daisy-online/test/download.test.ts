@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
+import { sendFile } from '../../../tools/fake-library/files';
 import { isOfKind } from '../src/download/kinds';
-import { browse, codeOf, eventually, GIFT, LOAN, noise } from './support';
+import { browse, codeOf, eventually, GIFT, LOAN, noise, serve } from './support';
 
 const MB = 2 ** 20;
 
@@ -87,6 +88,35 @@ test.each([
   expect(isOfKind(name, { head: Buffer.from(text), isStart: true, fits: false })).toBe(expected);
 });
 
+test('with no sizes and no ranges, a file that always ends at the same byte is not taken as whole', async () => {
+  const { service, shelf } = await withRecording(GIFT);
+  service.failure = 'noRanges';
+  service.onFile = (name) => (name === 'long.mp3' ? 'shortFile' : undefined);
+  expect(await codeOf(shelf.download(GIFT))).toBe('wrongSize');
+});
+
+test.each(['heeds', 'ignores'])(
+  'a short file is noticed at a host that states no length and %s ranges',
+  async (manner) => {
+    const { service, shelf, filesOf, flawsIn } = await withRecording(GIFT);
+    const asked = new Set();
+    const host = await serve(({ method, url, headers }, response) => {
+      if (method === 'HEAD') return response.destroy();
+      const data = Buffer.from(filesOf(GIFT).get(new URLSearchParams(url).get('name')));
+      sendFile(
+        response,
+        data,
+        manner === 'heeds' ? headers.range : undefined,
+        asked.has(url) ? undefined : 'shortFile',
+      );
+      asked.add(url);
+    });
+    service.lender.addressOf = (path) => host + path;
+    await shelf.download(GIFT);
+    expect(flawsIn(GIFT)).toEqual([]);
+  },
+);
+
 test('a download that fails in the background waits for the foreground, and goes on from there', async () => {
   const { service, shelf, downloader, flawsIn, row, filesOf } = await withRecording(LOAN);
   Object.assign(downloader, { isInBackground: () => true, onForeground: vi.fn(() => () => {}) });
@@ -117,8 +147,19 @@ test('a download that fills the disk, or would, keeps nothing', async () => {
   const { fetchFile } = downloader;
   downloader.fetchFile = (request) => (stored.size > 1 ? Promise.reject(new Error('ENOSPC')) : fetchFile(request));
   expect([await codeOf(shelf.download(GIFT)), stored.size]).toEqual(['noStorage', 0]);
+  Object.assign(downloader, { fetchFile, freeBytes: async () => (stored.size > 1 ? 20 : 100) * MB });
+  expect([await codeOf(shelf.download(GIFT)), stored.size]).toEqual(['noStorage', 0]);
   downloader.freeBytes = async () => 10;
   expect([await codeOf(shelf.download(LOAN)), stored.size]).toEqual(['noStorage', 0]);
+});
+
+test('twenty pictures that are refused cost two logons', async () => {
+  const { service, shelf, filesOf, count, row } = await browse();
+  const host = await serve((_, response) => response.writeHead(403).end());
+  for (let number = 0; number < 20; number++) filesOf(LOAN).set(`${number}.jpg`, noise(900));
+  service.lender.addressOf = (path) => (path.endsWith('.jpg') ? host + path : path);
+  await shelf.download(LOAN);
+  expect([row(LOAN).state, count('logOn')]).toEqual(['downloaded', 1 + 2]);
 });
 
 test('a ZIP that comes with its cover is imported as that one file', async () => {

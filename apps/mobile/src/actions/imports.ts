@@ -6,7 +6,7 @@ import { sampleBookUri } from '@/services/assets/sampleBook';
 import { pickFiles } from '@/services/incoming/picker';
 import { announce, attempt } from '@/stores/announcer';
 import { getLibrary, refreshBooks, useBooks } from '@/stores/books';
-import { confirm, showDialog } from '@/stores/dialogs';
+import { confirm, pauseTouches, showDialog } from '@/stores/dialogs';
 import { getPlayer } from '@/stores/engine';
 import { useImports } from '@/stores/imports';
 import { showLibrary } from './navigation';
@@ -52,6 +52,7 @@ const askToReplace: Questions['askToReplace'] = async (books) => {
 export const IMPORT_QUESTIONS: Questions = { confirmCopy, askToReplace };
 
 export function cancelImports(): void {
+  pauseTouches();
   announce(t('imports.cancelling'));
   getLibrary().imports.cancel();
 }

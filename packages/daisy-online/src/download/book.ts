@@ -45,6 +45,8 @@ async function fetchAll(session: ServiceSession, downloader: Downloader, downloa
   const total = weightOf(files);
   if (!hasRoom(total, await downloader.freeBytes())) throw new OnlineError('noStorage');
   let done = 0;
+  /** False once a new logon has not helped an extra. */
+  let renews = true;
 
   async function extend(file: PartFile): Promise<void> {
     const resource = (resources ??= await list()).get(file.name);
@@ -52,7 +54,7 @@ async function fetchAll(session: ServiceSession, downloader: Downloader, downloa
     if (resource?.size !== file.size) throw new OnlineError('fileMissing');
     const onBytes = (bytes: number) => onProgress((done + Math.min(bytes, file.size)) / total);
     await fetcher.extend(file, secureAddress(resource.uri, session.address), onBytes).catch((error: unknown) => {
-      if (isLapse(error)) {
+      if (isLapse(error) && renews) {
         resources = null;
         session.forget();
       }
@@ -71,8 +73,9 @@ async function fetchAll(session: ServiceSession, downloader: Downloader, downloa
       const isOurs = signal.aborted || !(error instanceof OnlineError) || error.code === 'noStorage';
       if (isOurs || !isExtra(name)) throw isCutOff ? new OnlineError('connectionLost') : error;
       report('Fetching a style sheet or picture', error);
+      renews &&= !isLapse(error);
       // Only extras are left.
-      if (isCutOff) break;
+      if (isCutOff || hasCode(error, 'authFailed')) break;
     }
     await downloader.remove(`${folder}/pieces`);
     onProgress((done += weightOf([file])) / total);

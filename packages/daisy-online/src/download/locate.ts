@@ -1,4 +1,4 @@
-import { unescaped } from '@daisy-player/support';
+import { reporting, unescaped } from '@daisy-player/support';
 import { requestAddress } from '../address';
 import type { FileRequest } from '../api';
 import { OnlineError } from '../errors';
@@ -31,4 +31,11 @@ export async function locate(
     address = next;
   }
   throw new OnlineError('fileRefused');
+}
+
+/** A file's length as its host gives it, or 0 if it gives none. */
+export async function statedLength(session: ServiceSession, listed: URL, signal: AbortSignal): Promise<number> {
+  const request = { ...(await locate(session, listed, signal)), method: 'HEAD', signal };
+  const reply = await session.request(request).catch(reporting('Asking a file’s length'));
+  return (reply?.status === 200 && Number(reply.headers['content-length'])) || 0;
 }

@@ -1,10 +1,10 @@
-import { isDiskFull, report } from '@daisy-player/support';
+import { hasRoom, isDiskFull, report } from '@daisy-player/support';
 import type { Downloader } from '../api';
 import { OnlineError } from '../errors';
 import { isPassingFault } from '../replies';
 import type { ServiceSession } from '../session';
 import { HEAD_BYTES, isOfKind } from './kinds';
-import { locate } from './locate';
+import { locate, statedLength } from './locate';
 import { fetchUnlessStalled } from './patience';
 
 // iOS keeps nothing of a download that breaks off, so a file is fetched in ranges, and a break costs only one of them.
@@ -48,6 +48,7 @@ export class PieceFetcher {
     const { name, size, bytes: offset } = file;
     // Less is asked for than has come already, so a host that ignores the range always sends more than was asked.
     const asked = Math.min(this.pieceBytes, offset > 0 ? offset - 1 : Infinity, size > 0 ? size - offset : Infinity);
+    if (size === 0 && !hasRoom(asked, await this.downloader.freeBytes())) throw new OnlineError('noStorage');
     const path = this.newPath();
     try {
       const length = await this.fetch(address, rangeHeaders(offset, asked, size), path, (n) => onBytes(offset + n));
@@ -74,8 +75,12 @@ export class PieceFetcher {
     return `${this.folder}/${++this.count}`;
   }
 
-  /** For a file with no listed size: asked for its last byte and a few more, a host sends that byte, or all again. */
+  /** For a file with no listed size. */
   private async endsAt(address: URL, end: number): Promise<boolean> {
+    const stated = await statedLength(this.session, address, this.signal);
+    // A smaller length may be that of the file when compressed.
+    if (stated > 0 && stated >= end) return stated === end;
+    // Asked for the last byte and a few more, a host sends that one byte, or else all again.
     const length = await this.fetch(address, rangeHeaders(Math.max(0, end - 1), PROBE_BYTES, 0), this.newPath());
     return length === Math.min(1, end) || length === end;
   }
