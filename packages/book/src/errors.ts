@@ -19,25 +19,37 @@ export type BookErrorCode =
 export const LIMITS = {
   archiveBytes: 8 * 2 ** 30,
   archiveEntries: 100_000,
+  archiveBooks: 2000,
   markupBytes: 100 * 2 ** 20,
   markupDepth: 500,
-  /** Headings, pages, notes, cells and other elements that a reader has to hold at once. */
+  // What a reader holds at once: of a DAISY book all, and of other formats one chapter or paragraph.
+  bookCharacters: 32_000_000,
+  /** Also clips. */
+  bookPhrases: 500_000,
+  /** With pages. */
+  bookHeadings: 100_000,
+  /** Notes, cells, list items and the like. */
   bookParts: 300_000,
   pdfBytes: 200 * 2 ** 20,
 } as const;
 
 export type Limit = keyof typeof LIMITS;
 
+/** What makes a file `unsupported`, where the listener can do something about it. */
+type Reason = 'loose-audio';
+
 /** A failure that the listener is told about. Each code has one spoken message; `too-large` also names its limit. */
 export class BookError extends Error {
   readonly code: BookErrorCode;
   readonly limit: Limit | null;
+  readonly reason: Reason | null;
 
-  constructor(code: BookErrorCode, { limit, cause }: { limit?: Limit; cause?: unknown } = {}) {
+  constructor(code: BookErrorCode, { limit, reason, cause }: { limit?: Limit; reason?: Reason; cause?: unknown } = {}) {
     super(limit ? `${code}: ${limit}` : code, { cause });
     this.name = 'BookError';
     this.code = code;
     this.limit = limit ?? null;
+    this.reason = reason ?? null;
   }
 }
 

@@ -1,6 +1,6 @@
-import { BookError } from '@daisy-player/book';
+import { BookError, checkLimit } from '@daisy-player/book';
 import { NCC_NAME, PROTECTED_FILE } from './daisy/readDaisy';
-import { folderOf, nameOf } from './folder';
+import { folderOf, isMacLeftover, nameOf } from './paths';
 import type { FileEntry } from './source';
 
 /** How much of a file `detectFile` needs. */
@@ -34,32 +34,64 @@ export function detectFile(head: Uint8Array, fileName: string): FileFormat {
   );
 }
 
-export function isMacLeftover(path: string): boolean {
-  return /(^|[/\\])(__MACOSX([/\\]|$)|\._|\.DS_Store$)/.test(path);
-}
-
 /** The folder that holds all of the book whose entry file this is. */
 export function bookRoot(entryPath: string): string {
   if (entryPath === RELATIONSHIPS) return '';
   return CONTAINER.test(entryPath) ? entryPath.replace(CONTAINER, '$1') : folderOf(entryPath);
 }
 
-/** The entry file of each book in an archive or downloaded folder. It goes by names alone, so it can precede unpacking. */
+/** Finds the books in an archive or a downloaded folder. It goes by names alone, so it can precede unpacking. */
+export class BookFinder {
+  /** Entry files by their books' roots. */
+  private readonly containers = new Map<string, string>();
+  private readonly nccs = new Map<string, string>();
+  private readonly packages: string[] = [];
+  private readonly archives: string[] = [];
+  private readonly seen = { wordParts: 0, protected: false, daisy: false, audio: false };
+
+  add(path: string): void {
+    if (isMacLeftover(path)) return;
+    const name = nameOf(path);
+    if (/\.(smil|ncx)$/i.test(name)) this.seen.daisy = true;
+    else if (/\.(mp3|m4[ab]|wav|aac|flac|ogg|opus|wma)$/i.test(name)) this.seen.audio = true;
+    else if (path === RELATIONSHIPS || path === '[Content_Types].xml') this.seen.wordParts++;
+    else if (CONTAINER.test(path)) this.containers.set(bookRoot(path), path);
+    else if (NCC_NAME.test(name)) this.nccs.set(folderOf(path), path);
+    else if (/\.opf$/i.test(name)) this.packages.push(path);
+    else if (/\.(zip|epub|daisy)$/i.test(name)) this.archives.push(path);
+    else if (PROTECTED_FILE.test(name)) this.seen.protected = true;
+  }
+
+  get hasBooks(): boolean {
+    return this.seen.wordParts > 1 || this.containers.size + this.nccs.size + this.packages.length > 0;
+  }
+
+  /** The archives to look into, where there is no book. */
+  innerArchives(): string[] {
+    return this.hasBooks ? [] : this.archives;
+  }
+
+  /** The entry file of each book. Where there is none, it throws the reason. */
+  books(): string[] {
+    const { containers, nccs, packages, seen } = this;
+    if (seen.wordParts > 1) return [RELATIONSHIPS];
+    if (!this.hasBooks) {
+      if (seen.protected || seen.daisy) throw new BookError(seen.protected ? 'protected' : 'damaged');
+      throw new BookError('unsupported', { reason: seen.audio ? 'loose-audio' : undefined });
+    }
+    checkLimit('archiveBooks', Math.max(containers.size + nccs.size, packages.length));
+    // A folder that has both an NCC and a package file holds one book in both standards.
+    const daisy = [...nccs.values(), ...packages.filter((path) => !nccs.has(folderOf(path)))];
+    return [...containers.values(), ...daisy.filter((path) => !this.isInEpub(folderOf(path)))].sort();
+  }
+
+  private isInEpub(folder: string): boolean {
+    return this.containers.has(folder) || (folder !== '' && this.isInEpub(folderOf(folder.slice(0, -1))));
+  }
+}
+
 export function findBooks(entries: readonly FileEntry[]): string[] {
-  const paths = entries.map(({ path }) => path).filter((path) => !isMacLeftover(path));
-  if (paths.includes(RELATIONSHIPS) && paths.includes('[Content_Types].xml')) return [RELATIONSHIPS];
-
-  const containers = paths.filter((path) => CONTAINER.test(path));
-  const epubRoots = containers.map(bookRoot);
-  const outsideEpubs = paths.filter((path) => !epubRoots.some((root) => path.startsWith(root)));
-  // A folder that has both an NCC and a package file holds one book in both standards.
-  const nccs = new Map(
-    outsideEpubs.filter((path) => NCC_NAME.test(nameOf(path))).map((path) => [folderOf(path), path]),
-  );
-  const packages = outsideEpubs.filter((path) => /\.opf$/i.test(path) && !nccs.has(folderOf(path)));
-
-  const books = [...containers, ...nccs.values(), ...packages].sort();
-  if (books.length > 0) return books;
-  if (paths.some((path) => PROTECTED_FILE.test(path))) throw new BookError('protected');
-  throw new BookError(paths.some((path) => /\.(smil|ncx)$/i.test(path)) ? 'damaged' : 'unsupported');
+  const finder = new BookFinder();
+  for (const { path } of entries) finder.add(path);
+  return finder.books();
 }

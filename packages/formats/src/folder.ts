@@ -1,21 +1,18 @@
 import { checkLimit } from '@daisy-player/book';
 import { unescaped } from '@daisy-player/support';
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import type { FileEntry, SourceFiles } from './source';
+import { detached, Holdings } from './holdings';
+import { Listing, skeletonOf } from './listing';
+import { folderOf, keyOf, nameOf } from './paths';
+import { forEachPaced, type FileEntry, type Pace, type SourceFiles } from './source';
 
-/** What archivers on Windows wrote names in before UTF-8. Unpacking reads such a name as Latin-1. */
-const NAME_ENCODINGS = ['utf-8', 'shift_jis', 'gbk', 'big5', 'euc-kr', 'ibm866', 'windows-1251'];
+export { folderOf, nameOf };
 
-const keyOf = (path: string) => path.replaceAll('\\', '/').normalize('NFC').toLowerCase();
-const skeletonOf = (key: string) => key.replace(/[^ -~]/g, '?');
-
-export function folderOf(path: string): string {
-  return path.slice(0, path.replaceAll('\\', '/').lastIndexOf('/') + 1);
-}
-
-export function nameOf(path: string): string {
-  return path.slice(folderOf(path).length);
-}
+/** Files that were converted or renamed after the book was made keep all of their names but the extension. */
+const KINDRED_EXTENSIONS = [
+  ['mp3', 'm4a', 'mp4', 'wav', 'mp2', 'mpa', 'aac', 'm4b', '3gp', 'ogg', 'opus', 'flac'],
+  ['html', 'htm', 'xhtml', 'xml'],
+  ['smil', 'smi', 'sml'],
+];
 
 function join(folder: string, reference: string): string {
   const parts: string[] = [];
@@ -36,22 +33,24 @@ export interface Link {
 
 /** Finds the files that a book refers to, however their names were bent on the way. It never leaves the listing. */
 export class BookFolder {
-  private readonly byKey = new Map<string, FileEntry>();
+  readonly held = new Holdings();
+  readonly listing: Listing;
   /** One file names the same few others thousands of times. */
   private recent = { from: '', links: new Map<string, Link>() };
-  private guesses: Map<string, FileEntry | null> | undefined;
 
   /** `root` is the folder of the book's entry file. */
   constructor(
     readonly files: SourceFiles,
     readonly root: string,
   ) {
-    for (const entry of files.entries) this.byKey.set(keyOf(entry.path), entry);
+    this.listing = Listing.of(files.entries);
   }
 
-  /** The files that lie under `root` and whose names match. */
-  matching(pattern: RegExp): FileEntry[] {
-    return this.files.entries.filter(({ path }) => path.startsWith(this.root) && pattern.test(nameOf(path)));
+  /** The files whose names match, of those that lie beside the entry file unless others are given. */
+  async matching(pattern: RegExp, pace: Pace, among = this.listing.in(this.root)): Promise<FileEntry[]> {
+    const found: FileEntry[] = [];
+    await forEachPaced(among, pace, (entry) => pattern.test(nameOf(entry.path)) && found.push(entry));
+    return found;
   }
 
   /** Follows `href` from the file at `from`. */
@@ -62,10 +61,11 @@ export class BookFolder {
     if (from !== this.recent.from) this.recent = { from, links: new Map() };
     let link = this.recent.links.get(name);
     if (!link) {
-      link = { name, file: this.find(folderOf(from), name || nameOf(from)), id: '' };
-      this.recent.links.set(name, link);
+      link = { name: detached(name), file: this.find(folderOf(from), name || nameOf(from)), id: '' };
+      this.recent.links.set(link.name, link);
     }
-    return id === '' ? link : { name: link.name, file: link.file, id: id.includes('%') ? unescaped(id) : id };
+    if (id === '') return link;
+    return { name: link.name, file: link.file, id: detached(id.includes('%') ? unescaped(id) : id) };
   }
 
   async readMarkup({ path, size }: FileEntry): Promise<Uint8Array> {
@@ -75,27 +75,18 @@ export class BookFolder {
 
   private find(folder: string, name: string): FileEntry | null {
     const key = join(folder, unescaped(name));
-    const exact = this.byKey.get(key) ?? this.byKey.get(join(folder, name));
-    if (exact) return exact;
-    this.guesses ??= this.listGuesses();
-    const base = nameOf(key);
-    return this.guesses.get(base) ?? this.guesses.get(skeletonOf(base)) ?? null;
+    const named = this.listing.withKey(key) ?? this.listing.withKey(join(folder, name)) ?? this.guess(key);
+    if (named?.size) return named;
+    const stem = key.slice(0, key.lastIndexOf('.') + 1);
+    for (const extension of KINDRED_EXTENSIONS.find((kind) => kind.includes(key.slice(stem.length))) ?? []) {
+      const renamed = this.listing.withKey(stem + extension) ?? this.guess(stem + extension);
+      if (renamed?.size) return renamed;
+    }
+    return named ?? null;
   }
 
-  /** Other names that each file may go by. A name that fits two files is no guide, and maps to null. */
-  private listGuesses(): Map<string, FileEntry | null> {
-    const guesses = new Map<string, FileEntry | null>();
-    for (const entry of this.matching(/./)) {
-      // iOS stores an accented letter as two characters, which hides the byte that it stood for.
-      const name = nameOf(entry.path).normalize('NFC');
-      const names = [keyOf(name)];
-      const codes = Array.from(name, (letter) => letter.charCodeAt(0));
-      if (codes.some((code) => code > 0x7f) && codes.every((code) => code <= 0xff)) {
-        const decoded = NAME_ENCODINGS.map((encoding) => legacyHookDecode(Uint8Array.from(codes), encoding));
-        names.push(skeletonOf(keyOf(name)), ...decoded.map(keyOf));
-      }
-      for (const guess of new Set(names)) guesses.set(guess, guesses.has(guess) ? null : entry);
-    }
-    return guesses;
+  private guess(key: string): FileEntry | undefined {
+    const name = nameOf(key);
+    return this.listing.named(name, this.root) ?? this.listing.named(skeletonOf(name), this.root);
   }
 }

@@ -1,5 +1,5 @@
 import type { SpanKind } from '@daisy-player/book';
-import type { Link } from './folder';
+import type { BookFolder, Link } from './folder';
 import type { Credits } from './metadata';
 
 export interface NavigationEntry {
@@ -18,6 +18,8 @@ export interface Navigation {
   pages: NavigationEntry[];
   /** The sidebars, producer's notes and note references that it lists. */
   asides: NavigationEntry[];
+  /** How many headings and pages it has that lead nowhere. */
+  unlinked: number;
   /** What each of the SMIL's custom tests stands for, by its id. */
   tests?: Map<string, string>;
 }
@@ -27,10 +29,22 @@ export interface Outline extends Navigation {
   credits: Credits;
   /** Its files in reading order. */
   spine: Link[];
+  /** All the files that a package lists. An NCC has no such list. */
+  manifest?: Link[];
   /** Where the book is one of a set. */
   volume?: { number: number; of: number };
   /** A file of the outline itself was cut short or is missing. */
   incomplete: boolean;
+}
+
+/** In characters. A longer label has taken in what follows a missing end tag. */
+export const MAX_ENTRY_LABEL = 1000;
+
+/** Counts an entry of the navigation towards the book's limits, and gives the label to keep. */
+export function hold({ held }: BookFolder, label: string): string {
+  held.add('bookHeadings');
+  held.add('bookCharacters', label.length);
+  return label.slice(0, MAX_ENTRY_LABEL);
 }
 
 export function parseVolume(text: string): Outline['volume'] {

@@ -1,70 +1,63 @@
 import { BookError } from '@daisy-player/book';
-import type { BookFolder } from './folder';
-import { decodeMarkup } from './markup/decode';
-import {
-  attribute,
-  childrenNamed,
-  descendants,
-  isWhole,
-  parseHtml,
-  parseXml,
-  textOf,
-  type Element,
-} from './markup/tree';
-import type { Navigation, NavigationEntry, Outline } from './outline';
-import type { FileEntry } from './source';
+import { NavDocumentReader } from './contents/navDocument';
+import { NcxReader } from './contents/ncx';
+import type { BookFolder, Link } from './folder';
+import { detached } from './holdings';
+import { ending, setOf, type Attributes, type Grammar } from './markup/nesting';
+import { attribute, decoded, textOf } from './markup/tree';
+import { readXml, type Element, type XmlHandler } from './markup/xml';
+import type { Credits } from './metadata';
+import type { Outline } from './outline';
+import { stage, type FileEntry, type Pace } from './source';
 
-// The OPF and its navigation files, which DAISY 3 and EPUB share.
+// The OPF, which DAISY 3 and EPUB share.
 
-type Follow = (href: string) => NavigationEntry['link'];
+const ABOUT = 'title creator language identifier date publisher meta';
+const OTHERS = 'subject description contributor type format source relation coverage rights x-metadata manifest item';
 
-function readNcx(root: Element, follow: Follow): Navigation {
-  const entryOf = (point: Element, level?: number): NavigationEntry[] => {
-    const [content] = childrenNamed(point, 'content');
-    const label = childrenNamed(point, 'navlabel')
-      .map((each) => textOf(childrenNamed(each, 'text')[0]))
-      .find(Boolean);
-    return content
-      ? [{ label: label ?? attribute(point, 'value'), level, link: follow(attribute(content, 'src')) }]
-      : [];
-  };
-  const pointsIn = (parent: Element | undefined, level: number): NavigationEntry[] =>
-    childrenNamed(parent, 'navpoint').flatMap((point) => [...entryOf(point, level), ...pointsIn(point, level + 1)]);
+const OPF: Grammar = {
+  empty: setOf('item itemref'),
+  ends: new Map(ending(`${ABOUT} ${OTHERS}`, ABOUT)),
+  opaque: setOf('package metadata'),
+};
 
-  const [ncx] = childrenNamed(root, 'ncx');
-  // The 2002 edition has no page list, and uses a navList.
-  const oldPages = childrenNamed(ncx, 'navlist').filter((list) =>
-    /page/i.test(attribute(list, 'class') || attribute(list, 'id')),
-  );
-  const pages = descendants(childrenNamed(ncx, 'pagelist')[0], 'pagetarget');
-  return {
-    headings: pointsIn(childrenNamed(ncx, 'navmap')[0], 1),
-    pages: (pages.length > 0 ? pages : descendants(oldPages[0], 'navtarget')).flatMap((page) => entryOf(page)),
-    asides: [],
-    tests: new Map(
-      childrenNamed(childrenNamed(ncx, 'head')[0], 'smilcustomtest').map((test) => [
-        attribute(test, 'id'),
-        attribute(test, 'bookStruct'),
-      ]),
-    ),
-  };
-}
+/** What comes after this many elements of metadata is passed over. */
+const MAX_ABOUT = 500;
 
-function readNavDocument(root: Element, follow: Follow): Navigation {
-  const itemsIn = (parent: Element | undefined, level: number): NavigationEntry[] =>
-    childrenNamed(childrenNamed(parent, 'ol')[0], 'li').flatMap((item) => {
-      const below = itemsIn(item, level + 1);
-      const [title] = [...childrenNamed(item, 'a'), ...childrenNamed(item, 'span')];
-      // A title with no link of its own leads to the first entry under it.
-      const link = title?.name === 'a' ? follow(attribute(title, 'href')) : below[0]?.link;
-      return link ? [{ label: textOf(title), level, link }, ...below] : below;
-    });
-  const listOf = (type: string) =>
-    itemsIn(
-      descendants(root, 'nav').find((nav) => attribute(nav, 'epub:type').split(' ').includes(type)),
-      1,
-    );
-  return { headings: listOf('toc'), pages: listOf('page-list'), asides: [] };
+class OpfReader implements XmlHandler {
+  readonly grammar = OPF;
+  readonly about: Element[] = [];
+  /** By id. */
+  readonly items = new Map<string, Link>();
+  readonly spineIds: string[] = [];
+  readonly contents: { nav?: FileEntry | null; ncx?: FileEntry | null } = {};
+  uniqueId = '';
+  private readonly gathered = setOf(ABOUT);
+
+  constructor(
+    private readonly folder: BookFolder,
+    private readonly path: string,
+  ) {}
+
+  gathers(name: string): boolean {
+    return this.gathered.has(name) && this.about.length < MAX_ABOUT;
+  }
+
+  element(element: Element): void {
+    if (/^pdtb2?:/i.test(attribute(element, 'name'))) throw new BookError('protected');
+    this.about.push(element);
+  }
+
+  open(name: string, attributes: Attributes): void {
+    if (name === 'package') this.uniqueId = decoded(attributes['unique-identifier']);
+    if (name !== 'item' && name !== 'itemref') return;
+    this.folder.held.add('bookParts');
+    if (name === 'itemref') return void this.spineIds.push(detached(decoded(attributes.idref)));
+    const link = this.folder.follow(this.path, decoded(attributes.href));
+    if (link.name) this.items.set(detached(decoded(attributes.id)) || link.name, link);
+    if (attributes.properties?.split(' ').includes('nav')) this.contents.nav ??= link.file;
+    if (/\.ncx$/i.test(link.name) || attributes['media-type']?.includes('ncx')) this.contents.ncx ??= link.file;
+  }
 }
 
 /** An EPUB may also give the titles of its collection and edition, and its subtitle, in any order. */
@@ -77,40 +70,34 @@ function mainTitle(about: Element[]): string | undefined {
   return title && textOf(title);
 }
 
-export async function readPackage(folder: BookFolder, entry: FileEntry): Promise<Outline> {
-  const text = decodeMarkup(await folder.readMarkup(entry));
-  const opf = parseXml(text);
-  const about = descendants(descendants(opf, 'metadata')[0]);
-  if (about.some((meta) => /^pdtb2?:/i.test(attribute(meta, 'name')))) throw new BookError('protected');
+function creditsIn({ about, uniqueId }: OpfReader): Credits {
   const values = (name: string) => about.filter((element) => element.name === name).map(textOf);
-  const uniqueId = descendants(opf, 'package').map((root) => attribute(root, 'unique-identifier'))[0];
   const identifier = about.find((element) => element.name === 'identifier' && attribute(element, 'id') === uniqueId);
+  return {
+    title: mainTitle(about),
+    authors: values('creator'),
+    language: values('language')[0],
+    identifier: textOf(identifier) || values('identifier').find(Boolean),
+    date: values('date').find(Boolean),
+    publisher: values('publisher').find(Boolean),
+  };
+}
 
-  const items = descendants(opf, 'item');
-  const linkOf = (item: Element) => folder.follow(entry.path, attribute(item, 'href'));
-  const byId = new Map(items.map((item) => [attribute(item, 'id'), item]));
-  const spine = descendants(opf, 'itemref').flatMap((itemref) => byId.get(attribute(itemref, 'idref')) ?? []);
+export async function readPackage(folder: BookFolder, entry: FileEntry, pace: Pace): Promise<Outline> {
+  const opf = new OpfReader(folder, entry.path);
+  const { whole } = await readXml(folder.files, entry, opf, stage(pace, 0, 0.5));
 
-  const navFile = items.filter((item) => attribute(item, 'properties').split(' ').includes('nav')).map(linkOf)[0]?.file;
-  const listedNcx = items.find(
-    (item) => /\.ncx$/i.test(attribute(item, 'href')) || /ncx/.test(attribute(item, 'media-type')),
-  );
-  const ncxFile = (listedNcx && linkOf(listedNcx).file) ?? folder.matching(/^[^.].*\.ncx$/i)[0];
-  const file = navFile ?? ncxFile;
-  const contents = file ? decodeMarkup(await folder.readMarkup(file)) : '';
-  const follow = (href: string) => folder.follow(file?.path ?? '', href);
+  const { nav, ncx } = opf.contents;
+  const unlisted = () => folder.matching(/^[^.].*\.ncx$/i, stage(pace, 0.5, 0.5), folder.listing.under(folder.root));
+  const file = nav ?? ncx ?? (await unlisted())[0];
+  const contents = new (nav ? NavDocumentReader : NcxReader)(folder, file?.path ?? '');
+  const end = file && (await readXml(folder.files, file, contents, stage(pace, 0.5, 1)));
 
   return {
-    ...(navFile ? readNavDocument(parseHtml(contents), follow) : readNcx(parseXml(contents), follow)),
-    credits: {
-      title: mainTitle(about),
-      authors: values('creator'),
-      language: values('language')[0],
-      identifier: textOf(identifier) || values('identifier').find(Boolean),
-      date: values('date').find(Boolean),
-      publisher: values('publisher').find(Boolean),
-    },
-    spine: spine.map(linkOf),
-    incomplete: !isWhole(text, 'package') || !isWhole(contents, 'ncx|html'),
+    ...contents.navigation,
+    credits: creditsIn(opf),
+    spine: opf.spineIds.map((id) => opf.items.get(id) ?? { name: id, file: null, id: '' }),
+    manifest: [...opf.items.values()],
+    incomplete: !whole || !end?.whole,
   };
 }

@@ -1,7 +1,9 @@
 import { BookError, type BookMetadata } from '@daisy-player/book';
 import { readDaisy } from './daisy/readDaisy';
 import { CONTAINER, RELATIONSHIPS } from './detect';
-import type { FileEntry, ReadOptions, SourceFiles } from './source';
+import { Listing } from './listing';
+import { folderOf } from './paths';
+import { stage, type FileEntry, type ReadOptions, type SourceFiles } from './source';
 
 /** Raise it whenever a reader's result changes. Stored books are then indexed again as they are opened. */
 export const READER_VERSION = 5;
@@ -18,17 +20,25 @@ async function readerFor(path: string): Promise<Reader> {
   return readDaisy;
 }
 
+function failAsDamaged(cause: unknown): never {
+  throw cause instanceof BookError ? cause : new BookError('damaged', { cause });
+}
+
 /**
  * Gives the book's rows to `options.write` as they are finished. `entryPath` comes from `findBooks`, or is a lone file
  * named by `detectFile`. It rejects only with a `BookError`, and may have written rows by then.
  */
 export async function readBook(files: SourceFiles, entryPath: string, options: ReadOptions): Promise<BookMetadata> {
-  const entry = files.entries.find(({ path }) => path === entryPath);
+  const listing = await Listing.prepare(files.entries, stage(options.pace, 0, 0));
+  const entry = listing.in(folderOf(entryPath)).find(({ path }) => path === entryPath);
   if (!entry) throw new BookError('files-gone');
   try {
-    const read = await readerFor(entryPath);
-    return await read(files, entry, options);
+    // Readers pass over a file that they cannot make sense of, and must not take a failing disk for one.
+    const read: SourceFiles['read'] = (path, range) => files.read(path, range).catch(failAsDamaged);
+    return await (
+      await readerFor(entryPath)
+    )({ ...files, read }, entry, options);
   } catch (cause) {
-    throw cause instanceof BookError ? cause : new BookError('damaged', { cause });
+    return failAsDamaged(cause);
   }
 }

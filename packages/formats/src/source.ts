@@ -47,3 +47,24 @@ export type Pace = (fraction: number) => Promise<void>;
 export function stage(pace: Pace, from: number, to: number): Pace {
   return (fraction) => pace(from + (to - from) * fraction);
 }
+
+/** Shares a pace out among files by their sizes. What it gives is to be called for each in turn. */
+export function bySize(files: readonly (FileEntry | null)[], pace: Pace): (file: FileEntry) => Pace {
+  const total = files.reduce((sum, file) => sum + (file?.size ?? 0), 1);
+  let done = 0;
+  return ({ size }) => stage(pace, done / total, (done += size) / total);
+}
+
+/** A loop whose steps take microseconds awaits its pace once in this many. */
+export const STEPS_PER_PAUSE = 256;
+
+export async function forEachPaced<Item>(
+  items: readonly Item[],
+  pace: Pace,
+  visit: (item: Item) => unknown,
+): Promise<void> {
+  for (let index = 0; index < items.length; index++) {
+    if (index % STEPS_PER_PAUSE === 0) await pace(index / items.length);
+    visit(items[index] as Item);
+  }
+}

@@ -31,7 +31,7 @@ test('clips keep their order through nesting, links, gaps and repeats', async ()
     book(
       par('h', `<seq>${audio(5, 6)}${audio(6, 8)}</seq>`) + note + '<par/>' + audio(5, 6) + par('z', audio(9, 9)),
       null,
-      { 'b.mp3': '' },
+      { 'b.mp3': 'sound' },
     ),
   );
   expect(result.clips).toEqual([
@@ -62,7 +62,7 @@ test('a target may be a par, a text, a seq, a clip, a whole file or a dead id; n
     's.smil': smil(pars),
     'a.smil': smil(`<par>${audio(0, 1)}</par>`),
     'master.smil': smil(ONE),
-    'a.mp3': '',
+    'a.mp3': 'sound',
   });
   expect(result.headings.map(([, , ms]) => ms)).toEqual([0, 1000, 2000, 3000, 4000, 4000]);
   expect([result.pages, result.warnings]).toEqual([[], ['missing-sections', 'dead-links']]);
@@ -81,7 +81,7 @@ test.each([
   const files = {
     'My book/NCC.HTM': ncc(h1('S.SMIL#h')),
     'My book/s.smil': smil(par('h', audio(0, 9, named))),
-    [`My book/${stored}`]: '',
+    [`My book/${stored}`]: 'sound',
     '__MACOSX/My book/._ncc.html': '',
   };
   expect((await read(files)).clips).toEqual([[`My book/${stored}`, 0, 9000]]);
@@ -90,7 +90,7 @@ test.each([
 test('a missing file is never taken for another, and keeps its time', async () => {
   const result = await read(
     book(par('h', audio(0, 9, '第一章.mp3') + audio(0, 9, '第二章.mp3') + audio(0, 9, '../../x.mp3')), null, {
-      '第二章.mp3': '',
+      '第二章.mp3': 'sound',
     }),
   );
   expect(result.clips.map(([file]) => file)).toEqual([null, '第二章.mp3', null]);
@@ -127,7 +127,7 @@ test('the 2002 edition: an unlisted NCX, pages in a navList, and headings deeper
     'b.opf': opf(['s.smil', 'x.pdf'], ['x.pdf', 's.smil']),
     'b.ncx': `<!DOCTYPE ncx [ <!ENTITY % x SYSTEM "x.ent"> %x; ]><ncx><navMap>${deep}</navMap>${lists}</ncx>`,
     's.smil': smil(`<par id="h">${audio(0, 5)}</par><seq customTest="pagenum"><par id="p">${audio(5, 6)}</par></seq>`),
-    'a.mp3': '',
+    'a.mp3': 'sound',
   });
   expect(result).toMatchObject({ kind: 'daisyAudio', pages: [['iv', 5000]], warnings: [] });
   expect(result.headings.map(([level]) => level)).toEqual([1, 2, 3, 4, 5, 6, 6]);
@@ -144,7 +144,7 @@ test('a volume of a set has its number in its title', async () => {
     'b.opf': opf(['s.smil'], ['s.smil']),
     'distInfo.dinf': '<distInfo><book media="1:2"/></distInfo>',
     's.smil': smil(ONE),
-    'a.mp3': '',
+    'a.mp3': 'sound',
   };
   expect((await read(distributed)).title).toBe('Book, volume 1 of 2');
 });
@@ -168,7 +168,7 @@ test('a volume knows in which other volume a page lies', async () => {
     'distInfo.dinf':
       '<distInfo><book media="1:3"><distMap><smilRef file="t.smil" mediaRef="1:2"/></distMap></book></distInfo>',
     's.smil': smil(ONE),
-    'a.mp3': '',
+    'a.mp3': 'sound',
   });
   expect(distributed.volume.otherPages).toEqual([{ label: '7', volume: 2 }]);
 });
@@ -193,7 +193,7 @@ test('a book gives its identifier, date and publisher, and a filler word is none
   const listed = `<package unique-identifier="uid"><metadata><dc:Identifier>978</dc:Identifier>
     <dc:Identifier id="uid">X-1</dc:Identifier><dc:Date>2004-04-13</dc:Date><dc:Publisher>A &amp; B</dc:Publisher>
     </metadata><manifest><item id="s" href="s.smil"/></manifest><spine><itemref idref="s"/></spine></package>`;
-  expect(await read({ 'b.opf': listed, 's.smil': smil(ONE), 'a.mp3': '' })).toMatchObject(given);
+  expect(await read({ 'b.opf': listed, 's.smil': smil(ONE), 'a.mp3': 'sound' })).toMatchObject(given);
 });
 
 test('a SMIL or NCC that was cut short is read as far as it goes, with a warning', async () => {
@@ -211,13 +211,13 @@ test('a SMIL or NCC that was cut short is read as far as it goes, with a warning
 
 test.each([
   ['protected', book(ONE, null, { 'ncc.html': ncc(h1('s.smil#h'), '<meta name="prod:pdtb-version" content="1"/>') })],
-  ['protected', { 'b.opf': opf(['s.smil'], ['s.smil']), 's.smil': smil(ONE), 'a.mp3': '', 'b.ppf': '' }],
+  ['protected', { 'b.opf': opf(['s.smil'], ['s.smil']), 's.smil': smil(ONE), 'a.mp3': 'sound', 'b.ppf': '' }],
   ['damaged', { 'ncc.html': ncc(h1('s.smil#h')) }],
   ['damaged', { 'ncc.html': ncc(h1('s.smil#h')), 's.smil': smil(ONE) }],
-  ['damaged', { 's.smil': smil(ONE), 'a.mp3': '' }],
+  ['damaged', { 's.smil': smil(ONE), 'a.mp3': 'sound' }],
   ['unsupported', { 'photo.jpg': '' }],
   ['too-large', book('<seq>'.repeat(600) + ONE + '</seq>'.repeat(600))],
-  ['too-large', book(ONE, '<div>'.repeat(600))],
+  ['too-large', book(par('h'), '<div>'.repeat(600))],
 ])('refusal %#: %s', async (code, files) => expect(await codeOf(read(files))).toBe(code));
 
 test('each book of an archive is found once, and the package file of an EPUB is not DAISY', () => {

@@ -49,7 +49,7 @@ test('an audio-only book has spans from its SMIL, and from its NCC where the SMI
 
 test('DAISY 3 names them by class, by test, or by what the NCX says that a test means', async () => {
   const files = dtbookOf('');
-  files.set('a.mp3', '');
+  files.set('a.mp3', 'sound');
   files.set(
     'b.ncx',
     files.get('b.ncx').replace('<navMap>', '<head><smilCustomTest id="t1" bookStruct="OPTIONAL_SIDEBAR"/></head>$&'),

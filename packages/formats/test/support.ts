@@ -117,7 +117,7 @@ export const h1 = (href, label = 'One') => `<h1><a href="${href}">${label}</a></
 export const book = (pars, text, more = {}) => ({
   'ncc.html': ncc(h1('s.smil#h')),
   's.smil': smil(pars),
-  'a.mp3': '',
+  'a.mp3': 'sound',
   ...(text && { 't.html': `<html><head><title>Unspoken</title></head><body>${text}</body></html>` }),
   ...more,
 });

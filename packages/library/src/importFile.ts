@@ -1,5 +1,5 @@
 import { BookError } from '@daisy-player/book';
-import { bookRoot, stage, type FileEntry } from '@daisy-player/formats';
+import { bookRoot, Listing, stage, type FileEntry } from '@daisy-player/formats';
 import { report, reporting } from '@daisy-player/support';
 import { INCOMING_FOLDER, type ImportJob, type IncomingFile } from './api';
 import { admit, holdsFile } from './arrivals';
@@ -53,6 +53,8 @@ export async function importFile(
   const spare = { paths: [folderPath, landing], indexIds: [] as number[] };
   let notePath: string | undefined;
   let asCopy = false;
+  /** Of the last book that failed. */
+  let error: BookError | null = null;
 
   async function askAboutCopy(fileSize: number): Promise<void> {
     asCopy = await holdsFile(context, fileName, fileSize);
@@ -80,9 +82,14 @@ export async function importFile(
     return size;
   }
 
+  /** One bad book does not cost the listener the others in its archive. */
+  async function passOver(failure: unknown): Promise<void> {
+    error = await explain(files, failure, signal);
+    if (['cancelled', 'no-storage', 'library-damaged'].includes(error.code)) throw error;
+  }
+
   async function readAll(entries: FileEntry[], entryPaths: string[], fileSize: number) {
     const arrivals: Arrival[] = [];
-    let error: BookError | null = null;
     const loan = online?.loan ?? null;
     const indexing = stage(pace, UNPACKED, 1);
     for (const [number, entryPath] of entryPaths.entries()) {
@@ -92,13 +99,11 @@ export async function importFile(
         spare.indexIds.push(indexed.indexId);
         arrivals.push({ ...indexed, fileName, fileSize, entryPath, loan });
       } catch (failure) {
-        // One bad book does not cost the listener the others in its archive.
-        error = await explain(files, failure, signal);
-        if (['cancelled', 'no-storage', 'library-damaged'].includes(error.code)) throw error;
+        await passOver(failure);
       }
     }
-    if (error && arrivals.length === 0) throw error;
-    return { arrivals, error };
+    if (arrivals.length === 0) throw error ?? new BookError('unsupported');
+    return arrivals;
   }
 
   async function run(): Promise<Omit<Imported, 'books'>> {
@@ -106,8 +111,17 @@ export async function importFile(
     const fileSize = await receive();
     await pace(0);
     const onUnpacked = (fraction: number) => onProgress(COPIED + (UNPACKED - COPIED) * fraction);
-    const { entries, entryPaths } = await unpack(ports, { path, fileName, folderPath, signal, onProgress: onUnpacked });
-    const { arrivals, error } = await readAll(entries, entryPaths, fileSize);
+    const { entries, entryPaths } = await unpack(ports, {
+      path,
+      fileName,
+      folderPath,
+      signal,
+      onProgress: onUnpacked,
+      pace: stage(pace, COPIED, COPIED),
+      onInnerFailure: passOver,
+    });
+    const listing = await Listing.prepare(entries, stage(pace, UNPACKED, UNPACKED));
+    const arrivals = await readAll(entries, entryPaths, fileSize);
     const admissions = await admit(context, arrivals, asCopy);
     if (admissions.length === 0) throw new BookError('duplicate');
 
@@ -119,7 +133,7 @@ export async function importFile(
         ...{ folderPath, source, booksInFile: arrivals.length },
         onlineServiceId: online?.serviceId ?? null,
         onlineContentId: online?.loan.contentId ?? null,
-        sizeBytes: totalSize(entries.filter((entry) => entry.path.startsWith(root))),
+        sizeBytes: totalSize(listing.under(root)),
       };
     };
     const note = { folderPath, entryPaths: leftOut.map(({ entryPath }) => entryPath) };

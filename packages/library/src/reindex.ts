@@ -1,5 +1,5 @@
 import { lengthOf, type AnchorSearch, type Mode } from '@daisy-player/book';
-import { isMacLeftover, stage, type Pace } from '@daisy-player/formats';
+import { stage, type Pace } from '@daisy-player/formats';
 import { bookColumns, findBook, UNREAD, type IndexedFields, type StoredBook } from './bookRows';
 import type { Context } from './context';
 import { indexBook } from './indexing';
@@ -64,7 +64,7 @@ async function reindex(context: Context, bookId: string, pace: Pace): Promise<vo
   const book = await findBook(store, bookId);
   if (!book || !isOutdated(context, book)) return;
   const waiting = book.nextIndex?.readerVersion === reader.version ? book.nextIndex : null;
-  const entries = waiting ? [] : (await ports.files.walk(book.folderPath)).filter(({ path }) => !isMacLeftover(path));
+  const entries = waiting ? [] : await ports.files.walk(book.folderPath);
   const indexed = waiting ?? (await indexBook(context, book, entries, stage(pace, 0, READING)));
   const { indexId, ownTitle, identifier, date, publisher, volume } = indexed;
   const isUsed = () => inUse.has(bookId) && book.readerVersion !== UNREAD;

@@ -1,5 +1,5 @@
 import { BookError, checkLimit } from '@daisy-player/book';
-import { detectFile, findBooks, HEAD_BYTES, isMacLeftover, type FileEntry } from '@daisy-player/formats';
+import { BookFinder, detectFile, forEachPaced, HEAD_BYTES, type FileEntry, type Pace } from '@daisy-player/formats';
 import { hasRoom } from '@daisy-player/support';
 import type { Files, LibraryPorts } from './ports';
 
@@ -20,28 +20,76 @@ interface Job {
   folderPath: string;
   signal: AbortSignal;
   onProgress(fraction: number): void;
+  /** Only pauses. */
+  pace: Pace;
+  /** Is told of an archive inside the archive that could not be unpacked, and rejects if the import cannot go on. */
+  onInnerFailure(failure: unknown): Promise<void>;
 }
 
-async function extract({ files, openArchive }: LibraryPorts, job: Job): Promise<FileEntry[]> {
-  const archive = await openArchive(job.path);
-  const declared = totalSize(archive.entries);
-  checkLimit('archiveEntries', archive.entries.length);
-  if (archive.entries.some(({ path }) => path.split(/[/\\]/).includes('..'))) throw new BookError('damaged');
-  if (archive.entries.some(({ encrypted }) => encrypted)) throw new BookError('protected');
-  // An archive with no book in it is refused before it is unpacked.
-  findBooks(archive.entries.map(({ path, size }) => ({ path: path.replace(/^\.?\//, ''), size })));
-  await checkRoom(files, declared);
+/** Unpacks what arrived, and the archives inside it, within one set of limits. */
+class Unpacker {
+  private readonly used = { entries: 0, bytes: 0 };
 
-  await archive.extract(job.folderPath, job.signal, job.onProgress);
-  await files.remove(job.path);
-  const entries = await files.walk(job.folderPath);
-  if (totalSize(entries) > declared) throw new BookError('damaged');
-  return entries;
+  constructor(
+    private readonly ports: LibraryPorts,
+    private readonly job: Job,
+  ) {}
+
+  async look(entries: FileEntry[]): Promise<BookFinder> {
+    const finder = new BookFinder();
+    await forEachPaced(entries, this.job.pace, ({ path }) => {
+      if (/(^|[/\\])\.\.([/\\]|$)/.test(path)) throw new BookError('damaged');
+      finder.add(path.replace(/^\.?\//, ''));
+    });
+    return finder;
+  }
+
+  /** Gives the files that are then in the folder. */
+  async extract(path: string, folder: string, onProgress: Job['onProgress']): Promise<FileEntry[]> {
+    const { files, openArchive } = this.ports;
+    const archive = await openArchive(path);
+    checkLimit('archiveEntries', this.used.entries + archive.entries.length);
+    const finder = await this.look(archive.entries);
+    if (archive.entries.some(({ encrypted }) => encrypted)) throw new BookError('protected');
+    // An archive with no book in it is refused before it is unpacked.
+    if (path !== this.job.path || finder.innerArchives().length === 0) finder.books();
+    const declared = totalSize(archive.entries);
+    checkLimit('archiveBytes', this.used.bytes + declared);
+    await checkRoom(files, declared);
+
+    await archive.extract(folder, this.job.signal, onProgress);
+    await files.remove(path);
+    const entries = await files.walk(folder);
+    if (totalSize(entries) > declared) throw new BookError('damaged');
+    this.used.entries += entries.length;
+    this.used.bytes += declared;
+    return entries;
+  }
+
+  /** Each gives way to a folder. */
+  async extractInner(names: string[]): Promise<void> {
+    const { files } = this.ports;
+    for (const [index, name] of names.entries()) {
+      const path = `${this.job.folderPath}/${name}`;
+      const folder = `${path}-files`;
+      this.used.bytes -= Number(await files.stat(path));
+      try {
+        await this.extract(path, folder, (fraction) => this.job.onProgress((index + fraction) / names.length));
+      } catch (failure) {
+        await this.job.onInnerFailure(failure);
+        for (const each of [folder, path]) await files.remove(each);
+      }
+    }
+  }
 }
 
-/** Turns what arrived into a book folder, and gives its files and the entry file of each book in it. */
+/**
+ * Turns what arrived into a book folder, and gives its files and the entry file of each book in it.
+ * There are none only if every archive inside it failed.
+ */
 export async function unpack(ports: LibraryPorts, job: Job): Promise<{ entries: FileEntry[]; entryPaths: string[] }> {
   const { files } = ports;
+  const unpacker = new Unpacker(ports, job);
   let entries: FileEntry[];
   if ((await files.stat(job.path)) === 'folder') {
     await files.move(job.path, job.folderPath);
@@ -52,7 +100,13 @@ export async function unpack(ports: LibraryPorts, job: Job): Promise<{ entries: 
       await files.move(job.path, `${job.folderPath}/book.${format}`);
       return { entries: await files.walk(job.folderPath), entryPaths: [`book.${format}`] };
     }
-    entries = await extract(ports, job);
+    entries = await unpacker.extract(job.path, job.folderPath, job.onProgress);
   }
-  return { entries: entries.filter(({ path }) => !isMacLeftover(path)), entryPaths: findBooks(entries) };
+  const outer = await unpacker.look(entries);
+  if (outer.innerArchives().length === 0) return { entries, entryPaths: outer.books() };
+
+  await unpacker.extractInner(outer.innerArchives());
+  entries = await files.walk(job.folderPath);
+  const inner = await unpacker.look(entries);
+  return { entries, entryPaths: inner.hasBooks ? inner.books() : [] };
 }

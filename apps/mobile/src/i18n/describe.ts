@@ -7,6 +7,7 @@ import { listOf, shownSize } from './quantities';
 export function describeError(error: unknown): string {
   if (error instanceof OnlineError) return t(`online.error.${error.code}`);
   if (!(error instanceof BookError)) return t('book.error.unknown');
+  if (error.reason) return t(`book.reason.${error.reason}`);
   if (!error.limit) return t(`book.error.${error.code}`);
   const value = LIMITS[error.limit];
   return t(`book.limit.${error.limit}`, { value, size: shownSize(value) });

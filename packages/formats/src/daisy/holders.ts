@@ -1,6 +1,6 @@
 import type { SpanKind } from '@daisy-player/book';
 import { MAX_LABEL, skipBlanks, structuresIn, type Structure, type TextStructure } from '../text/document';
-import { durationOf, type Phrase } from './smil';
+import type { Phrases } from './phrases';
 import type { Passage } from './textPlan';
 
 /** Narration longer than this holds more than a page number or a note reference, whatever points at it. */
@@ -30,14 +30,21 @@ const isSame = (inSmil: SpanKind, other: SpanKind) =>
  * Joins what the text, the SMIL and the navigation say of each phrase, so that one thing gives one span.
  * The text knows best where a thing starts and ends. What it gives is to be called for each phrase, in reading order.
  */
-export function holderFinder(listed: Map<Phrase, Listed>): (phrase: Phrase, passage: Passage | null) => Holders {
+export function holderFinder(phrases: Phrases): (phrase: number, passage: Passage | null, entry?: Listed) => Holders {
   /** For each structure of the SMIL, the one in the text that it last stood for. */
   const twins = new Map<Structure, Structure>();
 
-  return (phrase, passage) => {
+  function durationOf(phrase: number): number {
+    let ms = 0;
+    for (let clip = phrases.firstClip(phrase); clip < phrases.firstClip(phrase + 1); clip++)
+      ms += phrases.durationOf(clip);
+    return ms;
+  }
+
+  return (phrase, passage, entry) => {
     const near = passage ? structuresIn(passage.document, passage.start, passage.ownEnd) : [];
-    const entry = listed.get(phrase);
-    if (near.length === 0 && phrase.structures.length === 0 && !entry) return NONE;
+    const structures = phrases.structures[phrase] ?? [];
+    if (near.length === 0 && structures.length === 0 && !entry) return NONE;
 
     const text = passage?.document.text ?? '';
     const words = passage ? text.slice(passage.start, passage.ownEnd).trim() : '';
@@ -53,7 +60,7 @@ export function holderFinder(listed: Map<Phrase, Listed>): (phrase: Phrase, pass
 
     const unmatched = [...inText].reverse();
     const inSmil: Structure[] = [];
-    for (const structure of [...phrase.structures].reverse()) {
+    for (const structure of [...structures].reverse()) {
       const { kind } = structure;
       const index = unmatched.findIndex((each) => isSame(kind, each.kind));
       const [twin] = index < 0 ? [] : unmatched.splice(index, 1);

@@ -1,90 +1,68 @@
-import type { BookMetadata } from '@daisy-player/book';
-import { BookBuilder } from '../build/builder';
-import type { Target } from '../build/landmarks';
-import type { NavigationEntry } from '../outline';
-import type { Pace, WriteRows } from '../source';
+import type { BookBuilder } from '../build/builder';
+import { STEPS_PER_PAUSE, type Pace } from '../source';
 import { skipBlanks, startsBlock } from '../text/document';
-import { holderFinder, type Listed } from './holders';
-import type { Phrase, Smil } from './smil';
-import type { Passage } from './textPlan';
+import { holderFinder } from './holders';
+import type { Phrases } from './phrases';
+import type { Smil } from './smil';
+import type { Stop } from './stops';
+import type { Passage, PassageFinder } from './textPlan';
 
-const PHRASES_PER_BREATH = 500;
-
-export interface Stop extends NavigationEntry {
-  phrase: Phrase;
+export interface DaisyBook {
+  smils: Smil[];
+  phrases: Phrases;
+  passageOf: PassageFinder;
+  /** By phrase. */
+  stops: Map<number, Stop>;
 }
 
-/** Lays the phrases out in the SMIL's order. */
-export async function layOut(
-  metadata: BookMetadata,
-  smils: Smil[],
-  passageOf: (phrase: Phrase) => Passage | null,
-  stops: { headings: Stop[]; pages: Stop[]; asides: Stop[] },
-  pace: Pace,
-  write: WriteRows,
-): Promise<void> {
-  const builder = new BookBuilder(metadata, write);
-  const headingPhrases = new Set(stops.headings.map(({ phrase }) => phrase));
-  const targets = new Map<Phrase, Target[]>();
-  for (const list of [stops.headings, stops.pages]) {
-    list
-      .filter(({ label }) => label)
-      .forEach(({ phrase, label, level = 1 }, order) => {
-        if (!targets.has(phrase)) targets.set(phrase, []);
-        targets.get(phrase)?.push({ label, level: list === stops.pages ? null : level, order });
-      });
-  }
-  const listed = new Map<Phrase, Listed>();
-  for (const { phrase, kind = 'pageNumber', label } of [...stops.pages, ...stops.asides]) {
-    if (!headingPhrases.has(phrase)) listed.set(phrase, { kind, label });
-  }
-  const holdersOf = holderFinder(listed);
-  let previous: Passage | null = null;
+/** Lays the phrases out in the SMIL's order. It is one loop, since a promise for each phrase would cost more than the phrase. */
+export async function layOut(builder: BookBuilder, book: DaisyBook, pace: Pace): Promise<void> {
+  const { smils, phrases, passageOf, stops } = book;
+  const holdersOf = holderFinder(phrases);
+  let previous = null as Passage | null;
 
-  async function addPhrase(phrase: Phrase, passage: Passage | null): Promise<void> {
-    const holders = holdersOf(phrase, passage);
-    builder.startPhrase(holders.audio);
-    // A note that is cited twice is read twice. Any other text that comes again is one passage narrated in parts.
-    const readsAgain =
-      passage?.repeats &&
-      (headingPhrases.has(phrase) ||
-        (passage.start !== previous?.start && holders.audio.some(({ kind }) => kind === 'note')));
-    const continues = passage !== null && passage.repeats && !readsAgain;
-    const speaks = passage && !continues ? passage : null;
-
-    if (speaks && (speaks.document !== previous?.document || speaks.start !== previous.end)) {
-      builder.endBlock({ resumes: !startsBlock(speaks.document.text, speaks.start) });
-    }
-    if (speaks && speaks.leadStart < speaks.start) {
-      builder.addPoint();
-      builder.addText(speaks.document, speaks.leadStart, speaks.start);
-      await builder.flush();
-    }
-    builder.addPoint(targets.get(phrase), continues);
-
-    for (const { audio, beginMs, endMs } of phrase.clips) {
-      builder.addClip(audio.file?.path ?? null, beginMs, (endMs ?? 0) - beginMs, holders.audio);
-    }
-    if (!speaks) return;
-    const { document, start, ownEnd, end, repeats } = speaks;
-    // Loose text after the phrase's own is read only once, and is no part of what the SMIL says that the phrase is.
-    const takesRest = repeats ? skipBlanks(document.text, ownEnd) >= end : !holders.text;
-    builder.addText(document, start, takesRest ? end : ownEnd, holders.text);
-    if (builder.isFull) await builder.flush();
-    if (!takesRest && repeats) builder.endBlock();
-    else if (!takesRest) builder.addText(document, ownEnd, end);
-    previous = speaks;
-  }
-
-  const total = smils.reduce((sum, { phrases }) => sum + phrases.length, 0);
-  let done = 0;
-  for (const { file, phrases } of smils) {
-    for (const phrase of phrases) {
-      await addPhrase(phrase, passageOf(phrase));
+  for (const smil of smils) {
+    for (let phrase = smil.first; phrase < smil.end; phrase++) {
+      if (phrase % STEPS_PER_PAUSE === 0) await pace(phrase / phrases.count);
       if (builder.isFull) await builder.flush();
-      if (++done % PHRASES_PER_BREATH === 0) await pace(done / total);
+      const passage = passageOf(phrase);
+      const stop = stops.get(phrase);
+      const holders = holdersOf(phrase, passage, stop?.listed);
+      builder.startPhrase(holders.audio);
+      // A note that is cited twice is read twice. Any other text that comes again is one passage narrated in parts.
+      const readsAgain: boolean | undefined =
+        passage?.repeats &&
+        (stop?.isHeading || (passage.start !== previous?.start && holders.audio.some(({ kind }) => kind === 'note')));
+      const continues: boolean = passage !== null && passage.repeats && !readsAgain;
+      const speaks = continues ? null : passage;
+
+      if (speaks && (speaks.document !== previous?.document || speaks.start !== previous.end)) {
+        builder.endBlock({ resumes: !startsBlock(speaks.document.text, speaks.start) });
+      }
+      if (speaks && speaks.leadStart < speaks.start) {
+        builder.addPoint();
+        builder.addText(speaks.document, speaks.leadStart, speaks.start);
+        await builder.flush();
+      }
+      builder.addPoint(stop?.targets, continues);
+
+      for (let clip = phrases.firstClip(phrase), end = phrases.firstClip(phrase + 1); clip < end; clip++) {
+        const path = phrases.fileOf(clip)?.path ?? null;
+        builder.addClip(path, phrases.clips.beginMs.get(clip), phrases.durationOf(clip), holders.audio);
+        if (builder.isFull) await builder.flush();
+      }
+      if (!speaks) continue;
+
+      const { document, start, ownEnd, end, repeats } = (previous = speaks);
+      // Loose text after the phrase's own is read only once, and is no part of what the SMIL says that the phrase is.
+      const takesRest = repeats ? skipBlanks(document.text, ownEnd) >= end : !holders.text;
+      builder.addText(document, start, takesRest ? end : ownEnd, holders.text);
+      if (takesRest) continue;
+      if (builder.isFull) await builder.flush();
+      if (repeats) builder.endBlock();
+      else builder.addText(document, ownEnd, end);
     }
-    await builder.endSection(file.path);
+    await builder.endSection(smil.file.path);
   }
   await builder.finish();
 }

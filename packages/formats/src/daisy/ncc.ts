@@ -1,11 +1,28 @@
-import { BookError } from '@daisy-player/book';
+import { BookError, type SpanKind } from '@daisy-player/book';
 import { labelToName, legacyHookDecode } from '@exodus/bytes/encoding.js';
-import type { BookFolder } from '../folder';
-import { decodeMarkup, tidy } from '../markup/decode';
-import { attribute, descendants, isWhole, parseHtml, textOf } from '../markup/tree';
-import { parseVolume, type Outline } from '../outline';
+import type { BookFolder, Link } from '../folder';
+import { tidy } from '../markup/decode';
+import { HEADINGS, HTML } from '../markup/htmlGrammar';
+import { ending, type Attributes, type Grammar } from '../markup/nesting';
+import { attribute, decoded, textOf } from '../markup/tree';
+import { readXml, type Element, type XmlHandler } from '../markup/xml';
+import { hold, MAX_ENTRY_LABEL, parseVolume, type Navigation, type NavigationEntry, type Outline } from '../outline';
 import type { FileEntry, Pace } from '../source';
 import { isRequired, kindOfRole } from '../text/roles';
+import { SMIL_NAME } from './spine';
+
+/** An NCC is a flat list, so each heading ends whatever the one before it left open. */
+const NCC: Grammar = {
+  ...HTML,
+  ends: new Map([
+    ...(HTML.ends ?? []),
+    ...ending(`${HEADINGS} div`, `${HEADINGS} a p span title head`),
+    ...ending('a', 'a title'),
+  ]),
+};
+
+/** A head has far fewer. */
+const MAX_METAS = 1000;
 
 /** DAISY 2.02 has its own way to name an encoding, and some books use no other. */
 function declaredCharset(bytes: Uint8Array): string | undefined {
@@ -13,56 +30,112 @@ function declaredCharset(bytes: Uint8Array): string | undefined {
   return labelToName(/content\s*=\s*["']?([\w-]+)/i.exec(meta?.[0] ?? '')?.[1] ?? '') ?? undefined;
 }
 
-export async function readNcc(folder: BookFolder, entry: FileEntry, pace: Pace): Promise<Outline> {
-  const bytes = await folder.readMarkup(entry);
-  const text = decodeMarkup(bytes, declaredCharset(bytes));
-  await pace(0);
-  const elements = descendants(parseHtml(text));
-  await pace(0);
+/** A heading, page or aside whose element is open. */
+interface Item {
+  depth: number;
+  level: number | undefined;
+  kind: SpanKind | null;
+  /** Made at its first link. */
+  entry: NavigationEntry | null;
+  /** What it says outside its links. */
+  text: string;
+}
 
-  const metas = elements.filter(({ name }) => name === 'meta');
-  const values = (name: RegExp) =>
-    metas.filter((meta) => name.test(attribute(meta, 'name'))).map((meta) => tidy(attribute(meta, 'content')));
-  if (values(/^prod:pdtb-/i).length > 0) throw new BookError('protected');
+class NccReader implements XmlHandler {
+  readonly grammar = NCC;
+  readonly defaultEncoding = declaredCharset;
+  readonly navigation: Navigation = { headings: [], pages: [], asides: [], unlinked: 0 };
+  /** By file, in the order of first mention. */
+  readonly spine = new Map<FileEntry | string, Link>();
+  title = '';
+  private readonly metas: [name: string, content: string][] = [];
+  private readonly items: Item[] = [];
+  private depth = 0;
+  /** The last link, if it had no words and lay in no item. It may have been wrapped around the next heading. */
+  private wrapper: Element | null = null;
 
-  const outline: Outline = {
-    credits: {
-      title: values(/^dc[:.]title$/i).find(Boolean) ?? textOf(elements.find(({ name }) => name === 'title')),
-      authors: values(/^dc[:.]creator$/i),
-      language: values(/^dc[:.]language$/i)[0],
-      identifier: values(/^(dc|ncc)[:.]identifier$/i).find(Boolean),
-      date: values(/^dc[:.]date$/i).find(Boolean),
-      publisher: values(/^dc[:.]publisher$/i).find(Boolean),
-    },
-    volume: parseVolume(values(/^ncc:setinfo$/i)[0] ?? ''),
-    spine: [],
-    headings: [],
-    pages: [],
-    asides: [],
-    incomplete: false,
-  };
+  constructor(
+    private readonly folder: BookFolder,
+    private readonly path: string,
+  ) {}
 
-  const mentioned = new Set<FileEntry | string>();
-  for (const element of elements) {
-    if (element.name === 'a' && /\.smil?(#|$)/i.test(attribute(element, 'href'))) {
-      const link = folder.follow(entry.path, attribute(element, 'href'));
-      if (!mentioned.has(link.file ?? link.name)) outline.spine.push(link);
-      mentioned.add(link.file ?? link.name);
-    }
-    const level = /^h[1-6]$/.test(element.name) ? Number(element.name[1]) : undefined;
-    const kind = level ? null : kindOfRole(attribute(element, 'class'));
-    if (!level && (!kind || isRequired(element.attributes))) continue;
-    const anchor = [element, ...descendants(element, 'a')].find((each) => attribute(each, 'href'));
-    if (!anchor) continue;
-    const link = folder.follow(entry.path, attribute(anchor, 'href'));
-    const volume = outline.volume && parseVolume(attribute(anchor, 'rel'))?.number;
-    const label = textOf(anchor) || textOf(element);
-    if (kind && kind !== 'pageNumber') outline.asides.push({ label, kind, link });
-    else (level ? outline.headings : outline.pages).push({ label, level, link, volume });
+  values(name: RegExp): string[] {
+    return this.metas.filter(([each]) => name.test(each)).map(([, content]) => content);
   }
 
-  // Old HTML need not close its body, so an NCC was cut short only if sections are left over too.
-  outline.incomplete =
-    !isWhole(text, 'html|body') && folder.matching(/^(?!master\.).*\.smil?$/i).some((file) => !mentioned.has(file));
-  return outline;
+  gathers(name: string, { href }: Attributes): boolean {
+    return name === 'title' || (name === 'a' && href !== undefined);
+  }
+
+  element(element: Element): void {
+    if (element.name === 'a') this.addLink(element);
+    else this.title ||= textOf(element);
+  }
+
+  open(name: string, attributes: Attributes): void {
+    this.depth++;
+    if (name === 'meta' && this.metas.length < MAX_METAS)
+      this.metas.push([decoded(attributes.name), tidy(decoded(attributes.content))]);
+    const level = /^h[1-6]$/.test(name) ? Number(name[1]) : undefined;
+    const kind = level || !attributes.class || isRequired(attributes) ? null : kindOfRole(attributes.class);
+    if (level || kind) this.items.push({ depth: this.depth, level, kind, entry: null, text: '' });
+    if (attributes.href && name !== 'link') this.addLink({ name, attributes, children: [] });
+  }
+
+  text(text: string): void {
+    const item = this.items.at(-1);
+    if (item) item.text = (item.text + text).slice(0, MAX_ENTRY_LABEL);
+  }
+
+  close(name: string): void {
+    const item = this.items.at(-1);
+    if (item?.depth !== this.depth--) return;
+    const label = item.entry?.label || textOf({ name, attributes: {}, children: [item.text] });
+    if (!item.entry && this.wrapper) this.addLink(this.wrapper);
+    this.items.pop();
+    if (item.entry) item.entry.label = hold(this.folder, label);
+    else if (label && (item.level || item.kind === 'pageNumber')) this.navigation.unlinked++;
+  }
+
+  private addLink(anchor: Element): void {
+    const { navigation, folder } = this;
+    const link = folder.follow(this.path, attribute(anchor, 'href'));
+    const isSmil = SMIL_NAME.test(link.name);
+    if (isSmil && !this.spine.has(link.file ?? link.name)) {
+      this.spine.set(link.file ?? link.name, link);
+      folder.held.add('bookParts');
+    }
+    const label = textOf(anchor);
+    const item = this.items.at(-1);
+    this.wrapper = item || label ? null : anchor;
+    if (!item || item.entry) return;
+
+    const { level, kind } = item;
+    const volume = anchor.attributes.rel ? parseVolume(anchor.attributes.rel)?.number : undefined;
+    if (kind && kind !== 'pageNumber') navigation.asides.push((item.entry = { label, kind, link }));
+    else (level ? navigation.headings : navigation.pages).push((item.entry = { label, level, link, volume }));
+  }
+}
+
+export async function readNcc(folder: BookFolder, entry: FileEntry, pace: Pace): Promise<Outline> {
+  const ncc = new NccReader(folder, entry.path);
+  const { whole, cutShort } = await readXml(folder.files, entry, ncc, pace);
+  if (ncc.values(/^prod:pdtb-/i).length > 0) throw new BookError('protected');
+  const { headings, pages, asides } = ncc.navigation;
+  const lacksItems = Number(ncc.values(/^ncc:toc-?items$/i)[0]) > headings.length + pages.length + asides.length;
+  return {
+    ...ncc.navigation,
+    credits: {
+      title: ncc.values(/^dc[:.]title$/i).find(Boolean) ?? ncc.title,
+      authors: ncc.values(/^dc[:.]creator$/i),
+      language: ncc.values(/^dc[:.]language$/i)[0],
+      identifier: ncc.values(/^(dc|ncc)[:.]identifier$/i).find(Boolean),
+      date: ncc.values(/^dc[:.]date$/i).find(Boolean),
+      publisher: ncc.values(/^dc[:.]publisher$/i).find(Boolean),
+    },
+    volume: parseVolume(ncc.values(/^ncc:setinfo$/i)[0] ?? ''),
+    spine: [...ncc.spine.values()],
+    // Old HTML need not close its body.
+    incomplete: cutShort || (!whole && lacksItems),
+  };
 }

@@ -1,121 +1,163 @@
-import type { BookFolder, Link } from '../folder';
-import { decodeMarkup } from '../markup/decode';
-import { attribute, childrenNamed, isWhole, parseXml, type Element } from '../markup/tree';
-import type { FileEntry } from '../source';
+import type { BookFolder } from '../folder';
+import { MAX_INT } from '../intList';
+import { ending, setOf, type Attributes, type Grammar } from '../markup/nesting';
+import { decoded } from '../markup/tree';
+import { readXml, type XmlHandler } from '../markup/xml';
+import type { FileEntry, Pace } from '../source';
 import type { Structure } from '../text/document';
 import { noteName } from '../text/noteNames';
 import { parseClock } from './clock';
-import { kindInSmil, KNOWN_CLASSES } from './smilStructure';
-
-export interface SmilClip {
-  audio: Link;
-  beginMs: number;
-  /** Null means the end of the file. */
-  endMs: number | null;
-}
-
-/** One `par`: a stretch of text, and the clips that narrate it. Either may be absent. */
-export interface Phrase {
-  text: Link | null;
-  clips: SmilClip[];
-  /** What the SMIL says that it lies in, outermost first. */
-  structures: Structure[];
-}
+import { NO_END, UNREADABLE, type Phrases } from './phrases';
+import { smilSlimmer } from './slimSmil';
+import { kindInSmil } from './smilStructure';
 
 export interface Smil {
   file: FileEntry;
-  phrases: Phrase[];
-  /** Each id leads to the index of the phrase that holds it, or of the first one inside or after it. */
-  ids: Map<string, number>;
-  whole: boolean;
+  /** Its phrases. `end` is excluded. */
+  first: number;
+  end: number;
+  /** It was cut short, or has the remains of a tag that named a clip or a text. */
+  damaged: boolean;
 }
 
-const UNUSED = new RegExp(`\\s(?:(?:endsync|dur|fill|region)="|class="(?!(?:${KNOWN_CLASSES})"))[^"<>]*"`, 'g');
-const NOTE_TAG = /<(?:seq|par)\s[^<>]*"[^"<>]*(?:note|anno)[^<>]*>/g;
-
-export function durationOf({ clips }: Phrase): number {
-  return clips.reduce((sum, { beginMs, endMs }) => sum + Math.max(0, (endMs ?? 0) - beginMs), 0);
+/** What is known of a SMIL file beforehand. */
+interface Guide {
+  /** The ids that the navigation leads to. Each is set to the phrase that holds it, or the first inside or after it. */
+  targets?: Map<string, number | null>;
+  /** The outline's. */
+  tests?: Map<string, string>;
 }
 
-/**
- * Half of the parser's time goes on attributes, and most of a SMIL file's are of no use to a player.
- * These are taken out first, with every id that nothing leads to, the space between tags, and a seq of one clip.
- */
-function slimmed(text: string, targets: Set<string> | undefined): string {
-  // A reference may link to a note, which keeps its id under another name.
-  return (
-    /note|anno/.test(text) ? text.replace(NOTE_TAG, (tag) => tag.replace(/\sid=("[^"<>]*")/, '$& name=$1')) : text
-  )
-    .replace(UNUSED, '')
-    .replace(/\sid="([^"<>]*)"/g, (whole, id: string) => (targets?.has(id) ? whole : ''))
-    .replace(/>\s+</g, '><')
-    .replace(/<seq>(<audio[^<>]*\/>)<\/seq>/g, '$1');
+const SMIL: Grammar = {
+  empty: setOf('audio text img meta region ref'),
+  ends: new Map([...ending('par phrase', 'par'), ...ending('body', 'head layout customattributes metadata')]),
+};
+
+function timeOf(value: string | undefined, absent: number): number {
+  if (value === undefined) return absent;
+  const ms = parseClock(value);
+  return ms === null ? UNREADABLE : ms < MAX_INT ? Math.round(ms) : MAX_INT;
 }
 
-/** `targets` are the ids in this file that the navigation leads to, and `tests` is the outline's. */
+/** What an element with a `src` is, also where its name was mangled. */
+function mediumOf(name: string, attributes: Attributes): string {
+  if (attributes.src === undefined || /^(audio|text|img|video|ref)$/.test(name)) return name;
+  return attributes.src.includes('#') ? 'text' : (attributes.clipEnd ?? attributes['clip-end']) ? 'audio' : name;
+}
+
+/** Adds one file's phrases to the book's. It goes by elements wherever they lie, since a head may never have ended. */
+class SmilReader implements XmlHandler {
+  readonly grammar = SMIL;
+  readonly slim: (run: string) => string;
+  damaged = false;
+  /** The phrase and the structures that the next element lies in. A phrase of -1 is none. */
+  private scope = { phrase: -1, structures: [] as Structure[] };
+  private readonly outerScopes: SmilReader['scope'][] = [];
+  /** The last structure, if a lone `par` gave it. */
+  private loose: Structure | null = null;
+  /** Of the last `clip`. */
+  private audioFile = -1;
+  private endMs = 0;
+
+  constructor(
+    private readonly folder: BookFolder,
+    private readonly path: string,
+    private readonly phrases: Phrases,
+    private readonly guide: Guide,
+  ) {
+    this.slim = smilSlimmer(guide.targets);
+  }
+
+  open(tag: string, attributes: Attributes): void {
+    const { phrases, scope } = this;
+    this.outerScopes.push(scope);
+    if (tag === 'phrase') {
+      this.setText(phrases.add(scope.structures), attributes.text);
+      if (attributes.end !== undefined) this.addShortClip(attributes);
+      return;
+    }
+    const name = mediumOf(tag, attributes);
+    const { phrase, structures } = (this.scope = this.scopeOf(name, attributes));
+    if (name === 'clip') this.addShortClip(attributes);
+    else if (name === 'text') this.setText(phrase, attributes.src);
+    else if (name === 'audio') {
+      const beginMs = timeOf(attributes.clipBegin ?? attributes['clip-begin'], 0);
+      const endMs = timeOf(attributes.clipEnd ?? attributes['clip-end'], NO_END);
+      phrases.addClip(this.audioFileAt(attributes.src), beginMs, endMs);
+    } else if (name === 'a') {
+      const reference = structures.at(-1);
+      if (reference?.kind === 'noteReference') reference.noteName ??= noteName(this.path, decoded(attributes.href));
+    }
+  }
+
+  text(text: string): void {
+    if (text.includes('=')) this.damaged = true;
+  }
+
+  close(): void {
+    this.scope = this.outerScopes.pop() ?? this.scope;
+  }
+
+  private scopeOf(name: string, attributes: Attributes): SmilReader['scope'] {
+    const { phrases } = this;
+    const { id = '' } = attributes;
+    const isTarget = this.guide.targets?.get(id) === null;
+    const structures = name === 'par' || name === 'seq' ? this.structuresOf(name, attributes) : this.scope.structures;
+    let { phrase } = this.scope;
+    // A clip starts a phrase if it lies outside any par, follows a par inside its own, or is a target in mid-par.
+    const isAstray =
+      (name === 'clip' || name === 'audio' || name === 'text') && (phrase < 0 || phrase < phrases.count - 1);
+    const isLate =
+      isTarget && name !== 'text' && phrase >= 0 && phrases.firstClip(phrase) < phrases.firstClip(phrase + 1);
+    if (name === 'par' || isAstray || isLate)
+      phrase = phrases.add(structures, name === 'par' || name === 'text' ? -1 : phrase);
+    if (isTarget) this.guide.targets?.set(id, phrase < 0 ? phrases.count : phrases.count - 1);
+    return { phrase, structures };
+  }
+
+  private structuresOf(name: string, attributes: Attributes): Structure[] {
+    const outer = this.scope.structures;
+    const found = kindInSmil(attributes, this.guide.tests);
+    const isPar = name === 'par';
+    // A par often repeats what its seq says.
+    if (!found || (isPar && outer.some(({ kind }) => kind === found.kind))) return outer;
+    this.folder.held.add('bookParts');
+    // DAISY 2.02 marks each phrase of a long sidebar or note by itself.
+    const { loose } = this;
+    const goesOn =
+      isPar && /^(note|sidebar|producerNote)$/.test(found.kind) && this.phrases.structures.at(-1)?.at(-1) === loose;
+    if (goesOn && loose?.kind === found.kind && loose.required === found.required) return outer.concat(loose);
+    const own = found.kind === 'note' && attributes.name ? noteName(this.path, `#${attributes.name}`) : null;
+    const structure = { kind: found.kind, required: found.required, noteName: own };
+    this.loose = isPar ? structure : null;
+    return outer.concat(structure);
+  }
+
+  private setText(phrase: number, src: string | undefined): void {
+    if (src) this.phrases.setText(phrase, this.folder.follow(this.path, decoded(src)));
+    else if (src === undefined) this.damaged = true;
+  }
+
+  private addShortClip({ file, begin, end }: Attributes): void {
+    if (file !== undefined) this.audioFile = this.audioFileAt(file);
+    this.phrases.addClip(this.audioFile, timeOf(begin, this.endMs), (this.endMs = timeOf(end, NO_END)));
+  }
+
+  private audioFileAt(src: string | undefined): number {
+    const link = src ? this.folder.follow(this.path, decoded(src)) : { name: '', file: null, id: '' };
+    return this.phrases.audioFiles.numberOf(link);
+  }
+}
+
 export async function readSmil(
   folder: BookFolder,
   file: FileEntry,
-  targets: Set<string> | undefined,
-  tests: Map<string, string> | undefined,
+  phrases: Phrases,
+  guide: Guide,
+  pace: Pace,
 ): Promise<Smil> {
-  const text = decodeMarkup(await folder.readMarkup(file));
-  const phrases: Phrase[] = [];
-  const ids = new Map<string, number>();
-  const follow = (element: Element) => folder.follow(file.path, attribute(element, 'src'));
-
-  /** The last structure, if a lone `par` gave it. */
-  let loose: Structure | null = null;
-
-  function structuresOf(element: Element, outer: Structure[]): Structure[] {
-    const found = kindInSmil(element, tests);
-    const isPar = element.name === 'par';
-    // A par often repeats what its seq says.
-    if (!found || (isPar && outer.some(({ kind }) => kind === found.kind))) return outer;
-    // DAISY 2.02 marks each phrase of a long sidebar or note by itself.
-    const goesOn =
-      isPar && /^(note|sidebar|producerNote)$/.test(found.kind) && phrases.at(-1)?.structures.at(-1) === loose;
-    if (goesOn && loose?.kind === found.kind && loose.required === found.required) return [...outer, loose];
-    const { name } = element.attributes;
-    const structure = { ...found, noteName: found.kind === 'note' && name ? noteName(file.path, `#${name}`) : null };
-    loose = isPar ? structure : null;
-    return [...outer, structure];
-  }
-
-  function visit(element: Element, enclosing: Phrase | null, outer: Structure[]): void {
-    const { name, attributes } = element;
-    const isMarked =
-      (name === 'par' || name === 'seq') &&
-      (attributes.customTest ?? attributes['system-required'] ?? attributes.class);
-    const structures = isMarked ? structuresOf(element, outer) : outer;
-    let phrase = enclosing;
-    const { id } = attributes;
-    // A clip starts a phrase if it lies outside any par, follows a par inside its own, or is a target in mid-par.
-    const isMedia = name === 'audio' || name === 'text';
-    const isLateTarget =
-      id !== undefined && phrase !== null && phrase.clips.length > 0 && name !== 'text' && targets?.has(id);
-    if (name === 'par' || isLateTarget || (isMedia && phrase !== phrases.at(-1))) {
-      const inheritedText = name === 'par' || name === 'text' ? null : (phrase?.text ?? null);
-      phrases.push((phrase = { text: inheritedText, clips: [], structures }));
-    }
-    if (id !== undefined && !ids.has(id)) ids.set(id, phrase ? phrases.length - 1 : phrases.length);
-
-    if (name === 'text' && phrase) phrase.text ??= follow(element);
-    else if (name === 'a') {
-      const reference = structures.at(-1);
-      if (reference?.kind === 'noteReference') reference.noteName ??= noteName(file.path, attribute(element, 'href'));
-    } else if (name === 'audio') {
-      const begin = parseClock(attributes.clipBegin ?? attributes['clip-begin']) ?? 0;
-      const end = parseClock(attributes.clipEnd ?? attributes['clip-end']);
-      const clip = { audio: follow(element), beginMs: Math.round(begin), endMs: end === null ? null : Math.round(end) };
-      // Most phrases have one clip, and an array that is pushed to keeps room for sixteen more.
-      if (phrase?.clips.length === 0) phrase.clips = [clip];
-      else phrase?.clips.push(clip);
-    }
-    for (const child of element.children) if (typeof child !== 'string') visit(child, phrase, structures);
-  }
-
-  const [smil] = childrenNamed(parseXml(slimmed(text, targets)), 'smil');
-  for (const body of childrenNamed(smil, 'body')) visit(body, null, []);
-  return { file, phrases, ids, whole: isWhole(text, 'smil') };
+  const first = phrases.count;
+  const reader = new SmilReader(folder, file.path, phrases, guide);
+  const { whole } = await readXml(folder.files, file, reader, pace);
+  return { file, first, end: phrases.count, damaged: reader.damaged || !whole };
 }

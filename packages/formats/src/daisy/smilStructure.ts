@@ -1,5 +1,5 @@
 import type { SpanKind } from '@daisy-player/book';
-import type { Element } from '../markup/tree';
+import type { Attributes } from '../markup/nesting';
 import { KIND_OF_ELEMENT } from '../text/roles';
 
 /** By the words in a test's name, or in the `bookStruct` that the NCX gives it. */
@@ -20,7 +20,7 @@ export const KNOWN_CLASSES = [...KIND_OF_CLASS.keys()].join('|');
 
 /** What a `par` or `seq` is. `tests` gives the meaning of the book's own names for its tests. */
 export function kindInSmil(
-  { attributes }: Element,
+  attributes: Attributes,
   tests: Map<string, string> | undefined,
 ): { kind: SpanKind; required: boolean } | null {
   const test = attributes.customTest ?? attributes['system-required'];

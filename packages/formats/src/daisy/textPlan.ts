@@ -1,6 +1,6 @@
-import type { FileEntry } from '../source';
-import type { Range, TextDocument } from '../text/document';
-import type { Phrase } from './smil';
+import { STEPS_PER_PAUSE, type Pace } from '../source';
+import type { TextDocument } from '../text/document';
+import type { Phrases } from './phrases';
 
 /** The text that goes with one phrase. */
 export interface Passage {
@@ -16,70 +16,83 @@ export interface Passage {
   repeats: boolean;
 }
 
-/** The element at which a passage starts. */
-interface Owner {
-  range: Range;
-  leadStart: number;
-  end: number;
-  spoken: boolean;
-}
+/** To be called once for each phrase, in reading order. */
+export type PassageFinder = (phrase: number) => Passage | null;
 
-const sizeOf = ({ start, end }: Range) => end - start || Infinity;
+/** The passages of one document. */
+class Shares {
+  /** By anchor, where its passage ends. -1 if it starts none. */
+  private readonly ends: Int32Array;
+  private readonly spoken: Uint8Array;
+  /** The anchor that has the head of the document. */
+  private leader = -1;
+  private isSpokenWhole = false;
 
-/** By start, for the elements that phrases point at. Of those that start together, the innermost with text is the owner. */
-function ownersOf(document: TextDocument, ranges: Range[]): Map<number, Owner> {
-  const owners = new Map<number, Owner>();
-  let last: Owner | undefined;
-  for (const range of ranges.sort((a, b) => a.start - b.start || sizeOf(a) - sizeOf(b) || 0)) {
-    if (range.start === last?.range.start) continue;
-    if (last) last.end = range.start;
-    last = { range, leadStart: last ? range.start : 0, end: document.text.length, spoken: false };
-    owners.set(range.start, last);
+  constructor(private readonly document: TextDocument) {
+    this.ends = new Int32Array(document.ids.starts.length).fill(-1);
+    this.spoken = new Uint8Array(this.ends.length);
   }
-  return owners;
+
+  /** `foreign` are the offsets, in order, at which text of other volumes starts. */
+  async divide(foreign: ArrayLike<number>, pace: Pace): Promise<void> {
+    const { found, starts, ends, standIns } = this.document.ids;
+    const sizeOf = (anchor: number) => ends.get(anchor) - starts.get(anchor) || Infinity;
+    let [owner, ownerStart, nextForeign] = [-1, -1, 0];
+    for (let index = 0; index <= found.length; index++) {
+      if (index % STEPS_PER_PAUSE === 0) await pace(0);
+      const anchor = found.get(index);
+      if (standIns.size > 0 && standIns.has(anchor)) continue;
+      const start = anchor < 0 ? Infinity : starts.get(anchor);
+      if (start <= ownerStart) {
+        // Of elements that start together, the innermost with text has the passage.
+        if (sizeOf(anchor) < sizeOf(owner) || (sizeOf(anchor) === sizeOf(owner) && anchor < owner)) owner = anchor;
+        continue;
+      }
+      if (owner >= 0) {
+        if (this.leader < 0 && (foreign[0] ?? Infinity) >= ownerStart) this.leader = owner;
+        while ((foreign[nextForeign] ?? Infinity) < Math.min(start, ends.get(owner))) nextForeign++;
+        this.ends[owner] = Math.min(start, foreign[nextForeign] ?? this.document.text.length);
+      }
+      owner = anchor;
+      ownerStart = start;
+    }
+  }
+
+  passageOf(named: number): Passage | null {
+    const { document } = this;
+    const { found, starts, ends, standIns } = document.ids;
+    // A document that is only ever named as a whole goes to the first phrase that names it.
+    if (found.length === 0) {
+      const [repeats, end] = [this.isSpokenWhole, document.text.length];
+      this.isSpokenWhole = true;
+      return { document, leadStart: 0, start: 0, ownEnd: end, end, repeats };
+    }
+    const anchor = standIns.size > 0 ? (standIns.get(named) ?? named) : named;
+    const end = this.ends[anchor] ?? -1;
+    if (end < 0) return null;
+    const start = starts.get(anchor);
+    const repeats = this.spoken[anchor] === 1;
+    this.spoken[anchor] = 1;
+    const leadStart = anchor === this.leader && !repeats ? 0 : start;
+    return { document, leadStart, start, ownEnd: Math.min(end, ends.get(anchor)), end, repeats };
+  }
 }
 
 /**
  * Shares out every character of the documents among the phrases. Each element that a phrase points at starts a passage,
  * which runs to the next such element, so nested elements are not spoken twice and loose text is not lost.
- * What it gives is to be called once for each phrase, in reading order.
+ * Only the text of other volumes goes to none: `foreign` has, by document, the offsets at which that starts.
  */
-export function planText(
-  phrases: Phrase[],
-  documents: Map<FileEntry, TextDocument>,
-): (phrase: Phrase) => Passage | null {
-  const documentOf = ({ text }: Phrase) => (text?.file ? documents.get(text.file) : undefined);
-  const pointedAt = new Map([...documents.values()].map((document) => [document, [] as Range[]]));
-  for (const phrase of phrases) {
-    const document = documentOf(phrase);
-    const range = document?.ids.get(phrase.text?.id ?? '');
-    if (document && range) pointedAt.get(document)?.push(range);
+export async function planText(
+  phrases: Phrases,
+  documents: (TextDocument | undefined)[],
+  foreign: ArrayLike<number>[],
+  pace: Pace,
+): Promise<PassageFinder> {
+  const shares: (Shares | undefined)[] = [];
+  for (const [number, document] of documents.entries()) {
+    shares.push(document && new Shares(document));
+    await shares[number]?.divide(foreign[number] ?? [], pace);
   }
-
-  // A document that is only ever named as a whole goes to the first phrase that names it.
-  const wholes = new Map<TextDocument, Range>();
-  const owners = new Map<TextDocument, Map<number, Owner>>();
-  for (const [document, ranges] of pointedAt) {
-    const whole = { start: 0, end: document.text.length };
-    if (ranges.length === 0) wholes.set(document, whole);
-    owners.set(document, ownersOf(document, ranges.length > 0 ? ranges : [whole]));
-  }
-
-  return (phrase) => {
-    const document = documentOf(phrase);
-    const range = document && (document.ids.get(phrase.text?.id ?? '') ?? wholes.get(document));
-    const owner = range && owners.get(document)?.get(range.start);
-    if (!owner || owner.range !== range) return null;
-    const { leadStart, end, spoken } = owner;
-    const { start } = range;
-    owner.spoken = true;
-    return {
-      document,
-      leadStart: spoken ? start : leadStart,
-      start,
-      ownEnd: Math.min(end, range.end),
-      end,
-      repeats: spoken,
-    };
-  };
+  return (phrase) => shares[phrases.textFile.get(phrase)]?.passageOf(phrases.anchor.get(phrase)) ?? null;
 }

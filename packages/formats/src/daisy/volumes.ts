@@ -1,30 +1,30 @@
 import type { Volume } from '@daisy-player/book';
-import { nameOf, type BookFolder } from '../folder';
-import { decodeMarkup } from '../markup/decode';
-import { attribute, descendants, parseXml } from '../markup/tree';
+import type { BookFolder } from '../folder';
+import type { Attributes } from '../markup/nesting';
+import { decoded } from '../markup/tree';
+import { readXml } from '../markup/xml';
 import { parseVolume, type Outline } from '../outline';
+import { nameOf } from '../paths';
+import { forEachPaced, type Pace } from '../source';
 
 /** In DAISY 3, `1:3` is the first of three volumes in `media`, and in `mediaRef` the first book's third volume. */
 const PAIR = /(\d+):(\d+)/;
 
 /** Adds what a DAISY 3 set says in its distribution file: which volume this is, and which holds each SMIL file. */
-export async function withDistribution(folder: BookFolder, outline: Outline): Promise<Outline> {
-  const [file] = folder.matching(/^distinfo\b|\.dinf$/i);
+export async function withDistribution(folder: BookFolder, outline: Outline, pace: Pace): Promise<Outline> {
+  const [file] = await folder.matching(/^distinfo\b|\.dinf$/i, pace, folder.listing.under(folder.root));
   if (!file) return outline;
-  const root = parseXml(decodeMarkup(await folder.readMarkup(file)));
-  const volumes = new Map(
-    descendants(root, 'smilref').map((smil) => [
-      nameOf(attribute(smil, 'file')),
-      Number(PAIR.exec(attribute(smil, 'mediaRef'))?.[2]) || undefined,
-    ]),
-  );
-  return {
-    ...outline,
-    volume: descendants(root, 'book')
-      .map((book) => parseVolume(attribute(book, 'media')))
-      .find(Boolean),
-    pages: outline.pages.map((page) => ({ ...page, volume: volumes.get(nameOf(page.link.name)) })),
-  };
+  const volumes = new Map<string, number | undefined>();
+  let volume: Outline['volume'];
+  function open(name: string, attributes: Attributes): void {
+    if (name === 'book') volume ??= parseVolume(decoded(attributes.media));
+    if (name !== 'smilref') return;
+    folder.held.add('bookParts');
+    volumes.set(nameOf(decoded(attributes.file)), Number(PAIR.exec(decoded(attributes.mediaRef))?.[2]) || undefined);
+  }
+  await readXml(folder.files, file, { open }, pace);
+  await forEachPaced(outline.pages, pace, (page) => (page.volume = volumes.get(nameOf(page.link.name))));
+  return { ...outline, volume };
 }
 
 /** Each volume carries the navigation of the whole set, so a page whose file is absent lies in another. */

@@ -1,5 +1,6 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import sniffEncoding from 'html-encoding-sniffer';
+import { detached } from '../holdings';
 
 /** For a markup file that starts with these bytes. */
 export function decoderFor(head: Uint8Array, defaultEncoding = 'UTF-8'): InstanceType<typeof TextDecoder> {
@@ -12,7 +13,7 @@ export function decodeMarkup(bytes: Uint8Array, defaultEncoding?: string): strin
 
 /** Composed, with runs of white space as one space and none at the ends. */
 export function tidy(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return detached(text.normalize('NFC').replace(/\s+/g, ' ').trim());
 }
 
 const localNames = new Map<string, string>();

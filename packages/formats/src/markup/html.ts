@@ -1,7 +1,7 @@
 import { Tokenizer } from 'htmlparser2';
 import type { FileEntry, Pace, SourceFiles } from '../source';
 import { HTML } from './htmlGrammar';
-import { Nesting, type Attributes, type ElementEvents } from './nesting';
+import { Nesting, type Attributes, type ElementEvents, type FileEnd } from './nesting';
 import { readRuns } from './runs';
 
 /** Runs hold no comments, CDATA or declarations, and entities are left to the handler. */
@@ -13,7 +13,7 @@ export async function readHtml(
   file: FileEntry,
   handler: ElementEvents & { text(text: string): void },
   pace: Pace,
-): Promise<{ whole: boolean }> {
+): Promise<FileEnd> {
   const nesting = new Nesting(handler, HTML);
   let [run, tag, attribute] = ['', '', ''];
   let attributes: Attributes = {};
@@ -34,12 +34,11 @@ export async function readHtml(
       ...{ oncdata: ignore, oncomment: ignore, ondeclaration: ignore, onprocessinginstruction: ignore },
     },
   );
-  await readRuns(files, file, (text, fraction) => {
+  const endsInMarkup = await readRuns(files, file, (text, fraction) => {
     tokenizer.reset();
     tokenizer.write((run = text));
     tokenizer.end();
     return pace(fraction);
   });
-  nesting.finish();
-  return { whole: nesting.whole };
+  return nesting.finish(endsInMarkup);
 }

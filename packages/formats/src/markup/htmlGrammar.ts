@@ -1,18 +1,15 @@
-import type { Grammar } from './nesting';
+import { ending, setOf, type Grammar } from './nesting';
 
-const HEADINGS = 'h1 h2 h3 h4 h5 h6';
+export const HEADINGS = 'h1 h2 h3 h4 h5 h6';
 const BLOCKS = 'p address article aside blockquote div figure footer header hr main nav ol pre section table ul';
 const FORMATTING = 'b big blink em font i nobr s small strike strong tt u';
-
-const setOf = (list: string) => new Set(list.split(' '));
-const ending = (starts: string, ended: string) => starts.split(' ').map((name) => [name, setOf(ended)] as const);
 
 /** Old HTML leaves out many end tags. None of these rules changes a valid XHTML or DTBook document. */
 export const HTML: Grammar = {
   empty: setOf('area base basefont br col embed frame hr img input link meta param source track wbr'),
   ends: new Map([
-    ...ending(BLOCKS, 'p'),
-    ...ending(HEADINGS, `p ${HEADINGS}`),
+    ...ending(BLOCKS, 'p head title'),
+    ...ending(HEADINGS, `p head title ${HEADINGS}`),
     ...ending('li', 'p li'),
     ...ending('dd dt', 'p dd dt'),
     ...ending('td th', 'p td th'),
@@ -21,7 +18,7 @@ export const HTML: Grammar = {
     ...ending('rt rp', 'rt rp'),
     ...ending('a', 'a'),
     ...ending('meta link', 'title'),
-    ...ending('body book', 'head title style script'),
+    ...ending('body book frontmatter bodymatter', 'head title style script'),
   ]),
   ignoresCase: true,
   code: setOf('script style'),

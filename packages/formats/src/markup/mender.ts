@@ -30,6 +30,11 @@ export class Mender {
   /** From a DOCTYPE's own declarations up to the first tag, nothing is text. */
   private inDoctype = false;
 
+  /** Whether the text so far ends inside a tag, a comment or a CDATA section. */
+  get isInMarkup(): boolean {
+    return this.awaited !== null || this.held !== '';
+  }
+
   mend(chunk: string, isLast: boolean): string {
     const text = this.held + chunk;
     let run = '';

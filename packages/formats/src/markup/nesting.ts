@@ -18,6 +18,8 @@ export interface Grammar {
   ends?: Map<string, Set<string>>;
   /** These do not stand in the way of that. */
   transparent?: Set<string>;
+  /** Or only these do. */
+  opaque?: Set<string>;
   /** These are often left open, so that a pile of them is not nesting. */
   leftOpen?: Set<string>;
   /** What looks like a tag inside one of these is none. */
@@ -28,13 +30,29 @@ export interface Grammar {
   ignoresCase?: boolean;
 }
 
+export const setOf = (names: string) => new Set(names.split(' '));
+
+/** Entries for `Grammar.ends`. */
+export function ending(starts: string, ended: string): [string, Set<string>][] {
+  return starts.split(' ').map((name) => [name, setOf(ended)]);
+}
+
+/** How a file ends. Old HTML that never closes its body is neither whole nor cut short. */
+export interface FileEnd {
+  /** Its root element or its body has had its own end tag. */
+  whole: boolean;
+  /** It is not whole, and is empty, or is XML by its own word, or ends inside a tag, a comment, a script or a link. */
+  cutShort: boolean;
+}
+
 /** From this depth on, an element that is often left open ends at the next one's start. */
 const PILE = 100;
 
 /** Pairs start and end tags by name, so that one that is missing or stray disturbs nothing outside its parent. */
 export class Nesting {
-  /** Whether the root element or the body has had its own end tag. A file that was cut short, or is empty, is not whole. */
-  whole = false;
+  private whole = false;
+  /** Unknown until the root element has started. */
+  private mustClose: boolean | undefined;
   private readonly open: string[] = [];
   /** The name of the open element of code, if any. */
   private inCode = '';
@@ -56,6 +74,7 @@ export class Nesting {
     if (open.push(name) > PILE) checkLimit('markupDepth', open.length);
     if (grammar.code?.has(name)) this.inCode = name;
     this.whole = false;
+    this.mustClose ??= attributes.xmlns !== undefined || name === 'dtbook';
   }
 
   end(tag: string): void {
@@ -67,14 +86,17 @@ export class Nesting {
     else if (this.grammar.endAlone?.has(name)) this.start(name, {}, true);
   }
 
-  finish(): void {
+  finish(endsInMarkup: boolean): FileEnd {
+    const { whole, mustClose = true } = this;
+    const cutShort = !whole && (mustClose || endsInMarkup || this.inCode !== '' || this.open.at(-1) === 'a');
     this.closeFrom(0);
+    return { whole, cutShort };
   }
 
   private endAny(ended: Set<string>): void {
     for (let depth = this.open.length - 1, name; (name = this.open[depth]); depth--) {
       if (ended.has(name)) this.closeFrom(depth);
-      else if (!this.grammar.transparent?.has(name)) return;
+      else if (this.grammar.opaque?.has(name) ?? !this.grammar.transparent?.has(name)) return;
     }
   }
 

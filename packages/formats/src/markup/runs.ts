@@ -17,6 +17,7 @@ type Take = (text: string, fraction: number) => Promise<void>;
 export type DefaultEncoding = (head: Uint8Array) => string | undefined;
 
 async function readChunks(files: SourceFiles, { path, size }: FileEntry, take: Take, encodingOf?: DefaultEncoding) {
+  if (size === 0) await take('', 1);
   const { chunkBytes = CHUNK_BYTES } = files;
   let decoder: ReturnType<typeof decoderFor> | undefined;
   for (let offset = 0; offset < size; offset += READ_BYTES) {
@@ -33,13 +34,14 @@ async function readChunks(files: SourceFiles, { path, size }: FileEntry, take: T
 /**
  * Hands a markup file over in short runs of text and whole, well-formed tags, and never holds all of it.
  * Its size counts with its entities filled in, and one that is too large is refused before its first element is read.
+ * Gives whether it ends inside a tag, a comment or a CDATA section.
  */
 export async function readRuns(
   files: SourceFiles,
   file: FileEntry,
   take: Take,
   encodingOf?: DefaultEncoding,
-): Promise<void> {
+): Promise<boolean> {
   checkLimit('markupBytes', file.size);
   const mender = new Mender();
   let entities: Mender['entities'] | undefined;
@@ -64,6 +66,7 @@ export async function readRuns(
     else await take(run, fraction);
   };
   await readChunks(files, file, takeChunk, encodingOf);
+  return mender.isInMarkup;
 }
 
 /** The same runs, of a small file's text. */

@@ -15,9 +15,13 @@ export function isWhole(text: string, root: string): boolean {
   return new RegExp(`</([\\w.-]+:)?(${root})\\s*>`, 'i').test(text.slice(Math.max(0, text.length - 4096)));
 }
 
-export function attribute({ attributes }: Element, name: string): string {
-  const value = attributes[name] ?? '';
+/** Of an attribute's value. */
+export function decoded(value = ''): string {
   return value.includes('&') ? decodeHTMLAttribute(value) : value;
+}
+
+export function attribute({ attributes }: Element, name: string): string {
+  return decoded(attributes[name]);
 }
 
 export function childrenNamed(element: Element | undefined, name: string): Element[] {

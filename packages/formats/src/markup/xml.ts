@@ -1,7 +1,7 @@
 import { checkLimit } from '@daisy-player/book';
 import { XMLParser } from 'fast-xml-parser';
 import type { FileEntry, Pace, SourceFiles } from '../source';
-import { Nesting, type Attributes, type Grammar } from './nesting';
+import { Nesting, type Attributes, type FileEnd, type Grammar } from './nesting';
 import { readRuns, runsOf, type DefaultEncoding } from './runs';
 
 export interface Element {
@@ -68,7 +68,7 @@ function addLowerCase(attributes: Attributes): void {
 
 /** Reads one document, a run at a time. */
 class XmlReader {
-  private readonly nesting: Nesting;
+  readonly nesting: Nesting;
   /** The open elements of the tree that is being gathered, and how many it has. */
   private readonly gathering: Element[] = [];
   private gathered = 0;
@@ -90,11 +90,6 @@ class XmlReader {
       else this.nesting.end(run.slice(start + 2, at - 1));
     }
     if (at < run.length) this.text(run.slice(at));
-  }
-
-  finish(): { whole: boolean } {
-    this.nesting.finish();
-    return { whole: this.nesting.whole };
   }
 
   open(name: string, attributes: Attributes): void {
@@ -125,19 +120,13 @@ class XmlReader {
  * Reads an XML file of any size, a run of elements at a time, and awaits `pace` after each run.
  * A file that was cut short, or is empty, is not `whole`.
  */
-export async function readXml(
-  files: SourceFiles,
-  file: FileEntry,
-  handler: XmlHandler,
-  pace: Pace,
-): Promise<{ whole: boolean }> {
+export async function readXml(files: SourceFiles, file: FileEntry, handler: XmlHandler, pace: Pace): Promise<FileEnd> {
   const reader = new XmlReader(handler);
   const take = (run: string, fraction: number) => {
     reader.read(run);
     return pace(fraction);
   };
-  await readRuns(files, file, take, handler.defaultEncoding);
-  return reader.finish();
+  return reader.nesting.finish(await readRuns(files, file, take, handler.defaultEncoding));
 }
 
 function treeHandler(grammar?: Grammar): XmlHandler & { root: Element } {
@@ -157,6 +146,6 @@ export function parseXml(text: string, grammar?: Grammar): Element {
   const handler = treeHandler(grammar);
   const reader = new XmlReader(handler);
   for (const run of runsOf(text)) reader.read(run);
-  reader.finish();
+  reader.nesting.finish(false);
   return handler.root;
 }

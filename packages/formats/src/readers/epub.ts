@@ -23,5 +23,5 @@ export async function readEpub(files: SourceFiles, container: FileEntry, options
   const [rootfile] = await elementsOf(container, 'rootfile');
   const packageFile = rootfile && folder.follow(root, attribute(rootfile, 'full-path')).file;
   if (!packageFile) throw new BookError('damaged');
-  return readSpineText(folder, await readPackage(folder, packageFile), 'epub', options);
+  return readSpineText(folder, await readPackage(folder, packageFile, () => options.pace(0)), 'epub', options);
 }

@@ -1,4 +1,6 @@
 import { shownText, type Mark, type Script, type Span, type SpanKind } from '@daisy-player/book';
+import { detached } from '../holdings';
+import { Anchors } from './anchors';
 import { countBefore, skipBlanks, type Landmark, type TextDocument, type TextStructure } from './document';
 import { PiecedText } from './piecedText';
 
@@ -15,7 +17,6 @@ export class TextCollector {
   wordsEnd = 0;
   /** The innermost structure that is open. */
   structure: TextStructure | null = null;
-  readonly ids: TextDocument['ids'] = new Map();
   readonly headings: Landmark[] = [];
   readonly pages: Landmark[] = [];
   private structures: TextStructure[] = [];
@@ -24,6 +25,14 @@ export class TextCollector {
   private readonly parts: string[] = [];
   private compacted = 0;
   private last: 'word' | 'space' | 'break' = 'break';
+
+  constructor(readonly ids = new Anchors('all')) {}
+
+  /** How many things it holds beside its text. */
+  get partCount(): number {
+    const { structures, marks, languages, headings, pages } = this;
+    return structures.length + marks.length + languages.length + headings.length + pages.length;
+  }
 
   add(words: string): void {
     // Soft hyphens and zero-width spaces make voices split words.
@@ -122,7 +131,7 @@ export class TextCollector {
 
   /** Joins what has been added since the last call, which lets go of the source that it was cut from. */
   compact(): void {
-    if (this.parts.length > this.compacted) this.parts.push(this.parts.splice(this.compacted).join(''));
+    if (this.parts.length > this.compacted) this.parts.push(detached(this.parts.splice(this.compacted).join('')));
     this.compacted = this.parts.length;
   }
 

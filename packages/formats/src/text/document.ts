@@ -1,4 +1,5 @@
 import type { Mark, SpanKind } from '@daisy-player/book';
+import type { Anchors } from './anchors';
 
 /** UTF-16 offsets into a document's text. `end` is excluded. */
 export interface Range {
@@ -39,7 +40,7 @@ export interface TextStructure extends Structure, Range {
 /** What a document says aloud. A line break ends a block, and so a sentence. */
 export interface TextDocument {
   text: Text;
-  ids: Map<string, Range>;
+  ids: Anchors;
   /** By start, and outermost first. */
   structures: TextStructure[];
   /** The last stretch that was found to lie in no structure. Most phrases lie in that of the one before. */

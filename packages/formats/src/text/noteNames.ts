@@ -1,8 +1,9 @@
 import { unescaped } from '@daisy-player/support';
-import { nameOf } from '../folder';
+import { detached } from '../holdings';
+import { nameOf } from '../paths';
 
 /** The name that a note shares with the references to it, from a link in the file at `path`. */
 export function noteName(path: string, link: string): string {
   const [file, id = ''] = link.trim().split('#');
-  return `${nameOf(file ? unescaped(file) : path).toLowerCase()}#${unescaped(id)}`;
+  return detached(`${nameOf(file ? unescaped(file) : path).toLowerCase()}#${unescaped(id)}`);
 }

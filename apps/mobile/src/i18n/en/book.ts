@@ -31,12 +31,19 @@ export const book = {
     pageIn: 'Page {{label}} is in volume {{volume}}',
     pageElsewhere: 'Page {{label}} is in another volume',
   },
+  reason: {
+    'loose-audio': 'Unsupported format: this ZIP holds audio files but no DAISY book. Unzip it and import the files',
+  },
   limit: {
     archiveBytes: 'Too large: the limit is {{size}} unpacked',
     archiveEntries: 'Too large: the limit is {{value, number}} files in an archive',
+    archiveBooks: 'Too large: the limit is {{value, number}} books in an archive',
     markupBytes: 'Too large: the limit is {{size}} for one text file',
     markupDepth: 'Too large: the limit is {{value, number}} levels of nesting',
-    bookParts: 'Too large: the limit is {{value, number}} headings, pages, notes and other parts in a book',
+    bookCharacters: 'Too large: the limit is {{value, number}} characters in a book',
+    bookPhrases: 'Too large: the limit is {{value, number}} phrases in a book',
+    bookHeadings: 'Too large: the limit is {{value, number}} headings and pages in a book',
+    bookParts: 'Too large: the limit is {{value, number}} notes, table cells and other parts in a book',
     pdfBytes: 'Too large: the limit is {{size}} for a PDF',
   },
   warning: {

@@ -1,0 +1,61 @@
+import { BookError } from '@daisy-player/book';
+import { report } from '@daisy-player/support';
+import type { BookFolder } from '../folder';
+import { bySize, type FileEntry, type Pace } from '../source';
+import { countNonSpace } from '../text/document';
+import { readMarkupText, type MarkupDocument } from '../text/markupText';
+import type { Phrases } from './phrases';
+
+const COUNT_STEP = 65_536;
+
+export interface Texts {
+  /** By the number of the text file. */
+  documents: (MarkupDocument | undefined)[];
+  /** The files that are missing, were cut short or could not be read. */
+  lacking: number;
+  /** Why the last such file could not be read. */
+  failure: unknown;
+}
+
+/** Reads the text files that the phrases point at, but for the NCC. One that cannot be read does not cost the book. */
+export async function readTexts(
+  folder: BookFolder,
+  phrases: Phrases,
+  { entry, isVolume }: { entry: FileEntry; isVolume: boolean },
+  pace: Pace,
+): Promise<Texts> {
+  const texts: Texts = { documents: [], lacking: 0, failure: null };
+  const { files } = phrases.textFiles;
+  const paceOf = bySize(files, pace);
+  for (const [number, file] of files.entries()) {
+    if (!file) texts.lacking++;
+    if (!file || file === entry) continue;
+    try {
+      const options = { ids: phrases.anchors[number], findsAbsentSmil: isVolume };
+      const document = await readMarkupText(folder, file, paceOf(file), options);
+      const { text, parts, whole, cutShort, ids } = (texts.documents[number] = document);
+      folder.held.add('bookCharacters', text.length);
+      folder.held.add('bookParts', parts);
+      // Old HTML need not close its body, and was then cut short only if it lacks text that is pointed at.
+      if (cutShort || (!whole && ids.found.length < ids.starts.length)) texts.lacking++;
+    } catch (error) {
+      if (error instanceof BookError && error.code !== 'too-large') throw error;
+      report('Reading a text file', error);
+      texts.failure = error;
+      texts.lacking++;
+    }
+  }
+  return texts;
+}
+
+/** Whether the documents have at least so many characters, spaces aside. */
+export async function hasLetters({ documents }: Texts, needed: number, pace: Pace): Promise<boolean> {
+  let found = 0;
+  for (const document of documents) {
+    for (let start = 0; document && start < document.text.length && found < needed; start += COUNT_STEP) {
+      found += countNonSpace(document.text.slice(start, start + COUNT_STEP));
+      await pace(0);
+    }
+  }
+  return found >= needed;
+}
