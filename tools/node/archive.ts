@@ -1,69 +1,103 @@
-import { appendFileSync, mkdirSync, writeFileSync } from 'node:fs';
+import { closeSync, fstatSync, mkdirSync, openSync, createReadStream, readSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import type { Readable } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
 import { promisify } from 'node:util';
-import { crc32, inflateRawSync } from 'node:zlib';
-import type { Archive } from '@daisy-player/library';
-import { open, type Entry, type Options, type ZipFile } from 'yauzl';
+import { crc32, createInflateRaw, inflateRawSync } from 'node:zlib';
+import type { Archive, ArchiveEntry } from '@daisy-player/library';
+import { fromRandomAccessReader, RandomAccessReader, type Entry, type Options, type ZipFile } from 'yauzl';
 import { decodeEntryName } from '../../apps/mobile/src/services/storage/entryName';
-import { readRange } from './readRange';
 
 /** Below this size, setting up a stream costs more than the unpacking does. */
 const SMALL_BYTES = 2 ** 20;
 
 const DEFLATED = 8;
 
-const openZip = (path: string, lazyEntries: boolean) =>
-  promisify<string, Options, ZipFile>(open)(path, { lazyEntries, autoClose: false, decodeStrings: false });
+type Packed = ArchiveEntry & Pick<Entry, 'crc32' | 'compressedSize'> & { headerOffset: number; deflated: boolean };
 
-async function listZip(path: string): Promise<[string, Entry][]> {
-  const zip = await openZip(path, false);
-  const entries: [string, Entry][] = [];
-  zip.on('entry', (entry: Entry) => entries.push([decodeEntryName(Buffer.from(entry.fileName)), entry]));
-  await new Promise((resolve, reject) => zip.on('end', resolve).on('error', reject)).finally(() => zip.close());
-  return entries.filter(([name]) => !/[/\\]$/.test(name));
+async function withFile<Result>(path: string, flags: string, task: (descriptor: number) => Promise<Result>) {
+  const descriptor = openSync(path, flags);
+  return task(descriptor).finally(() => closeSync(descriptor));
 }
 
-async function chunksOf(zip: ZipFile, path: string, entry: Entry): Promise<Readable | Uint8Array[]> {
-  if (Math.max(entry.compressedSize, entry.uncompressedSize) > SMALL_BYTES) {
-    return promisify<Entry, Readable>(zip.openReadStream.bind(zip))(entry);
+/** The listing takes two tiny reads for each entry, which cost many times more on Node's pool of threads. */
+class DirectReader extends RandomAccessReader {
+  constructor(private readonly descriptor: number) {
+    super();
   }
+
+  override read(buffer: Buffer, offset: number, length: number, position: number, done: (error: Error | null) => void) {
+    const count = readSync(this.descriptor, buffer, offset, length, position);
+    setImmediate(done, count < length ? new Error('The archive ends too soon') : null);
+  }
+}
+
+async function listZip(descriptor: number): Promise<Packed[]> {
+  const open = promisify<RandomAccessReader, number, Options, ZipFile>(fromRandomAccessReader);
+  const zip = await open(new DirectReader(descriptor), fstatSync(descriptor).size, { decodeStrings: false });
+  const entries: Packed[] = [];
+  zip.on('entry', (entry: Entry) =>
+    entries.push({
+      path: decodeEntryName(Buffer.from(entry.fileName)),
+      size: entry.uncompressedSize,
+      encrypted: entry.isEncrypted(),
+      crc32: entry.crc32,
+      compressedSize: entry.compressedSize,
+      headerOffset: entry.relativeOffsetOfLocalHeader,
+      deflated: entry.compressionMethod === DEFLATED,
+    }),
+  );
+  await new Promise((resolve, reject) => zip.on('end', resolve).on('error', reject));
+  return entries.filter(({ path }) => !/[/\\]$/.test(path));
+}
+
+function chunksOf(path: string, descriptor: number, entry: Packed): Readable | Uint8Array[] {
+  const read = (offset: number, length: number) => {
+    const bytes = Buffer.allocUnsafe(length);
+    return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
+  };
   // The local header has 30 bytes, and ends with the lengths of the name and the extra field that follow it.
-  const header = Buffer.from(readRange(path, { offset: entry.relativeOffsetOfLocalHeader, length: 30 }));
-  const offset = entry.relativeOffsetOfLocalHeader + 30 + header.readUInt16LE(26) + header.readUInt16LE(28);
-  const data = readRange(path, { offset, length: entry.compressedSize });
-  return [entry.compressionMethod === DEFLATED ? inflateRawSync(data, { maxOutputLength: SMALL_BYTES }) : data];
+  const header = read(entry.headerOffset, 30);
+  const start = entry.headerOffset + 30 + header.readUInt16LE(26) + header.readUInt16LE(28);
+  if (Math.max(entry.compressedSize, entry.size) > SMALL_BYTES) {
+    const packed = createReadStream(path, { start, end: start + entry.compressedSize - 1 });
+    // A failure reaches the reader of the last stream.
+    return entry.deflated ? pipeline(packed, createInflateRaw({ chunkSize: SMALL_BYTES / 4 }), () => {}) : packed;
+  }
+  const data = read(start, entry.compressedSize);
+  return [entry.deflated ? inflateRawSync(data, { maxOutputLength: SMALL_BYTES }) : data];
+}
+
+async function copy(
+  chunks: Readable | Uint8Array[],
+  entry: Packed,
+  target: number,
+  signal: AbortSignal,
+): Promise<void> {
+  let [sum, size] = [0, 0];
+  for await (const chunk of chunks) {
+    signal.throwIfAborted();
+    if ((size += chunk.length) > entry.size) throw new Error(`${entry.path} is larger than it says`);
+    sum = crc32(chunk, sum);
+    writeFileSync(target, chunk);
+  }
+  if (sum !== entry.crc32) throw new Error(`${entry.path} fails its checksum`);
 }
 
 /** The archive port on Node's native zlib, as the phones' is on theirs. */
 export async function openNodeArchive(root: string, path: string): Promise<Archive> {
   const source = join(root, path);
-  const entries = await listZip(source);
+  const entries = await withFile(source, 'r', listZip);
   return {
-    entries: entries.map(([name, entry]) => ({
-      path: name,
-      size: entry.uncompressedSize,
-      encrypted: entry.isEncrypted(),
-    })),
-    async extract(folder, signal, onProgress) {
-      const zip = await openZip(source, true);
-      try {
-        for (const [index, [name, entry]] of entries.entries()) {
-          const target = join(root, folder, name.replaceAll('\\', '/'));
-          mkdirSync(dirname(target), { recursive: true });
-          writeFileSync(target, '');
-          let sum = 0;
-          for await (const chunk of await chunksOf(zip, source, entry)) {
-            signal.throwIfAborted();
-            sum = crc32(chunk, sum);
-            appendFileSync(target, chunk);
-          }
-          if (sum !== entry.crc32) throw new Error(`${name} fails its checksum`);
+    entries,
+    extract: (folder, signal, onProgress) =>
+      withFile(source, 'r', async (descriptor) => {
+        let made = '';
+        for (const [index, entry] of entries.entries()) {
+          const target = `${root}/${folder}/${entry.path.replaceAll('\\', '/')}`;
+          if (dirname(target) !== made) mkdirSync((made = dirname(target)), { recursive: true });
+          await withFile(target, 'w', (file) => copy(chunksOf(source, descriptor, entry), entry, file, signal));
           onProgress((index + 1) / entries.length);
         }
-      } finally {
-        zip.close();
-      }
-    },
+      }),
   };
 }

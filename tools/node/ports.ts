@@ -47,7 +47,7 @@ function withParent(path: string): string {
 }
 
 function nodeFiles(root: string): Files {
-  const at = (path: string) => join(root, path);
+  const at = (path: string) => `${root}/${path}`;
   const statOf = (path: string) => fs.stat(at(path)).catch(() => null);
   return {
     async freeBytes() {
@@ -60,9 +60,10 @@ function nodeFiles(root: string): Files {
     },
     names: async (folder) => ((await statOf(folder)) ? fs.readdir(at(folder)) : []),
     async walk(folder) {
-      const found = await fs.readdir(at(folder), { recursive: true, withFileTypes: true });
-      const paths = found.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
-      return paths.map((path) => ({ path: path.slice(join(at(folder), '/').length), size: statSync(path).size }));
+      const top = join(at(folder), '.');
+      const found = await fs.readdir(top, { recursive: true, withFileTypes: true });
+      const paths = found.filter((entry) => entry.isFile()).map((entry) => `${entry.parentPath}/${entry.name}`);
+      return paths.map((path) => ({ path: path.slice(top.length + 1), size: statSync(path).size }));
     },
     read: async (path, range) => (range ? readRange(at(path), range) : readFileSync(at(path))),
     write: async (path, text) => fs.writeFile(withParent(at(path)), text),

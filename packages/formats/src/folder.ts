@@ -1,4 +1,3 @@
-import { checkLimit } from '@daisy-player/book';
 import { unescaped } from '@daisy-player/support';
 import { detached, Holdings } from './holdings';
 import { Listing, skeletonOf } from './listing';
@@ -66,11 +65,6 @@ export class BookFolder {
     }
     if (id === '') return link;
     return { name: link.name, file: link.file, id: detached(id.includes('%') ? unescaped(id) : id) };
-  }
-
-  async readMarkup({ path, size }: FileEntry): Promise<Uint8Array> {
-    checkLimit('markupBytes', size);
-    return this.files.read(path);
   }
 
   private find(folder: string, name: string): FileEntry | null {

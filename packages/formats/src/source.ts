@@ -64,7 +64,7 @@ export async function forEachPaced<Item>(
   visit: (item: Item) => unknown,
 ): Promise<void> {
   for (let index = 0; index < items.length; index++) {
-    if (index % STEPS_PER_PAUSE === 0) await pace(index / items.length);
+    if (index > 0 && index % STEPS_PER_PAUSE === 0) await pace(index / items.length);
     visit(items[index] as Item);
   }
 }

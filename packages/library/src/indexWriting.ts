@@ -4,7 +4,9 @@ import { COLUMNS, columnsOf, KEYS, type Table } from './indexTables';
 import type { Store } from './store';
 
 const TABLES = Object.keys(COLUMNS) as Table[];
-const BATCH_ROWS = 500;
+
+/** Each batch is a commit of its own, which costs as much as some hundred rows. */
+const BATCH_ROWS = 2000;
 
 export async function createIndex(store: Store): Promise<number> {
   const [row] = await store.write<{ id: number }>('INSERT INTO indexes DEFAULT VALUES RETURNING id');
@@ -48,7 +50,7 @@ export class IndexWriter {
 
 export async function removeIndex(store: Store, indexId: number): Promise<void> {
   for (const table of TABLES) {
-    const batch = `SELECT ${KEYS[table]} FROM ${table} WHERE indexId = ?1 LIMIT ${4 * BATCH_ROWS}`;
+    const batch = `SELECT ${KEYS[table]} FROM ${table} WHERE indexId = ?1 LIMIT ${BATCH_ROWS}`;
     while (await store.first(`SELECT 1 FROM ${table} WHERE indexId = ? LIMIT 1`, indexId)) {
       await store.write(`DELETE FROM ${table} WHERE indexId = ?1 AND ${KEYS[table]} IN (${batch})`, indexId);
     }

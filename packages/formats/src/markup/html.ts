@@ -1,44 +1,64 @@
-import { Tokenizer } from 'htmlparser2';
+import { Parser } from 'htmlparser2';
 import type { FileEntry, Pace, SourceFiles } from '../source';
 import { HTML } from './htmlGrammar';
-import { Nesting, type Attributes, type ElementEvents, type FileEnd } from './nesting';
+import { Nesting, type ElementEvents, type FileEnd } from './nesting';
 import { readRuns } from './runs';
+import { walkRun, type RunReader, type StartTag } from './walkRun';
 
-/** Runs hold no comments, CDATA or declarations, and entities are left to the handler. */
-function ignore(): void {}
+/** A book has few kinds of tag. Where it has more, such as links, the list starts afresh. */
+const MAX_KNOWN_TAGS = 200;
 
-/** Reads an HTML, XHTML or DTBook file as `readXml` does, with its attributes' names in lower case. */
+const ID = ' id="';
+
+/** Only its file is of use, and without its id it is the same for a whole section. */
+const SMIL_REFERENCE = /( smilref="[^"#<>]*)#[^"<>]*(?="[^<>]*>)/g;
+
+/** Reads start tags. Most differ from an earlier one only by their id, and are then not parsed again. */
+class StartTags {
+  private readonly known = new Map<string, StartTag>();
+  private parsed: StartTag = { name: '', attributes: {} };
+  private readonly parser = new Parser(
+    { onopentag: (name, attributes) => (this.parsed = { name, attributes }) },
+    { xmlMode: true, decodeEntities: false, lowerCaseAttributeNames: true },
+  );
+
+  read(tag: string): StartTag {
+    const start = tag.indexOf(ID);
+    const end = start < 0 || tag.includes("='") ? -1 : tag.indexOf('"', start + ID.length);
+    if (end < 0) return this.parse(tag);
+    const { name, attributes } = this.parse(tag.slice(0, start + ID.length) + tag.slice(end));
+    const own = { ...attributes };
+    own.id = tag.slice(start + ID.length, end);
+    return { name, attributes: own };
+  }
+
+  private parse(tag: string): StartTag {
+    const known = this.known.get(tag);
+    if (known) return known;
+    if (this.known.size === MAX_KNOWN_TAGS) this.known.clear();
+    // Written as empty, it leaves nothing open in the parser.
+    this.parser.write(tag.endsWith('/>') ? tag : `${tag.slice(0, -1)}/>`);
+    this.known.set(tag, this.parsed);
+    return this.parsed;
+  }
+}
+
+/** Reads an HTML, XHTML or DTBook file as `readXml` does. Attributes' names are in lower case, and are not to be changed. */
 export async function readHtml(
   files: SourceFiles,
   file: FileEntry,
-  handler: ElementEvents & { text(text: string): void },
+  handler: ElementEvents & Pick<RunReader, 'text'>,
   pace: Pace,
 ): Promise<FileEnd> {
-  const nesting = new Nesting(handler, HTML);
-  let [run, tag, attribute] = ['', '', ''];
-  let attributes: Attributes = {};
-  const tokenizer = new Tokenizer(
-    { xmlMode: true, decodeEntities: false },
-    {
-      ontext: (start, end) => handler.text(run.slice(start, end)),
-      onopentagname(start, end) {
-        tag = run.slice(start, end);
-        attributes = {};
-      },
-      onattribname: (start, end) => (attributes[(attribute = run.slice(start, end).toLowerCase())] = ''),
-      onattribdata: (start, end) => (attributes[attribute] = run.slice(start, end)),
-      onopentagend: () => nesting.start(tag, attributes, false),
-      onselfclosingtag: () => nesting.start(tag, attributes, true),
-      onclosetag: (start, end) => nesting.end(run.slice(start, end)),
-      ...{ onattribend: ignore, onattribentity: ignore, ontextentity: ignore, onend: ignore },
-      ...{ oncdata: ignore, oncomment: ignore, ondeclaration: ignore, onprocessinginstruction: ignore },
-    },
-  );
-  const endsInMarkup = await readRuns(files, file, (text, fraction) => {
-    tokenizer.reset();
-    tokenizer.write((run = text));
-    tokenizer.end();
+  const tags = new StartTags();
+  const reader: RunReader = {
+    nesting: new Nesting(handler, HTML),
+    startTag: (run, start, end) => tags.read(run.slice(start, end)),
+    text: handler.text.bind(handler),
+  };
+  const endsInMarkup = await readRuns(files, file, (run, fraction) => {
+    walkRun(run.includes('smilref') ? run.replace(SMIL_REFERENCE, '$1') : run, reader);
     return pace(fraction);
   });
-  return nesting.finish(endsInMarkup);
+  return reader.nesting.finish(endsInMarkup);
 }

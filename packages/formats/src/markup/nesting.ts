@@ -78,7 +78,7 @@ export class Nesting {
   }
 
   end(tag: string): void {
-    const name = localName(tag);
+    const name = tag === this.open[this.open.length - 1] ? tag : localName(tag);
     if (this.inCode && name !== this.inCode) return;
     const depth = this.open.lastIndexOf(name);
     if (depth === 0 || name === 'body') this.whole = true;

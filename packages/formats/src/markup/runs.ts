@@ -68,11 +68,3 @@ export async function readRuns(
   await readChunks(files, file, takeChunk, encodingOf);
   return mender.isInMarkup;
 }
-
-/** The same runs, of a small file's text. */
-export function* runsOf(text: string): Iterable<string> {
-  const mender = new Mender();
-  const run = mender.mend(text, true);
-  checkLimit('markupBytes', text.length + growthOf(run, mender.entities));
-  yield* filledIn(run, mender.entities);
-}

@@ -1,19 +1,9 @@
 import { inScript } from '@daisy-player/book';
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { tidy } from './decode';
-import { HTML } from './htmlGrammar';
-import { parseXml, type Element } from './xml';
+import type { Element } from './xml';
 
-export { parseXml, type Element };
-
-export function parseHtml(text: string): Element {
-  return parseXml(text, HTML);
-}
-
-/** Whether a document reaches the end of its root element. The parsers accept one that does not, in silence. */
-export function isWhole(text: string, root: string): boolean {
-  return new RegExp(`</([\\w.-]+:)?(${root})\\s*>`, 'i').test(text.slice(Math.max(0, text.length - 4096)));
-}
+export type { Element };
 
 /** Of an attribute's value. */
 export function decoded(value = ''): string {

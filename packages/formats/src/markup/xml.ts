@@ -2,7 +2,8 @@ import { checkLimit } from '@daisy-player/book';
 import { XMLParser } from 'fast-xml-parser';
 import type { FileEntry, Pace, SourceFiles } from '../source';
 import { Nesting, type Attributes, type FileEnd, type Grammar } from './nesting';
-import { readRuns, runsOf, type DefaultEncoding } from './runs';
+import { readRuns, type DefaultEncoding } from './runs';
+import { walkRun, type RunReader, type StartTag } from './walkRun';
 
 export interface Element {
   /** A `localName`. */
@@ -33,8 +34,8 @@ const NO_ATTRIBUTES = {};
 /** The parser throws on these as names. */
 const RESERVED = /(?:constructor|prototype|__proto__)(?=="|='|[^<>"']*(?:>|=))/g;
 
-/** The name and the attributes of each start tag that the parser has just read. */
-let startTags: [string, Attributes][] = [];
+/** Those that the parser has just read. */
+let startTags: StartTag[] = [];
 
 // fast-xml-parser's defaults turn values such as 007 into numbers, and lose spaces and entities.
 const parser = new XMLParser({
@@ -50,12 +51,12 @@ const parser = new XMLParser({
   attributeValueProcessor: () => undefined,
   // Its own tree is not kept, since it takes any end tag for that of the innermost element.
   updateTag(name, _path, attributes) {
-    startTags.push([name, attributes ?? NO_ATTRIBUTES]);
+    startTags.push({ name, attributes: attributes ?? NO_ATTRIBUTES });
     return false;
   },
 });
 
-function startTagsOf(run: string): [string, Attributes][] {
+function startTagsOf(run: string): StartTag[] {
   const isRisky = run.includes('constructor') || run.includes('proto');
   startTags = [];
   parser.parse(isRisky ? run.replace(RESERVED, '$&_') : run);
@@ -67,11 +68,13 @@ function addLowerCase(attributes: Attributes): void {
 }
 
 /** Reads one document, a run at a time. */
-class XmlReader {
+class XmlReader implements RunReader {
   readonly nesting: Nesting;
   /** The open elements of the tree that is being gathered, and how many it has. */
   private readonly gathering: Element[] = [];
   private gathered = 0;
+  /** The start tags that are left of the run, last first. */
+  private tags: StartTag[] = [];
 
   constructor(private readonly handler: XmlHandler) {
     this.nesting = new Nesting(this, handler.grammar);
@@ -79,17 +82,15 @@ class XmlReader {
 
   read(wholeRun: string): void {
     const run = this.handler.slim?.(wholeRun) ?? wholeRun;
-    const tags = run.includes('<') ? startTagsOf(run) : [];
-    if (this.handler.grammar?.ignoresCase) for (const [, attributes] of tags) addLowerCase(attributes);
-    let at = 0;
-    for (let next = 0, start = run.indexOf('<'); start >= 0; start = run.indexOf('<', at)) {
-      if (start > at) this.text(run.slice(at, start));
-      at = run.indexOf('>', start) + 1;
-      const tag = run[start + 1] === '/' ? undefined : tags[next++];
-      if (tag) this.nesting.start(tag[0], tag[1], run[at - 2] === '/');
-      else this.nesting.end(run.slice(start + 2, at - 1));
-    }
-    if (at < run.length) this.text(run.slice(at));
+    this.tags = run.includes('<') ? startTagsOf(run).reverse() : [];
+    if (this.handler.grammar?.ignoresCase) for (const { attributes } of this.tags) addLowerCase(attributes);
+    walkRun(run, this);
+  }
+
+  startTag(): StartTag {
+    const tag = this.tags.pop();
+    if (!tag) throw new Error('The parser passed over a tag');
+    return tag;
   }
 
   open(name: string, attributes: Attributes): void {
@@ -108,7 +109,7 @@ class XmlReader {
     else if (this.gathering.length === 0) this.handler.element?.(element);
   }
 
-  private text(text: string): void {
+  text(text: string): void {
     const children = this.gathering[this.gathering.length - 1]?.children;
     if (!children) this.handler.text?.(text);
     else if (typeof children[children.length - 1] === 'string') children[children.length - 1] += text;
@@ -129,23 +130,9 @@ export async function readXml(files: SourceFiles, file: FileEntry, handler: XmlH
   return reader.nesting.finish(await readRuns(files, file, take, handler.defaultEncoding));
 }
 
-function treeHandler(grammar?: Grammar): XmlHandler & { root: Element } {
-  const root: Element = { name: '', attributes: NO_ATTRIBUTES, children: [] };
-  return { root, grammar, gathers: () => true, element: (element) => root.children.push(element) };
-}
-
 /** For a file that is needed all at once. Gives a nameless element that holds the document. */
-export async function readTree(files: SourceFiles, file: FileEntry, pace: Pace, grammar?: Grammar): Promise<Element> {
-  const handler = treeHandler(grammar);
-  await readXml(files, file, handler, pace);
-  return handler.root;
-}
-
-/** Like `readTree`, for a short text. */
-export function parseXml(text: string, grammar?: Grammar): Element {
-  const handler = treeHandler(grammar);
-  const reader = new XmlReader(handler);
-  for (const run of runsOf(text)) reader.read(run);
-  reader.nesting.finish(false);
-  return handler.root;
+export async function readTree(files: SourceFiles, file: FileEntry, pace: Pace): Promise<Element> {
+  const children: Element[] = [];
+  await readXml(files, file, { gathers: () => true, element: (element) => children.push(element) }, pace);
+  return { name: '', attributes: NO_ATTRIBUTES, children };
 }
