@@ -31,6 +31,8 @@ export const LIMITS = {
   /** Notes, cells, list items and the like. */
   bookParts: 300_000,
   pdfBytes: 200 * 2 ** 20,
+  /** What has to be held of a Word file's XML: its notes, or one paragraph or table row. */
+  wordPartBytes: 20 * 2 ** 20,
 } as const;
 
 export type Limit = keyof typeof LIMITS;

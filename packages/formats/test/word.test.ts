@@ -1,3 +1,4 @@
+import { LIMITS } from '@daisy-player/book';
 import { expect, test } from 'vitest';
 import { wordFiles } from '../../../tools/documents';
 import { allSaid } from './listen';
@@ -201,4 +202,11 @@ test.each([
   ['<w:document><w:body><w:p/></w:body></w:document>', 'no-text'],
 ])('a package whose main part is %j is refused as %s', async (main, code) => {
   expect(await codeOf(read(wordFiles('').set('word/document.xml', main)))).toBe(code);
+});
+
+test('notes or a paragraph that are too large to hold are refused', async () => {
+  const long = p('x'.repeat(LIMITS.wordPartBytes + 100_000));
+  for (const files of [wordFiles(long), wordFiles(CITING, { footnotes: long })]) {
+    await expect(read(files)).rejects.toMatchObject({ code: 'too-large', limit: 'wordPartBytes' });
+  }
 });

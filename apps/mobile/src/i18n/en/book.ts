@@ -45,6 +45,7 @@ export const book = {
     bookHeadings: 'Too large: the limit is {{value, number}} headings and pages in a book',
     bookParts: 'Too large: the limit is {{value, number}} notes, table cells and other parts in a book',
     pdfBytes: 'Too large: the limit is {{size}} for a PDF',
+    wordPartBytes: 'Too large: the limit is {{size}} for the notes of a Word file, or one paragraph or table row',
   },
   warning: {
     'missing-audio_one': '1 audio file is missing',

@@ -1,4 +1,3 @@
-import { checkLimit } from '@daisy-player/book';
 import { attribute, type Element } from '../../markup/tree';
 import { writeNumber } from './numbering';
 import { child, numberOf, valueOf } from './properties';
@@ -17,9 +16,8 @@ export class Notes {
   /** The note that is being written. */
   reading: Note | null = null;
   someAreMissing = false;
-  /** As JSON, which takes a tenth of the memory of a tree. */
+  /** As JSON, which takes far less memory than a tree. */
   private readonly contents = new Map<string, string>();
-  private heldBytes = 0;
   private readonly labels = new Map<string, string>();
   private readonly series = {
     footnote: { next: 1, format: 'decimal' },
@@ -28,9 +26,7 @@ export class Notes {
 
   /** Takes a `footnote` or `endnote`. */
   add(note: Element): void {
-    const content = JSON.stringify(note);
-    checkLimit('markupBytes', (this.heldBytes += 2 * content.length));
-    this.contents.set(`${note.name}#${attribute(note, 'w:id')}`, content);
+    this.contents.set(`${note.name}#${attribute(note, 'w:id')}`, JSON.stringify(note));
   }
 
   /** Takes the `footnotePr` or `endnotePr` of the settings. */

@@ -1,7 +1,7 @@
-import { BookError, type BookMetadata } from '@daisy-player/book';
+import { BookError, checkLimit, type BookMetadata } from '@daisy-player/book';
 import { TextFlow } from '../../flow';
 import { BookFolder, folderOf, nameOf } from '../../folder';
-import { attribute, textOf } from '../../markup/tree';
+import { attribute, descendants, textOf } from '../../markup/tree';
 import { readXml, type Element, type XmlHandler } from '../../markup/xml';
 import { textMetadata, warningsOf, type Credits } from '../../metadata';
 import type { FileEntry, Pace, ReadOptions, SourceFiles } from '../../source';
@@ -68,12 +68,20 @@ class Package {
     const parts = await this.partsOf(main.path);
     const styles = new Styles();
     const [numbering, notes] = [new Numbering(styles), new Notes()];
-    await this.read(parts.get('styles'), 'docdefaults style', (each) => styles.add(each));
-    await this.read(parts.get('numbering'), 'abstractnum num', (each) => numbering.add(each), { slim });
+    let count = 0;
+    const held = (tree: Element) => {
+      checkLimit('bookParts', (count += 1 + descendants(tree).length));
+      return tree;
+    };
+    await this.read(parts.get('styles'), 'docdefaults style', (each) => styles.add(held(each)));
+    await this.read(parts.get('numbering'), 'abstractnum num', (each) => numbering.add(held(each)), { slim });
     await this.read(parts.get('settings'), 'footnotepr endnotepr', (each) => notes.configure(each));
-    for (const type of ['footnotes', 'endnotes']) {
-      await this.read(parts.get(type), 'footnote endnote', (each) => notes.add(each), { slim });
-    }
+    const noteParts = ['footnotes', 'endnotes'].flatMap((type) => parts.get(type) ?? []);
+    checkLimit(
+      'wordPartBytes',
+      noteParts.reduce((sum, { size }) => sum + size, 0),
+    );
+    for (const part of noteParts) await this.read(part, 'footnote endnote', (each) => notes.add(each), { slim });
     return { styles, numbering, notes };
   }
 
@@ -92,7 +100,10 @@ class Package {
       },
       close: (name) => name === 'tbl' && steps.push(() => body.endTable()),
     };
+    let written = 0;
     const catchUp: Pace = async (fraction) => {
+      checkLimit('wordPartBytes', (fraction - written) * main.size);
+      if (steps.length > 0) written = fraction;
       await pace(fraction);
       for (const step of steps.splice(0)) await step();
     };
