@@ -12,7 +12,7 @@ test('the parts of a recording are listed by disc and track', async () => {
   await importBook(part({ TIT2: 'Noon', TPOS: '1', TRCK: '10/10' }), 'a.mp3');
   await importBook(part({ TIT2: 'Dawn', TPOS: '1', TRCK: '9/10' }), 'b.mp3');
   await importBook(part({ TIT2: 'Dusk', TPOS: '2', TRCK: '1/4' }), 'c.mp3');
-  expect(await titlesIn(library)).toEqual(['Emma, Dawn', 'Emma, Noon', 'Emma, Dusk']);
+  expect(await titlesIn(library)).toEqual(['Emma, Dawn', 'Emma, Noon', 'Emma, Dusk, disc 2']);
 });
 
 test("parts with no track numbers are listed by their files' names, each book's by themselves", async () => {

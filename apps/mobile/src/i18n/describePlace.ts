@@ -101,7 +101,7 @@ export function describeGoToHint({ pageCount }: Book, mode: Mode): { label: stri
 
 export function describeRefusal(book: Book, typed: string, refusal: GoToRefusal): string {
   if (refusal !== 'no-such-page') return t(`player.goTo.${refusal}`, { length: spokenTime(lengthOf(book, 'audio')) });
-  return book.pageCount > 0 || book.volume ? describeAbsentPage(book, typed) : t('player.goTo.noPages');
+  return book.pageCount > 0 || book.volume?.of ? describeAbsentPage(book, typed) : t('player.goTo.noPages');
 }
 
 /** Names a landing by what the listener moved by. */

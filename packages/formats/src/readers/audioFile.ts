@@ -10,6 +10,8 @@ const TYPICAL_BYTES_PER_MS = 16;
 
 const TRACKS_PER_DISC = 10_000;
 
+const NUMBERED = /^\d{1,3}(\D|$)|\D\d{1,3}$/;
+
 const wordsOf = (text: string) => ` ${text.toLowerCase()} `.replace(/[^\p{L}\p{N}]+/gu, ' ');
 
 /** A file with an album is a part of that book, and is named after both. */
@@ -18,10 +20,12 @@ function asPart({ album, title, disc, track }: AudioTags, fileName: string): Par
   if (!setTitle) return {};
   // Some producers give every part the book's title, so that only the file's name tells them apart.
   const tagged = realTitle(title);
-  const isNumbered = /\d/.test(withoutExtension(fileName)) && track !== null;
-  const part = tagged === null || (tagged === setTitle && isNumbered) ? withoutExtension(fileName) : tagged;
+  const name = withoutExtension(fileName);
+  const part = tagged === null || (tagged === setTitle && NUMBERED.test(name)) ? name : tagged;
+  const whole = wordsOf(part).includes(wordsOf(setTitle)) ? part : `${setTitle}, ${part}`;
   return {
-    title: wordsOf(part).includes(wordsOf(setTitle)) ? part : `${setTitle}, ${part}`,
+    // Each disc counts its parts from 1 again.
+    title: (disc ?? 1) > 1 ? `${whole}, disc ${disc}` : whole,
     volume: { setTitle, number: ((disc || 1) - 1) * TRACKS_PER_DISC + (track ?? 0), of: 0, otherPages: [] },
   };
 }
