@@ -140,6 +140,7 @@ test('a footnote waits for the end of the sentence that runs over its page', asy
 const cells = (y, ...texts) => texts.map((text, column) => ({ text, x: 20 + 100 * column, y }));
 
 test.each([
+  ['large chapter numbers', [[{ text: '1', size: 20 }, '', '', 'Ask Ann.', 'Tell Ben.']]],
   ['numbered questions', NAMES.map((name, page) => [`Question ${page + 1}`, '', `Ask ${name}.`, `Tell ${name}.`])],
   [
     'titles of slides',

@@ -86,7 +86,7 @@ export function runningLines(page: FramedPage, near: FramedPage[], bodySize: num
   const pages = near.filter(({ rowCount }) => rowCount > 0);
 
   function isRunning(row: Row, edge: number, depth: number): boolean {
-    if (row.isPageNumber) return true;
+    if (row.isPageNumber && row.size < 1.3 * bodySize) return true;
     // The first page of a chapter has its number at the foot, where the others have it in their head.
     const counts = (other: FramedPage) =>
       other !== page && other.edges.some(([outer]) => repeats({ ...row, keys: row.keys.slice(1) }, outer));
