@@ -13,7 +13,7 @@ const CHUNK_BYTES = 16_384;
 /** A longer line is handed on in parts. In characters. */
 const MAX_LINE = 8000;
 
-const LINE_END = /\r*\n|[\r\f\x85\u2028\u2029]/;
+const LINE_END = /\r{0,2}\n|[\r\f\x85\u2028\u2029]/;
 
 /** jschardet's names that are no labels of the Encoding Standard. It reads only a file's start, so its ASCII is UTF-8. */
 const LABELS: Record<string, string> = {
