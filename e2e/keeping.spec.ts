@@ -78,38 +78,44 @@ test('a book that comes again under another name is replaced, also while it is o
   await app.listen(300);
 });
 
-test('a damaged database is rebuilt, and the listener is told', async ({ app }) => {
-  await markTones(app);
-  await app.press('Play', 'Pause', 'Previous', 'Next');
-  await app.page.waitForTimeout(3000);
-  const before = await app.seconds();
-  // Another page of the same origin can reach the database's file once the app has let go of it.
-  await app.page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-  await app.page.goto(`${process.env.E2E_URL}/blank`);
-  await expect(() =>
-    app.page.evaluate(async () => {
-      const halve = async (folder) => {
-        for await (const entry of folder.values()) {
-          if (entry.kind === 'directory') await halve(entry);
-          else if ((await entry.getFile()).size > 50_000) {
-            const writer = await entry.createWritable({ keepExistingData: true });
-            await writer.truncate((await entry.getFile()).size >> 1);
-            await writer.close();
+for (const isFull of [false, true]) {
+  test(`a damaged database is rebuilt ${isFull ? 'in memory' : 'on disk'}, and the listener is told`, async ({
+    app,
+  }) => {
+    await markTones(app);
+    await app.press('Play', 'Pause', 'Previous', 'Next');
+    await app.page.waitForTimeout(3000);
+    const before = await app.seconds();
+    // Another page of the same origin can reach the database's file once the app has let go of it.
+    await app.page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+    await app.page.goto(`${process.env.E2E_URL}/blank`);
+    await expect(() =>
+      app.page.evaluate(async () => {
+        const halve = async (folder) => {
+          for await (const entry of folder.values()) {
+            if (entry.kind === 'directory') await halve(entry);
+            else if ((await entry.getFile()).size > 50_000) {
+              const writer = await entry.createWritable({ keepExistingData: true });
+              await writer.truncate((await entry.getFile()).size >> 1);
+              await writer.close();
+            }
           }
-        }
-      };
-      await halve(await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite'));
-    }),
-  ).toPass();
-  await app.page.goto(process.env.E2E_URL);
-  await expect
-    .poll(() => app.announced())
-    .toContain('The library was damaged. 1 book is being restored. Your places and bookmarks are safe.');
-  await app.open('Tones');
-  await app.isAt(before);
-  await app.press('More', 'Bookmarks', 'Part 1');
-  await app.isAt(30);
-});
+        };
+        await halve(await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite'));
+      }),
+    ).toPass();
+    if (isFull) await app.page.addInitScript(() => (navigator.storage.estimate = async () => ({ quota: 1, usage: 1 })));
+    await app.page.goto(process.env.E2E_URL);
+    await expect
+      .poll(async () => String(await app.announced()))
+      .toContain('The library was damaged. 1 book is being restored. Your places and bookmarks are safe.');
+    expect(String(await app.announced()).includes('Delete a book to make room')).toBe(isFull);
+    await app.open('Tones');
+    await app.isAt(before);
+    await app.press('More', 'Bookmarks', 'Part 1');
+    await app.isAt(30);
+  });
+}
 
 test('one volume plays on into the next, at the same speed, and names a page that lies there', async ({ app }) => {
   await app.importBooks('volume1.zip', 'volume2.zip');

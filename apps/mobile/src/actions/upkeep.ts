@@ -32,6 +32,13 @@ export function takeIndexIfIdle(): void {
   if (now && !now.playing && !now.sleepTimer && inLibrary && outdated.delete(now.book.id)) attempt(reopen());
 }
 
+const unsaid: string[] = [];
+
+/** Notices that come at once make one message, since the status line and a browser would give only the last. */
+function announceTogether(text: string): void {
+  if (unsaid.push(text) === 1) void Promise.resolve().then(() => announce(unsaid.splice(0).join(' ')));
+}
+
 function onNotice(notice: LibraryNotice): void {
   const openId = getPlayer().getState()?.book.id;
   if (notice.type === 'index-ready') outdated.add(notice.bookId);
@@ -39,7 +46,7 @@ function onNotice(notice: LibraryNotice): void {
   takeIndexIfIdle();
   attempt(refreshBooks());
   const text = describeLibraryNotice(notice);
-  if (text) announce(text);
+  if (text) announceTogether(text);
 }
 
 async function writeRecords(): Promise<void> {
