@@ -279,3 +279,17 @@ describe('languages', () => {
     );
   });
 });
+
+test.each([
+  ['(eq (times 2 (minus x 1)) (minus y))', '2 times open bracket x minus 1 close bracket = minus y'],
+  ['(divide (plus a 1) <pi/>)', 'Fraction a + 1 over π, end fraction'],
+  ['(power (plus a b) 2)', 'Open bracket a + b close bracket to the power 2'],
+  ['(root <degree>3</degree> x)', 'Root index 3, x'],
+  ['(sin (factorial n))', 'sin open bracket n factorial close bracket'],
+])('the content MathML %s is said as it is printed', async (formula, words) => {
+  const markup = formula
+    .replace(/\b\w\b/g, '<ci>$&</ci>')
+    .replace(/\((\w+)/g, '<apply><$1/>')
+    .replaceAll(')', '</apply>');
+  expect(await said(dtbookOf(`<p><math>${markup}</math></p>`))).toBe(words);
+});

@@ -1,5 +1,6 @@
 import type { Cue } from '@daisy-player/book';
 import type { TextCollector } from './collector';
+import { printed } from './contentMaths';
 import { describes } from './roles';
 
 /** A formula in the terms of presentation MathML, with its text and attributes decoded. */
@@ -44,7 +45,7 @@ const partsOf = ({ children }: Formula) => children.filter((child) => typeof chi
 
 function tokensOf(node: Formula | string): string[] {
   if (typeof node === 'string') return [node.replace(INVISIBLE, '').trim()].filter(Boolean);
-  return UNSPOKEN.has(node.name) ? [] : node.children.flatMap(tokensOf);
+  return UNSPOKEN.has(node.name) ? [] : printed(node).children.flatMap(tokensOf);
 }
 
 /** A part of more than one token, or that is itself a root, needs its end marked. */
@@ -142,7 +143,8 @@ export function addFormula(out: TextCollector, formula: Formula): void {
     addToken(close, true);
   }
 
-  function add(node: Formula, isBase = false): void {
+  function add(given: Formula, isBase = false): void {
+    const node = printed(given);
     const { name, attributes, children } = node;
     if (UNSPOKEN.has(name)) return;
     const parts = partsOf(node);
