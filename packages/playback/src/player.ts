@@ -85,7 +85,7 @@ export function createPlayer(ports: PlayerPorts): Player {
       case 'skip':
         return step('seconds30', event.direction);
       case 'pause':
-        return pause(({ playing }) => playing && interruption.noteDevicePause(now));
+        return pause((state) => interruption.noteDevicePause(state, now));
       case 'resume':
         session?.silence();
         return command((target) => target.play());
