@@ -11,12 +11,13 @@ const MAX_TICK_MS = 1000;
 
 /**
  * How Go back treats a jump.
- * - `nudge`: by 30 seconds, sentence, paragraph or phrase, or out of a table. It is not remembered.
+ * - `nudge`: by 30 seconds, sentence, paragraph or phrase. It is not remembered.
+ * - `escape`: out of a table, list, note or sidebar. Nor is this.
  * - `browse`: a step by page or heading. A run of them is one jump.
  * - `leap`: any other. Each is remembered.
  * - `return`: Go back itself, which swaps two places.
  */
-export type JumpKind = 'nudge' | 'browse' | 'leap' | 'return';
+export type JumpKind = 'nudge' | 'escape' | 'browse' | 'leap' | 'return';
 
 /** Where the listener has been: the places for Go back, and the landing of the last Previous. */
 export class History {
@@ -42,7 +43,7 @@ export class History {
   /** `previousAt` is the time of the press, if the jump was a Previous. */
   noteJump(kind: JumpKind, from: Position, to: Position, previousAt?: number): void {
     this.lastPrevious = previousAt === undefined ? null : { landing: to, pressedAt: previousAt };
-    if (kind === 'nudge' || isSamePosition(from, to)) return;
+    if (kind === 'nudge' || kind === 'escape' || isSamePosition(from, to)) return;
     if (kind === 'return') this.recent = this.recent.filter((place) => !isSamePosition(place, to));
     if (kind !== 'browse' || this.listenedMs >= RUN_ENDS_MS) this.mark(from);
     if (kind === 'browse') this.listenedMs = 0;

@@ -123,7 +123,7 @@ export function goTo(typed: string, onRefusal: (refusal: GoToRefusal) => void): 
 export function skip(span: Span): Move {
   return async ({ reading, position }) => {
     const to = await escapeFrom(reading, span, position);
-    return to && { to, kind: 'nudge', unit: 'sentence' };
+    return to && { to, kind: 'escape', unit: 'sentence' };
   };
 }
 
