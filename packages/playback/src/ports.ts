@@ -24,7 +24,8 @@ export interface AudioOutput {
   listen(listener: (event: AudioEvent) => void): void;
   /** Pauses, loads a file of the app's storage unless it is loaded, and seeks. An unknown length is 0. */
   cue(source: string | typeof SILENCE, fileMs: number): Promise<Cued>;
-  play(): void;
+  /** Gives whether it has started. If not, a tick or a pause follows. */
+  play(): boolean;
   /** Gives the time that it had reached in its file, if it was playing. It reports nothing. */
   pause(): number | null;
   /** Reports at once whatever the device has done and not yet told. */
@@ -60,7 +61,7 @@ export interface TextToSpeech {
   speak(utterance: Utterance, listener: (event: SpeechEvent) => void): void;
   /** Ends every utterance. They report nothing more. */
   stop(): void;
-  /** Whether it is speaking for anyone, where a screen reader can share it. */
+  /** Whether it is speaking for anyone. Only for an engine that a screen reader can share, and the system can kill. */
   isBusy?(): Promise<boolean>;
 }
 

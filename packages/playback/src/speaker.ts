@@ -8,17 +8,17 @@ import {
 } from '@daisy-player/book';
 import type { Voice } from './api';
 import { Cursor, type ItemAt } from './cursor';
-import { SILENCE } from './ports';
+import { SILENCE, type AudioEvent, type Cued } from './ports';
 import type { Ending, Output, Run } from './run';
 import { Speaking } from './speaking';
 import type { VoiceList } from './voiceList';
 import type { VoiceChoice } from './voices';
 
-/** An engine gets this long to start an utterance, and this long plus the slowest reading of its text to finish. */
+/** After this long with no word of an utterance, the engine has failed, unless it can still be at work on it. */
 const PATIENCE_MS = 10_000;
 const SLOWEST_MS_PER_CHAR = 500;
 
-/** The wait for a start once a screen reader is known to share the engine. The book queues behind all that it says. */
+/** The wait for a start while a screen reader has the engine. The book queues behind all that it says. */
 const SHARED_PATIENCE_MS = 180_000;
 
 /** An utterance keeps the volume that it starts with, so a fade is made of utterances of about this length. */
@@ -26,6 +26,8 @@ const FADE_PIECE_MS = 600;
 
 /** A voice that does not know a script ends each sentence at once, and would race to the end of the book. */
 const RUSH = { withinMs: 100, chars: 20, sentences: 5 };
+
+type Outcome = 'done' | 'stopped' | 'failed' | 'fading';
 
 const lengthOf = (utterances: Utterance[]) => utterances.reduce((sum, { text }) => sum + text.length, 0);
 
@@ -41,7 +43,7 @@ export class Speaker implements Output {
   private sentenceChars = 1;
   private sentenceStartedAt: number | null = null;
   private hasSpoken = false;
-  private sharesEngine = false;
+  private hasTicked = false;
 
   constructor(
     private readonly run: Run,
@@ -52,7 +54,7 @@ export class Speaker implements Output {
     return this.sentenceStartedAt === null ? 0 : this.run.ports.clock.now() - this.sentenceStartedAt;
   }
 
-  prepare(): Promise<unknown> {
+  prepare(): Promise<Cued> {
     this.run.ports.audio.setRate(1);
     return this.run.ports.audio.cue(SILENCE, 0);
   }
@@ -60,8 +62,9 @@ export class Speaker implements Output {
   async play(from: Position): Promise<Ending> {
     const { run } = this;
     if (!(await this.chooseVoice())) return { to: from, notice: { type: 'no-voice' } };
-    await this.prepare();
-    run.ports.audio.play();
+    if ((await this.prepare()).status !== 'ready') return { to: from, notice: { type: 'speech-failed' } };
+    // During a call the phone refuses the audio, but would let the voice speak.
+    if (!run.ports.audio.play()) await run.until(() => this.hasTicked);
 
     const cursor = new Cursor(run, from, this.sentenceAt);
     let rushed: Position[] = [];
@@ -91,7 +94,8 @@ export class Speaker implements Output {
     this.run.ports.audio.pause();
   }
 
-  onAudio(): void {
+  onAudio({ type }: AudioEvent): void {
+    this.hasTicked ||= type === 'tick';
     if (!this.sounding) return;
     const { speaking, charsLeft } = this.sounding;
     this.run.playhead.noteSpoken(1 - (charsLeft - speaking.guessOffset()) / this.sentenceChars);
@@ -154,13 +158,7 @@ export class Speaker implements Output {
       this.queued = null;
       // After a fade the place goes back to this sentence, so a guess can lose nothing.
       rest = rest.slice(outcome === 'fading' ? current.guessOffset() : (current.wordAt ?? 0));
-      this.sharesEngine ||= outcome === 'stopped';
       if (outcome !== 'failed') continue;
-      // A screen reader that was speaking first stops nothing, and shows only as a busy engine.
-      if (!this.sharesEngine && current.startedAt === null && (await run.ports.speech.isBusy?.())) {
-        this.sharesEngine = true;
-        continue;
-      }
       if (language !== run.playhead.state.book.language) this.failed.add(language);
       this.voices.forget();
       if (++failures > 1 || !(await this.chooseVoice())) return false;
@@ -175,14 +173,25 @@ export class Speaker implements Output {
     return new Speaking(this.run, { text, voice, rate: this.run.playhead.options.speechRate, volume });
   }
 
-  /** Queues `following` once the utterance has started. Sooner, the work would delay that start in a browser. */
-  private outcomeOf(
-    speaking: Speaking,
-    following: Utterance | undefined,
-  ): Promise<'done' | 'stopped' | 'failed' | 'fading'> {
+  private async outcomeOf(speaking: Speaking, following: Utterance | undefined): Promise<Outcome> {
     const { run } = this;
-    const { text, rate, volume } = speaking.utterance;
-    const startBy = run.ports.clock.now() + (this.sharesEngine ? SHARED_PATIENCE_MS : PATIENCE_MS);
+    const { text, rate } = speaking.utterance;
+    const askedAt = run.ports.clock.now();
+    for (;;) {
+      const outcome = await this.watch(speaking, following);
+      if (outcome !== 'quiet') return outcome;
+      const busy = await run.ports.speech.isBusy?.();
+      const { startedAt, end } = speaking;
+      const allowedMs =
+        startedAt === null ? (busy ? SHARED_PATIENCE_MS : 0) : (text.length * SLOWEST_MS_PER_CHAR) / rate;
+      if (!end && (busy === false || run.ports.clock.now() > (startedAt ?? askedAt) + allowedMs)) return 'failed';
+    }
+  }
+
+  /** Queues `following` once the utterance has started. Sooner, the work would delay that start in a browser. */
+  private watch(speaking: Speaking, following: Utterance | undefined): Promise<Outcome | 'quiet'> {
+    const { run } = this;
+    const since = run.ports.clock.now();
     return run.until(() => {
       const { startedAt, end } = speaking;
       this.sentenceStartedAt ??= startedAt;
@@ -191,10 +200,8 @@ export class Speaker implements Output {
       if (startedAt !== null && following) this.queued ??= this.enqueue(following);
       // The engine has gone on to the next without a word about this one.
       if (this.queued?.startedAt) return 'done';
-      if (volume === 1 && run.host.sleep.volume < 1) return 'fading';
-      const deadline =
-        startedAt === null ? startBy : startedAt + PATIENCE_MS + (text.length * SLOWEST_MS_PER_CHAR) / rate;
-      return run.ports.clock.now() > deadline ? 'failed' : null;
+      if (speaking.utterance.volume === 1 && run.host.sleep.volume < 1) return 'fading';
+      return run.ports.clock.now() - Math.max(since, speaking.reportedAt) > PATIENCE_MS ? 'quiet' : null;
     });
   }
 }

@@ -9,7 +9,7 @@ const HANDOVER_MS = 300;
 export class Speaking {
   startedAt: number | null = null;
   end: Exclude<SpeechEvent['type'], 'started' | 'word'> | null = null;
-  endedAt = 0;
+  reportedAt = 0;
   /** Where in the text the last word that was begun starts. Null with an engine that does not say. */
   wordAt: number | null = null;
 
@@ -21,8 +21,8 @@ export class Speaking {
   }
 
   /** Whether it is about to follow one that has ended. Work done just then would delay it in a browser. */
-  isImminent({ endedAt }: Speaking): boolean {
-    return this.startedAt === null && this.end === null && this.run.ports.clock.now() - endedAt < HANDOVER_MS;
+  isImminent({ reportedAt }: Speaking): boolean {
+    return this.startedAt === null && this.end === null && this.run.ports.clock.now() - reportedAt < HANDOVER_MS;
   }
 
   /** Where in the text the voice probably is. */
@@ -36,11 +36,11 @@ export class Speaking {
   private onEvent(event: SpeechEvent): void {
     if (this.run.cancelled) return;
     const { audio, clock } = this.run.ports;
-    if (event.type === 'started') this.startedAt = clock.now();
+    this.reportedAt = clock.now();
+    if (event.type === 'started') this.startedAt = this.reportedAt;
     else if (event.type === 'word') this.wordAt = event.offset;
     else {
       this.end = event.type;
-      this.endedAt = clock.now();
       // A call can end an utterance as if it were done, before the audio player has told of its own pause.
       audio.refresh();
     }

@@ -36,9 +36,8 @@ export async function rig(...contents) {
     (...args) => (device.calls.push([name, ...args]), run(...args));
   const player = createPlayer({
     audio: {
-      ...Object.fromEntries(
-        ['play', 'pause', 'refresh', 'setRate', 'setVolume', 'present'].map((name) => [name, noted(name)]),
-      ),
+      ...Object.fromEntries(['pause', 'refresh', 'setRate', 'setVolume', 'present'].map((name) => [name, noted(name)])),
+      play: noted('play', () => true),
       listen: (listener) => (device.emit = listener),
       cue: noted('cue', (...args) => device.cue(...args)),
     },

@@ -331,3 +331,11 @@ test('a book that is closed and opened at once has the place that was still bein
   await opening;
   expect(state().position.bookMs).toBe(60_000);
 });
+
+test('speech whose silence will not play says that it has stopped', async () => {
+  const { player, device, notices } = await opened(PAGED());
+  device.cue = async () => ({ status: 'undecodable' });
+  player.play();
+  await settled();
+  expect([device.queue, notices]).toEqual([[], [{ type: 'speech-failed' }]]);
+});

@@ -155,3 +155,31 @@ test('a book that is started while TalkBack reads a long passage waits its turn'
   expect([notices, playing()]).toEqual([[], true]);
   expect(phone.speech.words.length).toBeGreaterThan(before);
 });
+
+test.each(['ios', 'android'])('on %s, a headset unplugged during a call leaves the book paused', async (os) => {
+  const { playing } = await pocket(os, { ms: 2000 });
+  for (const event of ['startCall', 'unplugHeadphones', 'endCall']) {
+    phone[event]();
+    await phone.wait(2000);
+  }
+  expect(playing()).toBe(false);
+});
+
+test.each([0, 3000])('an engine that dies, with %i ms of TalkBack, costs at most 11 s of silence', async (ms) => {
+  const { notices } = await pocket('android', { mode: 'text', ms: 6000 });
+  if (ms > 0) phone.speech.screenReaderSpeaks(ms);
+  await phone.wait(500);
+  phone.speech.die();
+  phone.speech.words = [];
+  await phone.wait(11_000);
+  expect([phone.speech.words.length > 0, notices]).toEqual([true, []]);
+});
+
+test.each(['ios', 'android'])('on %s, Play during a call does not speak over it', async (os) => {
+  const { play, player } = await listen(os, filesOf(PLAN), { mode: 'text' });
+  await phone.wait(500);
+  phone.startCall();
+  await phone.wait(2000);
+  await play(10_000);
+  expect([phone.speech.words, player.getState().playing]).toEqual([[], false]);
+});

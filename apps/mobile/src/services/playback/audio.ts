@@ -81,12 +81,14 @@ export class ExpoAudioOutput implements AudioOutput {
       : { status: missing ? 'missing' : 'undecodable' };
   }
 
-  play(): void {
-    if (this.loaded?.source !== this.wanted) return this.stopForFailure();
-    this.time.read(this.time.ms);
-    this.player.play();
-    // Waiting for a report would miss a pause that came before it.
-    this.enter(device.isPaused(this.player, this.player.currentStatus) ? 'starting' : 'playing');
+  play(): boolean {
+    if (this.loaded?.source === this.wanted) {
+      this.time.read(this.time.ms);
+      this.player.play();
+      // Waiting for a report would miss a pause that came before it.
+      this.enter(device.isPaused(this.player, this.player.currentStatus) ? 'starting' : 'playing');
+    } else this.stopForFailure();
+    return this.phase === 'playing';
   }
 
   pause(): number | null {

@@ -16,6 +16,11 @@ export class ExpoTextToSpeech implements TextToSpeech {
   /** One token for each utterance that may still report. */
   private readonly unfinished = new Set<object>();
 
+  readonly isBusy =
+    Platform.OS === 'android'
+      ? () => Speech.isSpeakingAsync().catch(reporting('Asking the speech engine', false))
+      : undefined;
+
   async voices(): Promise<Voice[]> {
     const none = new Promise<[]>((resolve) => setTimeout(() => resolve([]), VOICES_WAIT_MS));
     // On Android this also replaces an engine that has died.
@@ -44,10 +49,6 @@ export class ExpoTextToSpeech implements TextToSpeech {
         end({ type: 'failed' });
       },
     });
-  }
-
-  async isBusy(): Promise<boolean> {
-    return Platform.OS === 'android' && Speech.isSpeakingAsync().catch(reporting('Asking the speech engine', false));
   }
 
   stop(): void {
