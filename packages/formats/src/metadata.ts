@@ -44,7 +44,7 @@ export function creditsOf(credits: Credits, fileName: string) {
   const { title, authors = [], language = '' } = credits;
   const named = [...new Set(authors)].filter((author) => author && !/^unknown$/i.test(author));
   return {
-    title: realTitle(title) ?? withoutExtension(fileName),
+    title: title?.trim() || withoutExtension(fileName),
     author: named.join(', ') || null,
     language: languageTag(language),
     identifier: stated(credits.identifier),
@@ -60,7 +60,16 @@ export function textMetadata(
   fileName: string,
   warnings: BookWarning[] = [],
 ): BookMetadata {
-  return { ...creditsOf(credits, fileName), kind, hasAudio: false, hasText: true, durationIsEstimate: false, warnings };
+  // A DAISY book's title is its producer's own, and is part of its identity.
+  const title = kind === 'daisyText' ? credits.title : (realTitle(credits.title) ?? '');
+  return {
+    ...creditsOf({ ...credits, title }, fileName),
+    kind,
+    hasAudio: false,
+    hasText: true,
+    durationIsEstimate: false,
+    warnings,
+  };
 }
 
 export function warningsOf(counts: Partial<Record<BookWarning['code'], number>>): BookWarning[] {

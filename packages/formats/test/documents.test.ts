@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { SHAPES, syntheticPlan } from '../../../tools/daisy/synthetic';
 import { epubFiles, pdfBytes } from '../../../tools/documents';
+import { filesOf } from '../../../tools/testing/books';
 import { codeOf, read, readLone } from './support';
 
 const CHAPTERS = [['First words.'], ['Last & least.']];
@@ -99,6 +101,10 @@ test.each(['1984', 'The Unknown Soldier', 'Untitled Poems', 'Microsoft Word for 
     expect(await titleOf(title)).toBe(title);
   },
 );
+
+test("a DAISY book keeps its producer's title, whatever that is", async () => {
+  expect((await read(filesOf({ ...syntheticPlan(SHAPES.tiny), title: 'Untitled' }))).title).toBe('Untitled');
+});
 
 test.each([
   ['photo.jpg', '\xff\xd8\xff\xe0', 'unsupported'],

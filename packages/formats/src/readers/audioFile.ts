@@ -42,7 +42,7 @@ export async function readAudioFile(
   if (cutMs === 0) throw new BookError('damaged');
 
   const metadata: BookMetadata = {
-    ...creditsOf(tags, fileName),
+    ...creditsOf({ ...tags, title: realTitle(tags.title) ?? '' }, fileName),
     ...asPart(tags, fileName),
     kind: 'audioFile',
     hasAudio: true,
