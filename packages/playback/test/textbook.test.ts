@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { chaptersBook } from '../../../tools/testing/chapters';
-import { dtbookOf } from '../../../tools/testing/markup';
+import { dtbookOf, htmlBookOf } from '../../../tools/testing/markup';
 import { secondsAt, textbook } from '../../../tools/testing/textbook';
 import { opened } from './rig';
 
@@ -43,6 +43,22 @@ describe.each(['audio', 'text'])('in %s mode', (mode) => {
     expect([state().sentence, state().escapable.kind]).toEqual(['It was in 1912.', 'note']);
     await player.goBack();
     expect(seconds()).toBe(secondsAt('between'));
+  });
+
+  test('a note that is narrated where it is cited, and by its sentences at the end, is read at its reference', async () => {
+    const files = htmlBookOf(`<p><span id="a">The rent is late</span><a class="noteref" id="r" href="s.smil#r">2</a></p>
+      <p id="b">The song goes on.</p><div class="notebody" id="n"><p><span id="c">It is from a poem.</span></p></div>`);
+    const pars = ['h', 'a', 'r', 'n', 'b', 'c'].map(
+      (id, at) =>
+        `<par id="${id}"><text src="t.html#${id}"/><audio src="a.mp3" clip-begin="${at}s" clip-end="${at + 1}s"/></par>`,
+    );
+    const { player, state, seconds } = await study(
+      files.set('s.smil', `<smil><body>${pars.join('')}</body></smil>`).set('a.mp3', '6000'),
+      mode,
+    );
+    await player.goTo('0:02');
+    await player.readNote(state().notes[0].note);
+    expect([seconds(), state().sentence]).toEqual([3, 'It is from a poem.']);
   });
 
   test('skipping what ends the book says so', async () => {

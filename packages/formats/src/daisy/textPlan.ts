@@ -12,7 +12,7 @@ export interface Passage {
   ownEnd: number;
   /** Text that follows and that no phrase points at ends here. */
   end: number;
-  /** An earlier phrase has had this text. */
+  /** Another phrase has this text as its own. */
   repeats: boolean;
 }
 
@@ -58,7 +58,8 @@ class Shares {
     }
   }
 
-  passageOf(named: number): Passage | null {
+  /** `next` is the anchor of the following phrase. */
+  passageOf(named: number, next: number): Passage | null {
     const { document } = this;
     const { found, starts, ends, standIns } = document.ids;
     // A document that is only ever named as a whole goes to the first phrase that names it.
@@ -69,12 +70,21 @@ class Shares {
     }
     const anchor = standIns.size > 0 ? (standIns.get(named) ?? named) : named;
     const end = this.ends[anchor] ?? -1;
-    if (end < 0) return null;
+    if (end < 0) return this.borrowed(anchor, next);
     const start = starts.get(anchor);
     const repeats = this.spoken[anchor] === 1;
     this.spoken[anchor] = 1;
     const leadStart = anchor === this.leader && !repeats ? 0 : start;
     return { document, leadStart, start, ownEnd: Math.min(end, ends.get(anchor)), end, repeats };
+  }
+
+  /** For an element whose parts have their own phrases elsewhere, such as a note that is also narrated where it is cited. */
+  private borrowed(anchor: number, next: number): Passage | null {
+    const { document } = this;
+    const { starts, ends } = document.ids;
+    const [start, end] = [starts.get(anchor), ends.get(anchor)];
+    const partsFollow = starts.get(next) >= start && starts.get(next) < end;
+    return start < 0 || partsFollow ? null : { document, leadStart: start, start, ownEnd: end, end, repeats: true };
   }
 }
 
@@ -94,5 +104,12 @@ export async function planText(
     shares.push(document && new Shares(document));
     await shares[number]?.divide(foreign[number] ?? [], pace);
   }
-  return (phrase) => shares[phrases.textFile.get(phrase)]?.passageOf(phrases.anchor.get(phrase)) ?? null;
+  const { textFile, anchor } = phrases;
+  return (phrase) => {
+    const file = textFile.get(phrase);
+    return (
+      shares[file]?.passageOf(anchor.get(phrase), textFile.get(phrase + 1) === file ? anchor.get(phrase + 1) : -1) ??
+      null
+    );
+  };
 }
