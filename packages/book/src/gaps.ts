@@ -6,7 +6,7 @@ import { charsIn } from './units';
 // It takes no room along this mode's axis, so its positions are told from the next row's along the other axis.
 
 /** A shorter gap, such as the narration of a picture, is not worth stopping for. */
-const NOTABLE_MS = 10_000;
+export const NOTABLE_GAP_MS = 10_000;
 
 /** How long the other mode takes from one position to another, in milliseconds. */
 function otherModeMs({ mode }: Reading, from: Position, to: Pick<Position, Axis>): number {
@@ -22,19 +22,19 @@ export async function gapLeftMs(reading: Reading, position: Position): Promise<n
 }
 
 export async function isInNotableGap(reading: Reading, position: Position): Promise<boolean> {
-  return (await gapLeftMs(reading, position)) >= NOTABLE_MS;
+  return (await gapLeftMs(reading, position)) >= NOTABLE_GAP_MS;
 }
 
 /** The start of the notable gap between a row and the next, if there is one. */
 export async function gapBetween(reading: Reading, row: Row, next: Row): Promise<Position | null> {
-  const start = otherModeMs(reading, row, next) >= NOTABLE_MS ? await otherModeAfter(reading, row) : null;
-  return start && otherModeMs(reading, start, next) >= NOTABLE_MS ? start : null;
+  const start = otherModeMs(reading, row, next) >= NOTABLE_GAP_MS ? await otherModeAfter(reading, row) : null;
+  return start && otherModeMs(reading, start, next) >= NOTABLE_GAP_MS ? start : null;
 }
 
 /** The start of the first notable gap that a short move forward passes over. */
 export async function gapPassed(reading: Reading, from: Position, to: Position): Promise<Position | null> {
   const track = trackOf(reading);
-  if (otherModeMs(reading, from, to) < NOTABLE_MS) return null;
+  if (otherModeMs(reading, from, to) < NOTABLE_GAP_MS) return null;
   for (let row = await track.rowAt(from[track.axis]); row && track.endOf(row) <= to[track.axis];) {
     const next = await track.neighbour(row, 1);
     const gap = next && (await gapBetween(reading, row, next));

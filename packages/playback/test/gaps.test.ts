@@ -12,6 +12,7 @@ describe.each([
   ['audio', ['whole', 'no audio', 'whole'], 10, 'Chapter 3'],
   ['text', ['whole', 'no text', 'whole'], 10, 'Chapter 3'],
   ['audio', ['some audio'], 3, sentenceOf(1, 7)],
+  ['text', ['some text'], 3, sentenceOf(1, 7)],
 ])('where %s is missing from %j', (mode, kinds, rowsBefore, after) => {
   const notice = (outcome) => ({ type: `${mode}-missing`, outcome });
 

@@ -51,6 +51,11 @@ export class BookBuilder {
     if (++this.added.items >= BATCH_ITEMS) this.isFull = true;
   }
 
+  /** The clips added since the last text have none of their own, and are no part of the next. */
+  endGap(): void {
+    this.rows.endGap();
+  }
+
   /** A structure that a whole phrase has lain outside has ended. `holders` are those that the phrase lies in. */
   startPhrase(holders: Structure[]): void {
     this.spans.startPhrase(holders);

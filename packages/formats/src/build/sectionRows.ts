@@ -13,7 +13,9 @@ interface Point {
   bookMs: number;
   bookChar: number;
   firstClip: number;
-  targets: Target[] | undefined;
+  targets?: Target[];
+  /** The narration before it has no text. */
+  endsGap?: boolean;
 }
 
 /** Ties one section's narration to its text, and makes the rows of its clips and sentences. */
@@ -54,6 +56,11 @@ export class SectionRows {
     this.pointChar = bookChar;
     const bookMs = this.section.bookMs + this.section.durationMs;
     this.points.push({ bookMs, bookChar, firstClip: this.clipCount, targets });
+  }
+
+  endGap(): void {
+    const bookMs = this.section.bookMs + this.section.durationMs;
+    this.points.push({ bookMs, bookChar: this.text.end, firstClip: this.clipCount, endsGap: true });
   }
 
   /** Gives the time in the book at which it starts. */
@@ -120,7 +127,7 @@ export class SectionRows {
       point.bookChar = this.text.settle(point.bookChar);
       if (point.bookChar > upTo) break;
       // Of points at one character the first is taken, so that a switch to audio skips no narration.
-      if (point.bookChar !== this.narrating?.bookChar) this.narrating = point;
+      if (point.bookChar !== this.narrating?.bookChar || point.endsGap) this.narrating = point;
       if (point.targets) this.place(point.targets, point);
     }
     return this.narrating;

@@ -1,3 +1,4 @@
+import { NOTABLE_GAP_MS } from '@daisy-player/book';
 import type { BookBuilder } from '../build/builder';
 import { STEPS_PER_PAUSE, type Pace } from '../source';
 import { skipBlanks, startsBlock } from '../text/document';
@@ -20,6 +21,7 @@ export async function layOut(builder: BookBuilder, book: DaisyBook, pace: Pace):
   const { smils, phrases, passageOf, stops } = book;
   const holdersOf = holderFinder(phrases);
   let previous = null as Passage | null;
+  let textlessMs = 0;
 
   for (const smil of smils) {
     for (let phrase = smil.first; phrase < smil.end; phrase++) {
@@ -39,6 +41,8 @@ export async function layOut(builder: BookBuilder, book: DaisyBook, pace: Pace):
       if (speaks && (speaks.document !== previous?.document || speaks.start !== previous.end)) {
         builder.endBlock({ resumes: !startsBlock(speaks.document.text, speaks.start) });
       }
+      if (speaks && textlessMs >= NOTABLE_GAP_MS) builder.endGap();
+      if (passage) textlessMs = 0;
       if (speaks && speaks.leadStart < speaks.start) {
         builder.addPoint();
         builder.addText(speaks.document, speaks.leadStart, speaks.start);
@@ -49,6 +53,7 @@ export async function layOut(builder: BookBuilder, book: DaisyBook, pace: Pace):
       for (let clip = phrases.firstClip(phrase), end = phrases.firstClip(phrase + 1); clip < end; clip++) {
         const path = phrases.fileOf(clip)?.path ?? null;
         builder.addClip(path, phrases.clips.beginMs.get(clip), phrases.durationOf(clip), holders.audio);
+        if (!passage) textlessMs += phrases.durationOf(clip);
         if (builder.isFull) await builder.flush();
       }
       if (!speaks) continue;
