@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, dirname, join } from 'node:path';
 import { afterAll, expect, jest } from '@jest/globals';
@@ -76,6 +76,18 @@ export async function launch() {
     </Profiler>,
   );
   await control('Switch to DAISY Online');
+}
+
+/** Launches on a library in `test/stored`. Those never change: every later release must open them whole. */
+export async function launchOn(format) {
+  const stored = join(__dirname, '../stored', format);
+  for (const name of readdirSync(join(stored, 'app'))) {
+    const to = join(disk.root, name === 'library.db' ? 'app/SQLite' : 'app', name);
+    cpSync(join(stored, 'app', name), to, { recursive: true });
+  }
+  const settings = readFileSync(join(stored, 'settings.json'), 'utf8');
+  await jest.requireMock('@react-native-async-storage/async-storage').setItem('settings', settings);
+  await launch();
 }
 
 export const eventually = (check) => waitFor(check, PATIENCE);

@@ -1,20 +1,9 @@
-import { cpSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { expect, jest, test } from '@jest/globals';
-import { disk } from '../phone/fileSystem';
+import { expect, test } from '@jest/globals';
 import { phone } from '../phone/phone';
-import { control, doubleTap, eventually, gesture, hears, launch, valueOf } from './device';
+import { control, doubleTap, eventually, gesture, hears, launchOn, valueOf } from './device';
 
-// `stored/format1` was written by release 1.0.0. It never changes: every later release must open it whole.
-const STORED = join(__dirname, '../stored/format1');
-
-test('a library in storage format 1 opens with its books, places, bookmarks, settings and service', async () => {
-  cpSync(join(STORED, 'app/books'), join(disk.root, 'app/books'), { recursive: true });
-  cpSync(join(STORED, 'app/library.db'), join(disk.root, 'app/SQLite/library.db'));
-  await jest
-    .requireMock('@react-native-async-storage/async-storage')
-    .setItem('settings', readFileSync(join(STORED, 'settings.json'), 'utf8'));
-  await launch();
+test('a library in storage format 1, from release 1.0.0, opens with its books, marks, settings and service', async () => {
+  await launchOn('format1');
 
   await doubleTap('Narrated, Test Books, DAISY audio and text, 52 percent');
   expect([await valueOf('Position'), await valueOf('Navigation unit'), await valueOf('Speed')]).toEqual([
