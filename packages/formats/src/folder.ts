@@ -22,6 +22,11 @@ function join(folder: string, reference: string): string {
   return parts.join('/');
 }
 
+/** The id that follows the `#` of a link. */
+export function idOf(fragment: string): string {
+  return detached(fragment.includes('%') ? unescaped(fragment.trim()) : fragment.trim());
+}
+
 export interface Link {
   /** The file as the book spells it, for counting those that are missing. */
   name: string;
@@ -56,15 +61,14 @@ export class BookFolder {
   follow(from: string, href: string): Link {
     const hash = href.indexOf('#');
     const name = (hash < 0 ? href : href.slice(0, hash)).trim();
-    const id = hash < 0 ? '' : href.slice(hash + 1).trim();
+    const id = hash < 0 ? '' : idOf(href.slice(hash + 1));
     if (from !== this.recent.from) this.recent = { from, links: new Map() };
     let link = this.recent.links.get(name);
     if (!link) {
       link = { name: detached(name), file: this.find(folderOf(from), name || nameOf(from)), id: '' };
       this.recent.links.set(link.name, link);
     }
-    if (id === '') return link;
-    return { name: link.name, file: link.file, id: detached(id.includes('%') ? unescaped(id) : id) };
+    return id === '' ? link : { name: link.name, file: link.file, id };
   }
 
   private find(folder: string, name: string): FileEntry | null {

@@ -54,7 +54,8 @@ class OpfReader implements XmlHandler {
     this.folder.held.add('bookParts');
     if (name === 'itemref') return void this.spineIds.push(detached(decoded(attributes.idref)));
     const link = this.folder.follow(this.path, decoded(attributes.href));
-    if (link.name) this.items.set(detached(decoded(attributes.id)) || link.name, link);
+    if (!link.name) return;
+    this.items.set(detached(decoded(attributes.id)) || link.name, link);
     if (attributes.properties?.split(' ').includes('nav')) this.contents.nav ??= link.file;
     if (/\.ncx$/i.test(link.name) || attributes['media-type']?.includes('ncx')) this.contents.ncx ??= link.file;
   }

@@ -88,8 +88,8 @@ async function readEntry(source, entryPath, fileName) {
 }
 
 /** Reads the first book among some files. Page numbers, notes and sidebars come in square brackets. */
-export async function read(files) {
-  const source = sourceOf(files);
+export async function read(files, chunkBytes) {
+  const source = { ...sourceOf(files), chunkBytes };
   return readEntry(source, findBooks(source.entries)[0], 'name.zip');
 }
 

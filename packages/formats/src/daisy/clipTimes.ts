@@ -15,6 +15,8 @@ export interface Narration {
   durationMs: number;
   /** The audio files that are missing, or of which a clip was lost. */
   lacking: number;
+  /** The length of the longest clip, and a way to find how much of that lies past the end of its file. */
+  longest: { ms: number; overrunMs(): Promise<number> };
 }
 
 /** Finds the times that a book leaves open or gets wrong, by the neighbouring clips and by the length of the file. */
@@ -55,7 +57,7 @@ class ClipMender {
     endMs.set(clip, Math.max(begin, end ?? 0));
   }
 
-  private async lengthOf(clip: number, pause: () => Promise<void>): Promise<number | null> {
+  async lengthOf(clip: number, pause: () => Promise<void>): Promise<number | null> {
     const file = this.phrases.fileOf(clip);
     if (file && !this.lengths.has(file)) {
       const { readAudioTags } = await import('../readers/audioTags');
@@ -68,9 +70,9 @@ class ClipMender {
 
 /** Gives every clip a beginning, and an end that is not before it. */
 export async function settleClips(files: SourceFiles, phrases: Phrases, pace: Pace): Promise<Narration> {
-  const { audioFile, beginMs } = phrases.clips;
+  const { audioFile, beginMs, endMs } = phrases.clips;
   const mender = new ClipMender(files, phrases);
-  let [durationMs, playsAny] = [0, false];
+  let [durationMs, playsAny, longest, longestMs] = [0, false, 0, 0];
   for (let clip = 0; clip < audioFile.length; clip++) {
     if (clip % STEPS_PER_PAUSE === 0) await pace(clip / audioFile.length);
     let ms = phrases.durationOf(clip);
@@ -79,8 +81,14 @@ export async function settleClips(files: SourceFiles, phrases: Phrases, pace: Pa
       ms = phrases.durationOf(clip);
     }
     durationMs += ms;
+    if (ms > longestMs) [longest, longestMs] = [clip, ms];
     if (!phrases.fileOf(clip)) mender.lacking.add(audioFile.get(clip));
     else if (ms > 0) playsAny = true;
   }
-  return { durationMs: playsAny ? durationMs : 0, lacking: mender.lacking.size };
+  const overrunMs = async () =>
+    Math.max(
+      0,
+      Math.min(longestMs, endMs.get(longest) - ((await mender.lengthOf(longest, () => pace(1))) ?? Infinity)),
+    );
+  return { durationMs: playsAny ? durationMs : 0, lacking: mender.lacking.size, longest: { ms: longestMs, overrunMs } };
 }

@@ -63,6 +63,11 @@ class NccReader implements XmlHandler {
     return this.metas.filter(([each]) => name.test(each)).map(([, content]) => content);
   }
 
+  /** A page also ends a link that was left open. */
+  slim(run: string): string {
+    return run.replace(/<span[^<>]*\sclass=["']page-/gi, '</a>$&');
+  }
+
   gathers(name: string, { href }: Attributes): boolean {
     return name === 'title' || (name === 'a' && href !== undefined);
   }

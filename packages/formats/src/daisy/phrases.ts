@@ -54,12 +54,12 @@ export class Phrases {
     return this.count++;
   }
 
-  setText(phrase: number, link: Link): void {
+  /** An empty id means the whole file. */
+  setText(phrase: number, textFile: number, id: string): void {
     if (this.textFile.get(phrase) >= 0) return;
-    const number = this.textFiles.numberOf(link);
-    const anchors = (this.anchors[number] ??= new Anchors('wanted'));
-    this.textFile.set(phrase, number);
-    if (link.id) this.anchor.set(phrase, anchors.want(link.id));
+    const anchors = (this.anchors[textFile] ??= new Anchors('wanted'));
+    this.textFile.set(phrase, textFile);
+    if (id) this.anchor.set(phrase, anchors.want(id));
   }
 
   /** To the last phrase. */

@@ -12,11 +12,11 @@ import { findForeignText } from './foreignText';
 import { layOut } from './layOut';
 import { readNcc } from './ncc';
 import { Phrases } from './phrases';
-import { readSmil, type Smil } from './smil';
+import { checkPhraseCount, readSmil, type Smil } from './smil';
 import { countUnlisted, findSpine } from './spine';
 import { findStops, targetsOf } from './stops';
 import { planText } from './textPlan';
-import { hasLetters, readTexts } from './texts';
+import { hasFullText, readTexts } from './texts';
 import { volumeOf, withDistribution } from './volumes';
 
 /** The encrypted parts of PDTB 1, PDTB 2 and LKF books. What lies open beside them is only a notice. */
@@ -38,6 +38,7 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
   const spine = await findSpine(folder, outline, during(0.05));
   if (spine.files.length === 0) return readSpineText(folder, outline, 'daisyText', options);
 
+  await checkPhraseCount(folder, spine.files, during(0.05));
   const phrases = new Phrases();
   const targets = await targetsOf(outline, during(0.05));
   const smils: Smil[] = [];
@@ -52,11 +53,9 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
   const isVolume = outline.volume !== undefined;
   const texts = await readTexts(folder, phrases, { entry, isVolume }, during(0.45, 0.7));
 
-  // Audio-only books point at a file of their headings, or of those of their whole set. So beside audio, text counts
-  // only if there is a letter a second beyond those.
   const hasAudio = narration.durationMs > 0;
-  const needed = hasAudio ? narration.durationMs / 1000 + stops.letters[isVolume ? 'all' : 'placed'] : 1;
-  const hasText = await hasLetters(texts, needed, during(0.7));
+  // A volume's file of headings may be that of the whole set.
+  const hasText = await hasFullText(texts, stops.letters[isVolume ? 'all' : 'placed'], narration, during(0.7));
   if (!hasAudio && !hasText) throw texts.failure ?? new BookError('damaged');
 
   const credits = creditsOf(outline.credits, options.fileName);

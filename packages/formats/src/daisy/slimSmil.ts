@@ -1,41 +1,56 @@
 import { KNOWN_CLASSES } from './smilStructure';
 
-const UNUSED = new RegExp(`\\s(?:(?:endsync|dur|fill|region)="|class="(?!(?:${KNOWN_CLASSES})"))[^"<>']*"`, 'g');
+const UNUSED = new RegExp(` (?:(?:endsync|dur|fill|region)="|class="(?!(?:${KNOWN_CLASSES})"))[^"<>']*"`, 'g');
 const NOTE_TAG = /<(?:seq|par)\s[^<>]*(?:note|anno)[^<>]*>/g;
 const PLAIN_AUDIO =
   /<audio(?: src=("[^"]*"))? clip-?[bB]egin=("[^"]*") clip-?[eE]nd=("[^"]*")(?: src=("[^"]*"))? ?\/>/g;
 const PLAIN_PAR = /<par><text src=("[^"]*") ?\/>(?:<clip([^<>]*)\/>|<seq><clip([^<>]*)\/><\/seq>)?<\/par>/g;
 
+/** A reference may link to a note, which keeps its id under another name. */
+const nameNote = (tag: string) => tag.replace(/\sid=("[^"']*")/, '$& name=$1');
+
 /**
- * The parser's time goes by tags and attributes, and most of a SMIL file's tell a player nothing new. What this gives
- * takes a file's runs in order, and leaves out of them the attributes of no use, the ids that are no `targets`, and
- * the space between tags. It also writes two things shorter:
+ * The parser's time goes by tags, attributes and their lengths, and most of a SMIL file's tell a player nothing new.
+ * This takes a file's runs in order, and leaves out of them the attributes of no use, the ids that are no `targets`,
+ * and the space between tags. It also writes two things shorter:
  *
  * - A plain `audio` as `<clip file begin end/>`. The file is left out if it is that of the last `clip`, and the
  *   beginning if it is that one's end.
- * - A plain `par` of one text and at most one clip as `<phrase text/>`, with the clip's attributes.
+ * - A plain `par` of one text and at most one clip as `<phrase text/>`, with the clip's attributes. For a text in
+ *   `textFile` it has only the id, as `at`.
  */
-export function smilSlimmer(targets: { has(id: string): boolean } | undefined): (run: string) => string {
-  let [lastFile, lastEnd] = ['', ''];
+export class SmilSlimmer {
+  /** As the first plain `par` spells it. */
+  textFile: string | undefined;
+  private lastFile = '';
+  private lastEnd = '';
 
-  function shortClip(whole: string, before: string | undefined, begin: string, end: string, after?: string): string {
-    const file = before ?? after;
-    if (!file) return whole;
-    const clip = `<clip${file === lastFile ? '' : ` file=${file}`}${begin === lastEnd ? '' : ` begin=${begin}`}`;
-    lastFile = file;
-    lastEnd = end;
-    return `${clip} end=${end}/>`;
-  }
+  constructor(private readonly targets: { has(id: string): boolean } = new Set()) {}
 
-  // A reference may link to a note, which keeps its id under another name.
-  const nameNote = (tag: string) => tag.replace(/\sid=("[^"']*")/, '$& name=$1');
-  const keepTarget = (whole: string, id: string) => (targets?.has(id) ? whole : '');
-
-  return (run) =>
-    (run.includes('note') || run.includes('anno') ? run.replace(NOTE_TAG, nameNote) : run)
+  slim(run: string): string {
+    const { targets } = this;
+    const slimmed = (run.includes('note') || run.includes('anno') ? run.replace(NOTE_TAG, nameNote) : run)
       .replace(UNUSED, '')
-      .replace(/\sid="([^"<>']*)"/g, keepTarget)
-      .replace(PLAIN_AUDIO, shortClip)
+      .replace(/ id="([^"<>']*)"/g, (whole, id: string) => (targets.has(id) ? whole : ''))
+      .replace(PLAIN_AUDIO, this.shortClip)
       .replace(/>\s+</g, '><')
       .replace(PLAIN_PAR, '<phrase text=$1$2$3/>');
+    this.textFile ??= /<phrase text="([^"#]+)#/.exec(slimmed)?.[1];
+    return this.textFile ? slimmed.replaceAll(`<phrase text="${this.textFile}#`, '<phrase at="') : slimmed;
+  }
+
+  private readonly shortClip = (
+    whole: string,
+    before: string | undefined,
+    begin: string,
+    end: string,
+    after?: string,
+  ) => {
+    const file = before ?? after;
+    if (!file) return whole;
+    const clip = `<clip${file === this.lastFile ? '' : ` file=${file}`}${begin === this.lastEnd ? '' : ` begin=${begin}`}`;
+    this.lastFile = file;
+    this.lastEnd = end;
+    return `${clip} end=${end}/>`;
+  };
 }

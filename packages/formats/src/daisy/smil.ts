@@ -1,6 +1,8 @@
-import type { BookFolder } from '../folder';
+import { checkLimit, LIMITS } from '@daisy-player/book';
+import { idOf, type BookFolder } from '../folder';
 import { MAX_INT } from '../intList';
 import { ending, setOf, type Attributes, type Grammar } from '../markup/nesting';
+import { readRuns } from '../markup/runs';
 import { decoded } from '../markup/tree';
 import { readXml, type XmlHandler } from '../markup/xml';
 import type { FileEntry, Pace } from '../source';
@@ -8,7 +10,7 @@ import type { Structure } from '../text/document';
 import { noteName } from '../text/noteNames';
 import { parseClock } from './clock';
 import { NO_END, UNREADABLE, type Phrases } from './phrases';
-import { smilSlimmer } from './slimSmil';
+import { SmilSlimmer } from './slimSmil';
 import { kindInSmil } from './smilStructure';
 
 export interface Smil {
@@ -33,6 +35,9 @@ const SMIL: Grammar = {
   ends: new Map([...ending('par phrase', 'par'), ...ending('body', 'head layout customattributes metadata')]),
 };
 
+/** Real books take more for a phrase. */
+const SHORT_PHRASE_BYTES = 50;
+
 function timeOf(value: string | undefined, absent: number): number {
   if (value === undefined) return absent;
   const ms = parseClock(value);
@@ -48,8 +53,10 @@ function mediumOf(name: string, attributes: Attributes): string {
 /** Adds one file's phrases to the book's. It goes by elements wherever they lie, since a head may never have ended. */
 class SmilReader implements XmlHandler {
   readonly grammar = SMIL;
-  readonly slim: (run: string) => string;
   damaged = false;
+  private readonly slimmer: SmilSlimmer;
+  /** The number of the slimmer's text file. */
+  private textFile: number | undefined;
   /** The phrase and the structures that the next element lies in. A phrase of -1 is none. */
   private scope = { phrase: -1, structures: [] as Structure[] };
   private readonly outerScopes: SmilReader['scope'][] = [];
@@ -65,14 +72,25 @@ class SmilReader implements XmlHandler {
     private readonly phrases: Phrases,
     private readonly guide: Guide,
   ) {
-    this.slim = smilSlimmer(guide.targets);
+    this.slimmer = new SmilSlimmer(guide.targets);
+  }
+
+  slim(run: string): string {
+    return this.slimmer.slim(run);
   }
 
   open(tag: string, attributes: Attributes): void {
     const { phrases, scope } = this;
     this.outerScopes.push(scope);
     if (tag === 'phrase') {
-      this.setText(phrases.add(scope.structures), attributes.text);
+      const phrase = phrases.add(scope.structures);
+      if (attributes.at === undefined) this.setText(phrase, attributes.text);
+      else
+        phrases.setText(
+          phrase,
+          (this.textFile ??= this.textFileAt(this.slimmer.textFile)),
+          idOf(decoded(attributes.at)),
+        );
       if (attributes.end !== undefined) this.addShortClip(attributes);
       return;
     }
@@ -134,7 +152,7 @@ class SmilReader implements XmlHandler {
   }
 
   private setText(phrase: number, src: string | undefined): void {
-    if (src) this.phrases.setText(phrase, this.folder.follow(this.path, decoded(src)));
+    if (src) this.phrases.setText(phrase, this.textFileAt(src), this.folder.follow(this.path, decoded(src)).id);
     else if (src === undefined) this.damaged = true;
   }
 
@@ -143,10 +161,27 @@ class SmilReader implements XmlHandler {
     this.phrases.addClip(this.audioFile, timeOf(begin, this.endMs), (this.endMs = timeOf(end, NO_END)));
   }
 
+  private textFileAt(src: string | undefined): number {
+    return this.phrases.textFiles.numberOf(this.folder.follow(this.path, decoded(src)));
+  }
+
   private audioFileAt(src: string | undefined): number {
     const link = src ? this.folder.follow(this.path, decoded(src)) : { name: '', file: null, id: '' };
     return this.phrases.audioFiles.numberOf(link);
   }
+}
+
+/** Refuses a book of too many phrases in a tenth of the time that parsing them would take. */
+export async function checkPhraseCount({ files }: BookFolder, smils: FileEntry[], pace: Pace): Promise<void> {
+  if (smils.reduce((sum, { size }) => sum + size, 0) < LIMITS.bookPhrases * SHORT_PHRASE_BYTES) return;
+  let [pars, clips] = [0, 0];
+  const count = (run: string) => {
+    pars += run.split('</par>').length - 1;
+    clips += run.split('<audio ').length - 1;
+    checkLimit('bookPhrases', Math.max(pars, clips));
+    return pace(0);
+  };
+  for (const file of smils) await readRuns(files, file, count);
 }
 
 export async function readSmil(

@@ -4,6 +4,7 @@ import type { BookFolder } from '../folder';
 import { bySize, type FileEntry, type Pace } from '../source';
 import { countNonSpace } from '../text/document';
 import { readMarkupText, type MarkupDocument } from '../text/markupText';
+import type { Narration } from './clipTimes';
 import type { Phrases } from './phrases';
 
 const COUNT_STEP = 65_536;
@@ -48,8 +49,17 @@ export async function readTexts(
   return texts;
 }
 
-/** Whether the documents have at least so many characters, spaces aside. */
-export async function hasLetters({ documents }: Texts, needed: number, pace: Pace): Promise<boolean> {
+/**
+ * Audio-only books point at a file of their headings. So beside narration, text counts only if it has a letter for each
+ * second of sound, beyond the `labelLetters` of the navigation.
+ */
+export async function hasFullText(
+  { documents }: Texts,
+  labelLetters: number,
+  { durationMs, longest }: Narration,
+  pace: Pace,
+): Promise<boolean> {
+  const needed = durationMs > 0 ? durationMs / 1000 + labelLetters : 1;
   let found = 0;
   for (const document of documents) {
     for (let start = 0; document && start < document.text.length && found < needed; start += COUNT_STEP) {
@@ -57,5 +67,7 @@ export async function hasLetters({ documents }: Texts, needed: number, pace: Pac
       await pace(0);
     }
   }
-  return found >= needed;
+  const shortMs = 1000 * (needed - found);
+  // One wrong time must not decide it.
+  return shortMs <= 0 || (found > labelLetters && shortMs <= longest.ms && shortMs <= (await longest.overrunMs()));
 }

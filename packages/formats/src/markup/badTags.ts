@@ -1,6 +1,6 @@
 // What a `<` that starts no well-formed tag was meant to be.
 
-export const NAME = '[A-Za-z_\\xc0-\\uffff][\\w:.\\xb7-\\uffff-]*';
+const NAME = '[A-Za-z_\\xc0-\\uffff][\\w:.\\xb7-\\uffff-]*';
 
 /** Well-formed but for angle brackets in its values. */
 const WITH_BRACKETS = new RegExp(`^<(${NAME}(?:\\s+${NAME}\\s*=\\s*(?:"[^"]*"|'[^']*'))+\\s*/?)>`);

@@ -1,8 +1,9 @@
-import { escapeBrackets, mendTag, NAME } from './badTags';
+import { escapeBrackets, mendTag } from './badTags';
 
+const NAME = '[A-Za-z_][\\w:.-]*';
 const S = '[ \\n\\t\\r]';
 
-/** A `<` that starts anything but a well-formed tag. */
+/** A `<` that starts anything but a plain, well-formed tag. */
 const ODD = new RegExp(`<(?!/${NAME}>|${NAME}(?:${S}+${NAME}=(?:"[^"<>]*"|'[^'<>]*'))*${S}*/?>)`, 'g');
 
 /** What such a `<` starts is judged by this many characters, wherever the file was divided. */

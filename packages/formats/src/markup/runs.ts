@@ -10,6 +10,10 @@ const READ_BYTES = 524_288;
 /** Parsing this much of the densest markup takes about 30 ms with no JIT. */
 const CHUNK_BYTES = 16_384;
 
+/** These name their encoding only in their first line, and looking further costs as much as ten phrases. */
+const NEVER_HTML = /\.(smil|ncx|opf)$/i;
+const DECLARATION_BYTES = 128;
+
 /** Takes a part of a file's text, with the share of the file that is then done. */
 type Take = (text: string, fraction: number) => Promise<void>;
 
@@ -22,7 +26,7 @@ async function readChunks(files: SourceFiles, { path, size }: FileEntry, take: T
   let decoder: ReturnType<typeof decoderFor> | undefined;
   for (let offset = 0; offset < size; offset += READ_BYTES) {
     const bytes = await files.read(path, size > READ_BYTES ? { offset, length: READ_BYTES } : undefined);
-    decoder ??= decoderFor(bytes, encodingOf?.(bytes));
+    decoder ??= decoderFor(NEVER_HTML.test(path) ? bytes.subarray(0, DECLARATION_BYTES) : bytes, encodingOf?.(bytes));
     for (let start = 0; start < bytes.length; start += chunkBytes) {
       const stream = start + chunkBytes < bytes.length || offset + READ_BYTES < size;
       const text = decoder.decode(bytes.subarray(start, start + chunkBytes), { stream });

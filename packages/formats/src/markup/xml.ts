@@ -18,7 +18,7 @@ export interface Element {
 export interface XmlHandler {
   grammar?: Grammar;
   defaultEncoding?: DefaultEncoding;
-  /** May take what is of no use out of a run of well-formed tags, to spare the parser. */
+  /** May rewrite a run of well-formed tags before it is parsed, as to take out what is of no use. */
   slim?(run: string): string;
   /** Whether an element goes to `element` as one tree. Nothing inside it is then told apart. */
   gathers?(name: string, attributes: Attributes): boolean;

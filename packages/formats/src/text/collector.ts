@@ -4,8 +4,9 @@ import { Anchors } from './anchors';
 import { countBefore, skipBlanks, type Landmark, type TextDocument, type TextStructure } from './document';
 import { PiecedText } from './piecedText';
 
-/** White space but a lone space, control characters, invisible ones, and accents that are not composed. */
-const UNTIDY = /[^\S ]| {2}|[\0-\x1f\u00ad\u200b\u0300-\u036f\u1160-\u11ff\u3099\u309a]/;
+/** White space but spaces, control characters, invisible ones, and accents that are not composed. */
+const UNTIDY =
+  /[\0-\x1f\xa0\xad\u0300-\u036f\u1160-\u11ff\u1680\u2000-\u200b\u2028\u2029\u202f\u205f\u3000\u3099\u309a\ufeff]/;
 
 /**
  * Gathers a document's text, with white space collapsed, and its structure. It knows no file format.
@@ -36,12 +37,13 @@ export class TextCollector {
 
   add(words: string): void {
     // Soft hyphens and zero-width spaces make voices split words.
-    let text = UNTIDY.test(words)
-      ? words
-          .normalize('NFC')
-          .replace(/[\u00ad\u200b\ufeff]/g, '')
-          .replace(/[\s\0-\x1f]+/g, ' ')
-      : words;
+    let text =
+      words !== ' ' && (UNTIDY.test(words) || words.includes('  '))
+        ? words
+            .normalize('NFC')
+            .replace(/[\u00ad\u200b\ufeff]/g, '')
+            .replace(/[\s\0-\x1f]+/g, ' ')
+        : words;
     if (this.last !== 'word' && text.startsWith(' ')) text = text.slice(1);
     if (text === '') return;
     this.push(text, text.endsWith(' ') ? 'space' : 'word');
