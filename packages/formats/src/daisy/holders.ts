@@ -47,11 +47,11 @@ export function holderFinder(phrases: Phrases): (phrase: number, passage: Passag
     if (near.length === 0 && structures.length === 0 && !entry) return NONE;
 
     const text = passage?.document.text ?? '';
-    const words = passage ? text.slice(passage.start, passage.ownEnd).trim() : '';
+    // Only a label's worth of them matters, and a passage may be a whole book.
+    const first = skipBlanks(text, passage?.start ?? 0);
+    const words = text.slice(first, Math.min(passage?.ownEnd ?? 0, first + 2 * MAX_LABEL)).trim();
     const reaches = (structure: TextStructure, end = 0) => skipBlanks(text, structure.end) >= end;
-    const inText = near.filter(
-      (each) => each.start <= skipBlanks(text, passage?.start ?? 0) && reaches(each, passage?.ownEnd),
-    );
+    const inText = near.filter((each) => each.start <= first && reaches(each, passage?.ownEnd));
     const fitsNarration = (kind: SpanKind) => !isLabel(kind) || durationOf(phrase) <= MAX_LABEL_MS;
     const fitsText = (kind: SpanKind) => !isLabel(kind) || words.length <= MAX_LABEL;
     // The narration may also be reading text that follows and that no phrase points at.

@@ -44,6 +44,16 @@ function timeOf(value: string | undefined, absent: number): number {
   return ms === null ? UNREADABLE : ms < MAX_INT ? Math.round(ms) : MAX_INT;
 }
 
+/** A clip's beginning and end, also where the name of either was mangled. */
+function clocksOf(attributes: Attributes): (string | undefined)[] {
+  const named = [attributes.clipBegin ?? attributes['clip-begin'], attributes.clipEnd ?? attributes['clip-end']];
+  if (named[0] !== undefined && named[1] !== undefined) return named;
+  const found = Object.entries(attributes)
+    .flatMap(([name, value = '']) => (/^(id|dur|begin|end)$/.test(name) || parseClock(value) === null ? [] : value))
+    .sort((a, b) => timeOf(a, 0) - timeOf(b, 0));
+  return found.length === 2 ? found : named;
+}
+
 /** What an element with a `src` is, also where its name was mangled. */
 function mediumOf(name: string, attributes: Attributes): string {
   if (attributes.src === undefined || /^(audio|text|img|video|ref)$/.test(name)) return name;
@@ -99,9 +109,8 @@ class SmilReader implements XmlHandler {
     if (name === 'clip') this.addShortClip(attributes);
     else if (name === 'text') this.setText(phrase, attributes.src);
     else if (name === 'audio') {
-      const beginMs = timeOf(attributes.clipBegin ?? attributes['clip-begin'], 0);
-      const endMs = timeOf(attributes.clipEnd ?? attributes['clip-end'], NO_END);
-      phrases.addClip(this.audioFileAt(attributes.src), beginMs, endMs);
+      const [begin, end] = clocksOf(attributes);
+      phrases.addClip(this.audioFileAt(attributes.src), timeOf(begin, 0), timeOf(end, NO_END));
     } else if (name === 'a') {
       const reference = structures.at(-1);
       if (reference?.kind === 'noteReference') reference.noteName ??= noteName(this.path, decoded(attributes.href));

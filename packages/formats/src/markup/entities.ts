@@ -28,7 +28,7 @@ export function* filledIn(run: string, entities: Entities): Iterable<string> {
     inTag = before.lastIndexOf('<') > before.lastIndexOf('>') || (inTag && !before.includes('>'));
     done = match.index + match[0].length;
     filled += before;
-    if (!inTag) filled += value.includes('<') ? new Mender().mend(value, true) : value;
+    if (!inTag) filled += value.includes('<') ? [...new Mender().runs(value, true)].join('') : value;
     // A tag cannot be divided, so it is not left to grow without end.
     else if (filled.length < 4 * RUN_CHARACTERS)
       filled += escapeBrackets(value).replaceAll('"', '&quot;').replaceAll("'", '&#39;');

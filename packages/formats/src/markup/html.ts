@@ -56,9 +56,9 @@ export async function readHtml(
     startTag: (run, start, end) => tags.read(run.slice(start, end)),
     text: handler.text.bind(handler),
   };
-  const endsInMarkup = await readRuns(files, file, (run, fraction) => {
+  const endsInTag = await readRuns(files, file, (run, fraction) => {
     walkRun(run.includes('smilref') ? run.replace(SMIL_REFERENCE, '$1') : run, reader);
     return pace(fraction);
   });
-  return reader.nesting.finish(endsInMarkup);
+  return reader.nesting.finish(endsInTag);
 }

@@ -15,7 +15,12 @@ const MAX_TAG = 131_072;
 const ENTITY = /^<!ENTITY\s+(%\s+)?([\w.-]+)\s+(?:"([^"]*)"|'([^']*)')\s*>/;
 const DECLARATION = /^<(?:!DOCTYPE[^<>[]*(\[)|\?[^<]*?\?>|[?!][A-Za-z[][^<>]*>?)/i;
 const CUT_SHORT = /^<\/?$|^<[\w:]+(?:\s+[\w:-]*(?:=[^<>]*)?)?\/?$/;
-const CDATA = '<![CDATA[';
+const SECTION = /^<!(?:--|\[CDATA\[)/;
+const COMMENT = '<!--';
+
+/** In characters. A comment or CDATA section that is longer was never closed. */
+const MAX_SECTION = 2 ** 21;
+const MAX_RUN = 16_384;
 
 /**
  * Turns a markup file's text, in chunks cut anywhere, into runs that hold only text and whole, well-formed tags.
@@ -24,32 +29,53 @@ const CDATA = '<![CDATA[';
 export class Mender {
   /** Those that the DOCTYPE has declared. */
   readonly entities = new Map<string, string>();
-  /** The end of the last chunk, which cannot be judged without the next. */
+  /** What cannot be judged without more text, and what has not been looked at. */
   private held = '';
-  /** What ends the comment or CDATA section that is open. */
-  private awaited: '-->' | ']]>' | null = null;
+  private unread = '';
+  /** What has opened a comment or CDATA section just before `unread`. */
+  private opener = '';
   /** From a DOCTYPE's own declarations up to the first tag, nothing is text. */
   private inDoctype = false;
 
-  /** Whether the text so far ends inside a tag, a comment or a CDATA section. */
-  get isInMarkup(): boolean {
-    return this.awaited !== null || this.held !== '';
+  /** Whether the text so far ends inside a tag. */
+  get isInTag(): boolean {
+    return this.held !== '';
   }
 
-  mend(chunk: string, isLast: boolean): string {
-    const text = this.held + chunk;
+  /** Gives at least one run, which may be empty. */
+  *runs(chunk: string, isLast: boolean): Iterable<string> {
+    this.unread += chunk;
+    let run = '';
+    while (!this.opener || this.passSection(isLast)) {
+      const text = this.held + this.unread.slice(0, MAX_RUN);
+      this.unread = this.unread.slice(MAX_RUN);
+      run += this.mend(text, isLast && this.unread === '');
+      if (this.unread === '' && !this.opener) break;
+      if (run.length < MAX_RUN / 2) continue;
+      yield run;
+      run = '';
+    }
+    yield run;
+  }
+
+  /** False if more text is needed. A section that was never closed loses only its opener, so that it hides nothing. */
+  private passSection(isLast: boolean): boolean {
+    const { unread, opener } = this;
+    const end = unread.indexOf(opener === COMMENT ? '-->' : ']]>');
+    if (end < 0 && !isLast && unread.length < MAX_SECTION + 3) return false;
+    const [content, rest] = [unread.slice(0, end), unread.slice(end + 3)];
+    // The end that was found is that of a later comment.
+    const runsOn = opener === COMMENT && content.slice(0, content.indexOf(COMMENT) + 1).includes('</');
+    if (end >= 0 && end <= MAX_SECTION && !runsOn)
+      this.unread = opener === COMMENT ? rest : escapeBrackets(content.replaceAll('&', '&amp;')) + rest;
+    this.opener = '';
+    return true;
+  }
+
+  private mend(text: string, isLast: boolean): string {
     let run = '';
     let at = 0;
-    while (at < text.length) {
-      if (this.awaited) {
-        const end = text.indexOf(this.awaited, at);
-        const stop = end >= 0 ? end : isLast ? text.length : Math.max(at, text.length - 2);
-        if (this.awaited === ']]>') run += escapeBrackets(text.slice(at, stop).replaceAll('&', '&amp;'));
-        at = stop;
-        if (end < 0) break;
-        at += this.awaited.length;
-        this.awaited = null;
-      }
+    while (at < text.length && !this.opener) {
       ODD.lastIndex = at;
       const odd = ODD.test(text) ? ODD.lastIndex - 1 : -1;
       const stop = odd >= 0 ? odd : isLast ? text.length : Math.max(at, endOfWholeEntities(text));
@@ -61,7 +87,9 @@ export class Mender {
       run += this.outsideDoctype(markup);
       at += length;
     }
-    this.held = text.length - at > MAX_TAG ? text.slice(at).replace(/[^"']{4096,}/g, shortened) : text.slice(at);
+    if (this.opener) this.unread = text.slice(at) + this.unread;
+    const rest = this.opener ? '' : text.slice(at);
+    this.held = rest.length > MAX_TAG ? rest.replace(/[^"']+/g, shortened) : rest;
     return run;
   }
 
@@ -72,14 +100,8 @@ export class Mender {
   }
 
   private readOdd(text: string): [markup: string, length: number] {
-    if (text.startsWith('<!--')) {
-      this.awaited = '-->';
-      return ['', '<!'.length];
-    }
-    if (text.startsWith(CDATA)) {
-      this.awaited = ']]>';
-      return ['', CDATA.length];
-    }
+    this.opener = SECTION.exec(text)?.[0] ?? '';
+    if (this.opener) return ['', this.opener.length];
     const [entity, isParameter, name = '', double, single] = ENTITY.exec(text) ?? [];
     if (entity && !isParameter && !this.entities.has(name)) this.entities.set(name, double ?? single ?? '');
     if (entity) return ['', entity.length];
@@ -89,7 +111,7 @@ export class Mender {
   }
 }
 
-const shortened = (value: string) => value.slice(0, 100);
+const shortened = (value: string) => value.slice(0, LOOK_AHEAD / 4);
 
 /** Whether the `<` at `at` lies too near the end of the text to be judged, or starts a long tag that is still open. */
 function needsMore(text: string, at: number): boolean {

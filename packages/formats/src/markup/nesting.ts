@@ -41,7 +41,7 @@ export function ending(starts: string, ended: string): [string, Set<string>][] {
 export interface FileEnd {
   /** Its root element or its body has had its own end tag. */
   whole: boolean;
-  /** It is not whole, and is empty, or is XML by its own word, or ends inside a tag, a comment, a script or a link. */
+  /** It is not whole, and is empty, or is XML by its own word, or ends inside a tag, a script or a link. */
   cutShort: boolean;
 }
 
@@ -86,9 +86,9 @@ export class Nesting {
     else if (this.grammar.endAlone?.has(name)) this.start(name, {}, true);
   }
 
-  finish(endsInMarkup: boolean): FileEnd {
+  finish(endsInTag: boolean): FileEnd {
     const { whole, mustClose = true } = this;
-    const cutShort = !whole && (mustClose || endsInMarkup || this.inCode !== '' || this.open.at(-1) === 'a');
+    const cutShort = !whole && (mustClose || endsInTag || this.inCode !== '' || this.open.at(-1) === 'a');
     this.closeFrom(0);
     return { whole, cutShort };
   }

@@ -38,7 +38,7 @@ async function readChunks(files: SourceFiles, { path, size }: FileEntry, take: T
 /**
  * Hands a markup file over in short runs of text and whole, well-formed tags, and never holds all of it.
  * Its size counts with its entities filled in, and one that is too large is refused before its first element is read.
- * Gives whether it ends inside a tag, a comment or a CDATA section.
+ * Gives whether it ends inside a tag.
  */
 export async function readRuns(
   files: SourceFiles,
@@ -53,22 +53,25 @@ export async function readRuns(
   async function checkFilledSize(declared: Mender['entities']): Promise<void> {
     const counter = new Mender();
     let { size } = file;
-    const count: Take = (chunk, fraction) => {
-      checkLimit('markupBytes', (size += growthOf(counter.mend(chunk, fraction === 1), declared)));
-      return take('', 0);
+    const count: Take = async (chunk, fraction) => {
+      for (const run of counter.runs(chunk, fraction === 1)) {
+        checkLimit('markupBytes', (size += growthOf(run, declared)));
+        await take('', 0);
+      }
     };
     await readChunks(files, file, count, encodingOf);
   }
 
   const takeChunk: Take = async (chunk, fraction) => {
-    const run = mender.mend(chunk, fraction === 1);
-    if (!entities && run.includes('<')) {
-      entities = new Map(mender.entities);
-      if (entities.size > 0) await checkFilledSize(entities);
+    for (const run of mender.runs(chunk, fraction === 1)) {
+      if (!entities && run.includes('<')) {
+        entities = new Map(mender.entities);
+        if (entities.size > 0) await checkFilledSize(entities);
+      }
+      if (entities?.size) for (const filled of filledIn(run, entities)) await take(filled, fraction);
+      else await take(run, fraction);
     }
-    if (entities?.size) for (const filled of filledIn(run, entities)) await take(filled, fraction);
-    else await take(run, fraction);
   };
   await readChunks(files, file, takeChunk, encodingOf);
-  return mender.isInMarkup;
+  return mender.isInTag;
 }
