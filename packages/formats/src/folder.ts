@@ -4,8 +4,6 @@ import { Listing, skeletonOf } from './listing';
 import { folderOf, keyOf, nameOf } from './paths';
 import { forEachPaced, type FileEntry, type Pace, type SourceFiles } from './source';
 
-export { folderOf, nameOf };
-
 /** Files that were converted or renamed after the book was made keep all of their names but the extension. */
 const KINDRED_EXTENSIONS = [
   ['mp3', 'm4a', 'mp4', 'wav', 'mp2', 'mpa', 'aac', 'm4b', '3gp', 'ogg', 'opus', 'flac'],

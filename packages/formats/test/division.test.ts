@@ -28,7 +28,7 @@ const PIECES = [
   ['<p title="a > b &me;" class=\'<\'>in</p>', 'in'],
   ['<p\r\nid = one>x<y </p >', 'x<y '],
   ['<constructor prototype="1"/>', ''],
-  [' 1 < 2 ', ' 1 < 2 '],
+  [' 1 < 2 <书名>', ' 1 < 2 <书名>'],
 ];
 
 const DOCTYPE = '<!DOCTYPE r [<!-- ] --><!ENTITY me "the é author"> <!ENTITY bold "<b>bold</b>"> %other; ]>';
@@ -44,6 +44,16 @@ test('where a file is divided never changes what is read from it', async () => {
     expect(tree).toEqual(await treeOf(data, ALL_AT_ONCE));
   });
   await fc.assert(property, { seed: 7, numRuns: 80 });
+});
+
+test('any jumble of markup is read, and alike wherever it is divided', async () => {
+  const bits = '< > </ /> <a <b </a> c=" c=\' " \' = & &me; ; <!-- --> <![CDATA[ ]]> <? ?> <! x é __proto__'.split(' ');
+  const jumble = fc.array(fc.constantFrom(...bits, ' ', ' ', '\t', ' '.repeat(2000)), { maxLength: 60, size: 'max' });
+  const property = fc.asyncProperty(jumble, chunkBytes, async (list, size) => {
+    const text = `${DOCTYPE}<r>${list.join('')}`;
+    expect(await treeOf(text, size)).toEqual(await treeOf(text, ALL_AT_ONCE));
+  });
+  await fc.assert(property, { seed: 9, numRuns: 500 });
 });
 
 test('a character of two bytes in an older encoding may be divided', async () => {

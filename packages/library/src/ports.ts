@@ -1,4 +1,4 @@
-import type { ByteRange, FileEntry, readBook } from '@daisy-player/formats';
+import type { ByteRange, FileEntry, Pace, readBook } from '@daisy-player/formats';
 import type { BookDetails } from './api';
 
 export type SqlValue = string | number | null;
@@ -25,8 +25,8 @@ export interface Files {
   stat(path: string): Promise<number | 'folder' | null>;
   /** The names in a folder. One that is absent has none. */
   names(folder: string): Promise<string[]>;
-  /** Every file under a folder, by its path from there. */
-  walk(folder: string): Promise<FileEntry[]>;
+  /** Every file under a folder, by its path from there. Where listing blocks the thread, it awaits `pace` between files. */
+  walk(folder: string, pace?: Pace): Promise<FileEntry[]>;
   read(path: string, range?: ByteRange): Promise<Uint8Array>;
   /** As UTF-8, over any file that is there. A failure or a kill may leave a part of it. */
   write(path: string, text: string): Promise<void>;

@@ -1,4 +1,4 @@
-import { lengthOf, type AnchorSearch, type Mode } from '@daisy-player/book';
+import { BookError, lengthOf, type AnchorSearch, type Mode } from '@daisy-player/book';
 import { stage, type Pace } from '@daisy-player/formats';
 import { bookColumns, findBook, UNREAD, type IndexedFields, type StoredBook } from './bookRows';
 import type { Context } from './context';
@@ -59,18 +59,26 @@ export async function takeNextIndex(context: Context, book: StoredBook): Promise
   void context.tidy({ indexIds: [book.indexId] });
 }
 
+/** A reader passes over a text file that it cannot read, such as one past a newer limit. The old index still has it. */
+function losesText(book: StoredBook, { hasText, warnings }: IndexedFields): boolean {
+  return (
+    book.readerVersion !== UNREAD && book.hasText && !hasText && warnings.some(({ code }) => code === 'missing-text')
+  );
+}
+
 async function reindex(context: Context, bookId: string, pace: Pace): Promise<void> {
   const { store, ports, reader, records, inUse } = context;
   const book = await findBook(store, bookId);
   if (!book || !isOutdated(context, book)) return;
   const waiting = book.nextIndex?.readerVersion === reader.version ? book.nextIndex : null;
-  const entries = waiting ? [] : await ports.files.walk(book.folderPath);
+  const entries = waiting ? [] : await ports.files.walk(book.folderPath, stage(pace, 0, 0));
   const indexed = waiting ?? (await indexBook(context, book, entries, stage(pace, 0, READING)));
   const { indexId, ownTitle, identifier, date, publisher, volume } = indexed;
   const isUsed = () => inUse.has(bookId) && book.readerVersion !== UNREAD;
 
   let unused = waiting ? [] : [indexId];
   try {
+    if (losesText(book, indexed)) throw new BookError('damaged');
     // This is done before the book is held, so that opening it never waits. Opening it makes the result void.
     const switching = isUsed() ? null : await statementsFor(context, book, indexed, stage(pace, READING, 1));
     const changed = await context.holding(bookId, async () => {

@@ -97,6 +97,7 @@ export async function shelve(
             { keep: book.replaced !== null && book.replaced.fileSize > 0 },
           );
           shelved.push(book);
+          await pace(1);
         }
         await pace(1);
         await store.writeTogether([...shelved.flatMap(({ statements }) => statements), ...titles.statements()]);

@@ -59,7 +59,7 @@ class Unpacker {
 
     await archive.extract(folder, this.job.signal, onProgress);
     await files.remove(path);
-    const entries = await files.walk(folder);
+    const entries = await files.walk(folder, this.job.pace);
     if (totalSize(entries) > declared) throw new BookError('damaged');
     this.used.entries += entries.length;
     this.used.bytes += declared;
@@ -93,7 +93,7 @@ export async function unpack(ports: LibraryPorts, job: Job): Promise<{ entries: 
   let entries: FileEntry[];
   if ((await files.stat(job.path)) === 'folder') {
     await files.move(job.path, job.folderPath);
-    entries = await files.walk(job.folderPath);
+    entries = await files.walk(job.folderPath, job.pace);
   } else {
     const format = detectFile(await files.read(job.path, { offset: 0, length: HEAD_BYTES }), job.fileName);
     if (format !== 'zip') {
@@ -106,7 +106,7 @@ export async function unpack(ports: LibraryPorts, job: Job): Promise<{ entries: 
   if (outer.innerArchives().length === 0) return { entries, entryPaths: outer.books() };
 
   await unpacker.extractInner(outer.innerArchives());
-  entries = await files.walk(job.folderPath);
+  entries = await files.walk(job.folderPath, job.pace);
   const inner = await unpacker.look(entries);
   return { entries, entryPaths: inner.hasBooks ? inner.books() : [] };
 }

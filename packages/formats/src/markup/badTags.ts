@@ -1,6 +1,7 @@
 // What a `<` that starts no well-formed tag was meant to be.
 
-const NAME = '[A-Za-z_\\xc0-\\uffff][\\w:.\\xb7-\\uffff-]*';
+/** No format has names in other letters, and in Chinese text angle brackets may stand around a title. */
+export const NAME = '[A-Za-z_][\\w:.-]*';
 
 /** Well-formed but for angle brackets in its values. */
 const WITH_BRACKETS = new RegExp(`^<(${NAME}(?:\\s+${NAME}\\s*=\\s*(?:"[^"]*"|'[^']*'))+\\s*/?)>`);

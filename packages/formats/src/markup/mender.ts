@@ -1,6 +1,5 @@
-import { escapeBrackets, mendTag } from './badTags';
+import { escapeBrackets, mendTag, NAME } from './badTags';
 
-const NAME = '[A-Za-z_][\\w:.-]*';
 const S = '[ \\n\\t\\r]';
 
 /** A `<` that starts anything but a plain, well-formed tag. */

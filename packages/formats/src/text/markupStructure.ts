@@ -1,31 +1,23 @@
 import type { SpanKind } from '@daisy-player/book';
 import { decodeHTMLAttribute } from 'entities/decode';
 import { tidy } from '../markup/decode';
+import { setOf, type Attributes } from '../markup/nesting';
 import type { TextCollector } from './collector';
 import { MAX_LABEL, type TextStructure } from './document';
 import { ListCounter } from './lists';
 import { endsWithDigit } from './maths';
 import { noteName } from './noteNames';
-import {
-  describes,
-  isNoteLabel,
-  isRequired,
-  names,
-  numberingOf,
-  scriptOf,
-  wholeNumber,
-  type Attributes,
-} from './roles';
+import { describes, isNoteLabel, isRequired, numberingOf, scriptOf, wholeNumber } from './roles';
 import type { Styles } from './styles';
 import { TableWriter } from './tables';
 
 /** What is left to do when an element ends. */
 export type Ending = () => void;
 
-const NOTE_BLOCKS = names('p div li dd');
+const NOTE_BLOCKS = setOf('p div li dd');
 
 /** The eye sees where these start and end, with or without a space. */
-const DISTINCT = names('br lic linenum del ins s strike');
+const DISTINCT = setOf('br lic linenum del ins s strike');
 
 /** Turns the elements of one HTML or DTBook document that are more than words into the collector's structure. */
 export class MarkupStructure {

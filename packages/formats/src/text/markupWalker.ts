@@ -1,23 +1,24 @@
 import { languageTag } from '@daisy-player/book';
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
+import { setOf, type Attributes } from '../markup/nesting';
 import type { TextCollector } from './collector';
 import { MarkupStructure, type Ending } from './markupStructure';
 import { addFormula, prefersAlternative, type Formula } from './maths';
-import { kindOf, names, ROOTS, type Attributes } from './roles';
+import { kindOf, ROOTS } from './roles';
 import { Styles } from './styles';
 
-const UNSPOKEN = names('head script style rt rp template annotation-xml');
-const INLINE = names(
+const UNSPOKEN = setOf('head script style rt rp template annotation-xml');
+const INLINE = setOf(
   'a abbr acronym b bdi bdo big cite code del dfn em font i ins kbd mark q rb ruby s samp sent small span strike ' +
     'strong sub sup time tt u var w wbr data label nobr',
 );
 /** Inside a sentence, but a word of their own. */
-const SET_APART = names('br img image math noteref annoref linenum lic pagenum');
+const SET_APART = setOf('br img image math noteref annoref linenum lic pagenum');
 /** They hold nearly all of a book's words, and their names mean nothing more. */
-const PLAIN = names('p span sent w a');
+const PLAIN = setOf('p span sent w a');
 
 /** Books hide these from the eye, or until they are asked for. Each has a switch of its own. */
-const HEARD_THOUGH_HIDDEN = names('pageNumber note producerNote');
+const HEARD_THOUGH_HIDDEN = setOf('pageNumber note producerNote');
 
 /** Text with no tag in it is collected in steps of about this many characters. */
 const TEXT_STEP = 16_384;

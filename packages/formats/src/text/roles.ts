@@ -1,14 +1,11 @@
 import { inEveryLanguage, type Script, type SpanKind } from '@daisy-player/book';
+import { setOf, type Attributes } from '../markup/nesting';
 import type { Numbering } from './lists';
 
 // What the elements and attributes of HTML and DTBook mean to a listener.
 
-export type Attributes = Record<string, string | undefined>;
-
-export const names = (list: string) => new Set(list.split(' '));
-
 /** What they say holds for the whole book, and the book's own metadata comes first. */
-export const ROOTS = names('html body dtbook book');
+export const ROOTS = setOf('html body dtbook book');
 
 export const KIND_OF_ELEMENT = new Map<string, SpanKind>([
   ['pagenum', 'pageNumber'],
@@ -75,7 +72,7 @@ export function isNoteLabel(words: string, name: string, { class: classes = '' }
   return /^\P{L}*((\p{L}|[ivxlc]+|[IVXLC]+|\p{L}+\.? ?\d+\p{L}?)\P{L}*)?$/u.test(words);
 }
 
-const RAISABLE = names('span a small font i em b strong');
+const RAISABLE = setOf('span a small font i em b strong');
 
 /** Whether an element is raised or lowered. `style` has its declarations. */
 export function scriptOf(name: string, { class: classes = '' }: Attributes, style: string): Script | null {

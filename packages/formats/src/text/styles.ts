@@ -1,4 +1,4 @@
-import type { Attributes } from './roles';
+import type { Attributes } from '../markup/nesting';
 
 const COMMENT = /\/\*[^]*?\*\//g;
 const HIDES = /(^|[\s;])(display\s*:\s*none|visibility\s*:\s*hidden)/i;

@@ -1,4 +1,4 @@
-import type { FileEntry } from '@daisy-player/formats';
+import type { FileEntry, Pace } from '@daisy-player/formats';
 import type { Files } from '@daisy-player/library';
 import { reporting } from '@daisy-player/support';
 import { Directory, FileMode, type File } from 'expo-file-system';
@@ -11,14 +11,13 @@ function entryAt(path: string): File | Directory | null {
   return [fileAt(path), folderAt(path)].find((entry) => entry.exists) ?? null;
 }
 
-function filesUnder(folder: Directory, prefix: string): FileEntry[] {
-  return folder
-    .list()
-    .flatMap((entry) =>
-      entry instanceof Directory
-        ? filesUnder(entry, `${prefix}${entry.name}/`)
-        : { path: prefix + entry.name, size: entry.size },
-    );
+async function addFilesUnder(folder: Directory, prefix: string, found: FileEntry[], pace?: Pace): Promise<FileEntry[]> {
+  for (const entry of folder.list()) {
+    if (entry instanceof Directory) await addFilesUnder(entry, `${prefix}${entry.name}/`, found, pace);
+    else found.push({ path: prefix + entry.name, size: entry.size });
+    if (pace) await pace(0);
+  }
+  return found;
 }
 
 export const files: Files = {
@@ -33,7 +32,7 @@ export const files: Files = {
           .list()
           .map(({ name }) => name)
       : [],
-  walk: async (folder) => filesUnder(folderAt(folder), ''),
+  walk: async (folder, pace) => addFilesUnder(folderAt(folder), '', [], pace),
   async read(path, range) {
     const file = fileAt(path);
     if (!range) return file.bytes();

@@ -1,19 +1,20 @@
 import { BookError, checkLimit, type BookMetadata } from '@daisy-player/book';
 import { TextFlow } from '../../flow';
-import { BookFolder, folderOf, nameOf } from '../../folder';
+import { BookFolder } from '../../folder';
+import { setOf } from '../../markup/nesting';
 import { attribute, descendants, textOf } from '../../markup/tree';
 import { readXml, type Element, type XmlHandler } from '../../markup/xml';
 import { textMetadata, warningsOf, type Credits } from '../../metadata';
+import { folderOf, nameOf } from '../../paths';
 import type { FileEntry, Pace, ReadOptions, SourceFiles } from '../../source';
 import { TextCollector } from '../../text/collector';
-import { names } from '../../text/roles';
 import { BodyWriter, type Definitions } from './body';
 import { Notes } from './notes';
 import { Numbering } from './numbering';
 import { Styles } from './styles';
 
 /** The body comes as trees of these, so that no more than a paragraph or a table's row is held. */
-const BLOCKS = names('p tr tblpr fallback');
+const BLOCKS = setOf('p tr tblpr fallback');
 
 const LOOKS = 'sz|szCs|bCs|i|iCs|u|color|shd|kern|spacing|ind|jc|lang|noProof|proofErr|bookmarkStart|bookmarkEnd|tcW';
 
@@ -39,7 +40,7 @@ class Package {
 
   /** Hands over the elements of some names. False for a part that is missing or cut short. */
   async read(part: FileEntry | null | undefined, wanted: string, element: (each: Element) => void, more?: XmlHandler) {
-    const set = names(wanted);
+    const set = setOf(wanted);
     const handler = { ...more, gathers: (name: string) => set.has(name), element };
     return part ? (await readXml(this.files, part, handler, () => this.pace(0))).whole : false;
   }

@@ -1,8 +1,9 @@
 import type { Script } from '@daisy-player/book';
+import { setOf } from '../../markup/nesting';
 import { attribute, exactTextOf, type Element } from '../../markup/tree';
 import type { TextCollector } from '../../text/collector';
 import { addFormula } from '../../text/maths';
-import { describes, names } from '../../text/roles';
+import { describes } from '../../text/roles';
 import { formulaOf } from './equations';
 import type { Note, Notes } from './notes';
 import { child, isOn, valueOf } from './properties';
@@ -10,8 +11,8 @@ import { propertyOf, type Cascade, type Styles } from './styles';
 import { symbolOf } from './symbols';
 
 /** Tracked removals, ruby readings, second copies of drawings, and properties. */
-export const UNSPOKEN = names('del movefrom rt fallback ppr rpr tcpr sdtpr sectpr');
-const SPACES = names('tab br cr ptab');
+export const UNSPOKEN = setOf('del movefrom rt fallback ppr rpr tcpr sdtpr sectpr');
+const SPACES = setOf('tab br cr ptab');
 
 /** Writes what one paragraph holds. */
 export class RunWriter {
