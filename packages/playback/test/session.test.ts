@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { syntheticPlan } from '../../../tools/daisy/synthetic';
 import { filesOf, phrase, planOf } from '../../../tools/testing/books';
 import { chaptersBook, sentenceOf } from '../../../tools/testing/chapters';
@@ -322,11 +322,13 @@ test('a jump made just before the book ends stands', async () => {
 test('a book that is closed and opened at once has the place that was still being saved', async () => {
   const slow = Promise.withResolvers();
   const adapt = (book) => ({ ...book, savePlace: async (place) => (await slow.promise, book.savePlace(place)) });
-  const { player, ids, open, state } = await opened(THREE(), { adapt });
+  const { player, library, ids, open, state } = await opened(THREE(), { adapt });
+  const reads = vi.spyOn(library, 'openBook');
   await player.jumpMinutes(1);
   void player.close(ids[0]);
   const opening = open(ids[0]);
   await settled();
+  expect(reads).not.toHaveBeenCalled();
   slow.resolve();
   await opening;
   expect(state().position.bookMs).toBe(60_000);
