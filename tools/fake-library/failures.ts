@@ -10,6 +10,10 @@ export const FILE_FAULTS = [
   'stalledFile',
   /** The session ends, and a login page comes with status 200. */
   'loginPage',
+  // Each of these three comes with status 200 too, and the session goes on.
+  'noticePage',
+  'errorText',
+  'emptyReply',
   'missingFile',
   'busyFileHost',
 ] as const;
@@ -45,6 +49,9 @@ export const FAILURES = [
   'redirect',
   /** A request for a range gets the whole file. */
   'noRanges',
+  /** Files are listed as a tenth smaller than they are, or larger. */
+  'smallSizes',
+  'largeSizes',
   /** Files are listed under addresses with characters that Android refuses. */
   'oddAddresses',
   /** Every loan is overdue. */

@@ -3,6 +3,14 @@ import type { FileFault } from './failures';
 
 export const LOGIN_PAGE = '<!DOCTYPE html><html><body><form><input name="secret" type="password"></form></body></html>';
 
+/** What comes in a file's place. */
+export const IMPOSTORS: Partial<Record<FileFault, string>> = {
+  loginPage: LOGIN_PAGE,
+  noticePage: '<!DOCTYPE html><html><body><h1 id="notice">Back soon</h1></body></html>',
+  errorText: '{"error":"Try again later"}',
+  emptyReply: '',
+};
+
 /** Sends a file, or the range of it that a `Range` header asks for. Gives the number of bytes sent. */
 export function sendFile(response: ServerResponse, data: Buffer, range: string | undefined, fault?: FileFault): number {
   const [, first, last] = /^bytes=(\d+)-(\d*)$/.exec(range ?? '') ?? [];

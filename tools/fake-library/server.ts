@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { XMLParser } from 'fast-xml-parser';
 import { CALL_FAILURES, FILE_FAULTS, type CallFault, type Failure, type FileFault } from './failures';
-import { LOGIN_PAGE, sendFile } from './files';
+import { IMPOSTORS, LOGIN_PAGE, sendFile } from './files';
 import { Fault, Lender, type Visit } from './protocol';
 
 type Fields = Record<string, string | undefined>;
@@ -32,7 +32,7 @@ export async function startFakeLibrary(port = 0) {
     failure: null as Failure | null,
     /** Every call that it has had. */
     calls: [] as { operation: string; body: string }[],
-    /** Every request for a file's bytes. */
+    /** Every request for more than a file's first byte. Only these meet a fault. */
     fetches: [] as { name: string; bytes: number }[],
     /** The call waits for it. */
     onCall: (_operation: string, _fields: Fields): CallFault | undefined | Promise<CallFault | undefined> => undefined,
@@ -49,12 +49,12 @@ export async function startFakeLibrary(port = 0) {
     const data = lender.books.find(({ id }) => id === url.searchParams.get('book'))?.files.get(name);
     const fetch = { name, bytes: 0 };
     let fault: FileFault | undefined;
-    if (request.method === 'GET') {
+    if (request.method === 'GET' && request.headers.range !== 'bytes=0-0') {
       const isThird = service.fetches.push(fetch) === 3;
       fault = FILE_FAULTS.find((each) => isThird && each === service.failure) ?? service.onFile(name);
     }
     if (fault === 'expiry' || fault === 'loginPage') visits.clear();
-    if (fault === 'loginPage') response.end(LOGIN_PAGE);
+    if (fault && fault in IMPOSTORS) response.end(IMPOSTORS[fault]);
     else if (!visit || fault === 'expiry') response.writeHead(403).end(LOGIN_PAGE);
     else if (data === undefined) response.writeHead(404).end();
     else {

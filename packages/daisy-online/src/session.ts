@@ -8,14 +8,16 @@ import { parseReply, resultOf, type Reply } from './replies';
 import { envelope, readingSystem, type Fields, type Operation } from './requests';
 
 const TIMEOUT_MS = 20_000;
+const SHORT_REPLY_BYTES = 16 * 1024;
 
 export const MAX_REDIRECTS = 5;
 
 export type Call = (operation: Operation, fields: Fields) => Promise<Reply>;
 
+export type Glimpse = Pick<Response, 'status' | 'headers'>;
+
 /** Where a reply to a request for `from` redirects, if it does. */
-export function redirectOf({ status, headers }: AxiosResponse, from: URL): URL | null {
-  const location: unknown = headers.location;
+export function redirectOf(status: number, location: unknown, from: URL): URL | null {
   return status >= 300 && status < 400 && typeof location === 'string' ? secureAddress(location, from) : null;
 }
 
@@ -74,8 +76,33 @@ export class ServiceSession {
     return origin === this.address.origin && pairs.length > 0 ? { Cookie: pairs.join('; ') } : {};
   }
 
+  /** The start of the reply to a GET, which may be a redirect. axios would wait for the body, and that can be a whole book. */
+  async glimpse(url: string, headers: Record<string, string>, signal: AbortSignal): Promise<Glimpse> {
+    if (this.closed || signal.aborted) throw new OnlineError('cancelled');
+    const { env, withCredentials, timeout = TIMEOUT_MS } = this.device.http;
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    const timer = setTimeout(abort, timeout);
+    signal.addEventListener('abort', abort);
+    try {
+      const credentials = withCredentials ? 'include' : 'omit';
+      const init = { headers, credentials, redirect: 'manual', cache: 'no-store', signal: controller.signal } as const;
+      const response = await (env?.fetch ?? fetch)(url, init);
+      const glimpse = { status: response.status, headers: response.headers };
+      // A short reply is left to end, so that its connection serves the next request.
+      if (Number(glimpse.headers.get('content-length') ?? Infinity) > SHORT_REPLY_BYTES) abort();
+      return glimpse;
+    } catch (error) {
+      report('Reaching a file', error);
+      throw new OnlineError('unreachable');
+    } finally {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', abort);
+    }
+  }
+
   /** It follows no redirect, which could carry a password or cookie to another host. */
-  async request(config: AxiosRequestConfig): Promise<AxiosResponse<string>> {
+  private async request(config: AxiosRequestConfig): Promise<AxiosResponse<string>> {
     if (this.closed) throw new OnlineError('cancelled');
     const fixed = { maxRedirects: 0, responseType: 'text', validateStatus: null } as const;
     return axios
@@ -100,7 +127,7 @@ export class ServiceSession {
       });
       const cookies = parseSetCookie(reply.headers['set-cookie'] ?? [], { decodeValues: false, split: true });
       for (const { name, value } of cookies) this.cookies.set(name, value);
-      const next = redirectOf(reply, url);
+      const next = redirectOf(reply.status, reply.headers.location, url);
       if (!next) {
         const response = parseReply(operation, reply.status, reply.data);
         this.address = url;

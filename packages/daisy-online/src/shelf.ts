@@ -84,7 +84,9 @@ export class Shelf {
       const percent = Math.floor(100 * fraction);
       if (percent > this.view.percent) this.show({ percent });
     };
-    const download = { borrow: () => borrow(this.session, { item, signal, onLoan }), folder, signal, onProgress };
+    // At a later call the book is on loan already.
+    const borrowBook = () => borrow(this.session, { item: this.itemOf(contentId) ?? item, signal, onLoan });
+    const download = { borrow: borrowBook, folder, signal, onProgress };
 
     this.show({ percent: 0 });
     this.setWork(contentId, 'downloading');
@@ -93,6 +95,8 @@ export class Shelf {
       const fetching = downloadBook(this.session, downloader, download).finally(() => (this.downloading = null));
       const { path, ending } = await this.noting(fetching);
       this.setWork(contentId, 'importing');
+      // An unanswered return was of an earlier loan, and must not take this copy.
+      await this.noteReturn(contentId, 'settled');
       await loans.importBook({ contentId, name: descriptionOf(this.facts, item).title + ending, path });
     } catch (error) {
       inDoubt &&= !hasCode(error, 'protected');

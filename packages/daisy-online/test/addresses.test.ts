@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { localPath, requestAddress } from '../src/address';
-import { browse, codeOf, LOAN, serve, visit } from './support';
+import { browse, codeOf, eventually, LOAN, serve, visit } from './support';
 
 test.each([
   ['https://library.test', 'http://library.test'],
@@ -22,9 +22,9 @@ test('plain HTTP is refused before anything is sent, for the service and for fil
   expect(await codeOf(shelf.download(LOAN))).toBe('insecure');
 });
 
-test.each(['answers', 'refuses'])(
-  "a file's credentials go only to its own host, which %s HEAD, and the session's cookie to neither",
-  async (manner) => {
+test.each([302, 200, 403, 405, 500])(
+  "a file's credentials go only to its own host, which answers HEAD with %i, and the session's cookie to neither",
+  async (status) => {
     const { service, shelf, filesOf, flawsIn } = await browse();
     const seen = { first: new Set(), second: new Set() };
     const note = (host, { headers }) => seen[host].add(`${headers.authorization} ${headers.cookie}`);
@@ -34,7 +34,7 @@ test.each(['answers', 'refuses'])(
     });
     const first = await serve((request, response) => {
       note('first', request);
-      if (manner === 'refuses' && request.method === 'HEAD') response.writeHead(405).end();
+      if (status !== 302 && request.method === 'HEAD') response.writeHead(status).end();
       else response.writeHead(302, { Location: second + request.url }).end();
     });
     service.lender.addressOf = (path) => first.replace('//', '//me:p%40ss@') + path;
@@ -46,6 +46,21 @@ test.each(['answers', 'refuses'])(
     });
   },
 );
+
+test('a host that knows neither HEAD nor ranges is not waited on for a whole file, just to find it', async () => {
+  const { service, shelf, filesOf, flawsIn } = await browse();
+  let open = 0;
+  const host = await serve(({ method, url, headers }, response) => {
+    if (method === 'HEAD') return response.writeHead(405).end();
+    if (headers.range !== 'bytes=0-0') return response.end(filesOf(LOAN).get(new URLSearchParams(url).get('name')));
+    open += 1;
+    response.on('close', () => (open -= 1)).write('The start of a long file');
+  });
+  service.lender.addressOf = (path) => host.replace('//', '//me:pass@') + path;
+  await shelf.download(LOAN);
+  expect(flawsIn(LOAN)).toEqual([]);
+  await eventually(() => expect(open).toBe(0));
+});
 
 test('an address is escaped once, and its host is left alone', () => {
   expect(requestAddress(new URL('https://me:pw@[::1]:81/a[1]|b%20c%.mp3?k={x}^100%&s=a%2Bb#part'))).toBe(

@@ -10,11 +10,14 @@ test.each([
   ['errorPage', 'serviceError'],
   ['refusedLists', 'listRefused', 'serviceError'],
 ])('%s gives %s, and the session works again afterwards', async (failure, code, noted = code) => {
-  const { service, shelf, status } = await visit({ timeout: 2000 });
+  const { service, shelf, status, device } = await visit();
+  const { timeout } = device.http;
+  if (failure === 'timeout') device.http.timeout = 50;
   service.failure = failure;
   await shelf.refresh();
   expect([shelf.view.failure.code, status(), shelf.view.rows]).toEqual([code, noted, []]);
   service.failure = null;
+  device.http.timeout = timeout;
   await shelf.refresh();
   expect([shelf.view.failure, status(), shelf.view.rows.length]).toEqual([null, 'ok', 3]);
 });

@@ -39,7 +39,10 @@ function memoryDownloader(stored, fetch) {
     joinFiles: async (paths, to) => void stored.set(to, Buffer.concat(paths.map((path) => stored.get(path)))),
     isInBackground: () => false,
     async fetchFile({ url, headers, path, signal, onBytes }) {
-      const response = await fetch(url, { headers, signal });
+      // As on a phone, every header goes on to wherever a redirect leads.
+      const init = { headers, signal, redirect: 'manual' };
+      let response = await fetch(url, init);
+      while (response.headers.has('location')) response = await fetch(response.headers.get('location'), init);
       const chunks = [];
       let bytes = 0;
       for await (const chunk of response.body) {

@@ -4,7 +4,7 @@ import type { Downloader } from '../api';
 import { hasCode, OnlineError } from '../errors';
 import type { Resource } from '../replies';
 import type { ServiceSession } from '../session';
-import { isExtra } from './kinds';
+import { isExtra, turnOf } from './kinds';
 import { persist, unlessCancelled } from './patience';
 import { PieceFetcher, type PartFile } from './pieces';
 
@@ -39,9 +39,10 @@ async function fetchAll(session: ServiceSession, downloader: Downloader, downloa
   const list = async () =>
     new Map((await unlessCancelled(borrow(), signal)).map((resource) => [localPath(resource.localUri), resource]));
   let resources: Map<string, Resource> | null = await list();
+  const trustsSize = [...resources.values()].some(({ size }) => size > 0);
   const files = [...resources]
-    .map(([name, { size }]): PartFile => ({ name, size, pieces: [], bytes: 0, whole: false }))
-    .sort((a, b) => Number(isExtra(a.name)) - Number(isExtra(b.name)));
+    .map(([name, { size }]): PartFile => ({ name, size, trustsSize, pieces: [], bytes: 0, whole: false }))
+    .sort((a, b) => turnOf(a.name) - turnOf(b.name));
   const total = weightOf(files);
   if (!hasRoom(total, await downloader.freeBytes())) throw new OnlineError('noStorage');
   let done = 0;
@@ -72,7 +73,7 @@ async function fetchAll(session: ServiceSession, downloader: Downloader, downloa
       const isCutOff = hasCode(error, 'unreachable');
       const isOurs = signal.aborted || !(error instanceof OnlineError) || error.code === 'noStorage';
       if (isOurs || !isExtra(name)) throw isCutOff ? new OnlineError('connectionLost') : error;
-      report('Fetching a style sheet or picture', error);
+      report('Fetching a file that the book can do without', error);
       renews &&= !isLapse(error);
       // Only extras are left.
       if (isCutOff || hasCode(error, 'authFailed')) break;

@@ -3,8 +3,8 @@ import type { Downloader } from '../api';
 import { OnlineError } from '../errors';
 import { isPassingFault } from '../replies';
 import type { ServiceSession } from '../session';
-import { HEAD_BYTES, isOfKind } from './kinds';
-import { locate, statedLength } from './locate';
+import { HEAD_BYTES, isWebPage, KindCheck } from './kinds';
+import { locate, rangeHeaders, statedLength } from './locate';
 import { fetchUnlessStalled } from './patience';
 
 // iOS keeps nothing of a download that breaks off, so a file is fetched in ranges, and a break costs only one of them.
@@ -16,25 +16,21 @@ const PROBE_BYTES = 7;
 /** A file on its way in. */
 export interface PartFile {
   name: string;
-  /** 0 when the service does not say. */
+  /** As listed. 0 when the service does not say. */
   size: number;
+  /** False for a service that lists no sizes, and once the file has come at another length. */
+  trustsSize: boolean;
   /** The paths of the pieces that have arrived, and their length in all. */
   pieces: string[];
   bytes: number;
   whole: boolean;
 }
 
-/** A range that reaches the listed size is left open, so that a longer file is noticed and not cut. */
-function rangeHeaders(offset: number, length: number, size: number): Record<string, string> {
-  const toEnd = offset + length === size;
-  if (toEnd && offset === 0) return {};
-  return { Range: `bytes=${offset}-${toEnd ? '' : offset + length - 1}`, 'Accept-Encoding': 'identity' };
-}
-
 /** Fetches the pieces of one download. They grow while the connection holds, and shrink when it does not. */
 export class PieceFetcher {
   private pieceBytes = PIECE_BYTES.first;
   private count = 0;
+  private readonly kinds = new KindCheck();
 
   constructor(
     private readonly session: ServiceSession,
@@ -46,20 +42,28 @@ export class PieceFetcher {
   /** Adds the next piece to a file. After a failure the file is as it was. `onBytes` counts from the file's start. */
   async extend(file: PartFile, address: URL, onBytes: (bytes: number) => void): Promise<void> {
     const { name, size, bytes: offset } = file;
+    const left = file.trustsSize && size > 0 ? size - offset : Infinity;
     // Less is asked for than has come already, so a host that ignores the range always sends more than was asked.
-    const asked = Math.min(this.pieceBytes, offset > 0 ? offset - 1 : Infinity, size > 0 ? size - offset : Infinity);
-    if (size === 0 && !hasRoom(asked, await this.downloader.freeBytes())) throw new OnlineError('noStorage');
+    const asked = Math.min(this.pieceBytes, offset > 0 ? offset - 1 : Infinity, left);
+    // A range that reaches the listed size is left open, so that a longer file is noticed and not cut.
+    const range = asked < left ? rangeHeaders(offset, offset + asked - 1) : offset > 0 ? rangeHeaders(offset) : {};
+    if (left === Infinity && !hasRoom(asked, await this.downloader.freeBytes())) throw new OnlineError('noStorage');
     const path = this.newPath();
     try {
-      const length = await this.fetch(address, rangeHeaders(offset, asked, size), path, (n) => onBytes(offset + n));
+      const length = await this.fetch(address, range, path, (bytes) => onBytes(offset + bytes));
       const start = length > asked ? 0 : offset;
       const end = start + length;
       const head = length > 0 ? await this.downloader.read(path, { offset: 0, length: HEAD_BYTES }) : new Uint8Array();
-      const whole = length !== asked || end === size;
-      const fits = size > 0 && (!whole || end === size);
-      if (!isOfKind(name, { head, isStart: start === 0, fits })) throw new OnlineError('wrongFile');
-      if (whole && !(size > 0 ? fits : await this.endsAt(address, end))) throw new OnlineError('wrongSize');
+      const whole = length !== asked || asked === left;
+      const isAsListed = end === size && (size > 0 || file.trustsSize);
+      // What comes in a file's place is neither of the length that was asked for nor of the listed one.
+      if (whole && !isAsListed) {
+        file.trustsSize = false;
+        if (start === 0 ? !this.kinds.mayStart(name, head) : isWebPage(head)) throw new OnlineError('wrongFile');
+        if (!(await this.endsAt(address, end, size))) throw new OnlineError('wrongSize');
+      }
 
+      if (start === 0) this.kinds.note(name, head);
       const pieces = [...(start > 0 ? file.pieces : []), ...(length > 0 ? [path] : [])];
       Object.assign(file, { pieces, bytes: end, whole });
       if (length >= this.pieceBytes) this.pieceBytes = Math.min(2 * this.pieceBytes, PIECE_BYTES.most);
@@ -75,14 +79,16 @@ export class PieceFetcher {
     return `${this.folder}/${++this.count}`;
   }
 
-  /** For a file with no listed size. */
-  private async endsAt(address: URL, end: number): Promise<boolean> {
+  /** Whether the host agrees with a length that is not the listed one. */
+  private async endsAt(address: URL, end: number, listed: number): Promise<boolean> {
     const stated = await statedLength(this.session, address, this.signal);
     // A smaller length may be that of the file when compressed.
     if (stated > 0 && stated >= end) return stated === end;
-    // Asked for the last byte and a few more, a host sends that one byte, or else all again.
-    const length = await this.fetch(address, rangeHeaders(Math.max(0, end - 1), PROBE_BYTES, 0), this.newPath());
-    return length === Math.min(1, end) || length === end;
+    const last = Math.max(0, end - 1);
+    const length = await this.fetch(address, rangeHeaders(last, last + PROBE_BYTES), this.newPath());
+    // Asked for the last byte and a few more, a host sends that one byte, or else all again. All again proves less,
+    // since a file can be cut at the same place each time.
+    return (end > 0 && length === 1) || (length === end && end >= listed);
   }
 
   /** Gives the number of bytes that came. */
