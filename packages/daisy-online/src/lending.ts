@@ -12,37 +12,42 @@ export interface ShelfItem extends Listed {
 
 export interface Listing {
   items: ShelfItem[];
-  /** False if a list of loans could not be read. */
+  /** False if a list of loans could not be read to its end. */
   hasEveryLoan: boolean;
 }
 
 /** A server may send less than was asked for, and sends nothing for a range that runs past the end. */
-async function readList(call: Call, id: string): Promise<Listed[]> {
+async function readList(call: Call, id: string): Promise<{ items: Listed[]; isWhole: boolean }> {
   const found = new Map<string, Listed>();
-  for (;;) {
+  for (let first = 0; ;) {
     const before = found.size;
-    const { total, items } = listOf(await call('getContentList', { id, firstItem: String(before), lastItem: '-1' }));
+    const { total, items } = listOf(await call('getContentList', { id, firstItem: String(first), lastItem: '-1' }));
     for (const item of items) found.set(item.contentId, item);
-    if (found.size === before || !(found.size < total)) return [...found.values()];
+    if (found.size > before) first += items.length;
+    const isWhole = !(first < total);
+    if (isWhole || found.size === before) return { items: [...found.values()], isWhole };
   }
 }
 
 export function listShelf(session: ServiceSession): Promise<Listing> {
   return session.run(async (call) => {
     const shelf = new Map<string, ShelfItem>();
-    const faults: Partial<Record<ShelfItem['list'], unknown>> = {};
+    const whole = { expired: false, issued: false, new: false };
     for (const list of LISTS) {
       try {
-        for (const item of await readList(call, list))
-          if (!shelf.has(item.contentId)) shelf.set(item.contentId, { ...item, list });
+        const { items, isWhole } = await readList(call, list);
+        for (const item of items) if (!shelf.has(item.contentId)) shelf.set(item.contentId, { ...item, list });
+        whole[list] = isWhole;
       } catch (error) {
         // A service need not know every list, and one that fails at overdue loans can still lend.
-        if (!hasCode(error, 'refused') && !(list === 'expired' && hasCode(error, 'serviceError'))) throw error;
-        report('Reading a list', (faults[list] = error));
+        const isUnknown = hasCode(error, 'refused');
+        if (!isUnknown && !(list === 'expired' && hasCode(error, 'serviceError', 'unsupported'))) throw error;
+        report('Reading a list', error);
+        whole[list] = isUnknown && list !== 'issued';
       }
     }
-    if (faults.issued && shelf.size === 0) throw new OnlineError('listRefused');
-    return { items: [...shelf.values()], hasEveryLoan: !faults.issued && !hasCode(faults.expired, 'serviceError') };
+    if (!whole.issued && shelf.size === 0) throw new OnlineError('listRefused');
+    return { items: [...shelf.values()], hasEveryLoan: whole.issued && whole.expired };
   });
 }
 

@@ -141,3 +141,42 @@ test('a return whose reply is lost is settled by the next full list, also after 
   await restart().refresh();
   expect([row(LOAN).state, copies.size, onReturned.mock.calls]).toEqual(['waiting', 0, [['Words on loan']]]);
 });
+
+test('a failed return keeps its copy when the list of loans stops short of that book', async () => {
+  const { service, shelf, copies } = await browse();
+  await shelf.download(LOAN);
+  const { lender } = service;
+  lender.issued.add(GIFT);
+  lender.books.reverse();
+  // It sends the first page, whichever is asked for.
+  const list = lender.list.bind(lender);
+  Object.assign(lender, { pageSize: 1, list: (id, _, ...rest) => list(id, 0, ...rest) });
+  service.failure = 'failedReturn';
+  expect(await codeOf(shelf.giveBack(LOAN))).toBe('serviceError');
+  await shelf.refresh();
+  expect([shelf.view.failure, copies.has(LOAN)]).toEqual([null, true]);
+});
+
+test('a service that gives an empty reply for overdue loans still has a shelf', async () => {
+  const { service, shelf } = await visit();
+  const list = service.lender.list.bind(service.lender);
+  service.lender.list = (id, ...rest) => (id === 'expired' ? '' : list(id, ...rest));
+  await shelf.refresh();
+  expect([shelf.view.failure, shelf.view.rows.length]).toEqual([null, 3]);
+});
+
+test('a return that was never settled does not take the copy of a later loan', async () => {
+  const { service, shelf, row, copies } = await browse();
+  service.lender.issued.add(LOAN);
+  service.failure = 'lostReturnReply';
+  service.onCall = (_, { id }) => (id === 'expired' ? 'internalServerError' : undefined);
+  await shelf.refresh();
+  expect(await codeOf(shelf.giveBack(LOAN))).toBe('unreachable');
+  await eventually(() => expect(row(LOAN).state).toBe('waiting'));
+  await shelf.download(LOAN);
+
+  service.onCall = () => undefined;
+  service.lender.issued.clear();
+  await shelf.refresh();
+  expect(copies.has(LOAN)).toBe(true);
+});
