@@ -90,7 +90,7 @@ export interface OnlineRecords {
   removeService(id: string): Promise<void>;
   items(serviceId: string): Promise<OnlineItem[]>;
   replaceItems(serviceId: string, items: Omit<OnlineItem, 'serviceId' | 'fetchedAt'>[]): Promise<void>;
-  /** The content ids of which the library holds a copy. */
+  /** The content ids of which the library holds a copy with its files. */
   downloadedIds(borrower: Borrower): Promise<Set<string>>;
   copiesOf(loan: Loan): Promise<BookDetails[]>;
   /** The content ids whose return was sent and never answered. */

@@ -1,5 +1,5 @@
 import type { Borrower, OnlineItem, OnlineRecords, OnlineService } from './api';
-import { detailsOf, selectBooks } from './bookRows';
+import { detailsOf, filesAreGone, selectBooks } from './bookRows';
 import type { Context, Run } from './context';
 import { insertion, update, upsertion, type SqlValue, type Statement } from './store';
 
@@ -51,10 +51,12 @@ export function createOnlineRecords(run: Run): OnlineRecords {
         }),
       ]),
     downloadedIds: (borrower) =>
-      run(
-        async (context) =>
-          new Set((await borrowedBooks(context, borrower)).flatMap(({ loan }) => loan?.contentId ?? [])),
-      ),
+      run(async (context) => {
+        const ids = new Set<string>();
+        for (const book of await borrowedBooks(context, borrower))
+          if (book.loan && !(await filesAreGone(context.ports.files, book))) ids.add(book.loan.contentId);
+        return ids;
+      }),
     copiesOf: (loan) =>
       run(async (context) => {
         const books = (await borrowedBooks(context, loan)).filter((book) => book.loan?.contentId === loan.contentId);

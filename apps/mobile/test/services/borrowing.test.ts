@@ -8,6 +8,7 @@ import { downloader } from '@/services/online/downloader';
 import { HTTP } from '@/services/online/http';
 import { localLoans } from '@/services/online/localLoans';
 import { codeOf, eventually, GIFT, LOAN, noise } from '../../../../packages/daisy-online/test/support';
+import { FILE_FAULTS } from '../../../../tools/fake-library/failures';
 import { PATRON } from '../../../../tools/fake-library/protocol';
 import { startFakeLibrary } from '../../../../tools/fake-library/server';
 import { temporaryFolder, testLibrary } from '../../../../tools/testing/library';
@@ -30,7 +31,7 @@ async function standIn() {
 async function patronOn(os, stallMs = 20_000) {
   phone.reset(os);
   disk.root = temporaryFolder();
-  const { library, root, ports } = await testLibrary(undefined, disk.root);
+  const { library, root, ports } = await testLibrary(() => ({ askToReplace: async () => 'replace' }), disk.root);
 
   /** Saves a service under an id, and lists its shelf. */
   async function shelfAt({ url }, id = 'one') {
@@ -96,6 +97,21 @@ test("a service that is pointed at another library leaves the first one's books 
   expect([second.lender.issued.size, await library.listBooks()]).toMatchObject([0, [{ title: 'Words on loan' }]]);
 });
 
+test('a loan whose files are gone is not called downloaded, and is fetched again with its marks', async () => {
+  const { library, files, shelfAt } = await patronOn('ios');
+  const shelf = await shelfAt(await standIn());
+  await shelf.download(GIFT);
+  const [{ id, folderPath }] = await library.listBooks();
+  const marks = await markUp(library, id);
+  await files.remove(folderPath);
+  await shelf.refresh();
+  expect(shelf.stateOf(GIFT)).toBe('onLoan');
+
+  await shelf.download(GIFT);
+  const books = await library.listBooks();
+  expect([shelf.stateOf(GIFT), books.length, await marksIn(library, books[0].id)]).toEqual(['downloaded', 1, marks]);
+});
+
 /** What befalls each request in turn. */
 const mishaps = (calm, ...faults) =>
   fc.array(fc.constantFrom(...Array(calm).fill(undefined), ...faults), { minLength: 40, maxLength: 40 });
@@ -104,9 +120,9 @@ const weather = fc.noBias(
   fc.record({
     os: fc.constantFrom('ios', 'android'),
     id: fc.constantFrom(LOAN, GIFT),
-    failure: fc.constantFrom(null, null, 'noRanges'),
+    failure: fc.constantFrom(null, null, 'noRanges', 'smallSizes', 'largeSizes'),
     bytes: fc.integer({ min: 2 ** 16, max: 2 ** 22 }),
-    onFiles: mishaps(16, 'brokenFile', 'brokenFile', 'shortFile', 'shortFile', 'stalledFile', 'expiry', 'loginPage'),
+    onFiles: mishaps(24, 'brokenFile', 'shortFile', ...FILE_FAULTS.filter((fault) => fault !== 'missingFile')),
     onCalls: mishaps(30, 'lostRequest', 'lostReply', 'noActiveSession'),
   }),
 );
