@@ -21,6 +21,7 @@ const keychain = new Map();
 const secureStore = jest.requireMock('expo-secure-store');
 secureStore.getItemAsync.mockImplementation(async (key) => keychain.get(key) ?? null);
 secureStore.setItemAsync.mockImplementation(async (key, value) => void keychain.set(key, value));
+secureStore.deleteItemAsync.mockImplementation(async (key) => void keychain.delete(key));
 
 let service;
 afterAll(() => service.stop());
@@ -91,4 +92,16 @@ test('the shelf says what it waits for and why it failed, and disturbs no book',
   expect(screen.queryByLabelText(/^Pause/)).toBeNull();
   await doubleTap('Words on loan, Test Books, Waiting for you');
   await hears('1 added, with your place');
+
+  // The entry keeps its old address when the save fails, and must then keep its old password too.
+  const { saveService } = jest.requireActual('@/actions/online/services');
+  const { online } = jest.requireActual('@/stores/books').getLibrary();
+  const [{ id }] = await online.services();
+  jest.spyOn(online, 'saveService').mockRejectedValueOnce(new Error('disk full'));
+  const elsewhere = { name: 'City', url: 'https://city.test/', username: 'me', password: 'for the city' };
+  await expect(saveService(elsewhere, id)).rejects.toThrow('disk full');
+  service.expireSessions();
+  await doubleTap('Refresh');
+  await hears('3 books on the shelf');
+  expect([...keychain.values()]).toEqual([PATRON.password]);
 });

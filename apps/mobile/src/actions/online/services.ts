@@ -16,20 +16,21 @@ export async function savedPasswordUrl(service: OnlineService | undefined): Prom
 
 /** An empty password keeps the saved one. */
 export async function saveService({ password, ...fields }: ServiceFields, id = newId()): Promise<OnlineService> {
-  const service: OnlineService = {
-    ...fields,
-    id,
-    passwordRef: `service.${id}`,
-    lastStatus: 'unknown',
-    lastCheckedAt: null,
-  };
-  // The old shelf goes first, or it could send the new password to the old address.
   const before = findService(id);
-  if (before?.url !== service.url || before.username !== service.username) closeShelf(id);
-  if (password) await passwords.set(service.passwordRef, password);
-  await getLibrary().online.saveService(service);
-  changeSettings({ activeServiceId: id });
-  await loadServices();
+  const isMoved = before?.url !== fields.url || before.username !== fields.username;
+  // Another account's password gets a key of its own, so that no failure or kill leaves it with the old address.
+  const passwordRef = before && !(isMoved && password) ? before.passwordRef : `service.${newId()}`;
+  const service: OnlineService = { ...fields, id, passwordRef, lastStatus: 'unknown', lastCheckedAt: null };
+  if (password) await passwords.set(passwordRef, password);
+  try {
+    await getLibrary().online.saveService(service);
+    changeSettings({ activeServiceId: id });
+  } finally {
+    await loadServices();
+    if (before && isMoved) closeShelf(id);
+    for (const key of [passwordRef, before?.passwordRef])
+      if (key && key !== findService(id)?.passwordRef) await passwords.remove(key);
+  }
   return service;
 }
 
