@@ -21,7 +21,7 @@ export const AppState = {
 };
 export const Platform = { OS: process.env.PHONE_OS };
 
-export const NetworkStateType = { WIFI: 'WIFI', ETHERNET: 'ETHERNET' };
+export const NetworkStateType = { NONE: 'NONE' };
 export const addNetworkStateListener = subscribe;
 export const getNetworkStateAsync = async () => ({ type: 'WIFI' });
 export const getIpAddressAsync = async () => '127.0.0.1';

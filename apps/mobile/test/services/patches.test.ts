@@ -20,6 +20,7 @@ const RELIED_ON = {
       'showPreviousTrack || tracksSkip',
       '.isEqual(NSDictionary(dictionary: shownInfo))',
     ],
+    'expo-share-intent': ['return encodedData ?? []'],
     'expo-speech': ['isDefault: voice.identifier'],
   },
   android: {
@@ -32,6 +33,14 @@ const RELIED_ON = {
       'override fun seekToNext()',
       'override fun seekToPrevious()',
       'override fun onTaskRemoved(',
+    ],
+    'expo-network': ['allNetworks.firstOrNull { isLocalNetwork(it) }', 'NET_CAPABILITY_NOT_VPN'],
+    'expo-share-intent': [
+      '!intent.hasExtra(Intent.EXTRA_STREAM)',
+      'FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0) return',
+      'override fun onNewIntent(',
+      // The app's plugin makes an old share no share by taking its type away.
+      'if (activity?.intent?.type != null)',
     ],
     'expo-speech': [
       'OnDestroy {',

@@ -1,6 +1,7 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { startWifiImport } from '@/services/wifi/wifiImport';
 import { serve } from '@/services/wifi/server';
+import { networkOn } from '../phone/network';
 
 const { phone, bridge } = vi.hoisted(() => ({
   phone: {},
@@ -20,7 +21,7 @@ vi.mock('@/services/wifi/uploadStore', () => ({
   },
 }));
 vi.mock('expo-network', () => ({
-  NetworkStateType: { WIFI: 'WIFI', ETHERNET: 'ETHERNET', VPN: 'VPN', UNKNOWN: 'UNKNOWN' },
+  NetworkStateType: { NONE: 'NONE' },
   getNetworkStateAsync: async () => ({ type: phone.type }),
   getIpAddressAsync: async () => phone.address,
   addNetworkStateListener(listener) {
@@ -71,24 +72,31 @@ test('serves on Wi-Fi without advertising itself, and stops once', async () => {
   expect(phone.onNetwork).toBeUndefined();
 });
 
-test.each([
-  ['CELLULAR', '10.64.0.7'],
-  ['NONE', '0.0.0.0'],
-  ['UNKNOWN', '0.0.0.0'],
-  ['WIFI', '0.0.0.0'],
-  ['WIFI', '169.254.3.4'],
-])('does not serve on %s at %s', async (type, address) => {
-  Object.assign(phone, { type, address });
-  expect((await start()).statuses()).toEqual([{ state: 'noWifi' }]);
-  expect(bridge.start).not.toHaveBeenCalled();
-});
+const WIFI = { transports: ['WIFI'], address: SERVING.host };
+const MOBILE = { transports: ['CELLULAR'], address: '10.64.0.7' };
+const tunnelOver = (...under) => ({ transports: ['VPN', ...under], address: '10.8.0.2' });
 
-test.each([
-  ['iOS', 'UNKNOWN'],
-  ['Android', 'VPN'],
-])('serves under a VPN, for which %s gives the type %s', async (_, type) => {
-  phone.type = type;
-  expect((await start()).statuses()).toEqual([SERVING]);
+describe.each(['ios', 'android'])('on %s', (os) => {
+  test.each([
+    ['no network', []],
+    ['mobile data', [MOBILE]],
+    ['a VPN over mobile data', [tunnelOver('CELLULAR'), MOBILE]],
+    ['a Wi-Fi that gave no address', [{ ...WIFI, address: '169.254.3.4' }]],
+  ])('does not serve with %s', async (_, links) => {
+    Object.assign(phone, networkOn(os, links));
+    expect((await start()).statuses()).toEqual([{ state: 'noWifi' }]);
+    expect(bridge.start).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['a VPN', [tunnelOver(), WIFI]],
+    ['a VPN over Wi-Fi', [tunnelOver('WIFI'), WIFI]],
+    ['a VPN over both networks', [tunnelOver('WIFI', 'CELLULAR'), MOBILE, WIFI]],
+    ['mobile data, where the Wi-Fi has no internet', [MOBILE, WIFI]],
+  ])("serves at the Wi-Fi's own address beside %s", async (_, links) => {
+    Object.assign(phone, networkOn(os, links));
+    expect((await start()).statuses()).toEqual([SERVING]);
+  });
 });
 
 test('an upload goes on after a gap in the Wi-Fi, and reaches the import as a Wi-Fi file', async () => {

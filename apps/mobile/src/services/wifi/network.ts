@@ -6,17 +6,13 @@ import { AppState } from 'react-native';
 /** None at all, or one that the phone gave itself because the router gave none. */
 const UNUSABLE_ADDRESS = /^(0\.0\.0\.0$|169\.254\.)/;
 
-const { WIFI, ETHERNET, VPN, UNKNOWN } = NetworkStateType;
-
 /**
- * A VPN hides the kind of network under it, and iOS calls it unknown. The address then decides: iOS gives only that of
- * Wi-Fi or a cable, and with its patch so does Android.
+ * The type is that of the network in use, which may be a VPN, or mobile data beside a Wi-Fi with no internet. So the
+ * address decides: iOS gives only that of Wi-Fi or a cable, and with its patch so does Android.
  */
-const MAY_BE_LOCAL = [WIFI, ETHERNET, VPN, UNKNOWN];
-
 async function wifiAddress(state?: NetworkState): Promise<string | null> {
   const { type } = state ?? (await getNetworkStateAsync());
-  if (!type || !MAY_BE_LOCAL.includes(type)) return null;
+  if (type === NetworkStateType.NONE) return null;
   const address = await getIpAddressAsync();
   return UNUSABLE_ADDRESS.test(address) ? null : address;
 }
