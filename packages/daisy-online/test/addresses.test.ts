@@ -80,5 +80,5 @@ test('no local path leads out of the folder', () => {
     }
     return new URL(path.replaceAll('%', '%25'), 'file:///book/').pathname.startsWith('/book/');
   });
-  fc.assert(property, { seed: 3, numRuns: 2000 });
+  return fc.assert(property, { seed: 3, numRuns: 2000 });
 });

@@ -59,5 +59,5 @@ test('no character is lost or cut in two, and every sentence fits a speech engin
       ).toEqual([]);
     },
   );
-  fc.assert(property, { seed: 4, numRuns: 1000 });
+  return fc.assert(property, { seed: 4, numRuns: 1000 });
 });

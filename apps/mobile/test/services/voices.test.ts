@@ -44,7 +44,7 @@ test('the order in which a device lists its voices makes no difference', () => {
   const property = fc.property(shuffled, (listed) => {
     expect(rankVoices(listed, 'en-US')).toEqual(rankVoices(VOICES, 'en-US'));
   });
-  fc.assert(property, { seed: 1 });
+  return fc.assert(property, { seed: 1 });
 });
 
 test("with no system voice, the phone's region gives the accent", () => {
