@@ -12,7 +12,13 @@ const TYPED: Record<string, string> = {
   d: 'đð',
   l: 'ł',
   i: 'ı',
+  ss: 'ß',
+  ae: 'æ',
+  oe: 'œ',
   σ: 'ς',
+  // Persian and Arabic keyboards differ in their yeh and kaf, and books have either.
+  '\u064a': '\u06cc\u0649',
+  '\u0643': '\u06a9',
   "'": '‘’ʼ',
   '"': '“”„«»',
   '-': '‐‑–—',
@@ -21,17 +27,21 @@ const TYPED_FOR = new Map(
   Object.entries(TYPED).flatMap(([plain, signs]) => [...signs].map((sign) => [sign, plain] as const)),
 );
 
-/** Signs that stand for several. */
-const JOINED = new Map(
-  Object.entries({ ss: 'ßẞ', ae: 'æÆ', oe: 'œŒ', ffi: 'ﬃ', ffl: 'ﬄ', ff: 'ﬀ', fi: 'ﬁ', fl: 'ﬂ', '...': '…' }),
-);
-
-/** The blocks that hold letters with accents or cases, punctuation, and full-width forms. */
+/** Letters with accents or cases, Indic letters with a nukta, Thai and Lao am, punctuation, ligatures, full-width forms. */
 const BLOCKS = [
   [0x21, 0x6ff],
-  [0x1e00, 0x201f],
+  [0x958, 0x95f],
+  [0x9dc, 0x9df],
+  [0xa33, 0xa5e],
+  [0xb5c, 0xb5d],
+  [0xe33, 0xeb3],
+  [0x1e00, 0x2026],
+  [0xfb00, 0xfb06],
   [0xff01, 0xff9f],
 ] as const;
+
+/** The most plain signs that one printed sign stands for, as ﬃ does. */
+const MAX_JOINED = 3;
 
 /** Scripts that have no spaces, so that a line break in the source stands between any two letters. */
 const UNSPACED = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u2e80-\u9fff]/;
@@ -46,7 +56,7 @@ const escaped = (text: string) =>
 
 let spellings: Map<string, string> | undefined;
 
-/** For each plain sign, all that count as it. */
+/** For each plain sign, or run such as `ss`, all the signs that count as it. */
 function listSpellings(): Map<string, string> {
   const found = new Map<string, string>();
   for (const [first, last] of BLOCKS) {
@@ -59,12 +69,19 @@ function listSpellings(): Map<string, string> {
   return found;
 }
 
-function signPattern(sign: string): string {
-  const joined = [...JOINED].find(([apart, signs]) => sign === apart || sign === signs[0]);
-  if (joined) return `(?:[${joined[1]}]|${Array.from(joined[0], signPattern).join('')})`;
-  const all = new Set([sign, sign.toUpperCase(), ...((spellings ??= listSpellings()).get(sign) ?? '')]);
-  const single = [...all].filter((each) => each.length === 1).join('');
-  return sign.length === 1 ? `[${escaped(single)}]` : escaped(sign);
+const spellingsOf = (signs: string[]) => (spellings ??= listSpellings()).get(signs.join('')) ?? '';
+
+/** A printed sign that stands for several typed ones is taken by the last of them, and only looked at by the others. */
+function signPattern(sign: string, index: number, signs: string[]): string {
+  if (sign.length > 1) return escaped(sign);
+  const capital = sign.toUpperCase();
+  let [taken, seen] = [capital.length === 1 ? sign + capital : sign, ''];
+  for (let from = Math.max(0, index + 1 - MAX_JOINED); from <= index; from++) {
+    taken += spellingsOf(signs.slice(from, index + 1));
+    for (let to = index + 2; to <= Math.min(signs.length, from + MAX_JOINED); to++)
+      seen += spellingsOf(signs.slice(from, to));
+  }
+  return seen ? `(?:[${escaped(taken)}]|(?=[${escaped(seen)}]))` : `[${escaped(taken)}]`;
 }
 
 /**
@@ -74,13 +91,13 @@ function signPattern(sign: string): string {
 export function wordPattern(words: string): RegExp | null {
   const signs = plain(words)
     .trim()
-    .match(new RegExp(`\\s+|${[...JOINED.keys()].map(escaped).join('|')}|[^]`, 'gu'));
+    .match(/\s+|\S/gu);
   if (!signs) return null;
   const source = signs.map((sign, index) => {
     if (sign.trim() === '') return '[\\s\\0]+';
     const next = signs[index + 1];
     const between = !next ? '' : next.trim() === '' ? '' : UNSPACED.test(sign) ? '[\\s\\0]*' : '(?:\\s?\\0+\\s?)?';
-    return `${signPattern(sign)}[${IGNORED}]*${between}`;
+    return `${signPattern(sign, index, signs)}[${IGNORED}]*${between}`;
   });
   // Words copied from the book find themselves, whatever signs they have.
   return new RegExp(`${source.join('')}|${escaped(words.trim())}`, 'g');

@@ -4,6 +4,7 @@ import { filesOf, phrase, planOf } from '../../../tools/testing/books';
 import { testLibrary } from '../../../tools/testing/library';
 import { dtbookOf } from '../../../tools/testing/markup';
 import { findHeadings, findSentences } from '../src';
+import { BLANK, wordPattern } from '../src/wordPattern';
 
 async function open(files) {
   const { library, importBook } = await testLibrary();
@@ -34,6 +35,11 @@ test.each([
   ['Twowords.', 'two words', false],
   ['A 𝒜 sign.', '𝒜 sign', true],
   ['The ﬁrst one.', 'first', true],
+  ['An ofﬁce.', 'office', true],
+  ['Der Maßstab.', 'massstab', true],
+  ['Die Straße.', 'strase', false],
+  ['\u095bरूर है।', '\u091c\u093cरूर', true],
+  ['\u0643تاب فارس\u064a.', '\u06a9تاب فارس\u06cc', true],
   ['Un cœur… là.', 'coeur... la', true],
   ['Take 10² units.', '10²', true],
   ['Half is 50% of it.', '50%', true],
@@ -52,11 +58,21 @@ test.each([
 test.each([
   ['The long <pagenum>19</pagenum> grey sands.', 'long grey'],
   ['The long gr<pagenum>19</pagenum>ey sands.', 'long grey'],
+  ['The long pas<pagenum>19</pagenum>sage.', 'passage'],
   ['The long<noteref idref="#n">4</noteref> grey sands.', 'long grey'],
   ['The long day. Grey sands.', 'day. grey'],
 ])('in "%s", "%s" is found where it starts', async (text, words) => {
   const { find } = await open(dtbookOf(`<p>${text}</p>`));
   expect(await find(words)).toEqual([expect.stringMatching(/^The long/)]);
+});
+
+test('words are found by their plain letters, however they are printed and broken', async () => {
+  const printed = { f: 'f', i: 'i', s: 's', e: 'e', a: 'a', ﬁ: 'fi', ﬀ: 'ff', ﬃ: 'ffi', ß: 'ss', Æ: 'ae', É: 'e' };
+  const piece = fc.tuple(fc.constantFrom(...Object.keys(printed)), fc.constantFrom('', '\u00ad', '\u0301', BLANK));
+  const property = fc.property(fc.array(piece, { minLength: 1 }), (pieces) => {
+    expect(pieces.flat().join('')).toMatch(wordPattern(pieces.map(([sign]) => printed[sign]).join('')));
+  });
+  await fc.assert(property, { seed: 15 });
 });
 
 test('from any place, each sentence with the words is found once, to the end and then from the start', async () => {
