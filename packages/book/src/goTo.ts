@@ -8,7 +8,7 @@ const PERCENT = /^([-+]?\d*[.,]?\d+) *(?:[%٪]|per ?cent)$|^[%٪] *(\d*[.,]?\d+)
 const TIME = /^(?:(\d+):([0-5]?\d)|(\d+)):([0-5]\d)$/;
 
 /** Why what was typed leads nowhere. */
-export type GoToRefusal = 'no-such-page' | 'percent-out-of-range' | 'time-past-end' | 'no-times';
+export type GoToRefusal = 'no-such-page' | 'percent-out-of-range' | 'not-a-time' | 'time-past-end' | 'no-times';
 
 export type GoToTarget = { to: Position | 'end'; page?: Page } | { refusal: GoToRefusal };
 
@@ -44,9 +44,10 @@ export async function findTarget(reading: Reading, typed: string, from: Position
       : { refusal: 'percent-out-of-range' };
   }
 
-  const [, hours = 0, minutes, onlyMinutes, seconds] = TIME.exec(text) ?? [];
-  if (seconds === undefined) return { refusal: 'no-such-page' };
+  if (!text.includes(':')) return { refusal: 'no-such-page' };
   if (reading.clips.length === 0) return { refusal: 'no-times' };
+  const [, hours = 0, minutes, onlyMinutes, seconds] = TIME.exec(text) ?? [];
+  if (seconds === undefined) return { refusal: 'not-a-time' };
   const ms = 1000 * (3600 * Number(hours) + 60 * Number(minutes ?? onlyMinutes) + Number(seconds));
   return ms > reading.clips.length ? { refusal: 'time-past-end' } : pointOn(reading.clips, ms);
 }

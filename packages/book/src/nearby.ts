@@ -42,6 +42,16 @@ async function referencesIn(reading: Reading, row: Row): Promise<Span[]> {
   return [...found.values()];
 }
 
+/** For a row that has none: the one just passed, and those in the rest of its sentence, which a narrator reads apart. */
+async function referencesAround(reading: Reading, position: Position): Promise<Span[]> {
+  const { spans, sentences } = reading;
+  const { axis } = trackOf(reading);
+  const passed = await spans.over(axis, position[axis] - LOOK_BACK[axis], position[axis]);
+  const sentence = await sentences.rowAt(position.bookChar);
+  const ahead = sentence ? await spans.over('bookChar', position.bookChar, sentences.endOf(sentence)) : [];
+  return [...passed.filter(isReference).slice(-1), ...ahead.filter(isReference)];
+}
+
 async function linkOf({ index, sentences }: Reading, reference: Span): Promise<NoteLink[]> {
   const { startChar, endChar } = reference;
   const [note, row] = [await index.noteOf(reference), await sentences.rowAt(startChar)];
@@ -60,8 +70,7 @@ export async function nearby(reading: Reading, position: Position): Promise<Near
   const kind = span && kindOf(span);
 
   let references = row ? await referencesIn(reading, row) : [];
-  if (references.length === 0)
-    references = (await reading.spans.over(axis, at - LOOK_BACK[axis], at)).filter(isReference).slice(-1);
+  if (references.length === 0) references = await referencesAround(reading, position);
   const links = await Promise.all(references.slice(0, MAX_NOTES).map((reference) => linkOf(reading, reference)));
   const isElsewhere = ({ note }: NoteLink) => !holders.some(({ order }) => order === note.order);
   return { escapable: span && kind ? { kind, span } : null, notes: links.flat().filter(isElsewhere) };

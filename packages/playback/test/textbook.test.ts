@@ -30,14 +30,14 @@ describe.each(['audio', 'text'])('in %s mode', (mode) => {
     expect([escapable.kind, seconds()]).toEqual([kind, secondsAt(to)]);
   });
 
-  test('a note is offered at its reference and just after, and Go back returns from it', async () => {
+  test('a note is offered in the sentence of its reference and just after, and Go back returns from it', async () => {
     const { player, state, visit, seconds } = await study(textbook(), mode);
     const offers = [];
-    for (const id of ['tide', 'td1', 'ref', 'between']) {
+    for (const id of ['tide', 'td1', 'cited', 'ref', 'between']) {
       await visit(id);
       offers.push(state().notes.map(({ label }) => label));
     }
-    expect(offers).toEqual([[], [], ['4'], ['4']]);
+    expect(offers).toEqual([[], [], ['4'], ['4'], ['4']]);
     expect(state().escapable).toBeNull();
     await player.readNote(state().notes[0].note);
     expect([state().sentence, state().escapable.kind]).toEqual(['It was in 1912.', 'note']);
@@ -95,7 +95,7 @@ describe.each(['audio', 'text'])('in %s mode', (mode) => {
     ['150%', 'percent-out-of-range'],
     ['-5%', 'percent-out-of-range'],
     ['2:01', 'time-past-end'],
-    ['1:75', 'no-such-page'],
+    ['1:75', 'not-a-time'],
   ])('Go to refuses %s as %s, and the place stays', async (typed, refusal) => {
     const { player, state } = await study(chaptersBook('whole', 'whole', 'whole'), mode);
     await player.goTo('0:20');

@@ -78,6 +78,7 @@ export const player = {
     empty: 'Type where to go',
     noPages: 'This book has no page numbers. For a percent, add the percent sign.',
     'percent-out-of-range': 'A percent is from 0 to 100',
+    'not-a-time': 'That is not a time. Type one such as 2:30 or 1:05:00.',
     'time-past-end': 'That is past the end. The book is {{length}} long.',
     'no-times': 'This book has no recording, so it has no times. Try a percent.',
   },
