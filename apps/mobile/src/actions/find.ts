@@ -9,11 +9,12 @@ export function describeCount(count: number, words: string): string {
   return count > MAX_LISTED ? t('find.foundMany', { count, listed: MAX_LISTED }) : t('find.found', { count });
 }
 
-export async function findWords(now: PlayerState, typed: string): Promise<void> {
+/** A listener who has left the screen by the end is not disturbed. The count is there on her return. */
+export async function findWords(now: PlayerState, typed: string, isShown: () => boolean): Promise<void> {
   const words = typed.trim();
   if (!words) return announce(t('find.needsWords'));
   const count = await search(now, words);
-  if (count === null) return;
+  if (count === null || !isShown()) return;
   // With nothing found, the listener will want to type again.
   if (count > 0 && Keyboard.isVisible()) Keyboard.dismiss();
   announce(describeCount(count, words), { unseen: true });

@@ -25,7 +25,9 @@ import { SPACE } from '@/utils/theme';
 
 const FIRST_WORDS_LENGTH = 60;
 
-const firstWords = ({ sentence }: Whereabouts) => sentence && shortened(sentence, FIRST_WORDS_LENGTH);
+/** At the top of a page the sentence is its number, which the row gives anyway. */
+const firstWords = ({ sentence, page }: Whereabouts) =>
+  sentence && sentence !== page?.label ? shortened(sentence, FIRST_WORDS_LENGTH) : null;
 
 /** The number of the last bookmark at or before the present place, or else of the first. */
 function nearestTo(bookmarks: Bookmark[]): number {
@@ -113,15 +115,16 @@ export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>)
             advice={t('player.bookmarks.emptyAdvice')}
           />
         )}
-        {shown?.rows.map(({ bookmark, at }) => (
+        {shown?.rows.map(({ bookmark, at }, index) => (
           <PlaceCard
-            key={bookmark.id}
+            // The row that has the focus must outlast a turn of the page that is still loading.
+            key={index}
             at={at}
             title={bookmark.label}
             detail={firstWords(at)}
             hint={t('player.bookmarks.rowHint')}
             menu={menuOf(bookmark)}
-            autoFocus={bookmark === shown.nearest}
+            autoFocus={chosenPage === null ? bookmark === shown.nearest : index === 0}
             onPlaced={bookmark === shown.nearest ? scrollTo : undefined}
             onPress={() => jumpAndReturn(bookmark, navigation)}
           />

@@ -23,6 +23,9 @@ import { changeSearch, useFind, type Search } from '@/stores/find';
 import { openReading, usePlayer, withPlayerState } from '@/stores/player';
 import { SPACE } from '@/utils/theme';
 
+/** Enough to find any passage. A pasted page would outgrow a regular expression. */
+const MAX_TYPED = 300;
+
 const ofOpenBook = ({ search }: { search: Search | null }) =>
   search?.index === getPlayer().getReading()?.index ? search : null;
 
@@ -32,7 +35,8 @@ export function FindScreen({ navigation }: ScreenProps<'Find'>) {
   const hasText = usePlayer(({ now }) => now?.book.hasText);
   const search = useFind(ofOpenBook);
   // A listener who comes back finds the list at the row that she chose.
-  const [returnRow, setReturnRow] = useState(search?.chosen ?? null);
+  const [returnRow] = useState(search?.chosen ?? null);
+  const [turned, setTurned] = useState(false);
   const [typed, setTyped] = useState(search?.words ?? '');
   const [page, setPage] = useState(pageOf(returnRow ?? 0));
   const { ref, scrollTo } = useOpeningScroll();
@@ -46,12 +50,12 @@ export function FindScreen({ navigation }: ScreenProps<'Find'>) {
 
   function turnTo(next: number): void {
     setPage(next);
-    setReturnRow(null);
+    setTurned(true);
     ref.current?.scrollTo({ y: 0, animated: false });
   }
   function submit(): void {
     turnTo(0);
-    withPlayerState((now) => attempt(findWords(now, typed)))();
+    withPlayerState((now) => attempt(findWords(now, typed, navigation.isFocused)))();
   }
 
   return (
@@ -59,7 +63,7 @@ export function FindScreen({ navigation }: ScreenProps<'Find'>) {
       loading={!shown && !failure}
       footer={<Pager total={search?.hits.length ?? 0} page={page} onChange={turnTo} />}
     >
-      <Scroller ref={ref} contentContainerStyle={styles.list}>
+      <Scroller ref={ref} automaticallyAdjustKeyboardInsets contentContainerStyle={styles.list}>
         <Field
           autoFocus={returnRow === null}
           selectTextOnFocus
@@ -70,6 +74,7 @@ export function FindScreen({ navigation }: ScreenProps<'Find'>) {
           blurOnSubmit={false}
           label={t('find.field')}
           hint={t(hasText ? 'find.fieldHint' : 'find.headingsFieldHint')}
+          maxLength={MAX_TYPED}
           value={typed}
           onChangeText={setTyped}
           onSubmitEditing={submit}
@@ -91,13 +96,13 @@ export function FindScreen({ navigation }: ScreenProps<'Find'>) {
           const row = rowsOf(shown.page, Infinity)[0] + index;
           return (
             <PlaceCard
-              key={row}
+              key={index}
               at={at}
               title={at.sentence ?? at.heading?.label ?? ''}
               detail={at.sentence && describeHeading(at.heading)}
               hint={t('find.rowHint')}
-              autoFocus={row === returnRow}
-              onPlaced={row === returnRow ? scrollTo : undefined}
+              autoFocus={turned ? index === 0 : row === returnRow}
+              onPlaced={!turned && row === returnRow ? scrollTo : undefined}
               onPress={() => {
                 changeSearch({ chosen: row });
                 jumpAndReturn(hasText ? at.position : (at.heading ?? at.position), navigation);

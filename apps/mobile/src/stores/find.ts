@@ -38,9 +38,13 @@ export async function search({ book, position, heading }: PlayerState, words: st
     listed = hits.length;
     return turn === searches;
   }
-  const hits = await (book.hasText
+  const finding = book.hasText
     ? findSentences(index, words, position.bookChar, list)
-    : findHeadings(index, words, (heading ?? position).bookMs));
+    : findHeadings(index, words, (heading ?? position).bookMs);
+  const hits = await finding.catch((error: unknown) => {
+    if (turn === searches) useFind.setState({ search: null });
+    throw error;
+  });
   if (!list(hits)) return null;
   changeSearch({ count: hits.length });
   return hits.length;

@@ -72,4 +72,8 @@ test('a student finds words, leaves a table, reads a note and comes back, by act
   await control('Winds');
   await swipe('Levels shown', 'decrement');
   expect([await valueOf('Levels shown'), screen.queryByLabelText(/^Winds/)]).toEqual(['Level 1 only', null]);
+  await chooseAction('One', 'Levels shown');
+  await doubleTap('All levels');
+  await control('Winds');
+  await focusGoesTo(/^One, .*level 1$/);
 });

@@ -19,7 +19,7 @@ import { openReading, usePlayer } from '@/stores/player';
 import { useSettings } from '@/stores/settings';
 import { estimateLines, stackRows } from '@/utils/rowLayout';
 import { COLUMN, RADIUS, SPACE, TARGET, TYPE } from '@/utils/theme';
-import { LevelChoice } from './LevelChoice';
+import { LevelChoice, levelChoiceProps } from './LevelChoice';
 
 /** Rows shown above the current one when the list opens. */
 const CONTEXT_ROWS = 2;
@@ -55,12 +55,17 @@ export function ContentsScreen({ navigation }: ScreenProps<'Contents'>) {
     return stackRows((headings ?? []).map(heightOf), SPACE.md);
   }, [headings, scale, width]);
 
+  const choice = levels.length > 1 && levelChoiceProps(levels, deepest);
+  // The list may open hundreds of rows away from that control.
+  const actions = choice ? [{ label: choice.label, key: 'l', run: choice.onPress }] : [];
+
   const renderHeading = ({ item, index }: { item: Heading; index: number }) => (
     <Control
       label={listOf([item.label, describePage(item.page), t('player.contents.level', { level: item.level })])}
       hint={t('player.contents.rowHint')}
       selected={item.order === currentOrder}
       autoFocus={item.order === currentOrder}
+      actions={actions}
       onPress={() => jumpAndReturn(item, navigation)}
       style={[
         styles.row,
@@ -86,7 +91,7 @@ export function ContentsScreen({ navigation }: ScreenProps<'Contents'>) {
 
   return (
     <Screen loading={!headings && !failure}>
-      {levels.length > 1 && <LevelChoice levels={levels} deepest={deepest} />}
+      {choice && <LevelChoice {...choice} />}
       {headings ? (
         <List
           key={deepest}
