@@ -69,6 +69,55 @@ for (const mode of ['Audio', 'Text']) {
   });
 }
 
+test('the second tap of a double tap on a row presses nothing in the Player', async ({ app }) => {
+  await study(app, 'tones.zip');
+  const { x, y } = await app.button('Next').boundingBox();
+  await app.press('More', 'Table of contents');
+  await expect(app.button('Chapter 1')).toBeFocused();
+  await expect(app.page.getByTestId('touch-shield')).toBeHidden();
+  // The page's own clock stands still, so that the two taps are close together on any machine.
+  await app.page.clock.install();
+  await app.page.clock.pauseAt(Date.now() + 60_000);
+  await app.page.mouse.click(x + 36, y + 36);
+  await expect(app.button('Next')).toBeVisible();
+  await app.page.mouse.click(x + 36, y + 36);
+  await app.page.clock.resume();
+  await app.hears(/(Chapter|Part) \d/);
+  await expect(app.button('Play')).toBeFocused();
+  expect((await app.seconds()) % 20).toBe(0);
+});
+
+test('deep in a long table of contents its levels are one key away, and the focus stays near', async ({ app }) => {
+  await study(app, 'contents.zip');
+  await app.find('Heading 3002');
+  await app.press('Heading 3002', 'More', 'Table of contents');
+  await expect(app.button('Heading 3002')).toBeFocused();
+  await app.page.keyboard.press('l');
+  await app.press('Level 1 only');
+  await expect(app.button('Heading 3001')).toBeFocused();
+  await expect(app.button('Heading 3002')).toBeHidden();
+});
+
+test('the status line repeats neither the sentence nor the message of a screen that was left', async ({ app }) => {
+  const height = async () => (await app.page.getByRole('status').boundingBox()).height;
+  await study(app, 'dual.zip');
+  expect(await height()).toBe(0);
+  await app.goTo('0:40');
+  await app.hears('Page 1, Chapter 2, 40 seconds');
+  expect(await height()).toBe(0);
+  await app.goTo('0:44');
+  await app.hears('Page 1, Chapter 2, 44 seconds');
+  expect(await height()).toBeGreaterThan(0);
+
+  await app.find('atlantis');
+  await app.hears('Not found: atlantis');
+  // A fresher message counts as being about the change of screen.
+  await app.page.waitForTimeout(400);
+  await app.back();
+  await expect(app.button('Play')).toBeFocused();
+  expect((await app.announced()).filter((text) => text.startsWith('Not found'))).toHaveLength(1);
+});
+
 test.describe(() => {
   test.use({ device: { viewport: { width: 375, height: 667 }, textScale: 2 } });
   test('with text at 200 % three lines of the sentence are seen, and they follow the voice', async ({ app }) => {

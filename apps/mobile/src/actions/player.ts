@@ -9,13 +9,17 @@ import {
   noteSceneChange,
   outdateAnnouncement,
 } from '@/stores/announcer';
+import { pauseTouches } from '@/stores/dialogs';
 import { getPlayer } from '@/stores/engine';
 import { currentOptions, openInPlayer, usePlayer } from '@/stores/player';
 import { useSettings } from '@/stores/settings';
 import { endVolume } from './volumes';
 
 /** For a row of a list that the Player opened. */
-export function jumpAndReturn(row: Position | Heading, navigation: { goBack(): void }): void {
+export function jumpAndReturn(row: Position | Heading, navigation: { goBack(): void; isFocused(): boolean }): void {
+  // A second tap would leave the Player too if the list were still drawn, and else press one of its controls.
+  if (!navigation.isFocused()) return;
+  pauseTouches();
   noteSceneChange();
   navigation.goBack();
   attempt(getPlayer().jumpTo(row));
@@ -27,13 +31,20 @@ export function togglePlaying(): void {
   player.toggle();
 }
 
+/** A message may hold only the start of a long heading. */
+const TELLTALE_LENGTH = 40;
+
+/** Whether a message would put the sentence on the screen a second time. */
+const repeats = (text: string, sentence: string | null) =>
+  Boolean(sentence && text.includes(sentence.slice(0, TELLTALE_LENGTH)));
+
 function tell(notice: Notice): void {
   const now = getPlayer().getState();
   if (now && notice.type === 'end-of-volume') attempt(endVolume(now, notice.playsOn));
   const text = describeNotice(notice, now);
   // After quick presses only the last landing is worth hearing.
   const interrupt = notice.type === 'landed' && notice.unit !== null;
-  if (text) announce(text, { interrupt, unseen: notice.type === 'landed' && text === notice.at.sentence });
+  if (text) announce(text, { interrupt, unseen: notice.type === 'landed' && repeats(text, notice.at.sentence) });
 }
 
 /** More than playing covers between two changes of state. */
@@ -55,7 +66,8 @@ export async function openAndAnnounce(bookId: string): Promise<void> {
   const now = getPlayer().getState();
   if (!opened || !now || now.playing) return;
   noteSceneChange();
-  announce(describeOpening(now));
+  const text = describeOpening(now);
+  announce(text, { unseen: repeats(text, now.sentence) });
 }
 
 /** Ties the player to the stores. */

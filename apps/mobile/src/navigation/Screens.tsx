@@ -15,7 +15,7 @@ import { PlayerScreen } from '@/screens/player/PlayerScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { VoicesScreen } from '@/screens/VoicesScreen';
 import { WifiImportScreen } from '@/screens/WifiImportScreen';
-import { noteSceneChange } from '@/stores/announcer';
+import { noteSceneChange, outdateAnnouncement } from '@/stores/announcer';
 import { useSettings } from '@/stores/settings';
 import { PALETTES } from '@/utils/theme';
 import { navigationHandle } from './handle';
@@ -53,7 +53,11 @@ export function Screens() {
       onStateChange={noteSceneChange}
       documentTitle={{ formatter: (options) => `${options?.title} – ${t('common.appName')}` }}
     >
-      <Stack.Navigator screenOptions={{ headerTitleStyle: { fontWeight: '600' } }}>
+      <Stack.Navigator
+        // Before the screen underneath is drawn, whose live region would say the last message again.
+        screenListeners={{ beforeRemove: outdateAnnouncement }}
+        screenOptions={{ headerTitleStyle: { fontWeight: '600' } }}
+      >
         <Stack.Screen
           name="Library"
           component={LibraryScreen}
