@@ -90,7 +90,9 @@ test('the second tap of a double tap on a row presses nothing in the Player', as
 test('deep in a long table of contents its levels are one key away, and the focus stays near', async ({ app }) => {
   await study(app, 'contents.zip');
   await app.find('Heading 3002');
-  await app.press('Heading 3002', 'More', 'Table of contents');
+  await app.press('Heading 3002');
+  await app.hears(/^Heading 3002/);
+  await app.press('More', 'Table of contents');
   await expect(app.button('Heading 3002')).toBeFocused();
   await app.page.keyboard.press('l');
   await app.press('Level 1 only');

@@ -70,17 +70,23 @@ export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>)
     ref.current?.scrollTo({ y: 0, animated: false });
   }
 
+  /** The nearest bookmark may be on another page after a change, and the list must not follow it. */
+  const staying = (change: () => void) => () => {
+    setChosenPage(shown?.page ?? null);
+    change();
+  };
+
   const menuOf = (bookmark: Bookmark) => [
     {
       label: t('player.bookmarks.rename'),
       hint: t('player.bookmarks.labelHint'),
-      onPress: () => askToRenameBookmark(bookmark),
+      onPress: staying(() => askToRenameBookmark(bookmark)),
     },
     {
       label: t('common.delete'),
       hint: t('player.bookmarks.deleteHint'),
       destructive: true,
-      onPress: () => attempt(askToDeleteBookmark(bookmark)),
+      onPress: staying(() => attempt(askToDeleteBookmark(bookmark))),
     },
   ];
 
@@ -99,7 +105,10 @@ export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>)
         label={t('player.bookmarks.add')}
         hint={t('player.bookmarks.addHint')}
         maxScale={2}
-        onPress={withPlayerState(askToAddBookmark)}
+        onPress={withPlayerState((now) => {
+          setChosenPage(null);
+          askToAddBookmark(now);
+        })}
       />
     </>
   );

@@ -2,7 +2,18 @@ import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 // The device comes first, since it stands in for the modules that the stores load.
-import { announced, control, doubleTap, eventually, focusGoesTo, gesture, hears, importBook, launch } from './device';
+import {
+  announced,
+  chooseAction,
+  control,
+  doubleTap,
+  eventually,
+  focusGoesTo,
+  gesture,
+  hears,
+  importBook,
+  launch,
+} from './device';
 import { loadBookmarks } from '@/stores/bookmarks';
 import { getLibrary } from '@/stores/books';
 import { getPlayer } from '@/stores/engine';
@@ -40,8 +51,18 @@ test('long lists keep up with a listener who turns, presses twice and leaves ear
   await act(() => loadBookmarks(id));
   await doubleTap('More', 'Bookmarks');
   await focusGoesTo(/^Mark, Tide number 21 /);
-  await doubleTap('Showing', '41 to 45 of 45');
-  await focusGoesTo(/^Mark, Tide number 40 /);
+  // The list stays where it is, though the bookmark nearest to the place is then in another part.
+  for (const number of [20, 21]) {
+    await chooseAction(`Mark, Tide number ${number} turns.`, 'Delete');
+    await doubleTap('Delete');
+    await hears('Bookmark deleted');
+  }
+  await focusGoesTo(/^Mark, Tide number 22 /);
+  await doubleTap('Showing', '41 to 43 of 43');
+  await focusGoesTo(/^Mark, Tide number 42 /);
+  await doubleTap('Add bookmark', 'Save');
+  await hears('Bookmark added');
+  await control('One, Tide number 21 turns.');
   await gesture('Showing', 'onAccessibilityEscape');
 
   // A search that fails does not go on for ever.
