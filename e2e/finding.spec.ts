@@ -153,8 +153,6 @@ test.describe('in real books', () => {
       await app.find('RENT IS LATE');
       await app.page.getByRole('button', { name: /^The land lord/ }).click();
       await app.hears(/^Versa media/);
-      // The narrator reads the reference as a phrase of its own.
-      if (mode === 'Audio') await app.press('Navigation unit', 'Phrase', 'Next');
       await shows(app, /[2²]/);
       await app.press('More', 'Read note');
       await shows(app, 'This was initially expressed');

@@ -90,7 +90,7 @@ test('a screen-reader user does the core job and visits every screen, and every 
   await hears(expect.stringContaining('Pages and contents'));
   await doubleTap('More', 'Bookmarks');
   await visit('Add bookmark');
-  await doubleTap('Bookmarks, 5, Page 5');
+  await doubleTap('Bookmarks, Page 5');
   await hears(expect.stringMatching(/^Page 5, Bookmarks/));
 
   await doubleTap('More', 'Voice settings');
