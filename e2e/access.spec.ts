@@ -45,7 +45,8 @@ test('axe finds nothing on any screen, light or dark', async ({ app }) => {
 
 /** Runs in the page: the controls that are too small, and the words that are cut off or run out of the window. */
 function layoutFaults() {
-  const shown = (element) => element.checkVisibility() && element.getBoundingClientRect().width > 0;
+  const shown = (element) =>
+    element.checkVisibility({ opacityProperty: true }) && element.getBoundingClientRect().width > 0;
   const small = [...document.querySelectorAll('button, [role=switch], input')].filter((control) => {
     const { width, height } = control.getBoundingClientRect();
     return shown(control) && Math.min(width, height) < 47.5;
