@@ -73,6 +73,8 @@ export type Notice =
 export interface Player {
   /** Null while no book is open. */
   getState(): PlayerState | null;
+  /** The state after the commands given so far. Just after a jump, `getState` still has the names of the old place. */
+  getSettledState(): Promise<PlayerState | null>;
   /** The open book, for look-ups that move nothing. */
   getReading(): Reading | null;
   /** The places that jumps have left, newest first. */

@@ -122,6 +122,7 @@ export function createPlayer(ports: PlayerPorts): Player {
 
   return {
     getState: () => session?.state ?? null,
+    getSettledState: async () => session?.settledState() ?? null,
     getReading: () => session?.reading ?? null,
     getRecentPlaces: () => session?.recentPlaces ?? [],
     subscribe: states.on,

@@ -99,6 +99,11 @@ export class Session {
     await this.playhead.relocate();
   }
 
+  async settledState(): Promise<PlayerState> {
+    await this.inTurn(async () => {});
+    return { ...this.state, ...(await this.playhead.relocate()) };
+  }
+
   /** Runs after every earlier command, unless the book has been closed. It never rejects. */
   async command(run: () => unknown): Promise<void> {
     this.waiting++;

@@ -61,6 +61,17 @@ describe.each(['audio', 'text'])('in %s mode', (mode) => {
     expect([seconds(), state().sentence]).toEqual([3, 'It is from a poem.']);
   });
 
+  test('a question that follows a jump at once is answered for where it lands, after the landing', async () => {
+    const { player, notices } = await study(textbook(), mode);
+    void player.step('heading2', 1);
+    const { position, heading } = await player.getSettledState();
+    expect([position.bookMs / 1000, heading.label, notices.at(-1).type]).toEqual([
+      secondsAt('part'),
+      'Winds',
+      'landed',
+    ]);
+  });
+
   test('skipping what ends the book says so', async () => {
     const { player, state, visit, notices } = await study(textbook(), mode);
     await visit('noteText');

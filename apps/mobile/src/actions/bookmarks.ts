@@ -7,6 +7,7 @@ import { announce } from '@/stores/announcer';
 import { loadBookmarks } from '@/stores/bookmarks';
 import { getLibrary } from '@/stores/books';
 import { confirm, showDialog } from '@/stores/dialogs';
+import { getPlayer } from '@/stores/engine';
 import { currentOptions } from '@/stores/player';
 
 const labelField = () => ({ label: t('player.bookmarks.label'), hint: t('player.bookmarks.labelHint') });
@@ -35,8 +36,10 @@ function marksSamePlace(bookmark: Bookmark, { mode, position }: PlayerState, pre
   return Math.abs(bookmark.bookMs - position.bookMs) <= (isFresh ? DOUBLE_PRESS_MS * currentOptions().audioSpeed : 0);
 }
 
-export function addBookmark(at: PlayerState): Promise<void> {
+export async function addBookmark(): Promise<void> {
   const pressedAt = Date.now();
+  const at = await getPlayer().getSettledState();
+  if (!at) return;
   return inTurn(async () => {
     const bookmarks = await loadBookmarks(at.book.id);
     if (bookmarks.some((each) => marksSamePlace(each, at, pressedAt))) return announce(t('player.bookmarks.already'));

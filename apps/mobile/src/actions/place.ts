@@ -9,7 +9,9 @@ import { currentOptions, openReading, withPlayerState } from '@/stores/player';
 
 // The commands that ask for the place or change it, each as a menu item. Some are also actions on a control.
 
-async function sayWhereAmI(now: PlayerState): Promise<void> {
+async function sayWhereAmI(): Promise<void> {
+  const now = await getPlayer().getSettledState();
+  if (!now) return;
   const trail = await headingTrail(openReading(), now.heading);
   announce(describeWhereAmI(now, trail, timeLeftMs(now, currentOptions())));
 }
@@ -19,7 +21,7 @@ export const whereAmI = (): MenuItem => ({
   hint: t('player.menu.whereAmIHint'),
   icon: 'locate',
   key: 'w',
-  onPress: withPlayerState((now) => attempt(sayWhereAmI(now))),
+  onPress: () => attempt(sayWhereAmI()),
 });
 
 export const goBack = (): MenuItem => ({

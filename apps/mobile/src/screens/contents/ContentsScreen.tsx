@@ -1,5 +1,5 @@
 import type { Heading } from '@daisy-player/book';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type FlatList } from 'react-native';
 import { jumpAndReturn } from '@/actions/player';
@@ -15,6 +15,7 @@ import { describePage } from '@/i18n/describePlace';
 import { listOf } from '@/i18n/quantities';
 import type { ScreenProps } from '@/navigation/routes';
 import { useTextScale } from '@/services/accessibility/textSize';
+import { getPlayer } from '@/stores/engine';
 import { openReading, usePlayer } from '@/stores/player';
 import { useSettings } from '@/stores/settings';
 import { estimateLines, stackRows } from '@/utils/rowLayout';
@@ -27,21 +28,24 @@ const CONTEXT_ROWS = 2;
 /** A list this short is drawn whole. One that opens part-way draws its earlier rows only once it has scrolled. */
 const SHORT_LIST = 60;
 
-const loadHeadings = async () => openReading().index.headings();
+async function loadHeadings() {
+  const [all, now] = await Promise.all([openReading().index.headings(), getPlayer().getSettledState()]);
+  return { all, openedAt: now?.heading?.order };
+}
 
 const indentOf = (heading: Heading) => heading.level * SPACE.md;
 
 export function ContentsScreen({ navigation }: ScreenProps<'Contents'>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { value: all, failure, reload } = useLoaded(loadHeadings);
+  const { value, failure, reload } = useLoaded(loadHeadings);
+  const { all, openedAt = -1 } = value ?? {};
   const levels = usePlayer(({ now }) => now?.book.headingLevels) ?? [];
   const wanted = useSettings(({ contentsLevel }) => contentsLevel);
   // The setting serves every book, and this one may lack that level.
   const deepest = levels.filter((level) => level <= wanted).at(-1) ?? levels[0] ?? 6;
   const headings = useMemo(() => all?.filter(({ level }) => level <= deepest), [all, deepest]);
   // The tint stays where the list opened: a row that changed under the screen reader would be read out again.
-  const [openedAt] = useState(usePlayer.getState().now?.heading?.order ?? -1);
   const currentOrder = headings?.filter(({ order }) => order <= openedAt).at(-1)?.order;
   const width = Math.min(useWindowDimensions().width, COLUMN.maxWidth) - 3 * SPACE.md;
   const scale = useTextScale();

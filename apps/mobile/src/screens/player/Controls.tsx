@@ -99,7 +99,7 @@ export function Controls({ book, mode }: { book: Book; mode: Mode }) {
         <Button
           label={t('player.bookmark')}
           hint={t('player.bookmarkHint')}
-          onPress={withPlayerState((now) => attempt(addBookmark(now)))}
+          onPress={() => attempt(addBookmark())}
           icon="bookmark-outline"
           maxScale={MAX_SCALE}
           style={[styles.pill, styles.wide]}
