@@ -14,6 +14,8 @@ const ATTRIBUTE = /([A-Za-z_][\w:.-]{0,40})\s*=\s*(?:"([^"]*[^"=]|)"|'([^']*[^'=
 /** The attributes of old HTML that have no value. */
 const FLAG = /\s(noshade|nowrap|compact|hidden|reversed|border|controls|open|async|defer|itemscope)(?![^\s/])/gi;
 
+const SIGN: [string, number] = ['&lt;', 1];
+
 export const escapeBrackets = (text: string) => text.replaceAll('<', '&lt;').replaceAll('>', '&gt;');
 
 function written(attributes: RegExpExecArray[]): string {
@@ -24,6 +26,7 @@ function written(attributes: RegExpExecArray[]): string {
 
 /** `text` starts at the `<`. Gives well-formed markup, and how many characters that stands for. */
 export function mendTag(text: string): [markup: string, length: number] {
+  if (!/^<[\s/]*\w/.test(text)) return SIGN;
   const [bracketed, content] = WITH_BRACKETS.exec(text) ?? [];
   if (bracketed && content) return [`<${escapeBrackets(content)}>`, bracketed.length];
   const end = END_TAG.exec(text);
@@ -35,12 +38,12 @@ export function mendTag(text: string): [markup: string, length: number] {
   const quoted = attributes.filter((match) => match[4] === undefined);
   const isPlainly = !/^<\s/.test(whole) && /^[\s/]*$/.test(inside.slice(0, attributes[0]?.index).replace(FLAG, ''));
   // In "x<y and y>z" the sign is only a sign.
-  if (!name || !(quoted.length > 0 || (bracket && isPlainly))) return ['&lt;', 1];
+  if (!name || !(quoted.length > 0 || (bracket && isPlainly))) return SIGN;
   const flags = (inside.replace(ATTRIBUTE, '').match(FLAG) ?? []).map((flag) => ` ${flag.trim()}=""`);
   if (bracket || isEmpty)
     return [`<${name}${written(attributes)}${flags.join('')}${isEmpty ? '/' : ''}>`, whole.length];
   // With no bracket to end it, the tag ends with its last attribute, and words may follow.
   const last = quoted.at(-1);
-  if (!last || !isPlainly) return ['&lt;', 1];
+  if (!last || !isPlainly) return SIGN;
   return [`<${name}${written(quoted)}>`, whole.length - inside.length + last.index + last[0].length];
 }

@@ -8,6 +8,9 @@ const MAX_HEADER = 120;
 /** No cell spans more columns than this. */
 const MAX_COLUMNS = 100;
 
+/** A row is finished in one go. One with more cells has lost its row tags, and is divided. */
+const MAX_CELLS = 2000;
+
 export interface CellShape {
   /** Whether it is marked as a header that may head a column. */
   isHeader: boolean;
@@ -51,6 +54,7 @@ export class TableWriter {
 
   startCell(shape: CellShape): void {
     this.endCell();
+    if (this.row.length === MAX_CELLS) this.endRow();
     const previous = this.row.at(-1);
     let column = previous ? previous.column + previous.columns : 0;
     while ((this.freeFrom[column] ?? 0) > this.rowIndex) column++;
