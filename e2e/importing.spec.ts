@@ -56,7 +56,7 @@ test('deleting a book asks first, removes its files, and leaves the focus on the
   await app.press('Delete');
   await app.hears('Deleted Dual');
   await expect(app.button('Words')).toBeFocused();
-  expect(await storedFiles(app)).toHaveLength(1);
+  await expect.poll(() => storedFiles(app)).toHaveLength(1);
 
   await app.press('Actions for Words', 'Delete', 'Delete');
   await expect(app.page.getByRole('heading', { name: /^No books yet/ })).toBeFocused();
