@@ -33,6 +33,20 @@ test.each([
   expect((await sentencesOf('Thank you for writing.\n\n'.repeat(count) + last)).at(-1)).toBe(last);
 });
 
+const LONG_START = 'Thank you for writing.\n\n'.repeat(12_000);
+
+test.each([
+  ['a short Windows note', Buffer.from('Dear Ann,\r\nIt\x92s \xa3450.\r\nBen', 'latin1')],
+  ['a long Windows text', Buffer.from(`${LONG_START}It\x92s \xa3450.`, 'latin1')],
+  ['a long UTF-8 text with a form feed', `\f${LONG_START}It’s £450.`],
+])('the only signs in %s are read as written', async (_, data) => {
+  expect((await sentencesOf(data)).slice(-2)).toContain('It’s £450.');
+});
+
+test('a long text is not refused for the padding at its end', async () => {
+  expect(await sentencesOf(LONG_START + '\0'.repeat(90_000))).toHaveLength(12_000);
+});
+
 test.each([
   ['日本語の本です。', '93fa967b8cea82cc967b82c582b78142'],
   ['Это русская книга.', 'ddf2ee20f0f3f1f1eae0ff20eaede8e3e02e'],
@@ -50,6 +64,9 @@ test.each([
   '200 g plain flour, sifted\n2 large eggs, beaten\n300 ml whole milk',
   'Jobs for the weekend\nclean out the gutters\nmend the garden gate',
   'Bring these with you:\n- a passport or licence\n- a recent gas bill\n(a) the signed form\nb) two photographs.',
+  'Maths A-\nFrench B',
+  'blood group O-\nno allergies',
+  'Bring:-\ntea',
   '牛乳\n卵\n食パン',
 ])('each line of %j is an item', async (text) => {
   expect(await sentencesOf(text)).toEqual(text.split('\n'));
@@ -76,6 +93,9 @@ test.each([
   ['sea-\ngreen', 'sea-green', 'The sea is green.'],
   ['sea-\nside', 'seaside', 'The sea is on this side of the seaside.'],
   ['Anglo-\nSaxon', 'Anglo-Saxon', ''],
+  ['US-\nSoviet', 'US-Soviet', ''],
+  ['NATO-\nRussia', 'NATO-Russia', ''],
+  ['X-\nray', 'X-ray', ''],
   ['20-\nyear', '20-year', ''],
   ['1914-\n1918', '1914-1918', ''],
   ['pre-\nand post-war', 'pre- and post-war', ''],

@@ -7,7 +7,8 @@ import type { FileEntry, ReadOptions, SourceFiles } from '../source';
 import { TextCollector } from '../text/collector';
 import { LineWriter, type Line } from '../text/lines';
 
-const BLOCK_BYTES = 262_144;
+/** jschardet cannot pause, and takes up to 50 ms for this much with no JIT. */
+const BLOCK_BYTES = 32_768;
 const CHUNK_BYTES = 16_384;
 
 /** A longer line is handed on in parts. In characters. */
@@ -15,26 +16,36 @@ const MAX_LINE = 8000;
 
 const LINE_END = /\r{0,2}\n|[\r\f\x85\u2028\u2029]/;
 
-/** jschardet's names that are no labels of the Encoding Standard. It reads only a file's start, so its ASCII is UTF-8. */
+/** jschardet's names that are no labels of the Encoding Standard. */
 const LABELS: Record<string, string> = {
-  ...{ ascii: 'utf-8', 'utf-8-sig': 'utf-8', 'utf-16-le': 'utf-16le', 'utf-16-be': 'utf-16be' },
-  ...{ cp932: 'shift_jis', euc_jis_2004: 'euc-jp', iso2022_jp_2: 'iso-2022-jp', cp949: 'euc-kr', big5hkscs: 'big5' },
-  ...{ cp874: 'windows-874', 'mac-roman': 'macintosh', 'mac-cyrillic': 'x-mac-cyrillic' },
+  'utf-8-sig': 'utf-8',
+  'utf-16-le': 'utf-16le',
+  'utf-16-be': 'utf-16be',
+  cp932: 'shift_jis',
+  euc_jis_2004: 'euc-jp',
+  iso2022_jp_2: 'iso-2022-jp',
+  cp949: 'euc-kr',
+  big5hkscs: 'big5',
+  cp874: 'windows-874',
 };
 
-/** Those that can be decoded. */
+/** Those that can be decoded, but for the old Macintosh's: jschardet takes a short Windows text for one of those. */
 const ENCODINGS = [
   ...Object.keys(LABELS),
-  ...['utf-8', 'utf-16', 'gb18030', 'koi8-r', 'koi8-u', 'cp866'],
+  ...['ascii', 'utf-8', 'utf-16', 'gb18030', 'koi8-r', 'koi8-u', 'cp866'],
   ...[0, 1, 2, 3, 4, 5, 6, 7, 8].map((number) => `cp125${number}`),
   ...[2, 5, 6, 7, 8].map((number) => `iso8859-${number}`),
 ];
 
-function decoderFor(start: Uint8Array) {
-  const { encoding } = chardet.detect(start, { includeEncodings: ENCODINGS, compatNames: false });
-  if (!encoding) throw new BookError('unsupported');
+/** Null if the bytes are no text. They settle nothing if they are ASCII, or if UTF-8 is still a runner-up. */
+function encodingOf(block: Uint8Array) {
+  const [best, ...others] = chardet
+    .detectAll(block, { includeEncodings: ENCODINGS, compatNames: false, ignoreThreshold: true })
+    .map(({ encoding }) => encoding);
+  if (!best) return null;
   // jschardet does not name the byte order that a UTF-16 mark gives.
-  return new TextDecoder(getBOMEncoding(start) ?? LABELS[encoding] ?? encoding);
+  const decoder = new TextDecoder(getBOMEncoding(block) ?? LABELS[best] ?? best);
+  return { decoder, isSettled: best !== 'ascii' && !others.includes('utf-8') };
 }
 
 /** Divides text into lines as it arrives. Where it was cut on the way makes no difference. */
@@ -75,17 +86,19 @@ export async function readPlainText(files: SourceFiles, file: FileEntry, options
   let done = 0;
   const writer = new LineWriter(out, () => flow.drain(out).then(() => options.pace(done / size)));
   const cutter = new LineCutter();
-  let decoder: ReturnType<typeof decoderFor> | undefined;
+  let encoding: ReturnType<typeof encodingOf> = null;
   for (; done < size; done += BLOCK_BYTES) {
     const block = await files.read(path, { offset: done, length: BLOCK_BYTES });
-    decoder ??= decoderFor(block);
+    if (!encoding?.isSettled) encoding = encodingOf(block) ?? encoding;
+    if (!encoding) throw new BookError('unsupported');
+    const { decoder } = encoding;
     for (let at = 0; at < block.length; at += chunkBytes) {
       await options.pace(done / size);
       await writer.add(cutter.cut(decoder.decode(block.subarray(at, at + chunkBytes), { stream: true }), false));
     }
   }
   done = size;
-  await writer.add(cutter.cut(decoder?.decode() ?? '', true));
+  await writer.add(cutter.cut(encoding?.decoder.decode() ?? '', true));
   await writer.end();
   await flow.endSection(path, out.finish());
   await flow.finish();

@@ -46,7 +46,7 @@ export class Spelling {
     const areWords = has(left) && has(right);
     if (has(left + right)) return isCompound && (areWords || left.length <= 2) ? line : closed;
     if (CONJUNCTION.test(next)) return `${line} `;
-    const changesCase = (left === left.toUpperCase()) !== /^\p{Lu}/u.test(right);
+    const changesCase = (left === left.toUpperCase() ? /\p{Ll}/u : /^\p{Lu}/u).test(right);
     return isCompound || changesCase || (areWords && Math.min(left.length, right.length) > 2) ? line : closed;
   }
 }

@@ -1,10 +1,19 @@
+import type { Script } from '@daisy-player/book';
 import type { TextCollector } from './collector';
 import { Spelling } from './hyphens';
+
+/** A stretch of a line that is raised or lowered. */
+export interface ScriptRange {
+  kind: Script;
+  start: number;
+  end: number;
+}
 
 /** A line of a text file or of a page. */
 export interface Line {
   /** With no white space at its ends. A tab stands for a gap between columns. */
   text: string;
+  scripts?: ScriptRange[];
   /** How it stands to the line before, where the layout tells. `same` is more of the same paragraph. */
   follows?: 'apart' | 'same';
   /** Called just before its words are added. */
@@ -28,6 +37,8 @@ const ITEM = /^([-*•◦▪‣●○■□]|\(?(\d{1,3}|[a-z]|[ivx]{1,4})[.)]|\
 const RULE = /^[-=_*~#^+|\s]+$/;
 const STOP = /[.!?…:;。！？：؟۔।]["'”’»)\]」』]*$/;
 const INNER_STOP = /[^\s.]{4}[.!?;؟۔।]["'”’»)]* |[。、，]/;
+/** No word is divided at "Bring:-", or at a grade such as "A-". */
+const DIVIDED = /(\S[^\s:-]|[^\sA-Z:-])[-‐\u00ad]$/;
 const COLUMNS = /\t.*\t|\S {3,}\S.* {3,}\S|(\. ?){5}/;
 
 export const startsSmall = (text: string) => text.charAt(0) !== text.charAt(0).toUpperCase();
@@ -41,8 +52,8 @@ function widthOf(text: string): number {
 
 /** Whether a line's own end shows that its sentence goes on in the next. */
 function breaksOff(line: string, next: string): boolean {
-  const end = line.slice(-2);
-  return /[^\s-][-‐\u00ad]$/.test(end) || (end.endsWith(',') && startsSmall(next));
+  const end = line.slice(-3);
+  return DIVIDED.test(end) || (end.endsWith(',') && startsSmall(next));
 }
 
 /** Whether the margin may have ended a line. The margin is judged by the lines on each side. */
@@ -127,15 +138,27 @@ export class LineWriter {
     const { out, run } = this;
     const texts = (more ? [...run, more] : run).map(({ text }) => text);
     const joins = this.inProse || (texts.length > 1 && isProse(texts));
-    run.forEach(({ text, onStart }, index) => {
+    run.forEach(({ text, scripts, onStart }, index) => {
       const next = texts[index + 1];
+      const runsOn = next !== undefined && (joins || breaksOff(text, next));
       onStart?.();
-      if (next !== undefined && (joins || breaksOff(text, next))) return out.add(this.joined(text, next));
-      out.add(text);
-      out.endBlock();
+      this.write(runsOn ? this.joined(text, next) : text, scripts);
+      if (!runsOn) out.endBlock();
     });
     this.run = [];
     this.inProse = joins && more !== undefined;
+  }
+
+  private write(text: string, scripts: ScriptRange[] = []): void {
+    const { out } = this;
+    let done = 0;
+    for (const { kind, start, end } of scripts) {
+      out.add(text.slice(done, start));
+      const at = out.length;
+      out.add(text.slice(start, (done = end)));
+      out.markScript(at, kind);
+    }
+    out.add(text.slice(done));
   }
 
   private joined(line: string, next: string): string {
