@@ -9,6 +9,7 @@ import { codeOf, contentsOf, readLone, sourceOf } from './support';
 
 const readPdf = (pages, extras) => readLone(pdfBytes(pages, extras), 'paper.bin');
 const saidIn = async (pages, extras) => allSaid(await readPdf(pages, extras));
+const cells = (y, ...texts) => texts.map((text, column) => ({ text, x: 20 + 100 * column, y }));
 const NAMES = ['Ann', 'Ben', 'Cai', 'Dee', 'Eve', 'Fay'];
 
 test('a PDF has its lines rejoined and its pages', async () => {
@@ -25,13 +26,27 @@ test('a PDF has its lines rejoined and its pages', async () => {
   });
 });
 
-test('a raised digit does not join the number before it', async () => {
+test.each([
+  ['3', 3, '10 superscript 3 drops in all.'],
+  ['0.5', 3, '10 superscript 0.5 drops in all.'],
+  ['x+1', 3, '10 superscript x+1, end, drops in all.'],
+  ['th', 3, '10th drops in all.'],
+  ['2', -1, '10 sub 2 drops in all.'],
+])('a small %s that is raised by %i does not join the number before it', async (text, rise, said) => {
   const line = [
     { text: '10', y: 700 },
-    { text: '3', x: 29, y: 703, size: 5 },
-    { text: ' drops in all.', x: 32, y: 700 },
+    { text, x: 29, y: 700 + rise, size: 5 },
+    { text: ' drops in all.', x: 29 + 3 * text.length, y: 700 },
   ];
-  expect(await saidIn([line])).toEqual(['10 superscript 3 drops in all.']);
+  expect(await saidIn([line])).toEqual([said]);
+});
+
+test('a power is known on a line that has little else', async () => {
+  const line = [
+    { text: '2', y: 700 },
+    { text: '10', x: 24.5, y: 703, size: 5 },
+  ];
+  expect(await saidIn([line])).toEqual(['2 superscript 10']);
 });
 
 test.each([
@@ -128,6 +143,32 @@ test('the head and numbers of a PDF of two pages are left out', async () => {
   ]);
 });
 
+test('the heads of short chapters are left out, where those of a long one have stood', async () => {
+  const heads = [...'AAAAAABCDEFGHIJKLMNOPQRST'];
+  const body = (page) => [
+    `tide rose under them at ${page * page}.`,
+    `The ${page * page} boats came in over the long grey sands as the`,
+  ];
+  const said = await saidIn(heads.map((name, page) => [`CHAPTER ${name}${name}A`, '', ...body(page)]));
+  expect(said.join(' ')).toBe(heads.flatMap((_, page) => body(page)).join(' '));
+});
+
+test("heads that end in the page's number are left out, though no sentence crosses a page", async () => {
+  const bodies = NAMES.map((name) => [`Ask ${name}.`, `Tell ${name}.`, `Pay ${name}.`]);
+  const pages = bodies.map((body, page) => [...cells(700, NAMES[page], `${page + 1}`), '', ...body]);
+  expect(await saidIn(pages)).toEqual(bodies.flat());
+});
+
+test('last lines that repeat are no running feet where the body comes down as far', async () => {
+  const pages = ['Amen', 'Amen', 'Amen', 'Take 5 mg', '', '', ''].map((last, page) => [
+    `tide rose at ${page * page}.`,
+    ...NAMES.map((name) => `Ask ${name}.`),
+    last ? '' : `Tell ${page * page}.`,
+    last || `Pay ${page * page}.`,
+  ]);
+  expect((await saidIn(pages)).join(' ')).toBe(pages.flat().filter(Boolean).join(' '));
+});
+
 test('a footnote waits for the end of the sentence that runs over its page', async () => {
   const start = 'The boats came in over the long grey sands and lifted one by one as the';
   const pages = [
@@ -137,7 +178,8 @@ test('a footnote waits for the end of the sentence that runs over its page', asy
   expect(await saidIn(pages)).toEqual(['It was late.', `${start} tide rose under them.`, '1 At Leith.', 'We slept.']);
 });
 
-const cells = (y, ...texts) => texts.map((text, column) => ({ text, x: 20 + 100 * column, y }));
+const framed = (top, foot = () => []) =>
+  NAMES.map((name, page) => [...top(page), `Ask ${name}.`, `Tell ${name}.`, `Pay ${name}.`, ...foot(page)]);
 
 test.each([
   ['large chapter numbers', [[{ text: '1', size: 20 }, '', '', 'Ask Ann.', 'Tell Ben.']]],
@@ -149,6 +191,18 @@ test.each([
   [
     'totals',
     NAMES.map((name, page) => [`Ask ${name}.`, `Tell ${name}.`, { text: `Total due ${7 * page * page}`, y: 30 }]),
+  ],
+  ['dates in a diary', framed((page) => [`${page + 1} March 2026`, ''])],
+  ['numbers of invoices', framed((page) => [`Invoice number ${1041 + page}`, ''])],
+  ['days that have two pages each', framed((page) => [['Monday', 'Tuesday', 'Friday'][page >> 1], ''])],
+  ['names beside a class', framed((page) => [...cells(700, `Pupil ${NAMES[page]}`, 'Class 3B'), ''])],
+  ['questions that have a page each', framed((page) => [...cells(700, `${page + 1}`, `Who is ${NAMES[page]}?`), ''])],
+  [
+    'last lines high on the page',
+    framed(
+      () => [],
+      (page) => ['', `Bake for ${page === 2 ? 35 : 20} minutes`],
+    ),
   ],
   ['headers of a table', NAMES.map((name) => [...cells(700, 'Who', 'In', 'Out'), ...cells(690, name, '4', '5')])],
   [
@@ -177,6 +231,28 @@ test.each([
   expect(segments.map(({ sentenceText }) => sentenceText.trim())).toEqual(SIX_PAGES.flat());
   expect(Math.max(...lengths)).toBeLessThanOrEqual(2 ** 20);
   expect(lengths.reduce((sum, length) => sum + length)).toBeLessThan(most);
+});
+
+test.each([
+  ['whole', (pdf) => pdf],
+  ['broken', (pdf) => pdf.replace(/startxref\n\d+/, 'startxref\n7')],
+])('a long PDF whose index is %s pauses as it opens, and has its pages in order', async (_, change) => {
+  const pages = Array.from({ length: 200 }, (_, page) => [`Ask ${page * page} times.`]);
+  const source = sourceOf({ 'book.pdf': change(new TextDecoder().decode(pdfBytes(pages))) });
+  let pauses = 0;
+  const { segments } = await readFrom(source, async (done) => void (pauses += Number(done === 0)));
+  expect(segments.map(({ sentenceText }) => sentenceText.trim())).toEqual(pages.flat());
+  expect(pauses).toBeGreaterThan(pages.length);
+});
+
+test('a large PDF that is cut short is refused without being read through', async () => {
+  const source = sourceOf({ 'book.pdf': Buffer.alloc(70e6, pdfBytes(SIX_PAGES).subarray(0, 500)) });
+  let length = 0;
+  const read = async (path, range) => {
+    if ((length += range.length) > 5e5) throw new BookError('too-large');
+    return source.read(path, range);
+  };
+  expect(await codeOf(readFrom({ ...source, read }))).toBe('damaged');
 });
 
 test('a PDF that is cancelled at any pause stops with that reason', async () => {

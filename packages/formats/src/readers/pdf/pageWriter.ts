@@ -1,8 +1,9 @@
 import type { TextCollector } from '../../text/collector';
 import { endsInStop, LineWriter, startsSmall, type Line } from '../../text/lines';
 import { placeHeadings, type OutlineEntry } from './outline';
+import { framePage, type FramedPage } from './pageEdges';
 import { measuresOf, type PdfPage, type PlacedLine } from './pageLines';
-import { framePage, NEAR_PAGES, runningLines, type FramedPage } from './runningLines';
+import { NEAR_PAGES, RunningLines } from './runningLines';
 
 /** Whether a change of type or a gap sets a line off from `last`, which may lie on the page before. */
 function isSetOff(lines: PlacedLine[], index: number, last: PlacedLine | null): boolean {
@@ -29,6 +30,7 @@ export class PageWriter {
   /** The pages that have nothing to read. */
   readonly empty = { all: 0, withPicture: 0 };
   private readonly writer: LineWriter;
+  private readonly running = new RunningLines();
   private near: FramedPage[] = [];
   private readonly waiting: FramedPage[] = [];
   private last: PlacedLine | null = null;
@@ -55,7 +57,7 @@ export class PageWriter {
 
   async end(): Promise<void> {
     await this.writeDownTo(0);
-    await this.writer.add([...this.footnotes, this.lineOf('')]);
+    await this.writer.add([...this.footnotes, this.lineOf({ text: '' })]);
     await this.writer.end();
   }
 
@@ -66,7 +68,7 @@ export class PageWriter {
   private linesOf(page: FramedPage): Line[] {
     const { out } = this;
     const { size } = measuresOf(this.near);
-    const running = runningLines(page, this.near, size);
+    const running = this.running.of(page, this.near, size);
     const body = page.lines.filter((line) => !running.has(line));
     const headings = placeHeadings(this.outline.get(page.index) ?? [], { ...page, lines: body });
     const markHeadingsAt = (index: number) => {
@@ -91,18 +93,18 @@ export class PageWriter {
       const between = isApart || endsInStop(last?.text ?? '') ? this.footnotes.splice(0) : [];
       markHeadingsAt(index);
       const follows = isInHeading ? 'same' : isApart || between.length > 0 ? 'apart' : undefined;
-      lines.push(...between, this.lineOf(line.text, follows));
+      lines.push(...between, this.lineOf(line, follows));
       this.last = line;
     });
     markHeadingsAt(body.length);
-    body.slice(endOfBody).forEach(({ text }, index) => {
-      this.footnotes.push({ text, follows: index === 0 ? 'apart' : undefined });
+    body.slice(endOfBody).forEach(({ text, scripts }, index) => {
+      this.footnotes.push({ text, scripts, follows: index === 0 ? 'apart' : undefined });
     });
     return lines;
   }
 
-  private lineOf(text: string, follows?: Line['follows']): Line {
+  private lineOf({ text, scripts }: Line, follows?: Line['follows']): Line {
     const landmarks = this.landmarks.splice(0);
-    return { text, follows, onStart: () => landmarks.forEach((set) => set()) };
+    return { text, scripts, follows, onStart: () => landmarks.forEach((set) => set()) };
   }
 }

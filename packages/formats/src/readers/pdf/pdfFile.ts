@@ -59,12 +59,12 @@ export class PdfFile {
         const { items } = await page.getTextContent();
         page.cleanup();
         this.heldBytes ??= 0;
-        const { transform } = page.getViewport({ scale: 1 });
+        const { transform, height } = page.getViewport({ scale: 1 });
         const lines = linesOf(
           items.filter((item) => 'str' in item),
           transform,
         );
-        return { index, lines, transform, hasPicture: this.strokes >= DRAWING_STROKES };
+        return { index, lines, transform, height, hasPicture: this.strokes >= DRAWING_STROKES };
       } catch (error) {
         report('Reading a PDF page', error);
         return null;

@@ -32,7 +32,7 @@ export async function readPdf(files: SourceFiles, file: FileEntry, options: Read
       await breathe();
       const page = await pdf.page(index);
       if (!page) damaged++;
-      await writer.add(page ?? { index, lines: [], transform: [], hasPicture: false });
+      await writer.add(page ?? { index, lines: [], transform: [], height: 0, hasPicture: false });
     }
     await writer.end();
     await flow.endSection(file.path, out.finish());
