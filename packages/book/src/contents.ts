@@ -59,7 +59,7 @@ export interface Page extends Position {
   label: string;
 }
 
-/** A part that the book names and lacks. `count` is in files, in links for `dead-links`, or in pages. */
+/** A part that the book names and lacks. `count` is in files, in links for `dead-links`, or in pages or objects. */
 export interface BookWarning {
   code:
     | 'missing-audio'
@@ -69,7 +69,8 @@ export interface BookWarning {
     | 'dead-links'
     | 'other-volumes'
     | 'audio-cut-short'
-    | 'pages-without-text';
+    | 'pages-without-text'
+    | 'unread-objects';
   count: number;
 }
 

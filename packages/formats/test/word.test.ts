@@ -83,6 +83,8 @@ test('headings take their level and number from translated styles, also with no 
 
 const RAISED = set('vertAlign', 'superscript');
 const STYLES = style('Up', `<w:rPr>${RAISED}</w:rPr>`) + style('Answer', '<w:rPr><w:vanish/></w:rPr>');
+const field = (data) => `<w:r><w:fldChar><w:ffData>${data}</w:ffData></w:fldChar></w:r>`;
+const checkBox = (state) => field(`<w:checkBox>${state}</w:checkBox>`);
 const BOX = `<w:txbxContent>${p('In a box.')}</w:txbxContent>`;
 
 test.each([
@@ -99,6 +101,17 @@ test.each([
     ),
     '≥ 5 μg',
   ],
+  [p(`${run('Room 1')}<w:r><w:br/></w:r>${run('200 chairs')}`), 'Room 1, 200 chairs'],
+  [p('<w:r><w:t>Desks 2</w:t><w:tab/><w:t>450</w:t></w:r>'), 'Desks 2, 450'],
+  [
+    p(checkBox(`${set('default', 0)}<w:checked/>`) + run(' Yes ') + checkBox(set('default', 0)) + run(' No')),
+    '☒ Yes ☐ No',
+  ],
+  [
+    p(run('Size ') + field(`<w:ddList>${set('result', 1)}${set('listEntry', 'S')}${set('listEntry', 'M')}</w:ddList>`)),
+    'Size M',
+  ],
+  [p('<w:r><w:pict><v:shape alt="A map"/></w:pict></w:r>'), 'Image: A map'],
   [p('<w:r><wp:docPr descr="A map"/><wp:docPr descr="IMG_1.jpg"/></w:r>'), 'Image: A map'],
   [
     p(`${run('One ')}<w:r><mc:Choice>${BOX}</mc:Choice><mc:Fallback>${BOX}</mc:Fallback></w:r>${run('line.')}`),
@@ -196,12 +209,31 @@ test('a Word file warns of a missing note, a part in another format, and a cut a
   }
 });
 
+const FORMULA = '<w:object><v:shape alt=""/><o:OLEObject ProgID="Equation.3"/></w:object>';
+
+test.each([
+  ['an old formula', FORMULA, 1],
+  ['a chart and a diagram', '<w:drawing><wp:docPr/><c:chart/></w:drawing><w:drawing><dgm:relIds/></w:drawing>', 2],
+  ['a described chart', '<w:drawing><wp:docPr descr="Sales rose"/><c:chart/></w:drawing>', 0],
+  ['a hidden formula', `<w:rPr><w:vanish/></w:rPr>${FORMULA}`, 0],
+  ['a picture', '<w:drawing><wp:docPr/><pic:pic/></w:drawing>', 0],
+])('a Word file with %s counts the objects that cannot be read', async (_, content, count) => {
+  const { warnings } = (await read(wordFiles(p(`${run('See ')}<w:r>${content}</w:r>`)))).contents.metadata;
+  expect(warnings).toEqual(count > 0 ? [{ code: 'unread-objects', count }] : []);
+});
+
 test.each([
   ['<workbook><sheets/></workbook>', 'unsupported'],
   ['', 'damaged'],
   ['<w:document><w:body><w:p/></w:body></w:document>', 'no-text'],
 ])('a package whose main part is %j is refused as %s', async (main, code) => {
   expect(await codeOf(read(wordFiles('').set('word/document.xml', main)))).toBe(code);
+});
+
+test('a run of any length keeps its words, and stays hidden if it is', async () => {
+  const long = 'Fish &amp; chips. '.repeat(6000);
+  const { sentences } = await read(wordFiles(p(run(long) + run(long, '<w:vanish/>'))));
+  expect(sentences).toEqual(Array(6000).fill('Fish & chips.'));
 });
 
 test('notes or a paragraph that are too large to hold are refused', async () => {

@@ -25,6 +25,7 @@ export class TextCollector {
   private readonly languages: TextDocument['languages'] = [];
   private readonly parts: string[] = [];
   private compacted = 0;
+  private lastNumberEnd = 0;
   private last: 'word' | 'space' | 'break' = 'break';
 
   constructor(readonly ids = new Anchors('all')) {}
@@ -65,6 +66,19 @@ export class TextCollector {
   /** Ends the line, also one that `joinBlocks` has kept open. */
   endLine(): void {
     if (this.parts.at(-1)?.endsWith('\n') === false) this.push('\n', 'break');
+  }
+
+  /** Whether the line so far ends with a number. */
+  get endsWithDigit(): boolean {
+    return /^\d ?$/.test(this.slice(this.wordsEnd - 1, this.length));
+  }
+
+  /** Puts a pause after a number that has just been added. With only a space, voices read 12 300 as one. */
+  endNumber(): void {
+    if (this.lastNumberEnd === this.wordsEnd || !this.endsWithDigit) return;
+    this.lastNumberEnd = this.wordsEnd;
+    this.mark({ at: this.wordsEnd - 1, kind: 'endOfPart', cue: null, shown: '' });
+    this.add(' ');
   }
 
   /** Null is the book's. */

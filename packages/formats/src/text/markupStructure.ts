@@ -5,7 +5,6 @@ import { setOf, type Attributes } from '../markup/nesting';
 import type { TextCollector } from './collector';
 import { MAX_LABEL, type TextStructure } from './document';
 import { ListCounter } from './lists';
-import { endsWithDigit } from './maths';
 import { noteName } from './noteNames';
 import { describes, isNoteLabel, isRequired, numberingOf, scriptOf, wholeNumber } from './roles';
 import type { Styles } from './styles';
@@ -29,7 +28,6 @@ export class MarkupStructure {
   private rowGroup: string | null = null;
   /** The names of the notes that have been cited so far. */
   private readonly cited = new Set<string>();
-  private lastNumberEnd = 0;
 
   constructor(
     private readonly out: TextCollector,
@@ -79,12 +77,12 @@ export class MarkupStructure {
     const script = scriptOf(name, attributes, this.styles.of(name, attributes));
     if (script) return () => out.markScript(start, script);
     if (DISTINCT.has(name)) {
-      this.endNumber();
-      return () => this.endNumber();
+      out.endNumber();
+      return () => out.endNumber();
     }
     switch (name) {
       case 'a':
-        if (attributes.href?.includes('#') && start === out.wordsEnd) this.endNumber();
+        if (attributes.href?.includes('#') && start === out.wordsEnd) out.endNumber();
         return null;
       case 'img':
       case 'area':
@@ -115,15 +113,6 @@ export class MarkupStructure {
         if (!/^h[1-6]$/.test(name)) return null;
         return () => out.headings.push({ label: out.labelSince(start), offset: start, level: Number(name[1]) });
     }
-  }
-
-  /** Puts a pause after a number that has just been added. With only a space, voices read 12 300 as one. */
-  private endNumber(): void {
-    const { out } = this;
-    if (this.lastNumberEnd === out.wordsEnd || !endsWithDigit(out)) return;
-    this.lastNumberEnd = out.wordsEnd;
-    out.mark({ at: out.wordsEnd - 1, kind: 'endOfPart', cue: null, shown: '' });
-    out.add(' ');
   }
 
   private span(kind: SpanKind, details?: Partial<TextStructure>): Ending {

@@ -55,11 +55,6 @@ function isLong(part: Formula): boolean {
   return others.length > 0 || part.name === 'msqrt' || part.name === 'mfenced' || isLong(only);
 }
 
-/** Whether the line so far ends with a number. */
-export function endsWithDigit(out: TextCollector): boolean {
-  return /^\d ?$/.test(out.slice(out.wordsEnd - 1, out.length));
-}
-
 /** Whether a formula is better read by its `alttext`. Converters leave TeX, a file's name or "equation" there. */
 export function prefersAlternative(alternative: string, formula: Formula): boolean {
   return (describes(alternative) && !/\\[a-z]|[_^]\{/i.test(alternative)) || tokensOf(formula).length === 0;
@@ -87,7 +82,7 @@ export function addFormula(out: TextCollector, formula: Formula): void {
   function addFraction(top: Formula, bottom: Formula, { attributes }: Formula, isBase: boolean): void {
     // With no line it is a binomial coefficient, or two things set above each other.
     if (/^0+(\.0*)?[a-z]*$/.test(attributes.linethickness ?? '')) return addRow([top, bottom], ', ');
-    const framed = isBase || endsWithDigit(out) || isLong(top) || isLong(bottom);
+    const framed = isBase || out.endsWithDigit || isLong(top) || isLong(bottom);
     if (framed) start('fraction', isLong(top) ? '((' : '(');
     add(top);
     start('over', `${isLong(top) ? ')' : ''}/${isLong(bottom) ? '(' : ''}`);

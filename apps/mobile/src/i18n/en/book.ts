@@ -61,5 +61,7 @@ export const book = {
     'audio-cut-short': 'The recording is cut short, so its end is missing',
     'pages-without-text_one': '1 page has no readable text',
     'pages-without-text_other': '{{count}} pages have no readable text',
+    'unread-objects_one': '1 formula, chart or other object cannot be read',
+    'unread-objects_other': '{{count}} formulas, charts or other objects cannot be read',
   },
 } as const;

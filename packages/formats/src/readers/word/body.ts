@@ -1,6 +1,7 @@
 import { descendants, type Element } from '../../markup/tree';
 import type { TextCollector } from '../../text/collector';
 import { labelItem } from '../../text/lists';
+import { withShortRuns } from './longRuns';
 import type { Notes } from './notes';
 import type { Numbering } from './numbering';
 import { child, isOn, unwrapped } from './properties';
@@ -19,6 +20,7 @@ export interface Definitions {
 
 /** Writes paragraphs and tables, in the order that they are given. */
 export class BodyWriter {
+  unreadObjects = 0;
   private readonly tables: Table[] = [];
 
   constructor(
@@ -84,11 +86,13 @@ export class BodyWriter {
 
     const start = out.length;
     if (number && level) out.add(`${number} `);
-    for (let index = 0; index < paragraph.children.length; index++) {
-      runs.add(paragraph.children[index] ?? '');
-      if (index % RUNS_PER_BREATH === RUNS_PER_BREATH - 1) await this.breathe();
+    let count = 0;
+    for (const each of withShortRuns(paragraph)) {
+      runs.add(each);
+      if (++count % RUNS_PER_BREATH === 0) await this.breathe();
     }
     runs.end();
+    this.unreadObjects += runs.unreadObjects;
     if (level) out.headings.push({ label: out.labelSince(start), offset: start, level });
     // A line for an answer has only its number.
     else if (number && out.firstWord(start) === null) out.add(number);

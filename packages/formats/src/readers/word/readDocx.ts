@@ -137,5 +137,5 @@ export async function readDocx(
   await flow.endSection(main.path, out.finish());
   await flow.finish();
   const lacking = word.lacking + Number(definitions.notes.someAreMissing);
-  return { ...metadata, warnings: warningsOf({ 'missing-sections': lacking }) };
+  return { ...metadata, warnings: warningsOf({ 'missing-sections': lacking, 'unread-objects': body.unreadObjects }) };
 }

@@ -5,6 +5,7 @@ import type { TextCollector } from '../../text/collector';
 import { addFormula } from '../../text/maths';
 import { describes } from '../../text/roles';
 import { formulaOf } from './equations';
+import { shownInField } from './formFields';
 import type { Note, Notes } from './notes';
 import { child, isOn, valueOf } from './properties';
 import { propertyOf, type Cascade, type Styles } from './styles';
@@ -19,6 +20,9 @@ export class RunWriter {
   /** These are read after the paragraph. */
   readonly cited: Note[] = [];
   readonly textBoxes: Element[] = [];
+  /** Formulas of the old Equation Editor, charts, diagrams and the like that have no description. */
+  unreadObjects = 0;
+  private isDescribed = false;
   /** Word divides text into runs at will, so one raised number may lie in several. */
   private script: { kind: Script; start: number } | null = null;
 
@@ -55,13 +59,24 @@ export class RunWriter {
         return out.add(`${this.notes.reading?.label ?? ''} `);
       case 'docpr':
         return this.addImage(attribute(element, 'descr') || attribute(element, 'title'));
+      case 'oleobject':
+      case 'chart':
+      case 'relids':
+        if (!this.isDescribed) this.unreadObjects++;
+        return;
+      case 'ffdata':
+        return out.add(shownInField(element));
       case 'txbxcontent':
         return void this.textBoxes.push(element);
       case 'omath':
         this.setScript();
         return addFormula(out, formulaOf(element, this.isShown));
       default:
-        if (SPACES.has(element.name)) out.add(' ');
+        if (element.name === 'shape') this.addImage(attribute(element, 'alt'));
+        if (SPACES.has(element.name)) {
+          out.endNumber();
+          out.add(' ');
+        }
         for (const each of element.children) this.add(each, format);
     }
   }
@@ -106,7 +121,8 @@ export class RunWriter {
   }
 
   private addImage(description: string): void {
-    if (!describes(description)) return;
+    this.isDescribed = describes(description);
+    if (!this.isDescribed) return;
     const { out } = this;
     out.add(' ');
     const structure = out.open('image');
