@@ -71,17 +71,19 @@ function listSpellings(): Map<string, string> {
 
 const spellingsOf = (signs: string[]) => (spellings ??= listSpellings()).get(signs.join('')) ?? '';
 
-/** A printed sign that stands for several typed ones is taken by the last of them, and only looked at by the others. */
+/** A printed sign that stands for several typed ones is taken by the first of them, and the others look back at it. */
 function signPattern(sign: string, index: number, signs: string[]): string {
   if (sign.length > 1) return escaped(sign);
   const capital = sign.toUpperCase();
   let [taken, seen] = [capital.length === 1 ? sign + capital : sign, ''];
   for (let from = Math.max(0, index + 1 - MAX_JOINED); from <= index; from++) {
-    taken += spellingsOf(signs.slice(from, index + 1));
-    for (let to = index + 2; to <= Math.min(signs.length, from + MAX_JOINED); to++)
-      seen += spellingsOf(signs.slice(from, to));
+    for (let to = index + 1; to <= Math.min(signs.length, from + MAX_JOINED); to++) {
+      const printed = spellingsOf(signs.slice(from, to));
+      if (from === index) taken += printed;
+      else seen += printed;
+    }
   }
-  return seen ? `(?:[${escaped(taken)}]|(?=[${escaped(seen)}]))` : `[${escaped(taken)}]`;
+  return seen ? `(?:[${escaped(taken)}]|(?<=[${escaped(seen)}]))` : `[${escaped(taken)}]`;
 }
 
 /**
