@@ -49,9 +49,11 @@ export const FAILURES = [
   'redirect',
   /** A request for a range gets the whole file. */
   'noRanges',
-  /** Files are listed as a tenth smaller than they are, or larger. */
+  /** Files are listed as a tenth smaller than they are, or rounded up to a kilobyte. */
   'smallSizes',
-  'largeSizes',
+  'roundedSizes',
+  /** The host has less of each file than is listed, and states that length. */
+  'cutAtHost',
   /** Files are listed under addresses with characters that Android refuses. */
   'oddAddresses',
   /** Every loan is overdue. */

@@ -81,10 +81,11 @@ export class Lender {
 
   private resources(book: LibraryBook, { origin, failure }: Setting): string {
     const odd = failure === 'oddAddresses' ? '&key[0]={a|b}^100%' : '';
-    const scale = failure === 'smallSizes' ? 0.9 : failure === 'largeSizes' ? 1.1 : 1;
+    const scale = failure === 'smallSizes' ? 0.9 : failure === 'cutAtHost' ? 1.1 : 1;
+    const unit = failure === 'roundedSizes' ? 1024 : 1;
     const rows = [...book.files].map(([name, data]) => {
       const uri = this.addressOf(`/file?${new URLSearchParams({ book: book.id, name })}${odd}`, book, origin);
-      const size = book.sloppy ? 0 : Math.round(scale * Buffer.byteLength(data));
+      const size = book.sloppy ? 0 : unit * Math.ceil((scale * Buffer.byteLength(data)) / unit);
       return `<resource uri="${escapeUTF8(uri)}" mimeType="application/octet-stream" size="${size}" localURI="${encodeURI(name)}"/>`;
     });
     return `<resources>${rows.join('')}</resources>`;

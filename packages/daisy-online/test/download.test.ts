@@ -76,7 +76,7 @@ describe.each([
   );
 });
 
-describe.each(['smallSizes', 'largeSizes'])('with %s', (failure) => {
+describe.each(['smallSizes', 'roundedSizes'])('with %s', (failure) => {
   test.each([50_000, 3 * MB])("the host's own length counts, also for a file of %i bytes", async (bytes) => {
     const { service, shelf, flawsIn, filesOf } = await withRecording(LOAN, bytes);
     filesOf(LOAN).set('long.smil', `<smil>${' '.repeat(bytes)}</smil>`);
@@ -93,6 +93,12 @@ describe.each(['smallSizes', 'largeSizes'])('with %s', (failure) => {
     Object.assign(service, { failure, onFile: (name) => (name === file ? fault : undefined) });
     expect(await codeOf(shelf.download(LOAN))).toBe(code);
   });
+});
+
+test('a file that is shorter than listed is refused though its host states that length', async () => {
+  const { service, shelf } = await withRecording(LOAN);
+  service.failure = 'cutAtHost';
+  expect(await codeOf(shelf.download(LOAN))).toBe('wrongSize');
 });
 
 test('a file that is always shorter than listed is refused where the host gives no length of its own', async () => {

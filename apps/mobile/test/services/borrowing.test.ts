@@ -120,7 +120,7 @@ const weather = fc.noBias(
   fc.record({
     os: fc.constantFrom('ios', 'android'),
     id: fc.constantFrom(LOAN, GIFT),
-    failure: fc.constantFrom(null, null, 'noRanges', 'smallSizes', 'largeSizes'),
+    failure: fc.constantFrom(null, null, 'noRanges', 'smallSizes', 'roundedSizes'),
     bytes: fc.integer({ min: 2 ** 16, max: 2 ** 22 }),
     onFiles: mishaps(24, 'brokenFile', 'shortFile', ...FILE_FAULTS.filter((fault) => fault !== 'missingFile')),
     onCalls: mishaps(30, 'lostRequest', 'lostReply', 'noActiveSession'),

@@ -13,6 +13,9 @@ import { fetchUnlessStalled } from './patience';
 const PIECE_BYTES = { least: 2 ** 17, first: 2 ** 21, most: 2 ** 23 };
 const PROBE_BYTES = 7;
 
+/** A listed size may be rounded up by this much. A file that lacks more has been cut, whatever its host says. */
+const ROUNDING_BYTES = 1024;
+
 /** A file on its way in. */
 export interface PartFile {
   name: string;
@@ -81,6 +84,7 @@ export class PieceFetcher {
 
   /** Whether the host agrees with a length that is not the listed one. */
   private async endsAt(address: URL, end: number, listed: number): Promise<boolean> {
+    if (end < listed - ROUNDING_BYTES) return false;
     const stated = await statedLength(this.session, address, this.signal);
     // A smaller length may be that of the file when compressed.
     if (stated > 0 && stated >= end) return stated === end;
