@@ -70,7 +70,8 @@ export interface BookWarning {
     | 'other-volumes'
     | 'audio-cut-short'
     | 'pages-without-text'
-    | 'unread-objects';
+    | 'unread-objects'
+    | 'undecoded-characters';
   count: number;
 }
 

@@ -2,13 +2,12 @@ import { BookError, checkLimit, type BookMetadata } from '@daisy-player/book';
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { chardet } from 'jschardet';
 import { TextFlow } from '../flow';
-import { textMetadata } from '../metadata';
+import { textMetadata, warningsOf } from '../metadata';
 import type { FileEntry, ReadOptions, SourceFiles } from '../source';
 import { TextCollector } from '../text/collector';
 import { LineWriter, type Line } from '../text/lines';
 
-/** jschardet cannot pause, and takes up to 50 ms for this much with no JIT. */
-const BLOCK_BYTES = 32_768;
+const BLOCK_BYTES = 262_144;
 const CHUNK_BYTES = 16_384;
 
 /** A longer line is handed on in parts. In characters. */
@@ -16,8 +15,9 @@ const MAX_LINE = 8000;
 
 const LINE_END = /\r{0,2}\n|[\r\f\x85\u2028\u2029]/;
 
-/** jschardet's names that are no labels of the Encoding Standard. */
+/** jschardet's names that are no labels of the Encoding Standard. It reads only a file's start, so its ASCII is UTF-8. */
 const LABELS: Record<string, string> = {
+  ascii: 'utf-8',
   'utf-8-sig': 'utf-8',
   'utf-16-le': 'utf-16le',
   'utf-16-be': 'utf-16be',
@@ -32,20 +32,16 @@ const LABELS: Record<string, string> = {
 /** Those that can be decoded, but for the old Macintosh's: jschardet takes a short Windows text for one of those. */
 const ENCODINGS = [
   ...Object.keys(LABELS),
-  ...['ascii', 'utf-8', 'utf-16', 'gb18030', 'koi8-r', 'koi8-u', 'cp866'],
+  ...['utf-8', 'utf-16', 'gb18030', 'koi8-r', 'koi8-u', 'cp866'],
   ...[0, 1, 2, 3, 4, 5, 6, 7, 8].map((number) => `cp125${number}`),
   ...[2, 5, 6, 7, 8].map((number) => `iso8859-${number}`),
 ];
 
-/** Null if the bytes are no text. They settle nothing if they are ASCII, or if UTF-8 is still a runner-up. */
-function encodingOf(block: Uint8Array) {
-  const [best, ...others] = chardet
-    .detectAll(block, { includeEncodings: ENCODINGS, compatNames: false, ignoreThreshold: true })
-    .map(({ encoding }) => encoding);
-  if (!best) return null;
+function decoderFor(start: Uint8Array) {
+  const { encoding } = chardet.detect(start, { includeEncodings: ENCODINGS, compatNames: false });
+  if (!encoding) throw new BookError('unsupported');
   // jschardet does not name the byte order that a UTF-16 mark gives.
-  const decoder = new TextDecoder(getBOMEncoding(block) ?? LABELS[best] ?? best);
-  return { decoder, isSettled: best !== 'ascii' && !others.includes('utf-8') };
+  return new TextDecoder(getBOMEncoding(start) ?? LABELS[encoding] ?? encoding);
 }
 
 /** Divides text into lines as it arrives. Where it was cut on the way makes no difference. */
@@ -86,21 +82,22 @@ export async function readPlainText(files: SourceFiles, file: FileEntry, options
   let done = 0;
   const writer = new LineWriter(out, () => flow.drain(out).then(() => options.pace(done / size)));
   const cutter = new LineCutter();
-  let encoding: ReturnType<typeof encodingOf> = null;
+  let decoder: ReturnType<typeof decoderFor> | undefined;
+  let undecoded = 0;
   for (; done < size; done += BLOCK_BYTES) {
     const block = await files.read(path, { offset: done, length: BLOCK_BYTES });
-    if (!encoding?.isSettled) encoding = encodingOf(block) ?? encoding;
-    if (!encoding) throw new BookError('unsupported');
-    const { decoder } = encoding;
+    decoder ??= decoderFor(block);
     for (let at = 0; at < block.length; at += chunkBytes) {
       await options.pace(done / size);
-      await writer.add(cutter.cut(decoder.decode(block.subarray(at, at + chunkBytes), { stream: true }), false));
+      const text = decoder.decode(block.subarray(at, at + chunkBytes), { stream: true });
+      undecoded += text.split('\ufffd').length - 1;
+      await writer.add(cutter.cut(text, false));
     }
   }
   done = size;
-  await writer.add(cutter.cut(encoding?.decoder.decode() ?? '', true));
+  await writer.add(cutter.cut(decoder?.decode() ?? '', true));
   await writer.end();
   await flow.endSection(path, out.finish());
   await flow.finish();
-  return textMetadata('txt', {}, options.fileName);
+  return textMetadata('txt', {}, options.fileName, warningsOf({ 'undecoded-characters': undecoded }));
 }

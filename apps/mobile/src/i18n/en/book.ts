@@ -61,6 +61,8 @@ export const book = {
     'audio-cut-short': 'The recording is cut short, so its end is missing',
     'pages-without-text_one': '1 page has no readable text',
     'pages-without-text_other': '{{count}} pages have no readable text',
+    'undecoded-characters_one': '1 character cannot be read. Save the file as UTF-8 and import it again',
+    'undecoded-characters_other': '{{count}} characters cannot be read. Save the file as UTF-8 and import it again',
     'unread-objects_one': '1 formula, chart or other object cannot be read',
     'unread-objects_other': '{{count}} formulas, charts or other objects cannot be read',
   },
