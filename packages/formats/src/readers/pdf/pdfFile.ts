@@ -15,7 +15,7 @@ const SMALL_CHUNK_BYTES = 8192;
 const MAX_HELD_BYTES = 32 * MB;
 
 /** It asks for more at once only to search a whole file whose index is broken. */
-const MAX_REQUEST_BYTES = 64 * MB;
+const MAX_REQUEST_BYTES = 32 * MB;
 
 /** Rules and frames take fewer strokes than this, and words that are drawn as shapes take more. */
 const DRAWING_STROKES = 100;
