@@ -15,8 +15,12 @@ export type GoToTarget = { to: Position | 'end'; page?: Page } | { refusal: GoTo
 /** Where numbering starts again a label comes twice, and asking again leads to the next. */
 export async function findPage({ index, mode }: Reading, label: string, from: Position): Promise<Page | null> {
   const axis = axisOf(mode);
-  // A page's key has no signs, so 50% would find page 50, and 2:30 page 2-30.
-  const signs = (text: string) => inPlainSigns(text).replace(/[^%٪:]/g, '');
+  // A page's key has no signs, so 50% would find page 50, -5 page 5, and 2:30 page 2-30.
+  const signs = (text: string) =>
+    inPlainSigns(text)
+      .match(/^\s*-|[%٪:]/g)
+      ?.join('')
+      .trim();
   const pages = (await index.pagesByKey(pageKey(label))).filter(
     (page) => !signs(label) || signs(page.label) === signs(label),
   );

@@ -132,6 +132,7 @@ test.each([
   ['1', 70, 10],
   ['02', 80, 50],
   ['3', 0, null],
+  ['-2', 0, null],
 ])('page %s, asked for at %i s, is at %s', async (label, from, to) => {
   const { reading, at } = await read('audio');
   expect(secondsOf(await findPage(reading, label, await at(from)))).toBe(to);
