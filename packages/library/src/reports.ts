@@ -1,31 +1,32 @@
+import { createEmitter } from '@daisy-player/support';
 import type { LibraryNotice, UpkeepWork } from './api';
 
 /** What the library tells the app unasked. A notice waits for the first listener, since some come at the start. */
 export class Reports {
   private work: UpkeepWork | null = null;
   private readonly waiting: LibraryNotice[] = [];
-  private readonly noticeListeners = new Set<(notice: LibraryNotice) => void>();
-  private readonly workListeners = new Set<(work: UpkeepWork | null) => void>();
+  private readonly notices = createEmitter<LibraryNotice>();
+  private readonly workChanges = createEmitter<UpkeepWork | null>();
 
   tell(notice: LibraryNotice): void {
-    if (this.noticeListeners.size === 0) this.waiting.push(notice);
-    for (const listener of this.noticeListeners) listener(notice);
+    if (this.notices.hasListeners()) this.notices.emit(notice);
+    else this.waiting.push(notice);
   }
 
   show(work: UpkeepWork | null): void {
     this.work = work;
-    for (const listener of this.workListeners) listener(work);
+    this.workChanges.emit(work);
   }
 
   onNotice(listener: (notice: LibraryNotice) => void): () => void {
-    this.noticeListeners.add(listener);
+    const stop = this.notices.on(listener);
     this.waiting.splice(0).forEach((notice) => listener(notice));
-    return () => this.noticeListeners.delete(listener);
+    return stop;
   }
 
   onWork(listener: (work: UpkeepWork | null) => void): () => void {
-    this.workListeners.add(listener);
+    const stop = this.workChanges.on(listener);
     listener(this.work);
-    return () => this.workListeners.delete(listener);
+    return stop;
   }
 }

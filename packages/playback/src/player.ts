@@ -1,4 +1,5 @@
 import type { Direction, GoToRefusal, NavigationUnit } from '@daisy-player/book';
+import { createEmitter } from '@daisy-player/support';
 import type { Notice, Player, PlayerState } from './api';
 import { Interruption } from './interruption';
 import * as moves from './moves';
@@ -10,22 +11,11 @@ import { VoiceList } from './voiceList';
 /** The book goes on after this long, if the engine never says that an app message has ended. */
 const MAX_MESSAGE_MS = 20_000;
 
-function emitter<Value>() {
-  const listeners = new Set<(value: Value) => void>();
-  return {
-    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
-    on(listener: (value: Value) => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
-}
-
 /** Passes the listener's and the device's commands to the book that is open. */
 export function createPlayer(ports: PlayerPorts): Player {
   const { audio, speech, clock } = ports;
-  const states = emitter<PlayerState | null>();
-  const notices = emitter<Notice>();
+  const states = createEmitter<PlayerState | null>();
+  const notices = createEmitter<Notice>();
   const hushes = new Set<object>();
   const interruption = new Interruption();
   let session: Session | null = null;

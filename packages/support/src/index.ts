@@ -1,3 +1,4 @@
+export * from './emitter';
 export * from './queue';
 export * from './report';
 export * from './storage';
