@@ -1,4 +1,5 @@
 import type { Book } from '@daisy-player/book';
+import { groupBy } from '@daisy-player/support';
 import { BY_USE, filesAreGone, selectBooks, type StoredBook } from './bookRows';
 import type { Context } from './context';
 
@@ -21,10 +22,10 @@ function byNumber(a: Book, b: Book): number {
 /** The volumes of a set that have not been opened swap places among themselves, so that the first comes first. */
 export function inVolumeOrder<Listed extends Book>(books: Listed[]): Listed[] {
   const keys = books.map((book) => (book.lastOpenedAt === null ? setOf(book) : null));
-  const sets = new Map<string | null, Listed[]>();
-  books.forEach((book, at) => keys[at] && sets.set(keys[at], [...(sets.get(keys[at]) ?? []), book]));
+  const sets = groupBy(books, (_, at) => keys[at]);
+  sets.delete(null);
   for (const volumes of sets.values()) volumes.sort(byNumber);
-  return books.map((book, at) => sets.get(keys[at] ?? null)?.shift() ?? book);
+  return books.map((book, at) => sets.get(keys[at])?.shift() ?? book);
 }
 
 /** Of several copies, one that plays in the same mode is taken, and then the one that was used last. */

@@ -1,4 +1,5 @@
 export * from './emitter';
+export * from './groupBy';
 export * from './queue';
 export * from './report';
 export * from './storage';

@@ -1,6 +1,6 @@
 import { startOf } from '@daisy-player/book';
 import { bookRoot, findBooks, isMacLeftover, type FileEntry } from '@daisy-player/formats';
-import { reporting } from '@daisy-player/support';
+import { groupBy, reporting } from '@daisy-player/support';
 import type { OnlineService } from '../api';
 import { bookColumns, UNREAD } from '../bookRows';
 import { BOOKS_FOLDER, type Context } from '../context';
@@ -86,10 +86,7 @@ async function restoreBooks(context: Context, { folders, loss }: Unfinished): Pr
   const revisions = new Map(rows.map(({ id, revision }) => [id, revision]));
   const recorded = records.filter(({ book, revision = 0 }) => revision > (revisions.get(book.id) ?? -1));
 
-  const byFolder = new Map<string, Held[]>();
-  for (const book of [...rows, ...recorded.map((record) => record.book)]) {
-    byFolder.set(book.folderPath, [...(byFolder.get(book.folderPath) ?? []), book]);
-  }
+  const byFolder = groupBy([...rows, ...recorded.map(({ book }) => book)], ({ folderPath }) => folderPath);
   const unrecorded: BookRecord[] = [];
   for (const name of await files.names(BOOKS_FOLDER)) {
     const folderPath = `${BOOKS_FOLDER}/${name}`;
