@@ -2,11 +2,12 @@ import { lengthOf, type AnchorIndex, type Section } from '@daisy-player/book';
 import { bookRoot } from '@daisy-player/formats';
 import type { StoredBook } from './bookRows';
 import { readIndex } from './indexReading';
+import { columnsOf } from './indexTables';
 import type { Store } from './store';
 
 export type IndexedBook = Pick<StoredBook, 'id' | 'indexId' | 'entryPath' | 'durationSec' | 'charLength'>;
 
-const SECTIONS = 'SELECT "index", source, bookMs, durationMs, bookChar, charLength FROM sections WHERE indexId = ?';
+const SECTIONS = `SELECT ${columnsOf('sections')} FROM sections WHERE indexId = ?`;
 
 const TEXT = `
   SELECT min(bookChar) AS start, group_concat(sentenceText, '') AS text FROM (

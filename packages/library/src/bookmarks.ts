@@ -3,6 +3,7 @@ import { anchorIndex } from './anchorIndex';
 import type { Bookmarks } from './api';
 import { findBook, UNREAD, type StoredBook } from './bookRows';
 import type { Context, Run } from './context';
+import { POSITION } from './indexTables';
 import { insertion, newId, update, type Statement } from './store';
 
 /** Makes a change to a book's bookmarks, and then writes its record. */
@@ -28,7 +29,7 @@ export function createBookmarks(run: Run): Bookmarks {
     list: (bookId) =>
       run(({ store }) =>
         store.all<Bookmark>(
-          `SELECT id, bookId, label, createdAt, sectionIndex, offsetMs, charOffset, bookMs, bookChar
+          `SELECT id, bookId, label, createdAt, ${POSITION.join()}
            FROM bookmarks WHERE bookId = ? ORDER BY bookMs, bookChar, createdAt`,
           bookId,
         ),

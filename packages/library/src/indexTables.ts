@@ -1,4 +1,5 @@
-export const POSITION = ['sectionIndex', 'offsetMs', 'charOffset', 'bookMs', 'bookChar'];
+/** The columns of a `Position`, in every table that holds one. */
+export const POSITION = ['sectionIndex', 'offsetMs', 'charOffset', 'bookMs', 'bookChar'] as const;
 
 /** The tables that hold a book's index. A column has the name of the row's field. */
 export const COLUMNS = {

@@ -12,6 +12,7 @@ import {
 import { bookRoot, type Pace } from '@daisy-player/formats';
 import { anchorIndex, type IndexedBook } from './anchorIndex';
 import { UNREAD, type StoredBook } from './bookRows';
+import { POSITION } from './indexTables';
 import { findPlace, placeStatement, type Anchored } from './places';
 import type { Statement, Store } from './store';
 
@@ -23,17 +24,7 @@ export interface Marks {
 
 export const NO_MARKS: Marks = { place: null, bookmarks: [] };
 
-const BOOKMARK_COLUMNS = [
-  'id',
-  'label',
-  'createdAt',
-  'sectionIndex',
-  'offsetMs',
-  'charOffset',
-  'bookMs',
-  'bookChar',
-  'anchor',
-];
+const BOOKMARK_COLUMNS = ['id', 'label', 'createdAt', ...POSITION, 'anchor'];
 
 export function anchorsOf({ place, bookmarks }: Marks): Anchor[] {
   return [...(place ? [place.anchor, ...place.recentPlaces] : []), ...bookmarks.map(({ anchor }) => anchor)];
@@ -74,8 +65,8 @@ export function markStatements(
   anchored: (anchor: Anchor) => Anchored,
 ): Statement[] {
   const rows = bookmarks.map(({ id, label, createdAt, anchor: was }) => {
-    const { position: at, anchor } = anchored(was);
-    return [id, label, createdAt, at.sectionIndex, at.offsetMs, at.charOffset, at.bookMs, at.bookChar, anchor];
+    const { position, anchor } = anchored(was);
+    return [id, label, createdAt, ...POSITION.map((name) => position[name]), anchor];
   });
   const values = BOOKMARK_COLUMNS.map((_, column) => `value ->> ${column}`);
   const sql = `INSERT OR REPLACE INTO bookmarks (bookId, ${BOOKMARK_COLUMNS.join()}) SELECT ?, ${values.join()} FROM json_each(?)`;
