@@ -16,7 +16,7 @@ const WORK_SLICE_MS = 12;
 export type Home = 'disk' | 'memory';
 
 /** What lasts when a damaged database gives way to a new one. */
-export interface Lasting {
+export interface KeptOverRebuild {
   ports: LibraryPorts;
   reports: Reports;
   /** The books that are being returned or deleted, which no list shows. */
@@ -32,14 +32,14 @@ export class Context {
   readonly store: Store;
   readonly records: Recorder;
   readonly reader: NonNullable<LibraryPorts['reader']>;
-  /** The index in which the app may hold positions of each book. It is not changed under a listener. */
+  /** By book id, the index that the app's positions refer to. A book keeps that index until it is opened again. */
   readonly inUse = new Map<string, number>();
   /** The books that are being indexed again. */
   readonly indexing = new Map<string, Promise<void>>();
   private readonly turns = new Map<string, Queue>();
 
   constructor(
-    { ports, reports, hidden, onDamage }: Lasting,
+    { ports, reports, hidden, onDamage }: KeptOverRebuild,
     readonly home: Home,
   ) {
     this.ports = ports;

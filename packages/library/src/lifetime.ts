@@ -1,7 +1,7 @@
 import { reporting } from '@daisy-player/support';
 import { INCOMING_FOLDER } from './api';
 import { connect, rebuild } from './connect';
-import { Context, type Home, type Lasting, type Run } from './context';
+import { Context, type Home, type KeptOverRebuild, type Run } from './context';
 import { isDamage, writeFailure } from './failures';
 import type { LibraryPorts } from './ports';
 import { restore } from './records/restore';
@@ -15,7 +15,7 @@ const ORPHANS = `
   SELECT id FROM indexes EXCEPT SELECT indexId FROM books EXCEPT SELECT nextIndex ->> 'indexId' FROM books`;
 
 /** Opens the database, starts the upkeep, and puts a new database in its place when it turns out to be damaged. */
-export class Lifetime implements Lasting {
+export class Lifetime implements KeptOverRebuild {
   readonly reports = new Reports();
   readonly hidden = new Set<string>();
   readonly ports: LibraryPorts;
@@ -25,7 +25,7 @@ export class Lifetime implements Lasting {
   private current: Promise<Context>;
   private background: Promise<unknown> = Promise.resolve();
   private context: Context | undefined;
-  /** It is done once a run, so that a fault which looks like damage cannot set databases aside without end. */
+  /** There is one repair a launch, so that a fault which looks like damage cannot set databases aside without end. */
   private repaired = false;
 
   constructor(ports: LibraryPorts) {
@@ -35,7 +35,7 @@ export class Lifetime implements Lasting {
       confirmCopy: (fileName) => this.turns.stepAside(ports.confirmCopy(fileName)),
       askToReplace: (books) => this.turns.stepAside(ports.askToReplace(books)),
     };
-    // What had come in goes first, since a full disk may need the room.
+    // Uploads and downloads of the last launch are removed first, since a full disk may need the room.
     this.current = ports.files
       .remove(INCOMING_FOLDER)
       .catch(reporting('Removing what had come in'))
@@ -53,7 +53,7 @@ export class Lifetime implements Lasting {
     }
   };
 
-  /** For a task that cannot be run twice. */
+  /** The context of the database now in use, for a task that `run` must not repeat. */
   present(): Promise<Context> {
     return this.run(async (context) => context);
   }
@@ -68,7 +68,12 @@ export class Lifetime implements Lasting {
 
   /** Resolves when the background work has ended, also that which a repair brings. */
   async idle(): Promise<void> {
-    for (let awaited; awaited !== this.background; await this.present()) await (awaited = this.background);
+    let awaited;
+    do {
+      awaited = this.background;
+      await awaited;
+      await this.present();
+    } while (awaited !== this.background);
   }
 
   async close(): Promise<void> {

@@ -68,7 +68,7 @@ export async function removeBook(context: Context, bookId: string, removal: Remo
       await store.write('DELETE FROM books WHERE id = ?', bookId);
       return indexesOf(book);
     });
-    // The database that one in memory stands in for may still have the book.
+    // With a database in memory the note stays, since the one on disk may still have the book.
     await context.tidy({ paths: context.home === 'disk' ? [notePath] : [], indexIds });
   } catch (error) {
     if (noted && !isDamage(error)) return reporting('Removing a book')(error);

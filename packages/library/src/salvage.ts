@@ -7,7 +7,7 @@ import { migrate, MIGRATIONS, versionOf } from './schema';
 /** The tables that reading the books again would not give back, each after those that it refers to. */
 const OWN_TABLES = ['onlineServices', 'books', 'positions', 'bookmarks', 'bookSettings'];
 
-/** The rest of a table is given up after this many unreadable rows on end. */
+/** The rest of a table is given up after this many unreadable rows in a row. */
 const MAX_GAP_ROWS = 500;
 
 type Row = Record<string, SqlValue> & { rowid: number };
@@ -66,7 +66,7 @@ async function copyIntoMemory(database: Database, version: number, recorded: Rev
       .map(({ id }) => id),
   );
 
-  // The rows take the way of any others from their version to today's.
+  // The rows go into a schema of their own version, and are then migrated as usual.
   await database.reopen('memory');
   await migrate(database, MIGRATIONS.slice(0, version));
   await database.exec('PRAGMA foreign_keys = OFF');

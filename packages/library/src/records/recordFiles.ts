@@ -50,6 +50,7 @@ export async function keep(files: Files, path: string, value: unknown): Promise<
   const copies = copiesOf(path);
   const [first = '', second = ''] = await Promise.all(copies.map((copy) => readText(files, copy)));
   const outdated = copies.filter((_, number) => [first, second][number] !== text);
+  // If the second copy is broken, it is mended before the only whole one is touched.
   if (first !== second && jsonIn(second) === null) outdated.reverse();
   for (const copy of outdated) await files.write(copy, text);
 }

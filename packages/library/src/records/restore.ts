@@ -14,24 +14,38 @@ import { readKept, readRecords, SERVICES_RECORD } from './recordFiles';
 
 type Held = Pick<RecordedBook, 'id' | 'folderPath' | 'entryPath' | 'booksInFile'>;
 
-/** What stands for a book with no record until it has been read. Its `fileSize` of 0 says that its title is none. */
+/** A placeholder for a book with no record. A `fileSize` of 0 marks it, so that reading the book replaces its title. */
 function blankRecord(folderPath: string, entryPath: string, entries: FileEntry[], name: string): BookRecord {
   const sizeBytes = totalSize(entries.filter(({ path }) => path.startsWith(bookRoot(entryPath))));
   const book: RecordedBook = {
-    ...{ id: newId(), folderPath, entryPath, source: 'files', onlineServiceId: null, onlineContentId: null },
-    ...{
-      ownTitle: null,
-      identifier: null,
-      date: null,
-      volume: null,
-      loan: null,
-      fileName: name,
-      fileSize: 0,
-      booksInFile: null,
-    },
-    ...{ mode: 'audio', importedAt: Date.now(), lastOpenedAt: null, warnings: [] },
-    ...{ title: name, author: null, language: null, kind: 'daisyAudio', hasAudio: false, hasText: false },
-    ...{ sizeBytes, durationSec: null, durationIsEstimate: false, charLength: 0 },
+    id: newId(),
+    folderPath,
+    entryPath,
+    source: 'files',
+    onlineServiceId: null,
+    onlineContentId: null,
+    ownTitle: null,
+    identifier: null,
+    date: null,
+    volume: null,
+    loan: null,
+    fileName: name,
+    fileSize: 0,
+    booksInFile: null,
+    mode: 'audio',
+    importedAt: Date.now(),
+    lastOpenedAt: null,
+    warnings: [],
+    title: name,
+    author: null,
+    language: null,
+    kind: 'daisyAudio',
+    hasAudio: false,
+    hasText: false,
+    sizeBytes,
+    durationSec: null,
+    durationIsEstimate: false,
+    charLength: 0,
   };
   return { format: RECORD_FORMAT, book, ...NO_MARKS, settings: null };
 }
@@ -91,8 +105,9 @@ async function restoreBooks(context: Context, { folders, loss }: Unfinished): Pr
   for (const name of await files.names(BOOKS_FOLDER)) {
     const folderPath = `${BOOKS_FOLDER}/${name}`;
     const held = byFolder.get(folderPath) ?? [];
-    const mayHoldMore =
-      held.length === 0 || loss === 'damaged-marks' || (rows.length === 0 && held.length < (held[0]?.booksInFile ?? 0));
+    // With no rows at all, a folder's books may outnumber the records that could be read.
+    const lacksRecords = rows.length === 0 && held.length < (held[0]?.booksInFile ?? 0);
+    const mayHoldMore = held.length === 0 || loss === 'damaged-marks' || lacksRecords;
     if (!mayHoldMore || unfinished.has(folderPath)) continue;
     unrecorded.push(...(await unrecordedIn(context, folderPath, held).catch(reporting('Looking into a folder', []))));
   }
