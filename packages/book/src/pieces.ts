@@ -1,6 +1,6 @@
 import type { TextSegment } from './contents';
 import type { Mark, Script } from './marks';
-import { interrupts, isSkipped, spansOver, type IsOff, type Span } from './spans';
+import { hasKind, interrupts, isSkipped, spansOver, type IsOff, type Span } from './spans';
 
 /** Text with its marks, as a sentence has it. */
 export type Marked = Pick<TextSegment, 'bookChar' | 'sentenceText' | 'marks'>;
@@ -67,7 +67,7 @@ export function piecesOf({ bookChar, sentenceText, marks: given }: Marked, spans
       else if ('length' in mark && from < endOf(mark)) piece.script = mark.kind;
     }
     // Note references are printed raised, which says no more than their cue does.
-    if (holders.some(({ kind }) => kind === 'noteReference' || kind === 'pageNumber')) piece.script = null;
+    if (hasKind(holders, 'noteReference') || hasKind(holders, 'pageNumber')) piece.script = null;
     return piece;
   });
 }

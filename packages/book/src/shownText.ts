@@ -1,6 +1,6 @@
 import { inScript, itemNumber, type Mark } from './marks';
 import { piecesOf, type Marked, type Piece } from './pieces';
-import type { IsOff, Span } from './spans';
+import { hasKind, type IsOff, type Span } from './spans';
 
 function withMark(shown: string, mark: Mark): string {
   if (mark.kind === 'item') return mark.label ? `${shown}${itemNumber(mark.label)} ` : shown;
@@ -12,7 +12,7 @@ function withMark(shown: string, mark: Mark): string {
 
 function wordsOf({ text, script, holders }: Piece, before: string): string {
   const words = text.trim();
-  if (holders.some(({ kind }) => kind === 'noteReference')) return text.replace(/^[^[(\s].*\S|^\w/, '[$&]');
+  if (hasKind(holders, 'noteReference')) return text.replace(/^[^[(\s].*\S|^\w/, '[$&]');
   // Letters after a number read as an ordinal, unless they are a lone one.
   if (!script || !/[\p{L}\p{N}]/u.test(words) || (/^\p{L}{2,}$/u.test(words) && /\d$/.test(before))) return text;
   const sign = script === 'superscript' ? '^' : '_';

@@ -43,6 +43,10 @@ export function spansOver(spans: Span[], axis: Axis, from: number, to = from + 1
   return spans.filter((span) => Math.max(from, spanStart(span, axis)) < Math.min(to, spanEnd(span, axis)));
 }
 
+export function hasKind(spans: Span[], wanted: SpanKind): boolean {
+  return spans.some(({ kind }) => kind === wanted);
+}
+
 /** Whether a kind is no part of the sentence that it stands in, and so has sentences of its own. */
 export function interrupts(kind: SpanKind): boolean {
   return kind === 'pageNumber' || kind === 'note' || kind === 'sidebar' || kind === 'producerNote';

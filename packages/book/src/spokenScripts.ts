@@ -2,6 +2,7 @@ import { cueWord } from './cues';
 import { primaryLanguage } from './language';
 import { scriptOfRun, SMALL_RUN, type Mark } from './marks';
 import type { Piece } from './pieces';
+import { hasKind } from './spans';
 import type { UtteranceWriter } from './utteranceWriter';
 
 // How the voice says raised and lowered text.
@@ -23,7 +24,7 @@ const UNKNOWN_TO_VOICES = new RegExp(`(?!(?<=\\p{L})[²³](?!${SMALL_RUN.slice(1
 function withSmallCharactersApart(piece: Piece): Piece[] {
   const runs = piece.script ? [] : piece.text.split(UNKNOWN_TO_VOICES);
   if (runs.length < 2) return [piece];
-  const isLabel = piece.holders.some(({ kind }) => kind === 'noteReference');
+  const isLabel = hasKind(piece.holders, 'noteReference');
   const parts = runs.map((run, index): Piece => {
     const plain = { ...piece, opened: [], closed: [], before: [], after: [] };
     if (index % 2 === 0) return { ...plain, text: run };

@@ -2,7 +2,7 @@ import { cueWord, type Cue } from './cues';
 import { primaryLanguage } from './language';
 import { itemNumber, type Mark } from './marks';
 import { piecesOf, SAYABLE, type Marked, type Piece } from './pieces';
-import { isSkipped, type IsOff, type Span, type SpanKind } from './spans';
+import { hasKind, isSkipped, type IsOff, type Span, type SpanKind } from './spans';
 import { sayScript, withScriptsFound } from './spokenScripts';
 import { UtteranceWriter, type Utterance } from './utteranceWriter';
 
@@ -43,14 +43,13 @@ const BULLET = /^[•◦▪▫‣⁃●○■□►▶➢❖·\uf0b7\uf0a7]\s*/;
 
 /** The spans that start with a piece and need their cue. None is said twice, or where the book's own words say it. */
 function announced({ opened, holders, text }: Piece, isOff: IsOff, language: string | null): Span[] {
-  const has = (spans: Span[], wanted: SpanKind) => spans.some(({ kind }) => kind === wanted);
   const start = text.slice(0, 40).toLowerCase();
   const said = new Set<Cue>();
   return opened.filter((span) => {
     const [cue] = SPAN_CUES[span.kind] ?? [];
     if (!cue || said.has(cue) || isSkipped(holders.slice(0, holders.indexOf(span) + 1), isOff)) return false;
     // In a table, pictures stand for values, often hundreds of them.
-    if (cue === 'image' && (has(holders, 'table') || has(opened, 'producerNote'))) return false;
+    if (cue === 'image' && (hasKind(holders, 'table') || hasKind(opened, 'producerNote'))) return false;
     // A page label with a word in it, which no Roman numeral is, names itself.
     if (cue === 'page' && /^(?![ivxlcdm]+\b)\p{L}{3,}\.? ?\d|^p\. ?\d|[页頁]/u.test(start)) return false;
     said.add(cue);
