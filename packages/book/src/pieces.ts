@@ -72,12 +72,17 @@ export function piecesOf({ bookChar, sentenceText, marks: given }: Marked, spans
   });
 }
 
-/** Whether a sentence has anything to say with these switches. Some engines never answer when given only punctuation. */
-export function isHeard(sentence: Marked, spans: Span[], isOff: IsOff): boolean {
-  return piecesOf(sentence, spans, isOff).some(({ text, skipped }) => !skipped && SAYABLE.test(text));
+/** Some engines never answer when given only punctuation. */
+export const SAYABLE = /[\p{L}\p{N}\p{S}]/u;
+
+export function isSaid({ text, skipped }: Piece): boolean {
+  return !skipped && SAYABLE.test(text);
 }
 
-export const SAYABLE = /[\p{L}\p{N}\p{S}]/u;
+/** Whether a sentence has anything to say with these switches. */
+export function isHeard(sentence: Marked, spans: Span[], isOff: IsOff): boolean {
+  return piecesOf(sentence, spans, isOff).some(isSaid);
+}
 
 /** Whether `later` goes on with the sentence of `earlier`, when nothing between them is heard. */
 export function goesOn(earlier: TextSegment, later: TextSegment, spans: Span[]): boolean {

@@ -1,5 +1,5 @@
-import { spansOfRow } from './passage';
-import { isHeard, piecesOf } from './pieces';
+import { isRestOfSentence, spansOfRow } from './passage';
+import { isHeard, isSaid, piecesOf } from './pieces';
 import { positionOf, type Position } from './position';
 import { trackOf, type Reading, type Row } from './reading';
 import { isSkipped, spanEnd, spanStart, type IsOff, type Span } from './spans';
@@ -8,8 +8,17 @@ import { movedTo } from './track';
 /** Whether the listener's switches leave nothing of a clip or sentence. */
 export async function isSwitchedOff(reading: Reading, row: Row, isOff = reading.isOff): Promise<boolean> {
   if (!('sentenceText' in row)) return isSkipped(await spansAround(reading, row), isOff);
-  const spans = await spansOfRow(reading, row);
-  return piecesOf(row, spans, isOff).some(({ skipped }) => skipped) && !isHeard(row, spans, isOff);
+  const pieces = piecesOf(row, await spansOfRow(reading, row), isOff);
+  return pieces.some(({ skipped }) => skipped) && !pieces.some(isSaid);
+}
+
+/** Whether steps and time jumps pass over a clip or sentence. */
+export async function isPassedOver(reading: Reading, row: Row, playing: boolean): Promise<boolean> {
+  if (await isSwitchedOff(reading, row)) return true;
+  if (!('sentenceText' in row)) return false;
+  // A playing book would leave a sentence of punctuation at once. A paused one can show it.
+  if (playing && !isHeard(row, await spansOfRow(reading, row), reading.isOff)) return true;
+  return isRestOfSentence(reading, row, reading.isOff);
 }
 
 /** The spans that hold all of a clip or sentence, outermost first. */

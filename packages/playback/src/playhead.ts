@@ -1,19 +1,15 @@
 import {
   clipTrack,
-  isHeard,
-  isRestOfSentence,
-  isSwitchedOff,
+  isPassedOver,
   locate,
   nearby,
   offBy,
   sentenceTrack,
-  spansOfRow,
   SpanTrack,
   type Bookmark,
   type OpenBook,
   type Position,
   type Reading,
-  type Row,
   type Whereabouts,
 } from '@daisy-player/book';
 import { reporting } from '@daisy-player/support';
@@ -71,23 +67,14 @@ export class Playhead {
 
   get reading(): Reading {
     const { mode, playing } = this.current;
-    const { speechRate } = this.options;
-    const isOff = offBy(this.options);
-    async function skips(row: Row): Promise<boolean> {
-      if (await isSwitchedOff(reading, row)) return true;
-      if (!('sentenceText' in row)) return false;
-      // A playing book would leave a sentence of punctuation at once. A paused one can show it.
-      if (playing && !isHeard(row, await spansOfRow(reading, row), isOff)) return true;
-      return isRestOfSentence(reading, row, isOff);
-    }
-    const reading = {
+    const reading: Reading = {
       ...this.tracks,
       index: this.opened.index,
       bookmarks: this.bookmarks,
       mode,
-      speechRate,
-      isOff,
-      skips,
+      speechRate: this.options.speechRate,
+      isOff: offBy(this.options),
+      skips: (row) => isPassedOver(reading, row, playing),
     };
     return reading;
   }
