@@ -14,7 +14,7 @@ import {
 } from '@daisy-player/book';
 import type { Run } from './run';
 
-export interface Cue<Item> {
+export interface Upcoming<Item> {
   item: Item;
   /** Where its playing starts: at its row, or inside the first one. */
   position: Position;
@@ -41,7 +41,7 @@ export class Cursor<From extends Row, Item> {
   ) {}
 
   /** Null at the end of the book. */
-  async next(): Promise<Cue<Item> | null> {
+  async next(): Promise<Upcoming<Item> | null> {
     let gap: Position | null = null;
     for (;;) {
       const { reading } = this.run.playhead;

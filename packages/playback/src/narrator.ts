@@ -1,5 +1,5 @@
 import { isSwitchedOff, movedTo, type Clip, type Position } from '@daisy-player/book';
-import { Cursor, type Cue } from './cursor';
+import { Cursor, type Upcoming } from './cursor';
 import { Holes, type HoleCause } from './holes';
 import type { AudioEvent } from './ports';
 import type { Ending, Output, Run } from './run';
@@ -42,9 +42,9 @@ export class Narrator implements Output {
       item: (await isSwitchedOff(reading, clip, isOff)) ? null : clip,
       last: clip,
     }));
-    for (let cue = await cursor.next(); cue; cue = await cursor.next()) {
-      if (cue.gap) this.holes.note('audio-missing', cue.gap);
-      await this.playClip(cue);
+    for (let next = await cursor.next(); next; next = await cursor.next()) {
+      if (next.gap) this.holes.note('audio-missing', next.gap);
+      await this.playClip(next);
       // Such a book is one clip, however its length has changed meanwhile.
       if (this.run.playhead.state.book.durationIsEstimate) break;
     }
@@ -69,7 +69,7 @@ export class Narrator implements Output {
     if (bookMs > position.bookMs) this.run.playhead.advance((this.sounding.position = movedTo(position, { bookMs })));
   }
 
-  private async playClip({ item: row, position }: Cue<Clip>): Promise<void> {
+  private async playClip({ item: row, position }: Upcoming<Clip>): Promise<void> {
     const { previous, run } = this;
     this.previous = null;
     const touches = previous?.file === row.file && Math.abs(row.beginMs - fileEndOf(previous)) <= TOUCH_MS;

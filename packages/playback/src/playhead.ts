@@ -111,12 +111,12 @@ export class Playhead {
     const lookUp = ++this.lookUps;
     const names = this.chosen?.position === this.current.position ? this.chosen.names : {};
     const { reading, current } = this;
-    const [located, options] = await Promise.all([
+    const [located, commands] = await Promise.all([
       locate(reading, current.position),
       nearby(reading, current.position),
     ]);
     // Playback may have moved the position on meanwhile.
-    if (lookUp === this.lookUps) this.change({ ...located, ...names, ...options, position: this.current.position });
+    if (lookUp === this.lookUps) this.change({ ...located, ...names, ...commands, position: this.current.position });
     return { ...located, ...names };
   }
 

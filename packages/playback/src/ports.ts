@@ -37,7 +37,8 @@ export interface AudioOutput {
   present(book: { title: string; author: string | null } | null): void;
 }
 
-export interface Utterance {
+/** An utterance, with how the engine is to say it. */
+export interface SpeechRequest {
   text: string;
   /** Null is the system's voice. */
   voice: Voice | null;
@@ -58,7 +59,7 @@ export interface TextToSpeech {
   /** Best first. Empty when there is no engine. */
   voices(): Promise<Voice[]>;
   /** Queues an utterance behind any earlier ones. An engine may never report at all. */
-  speak(utterance: Utterance, listener: (event: SpeechEvent) => void): void;
+  speak(utterance: SpeechRequest, listener: (event: SpeechEvent) => void): void;
   /** Ends every utterance. They report nothing more. */
   stop(): void;
   /** Whether it is speaking for anyone. Only for an engine that a screen reader can share, and the system can kill. */

@@ -29,7 +29,7 @@ const RUSH = { withinMs: 100, chars: 20, sentences: 5 };
 
 type Outcome = 'done' | 'stopped' | 'failed' | 'fading';
 
-const lengthOf = (utterances: Utterance[]) => utterances.reduce((sum, { text }) => sum + text.length, 0);
+const charCount = (utterances: Utterance[]) => utterances.reduce((sum, { text }) => sum + text.length, 0);
 
 /** Speaks a book's sentences. Silence plays beside it, for its ticks and for the phone's handling of calls. */
 export class Speaker implements Output {
@@ -68,21 +68,21 @@ export class Speaker implements Output {
 
     const cursor = new Cursor(run, from, this.sentenceAt);
     let rushed: Position[] = [];
-    for (let cue = await cursor.next(), next; cue; cue = next) {
+    for (let sentence = await cursor.next(), next; sentence; sentence = next) {
       next = await cursor.next();
-      if (cue.gap) {
+      if (sentence.gap) {
         run.host.tell({ type: 'text-missing', outcome: 'skipped' });
-        run.host.markSkipped(cue.gap);
+        run.host.markSkipped(sentence.gap);
       }
-      run.playhead.enter(cue.position);
+      run.playhead.enter(sentence.position);
 
       const askedAt = run.ports.clock.now();
-      const spoken = await this.speakSentence(cue.item, next?.item[0]);
+      const spoken = await this.speakSentence(sentence.item, next?.item[0]);
       const doneAt = run.ports.clock.now();
       if (doneAt - askedAt >= RUSH.withinMs) rushed = [];
-      else if (lengthOf(cue.item) >= RUSH.chars) rushed.push(cue.position);
+      else if (charCount(sentence.item) >= RUSH.chars) rushed.push(sentence.position);
       if (!spoken || rushed.length >= RUSH.sentences)
-        return { to: rushed[0] ?? cue.position, notice: { type: 'speech-failed' } };
+        return { to: rushed[0] ?? sentence.position, notice: { type: 'speech-failed' } };
       await run.until(() => Math.abs(run.ports.clock.now() - doneAt) >= run.playhead.options.sentencePauseMs);
     }
     return { to: 'end' };
@@ -126,10 +126,10 @@ export class Speaker implements Output {
   /** `following` is the start of the next sentence. Gives false if the engine fails. */
   private async speakSentence(utterances: Utterance[], following: Utterance | undefined): Promise<boolean> {
     this.sentenceStartedAt = null;
-    this.sentenceChars = lengthOf(utterances);
+    this.sentenceChars = charCount(utterances);
     for (const [index, utterance] of utterances.entries()) {
       const next = utterances[index + 1] ?? (this.run.playhead.options.sentencePauseMs === 0 ? following : undefined);
-      if (!(await this.speak(utterance, next, lengthOf(utterances.slice(index + 1))))) return false;
+      if (!(await this.speak(utterance, next, charCount(utterances.slice(index + 1))))) return false;
     }
     return true;
   }

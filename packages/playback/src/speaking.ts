@@ -1,5 +1,5 @@
 import { charsIn } from '@daisy-player/book';
-import type { SpeechEvent, Utterance } from './ports';
+import type { SpeechEvent, SpeechRequest } from './ports';
 import type { Run } from './run';
 
 /** An engine goes from one queued utterance to the next within this time, unless something else speaks between. */
@@ -15,7 +15,7 @@ export class Speaking {
 
   constructor(
     private readonly run: Run,
-    readonly utterance: Utterance,
+    readonly utterance: SpeechRequest,
   ) {
     run.ports.speech.speak(utterance, (event) => this.onEvent(event));
   }

@@ -1,4 +1,4 @@
-import type { SpeechEvent, TextToSpeech, Utterance, Voice } from '@daisy-player/playback';
+import type { SpeechEvent, SpeechRequest, TextToSpeech, Voice } from '@daisy-player/playback';
 import { report, reporting } from '@daisy-player/support';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
@@ -28,7 +28,7 @@ export class ExpoTextToSpeech implements TextToSpeech {
     return rankVoices(listed, Intl.DateTimeFormat().resolvedOptions().locale);
   }
 
-  speak({ text, voice, rate, volume }: Utterance, listener: (event: SpeechEvent) => void): void {
+  speak({ text, voice, rate, volume }: SpeechRequest, listener: (event: SpeechEvent) => void): void {
     const token = {};
     this.unfinished.add(token);
     const tell = (event: SpeechEvent) => void (this.unfinished.has(token) && listener(event));
