@@ -3,7 +3,10 @@ import type { PlayerState } from './api';
 /** The device may pause its player this long before or after it says that an interruption has begun. */
 const NOTICE_MS = 1000;
 
-/** Decides whether the book goes on after a call: only if the call stopped it, and neither the listener nor the sleep timer has paused it since. */
+/**
+ * Decides whether the book goes on after a call: only if the call stopped it, and neither the listener nor the sleep
+ * timer has paused it since.
+ */
 export class Interruption {
   private owesResume = false;
   private devicePausedAt = -Infinity;

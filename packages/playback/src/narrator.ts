@@ -13,6 +13,12 @@ const SHORTFALL_MS = 5000;
 /** How much is added to a book's estimated length each time that playback outruns it. */
 const OVERRUN_MS = 30_000;
 
+/** A clip that is sounding, and the position that it has reached. */
+interface Sounding {
+  clip: Clip;
+  position: Position;
+}
+
 const fileEndOf = (clip: Clip) => clip.beginMs + clip.durationMs;
 
 /** Plays a book's clips, each once and in order. */
@@ -23,8 +29,7 @@ export class Narrator implements Output {
   /** The files that would not play. Each gets another try in the next run. */
   private readonly unplayable = new Map<string, HoleCause>();
   private file = { atMs: 0, state: 'playing' as 'playing' | 'ended' | 'failed' };
-  /** The clip that is sounding, and the position that it has reached. */
-  private sounding: { clip: Clip; position: Position } | null = null;
+  private sounding: Sounding | null = null;
   /** The last clip that was played, if the audio player is still at its end. */
   private previous: Clip | null = null;
 
@@ -46,7 +51,7 @@ export class Narrator implements Output {
       if (next.gap) this.holes.note('audio-missing', next.gap);
       await this.playClip(next);
       // Such a book is one clip, however its length has changed meanwhile.
-      if (this.run.playhead.state.book.durationIsEstimate) break;
+      if (this.hasEstimatedLength) break;
     }
     return this.holes.ending();
   }
@@ -113,26 +118,35 @@ export class Narrator implements Output {
     const { durationMs } = cued;
     const pastEnd = durationMs > 0 && fileMs >= durationMs;
     this.file = pastEnd ? { atMs: durationMs, state: 'ended' } : { atMs: fileMs, state: 'playing' };
-    if (run.playhead.state.book.durationIsEstimate && durationMs > fileMs) run.playhead.correctDuration(durationMs);
+    if (this.hasEstimatedLength && durationMs > fileMs) run.playhead.correctDuration(durationMs);
     return null;
   }
 
   /** Resolves at the end of the clip or of its file, with the clip as it then is and the position reached. */
-  private async sound(clip: Clip, position: Position): Promise<{ clip: Clip; position: Position }> {
-    const { run } = this;
+  private async sound(clip: Clip, position: Position): Promise<Sounding> {
     const sounding = (this.sounding = { clip, position });
-    const isOver = () => this.file.state !== 'playing' || this.file.atMs >= fileEndOf(sounding.clip);
-    if (run.playhead.state.book.durationIsEstimate) {
-      // Only the end of the file tells the true length.
-      for (;;) {
-        sounding.clip = { ...clip, durationMs: run.playhead.reading.clips.length };
-        if (this.file.state !== 'playing') break;
-        await run.until(isOver);
-        const { state, atMs } = this.file as Narrator['file'];
-        if (state !== 'failed') run.playhead.correctDuration(atMs + (state === 'ended' ? 0 : OVERRUN_MS));
-      }
-    } else await run.until(isOver);
+    await (this.hasEstimatedLength ? this.soundToFileEnd(sounding) : this.untilEndOf(clip));
     this.sounding = null;
     return sounding;
+  }
+
+  /** Only the end of the file tells the true length, so the clip and the book grow until it comes. */
+  private async soundToFileEnd(sounding: Sounding): Promise<void> {
+    const { run } = this;
+    for (;;) {
+      sounding.clip = { ...sounding.clip, durationMs: run.playhead.reading.clips.length };
+      if (this.file.state !== 'playing') return;
+      await this.untilEndOf(sounding.clip);
+      const { state, atMs } = this.file as Narrator['file'];
+      if (state !== 'failed') run.playhead.correctDuration(atMs + (state === 'ended' ? 0 : OVERRUN_MS));
+    }
+  }
+
+  private untilEndOf(clip: Clip): Promise<boolean> {
+    return this.run.until(() => this.file.state !== 'playing' || this.file.atMs >= fileEndOf(clip));
+  }
+
+  private get hasEstimatedLength(): boolean {
+    return this.run.playhead.state.book.durationIsEstimate;
   }
 }

@@ -28,7 +28,7 @@ export function createPlayer(ports: PlayerPorts): Player {
   const context: SessionContext = {
     ports,
     voices: new VoiceList(speech),
-    sleep: new Sleep(clock, () => void command(() => {})),
+    sleep: new Sleep(clock, () => void refresh()),
     isHushed: () => hushes.size > 0,
     publish: () => states.emit(session?.state ?? null),
     tell: notices.emit,
@@ -40,6 +40,9 @@ export function createPlayer(ports: PlayerPorts): Player {
     waitingStep = null;
     await target?.command(() => run(target));
   }
+
+  /** An empty command, after which the session brings its sound and state up to date. */
+  const refresh = () => command(() => {});
 
   const move = (which: moves.Move) => command((target) => target.move(which));
 
@@ -133,7 +136,7 @@ export function createPlayer(ports: PlayerPorts): Player {
           await next.load();
           if (opening !== attempt) return;
           replaceSession(next);
-          await command(() => {});
+          await refresh();
         } catch (error) {
           if (opening === attempt) throw error;
         } finally {

@@ -57,7 +57,7 @@ export class Session {
   private waiting = 0;
   private outcome: Outcome | null = null;
   /** A step has passed over a gap. Later presses do not outdate that. */
-  private skipped: Notice | null = null;
+  private gapNotice: Notice | null = null;
   private closed = false;
 
   constructor(
@@ -94,7 +94,7 @@ export class Session {
     this.playhead.bookmarks = bookmarks;
   }
 
-  /** Names the saved place, and touches nothing. */
+  /** Looks up the saved place's heading, page and sentence. It makes no sound and saves nothing. */
   async load(): Promise<void> {
     await this.playhead.relocate();
   }
@@ -118,7 +118,7 @@ export class Session {
     if (--this.waiting === 0 && !this.closed) await this.settle();
   }
 
-  // The next five are for use inside a command.
+  // `play`, `pause`, `move`, `setMode` and `setSleepTimer` are for use inside a command.
 
   async play(): Promise<void> {
     const { reading } = this.playhead;
@@ -183,6 +183,7 @@ export class Session {
   restartSound(): void {
     if (!this.state.playing) return;
     this.sound.stop();
+    // The sound starts again when this empty command has settled.
     void this.command(() => {});
   }
 
@@ -219,7 +220,7 @@ export class Session {
     this.playhead.land(position, names);
     if (gap) {
       this.history.mark(gap);
-      this.skipped = missingNotice(reading, 'skipped');
+      this.gapNotice = missingNotice(reading, 'skipped');
     }
     const told =
       (obstacle && this.forVolume(obstacle, wasPlaying)) ??
@@ -281,8 +282,8 @@ export class Session {
     void this.saver.save();
     const at = await named;
     if (outcome !== this.outcome || this.closed) return;
-    const notices = [outcome && (at ? outcome.notice(at) : ({ type: 'read-failed' } as const)), this.skipped];
-    this.outcome = this.skipped = null;
+    const notices = [outcome && (at ? outcome.notice(at) : ({ type: 'read-failed' } as const)), this.gapNotice];
+    this.outcome = this.gapNotice = null;
     for (const notice of notices) if (notice) tell(notice);
   }
 }
