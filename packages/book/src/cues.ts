@@ -1,10 +1,28 @@
 import { primaryLanguage } from './language';
 
 const CUES = [
-  ...(['page', 'note', 'sidebar', 'producerNote', 'image', 'table', 'superscript', 'sub'] as const),
-  ...(['fraction', 'over', 'power', 'root', 'index', 'end', 'minus', 'times', 'open', 'close'] as const),
-  ...(['factorial', 'prime', 'bar'] as const),
-];
+  'page',
+  'note',
+  'sidebar',
+  'producerNote',
+  'image',
+  'table',
+  'superscript',
+  'sub',
+  'fraction',
+  'over',
+  'power',
+  'root',
+  'index',
+  'end',
+  'minus',
+  'times',
+  'open',
+  'close',
+  'factorial',
+  'prime',
+  'bar',
+] as const;
 
 /** A word that the voice adds to the book's own. */
 export type Cue = (typeof CUES)[number];
