@@ -2,7 +2,7 @@ import type { BookIndex } from './bookIndex';
 import type { Section } from './contents';
 import type { Position } from './position';
 
-export const ANCHOR_VERSION = 2;
+const ANCHOR_VERSION = 2;
 
 /** How much text an anchor keeps on each side. */
 const CONTEXT_CHARS = 60;

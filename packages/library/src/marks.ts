@@ -26,7 +26,7 @@ export const NO_MARKS: Marks = { place: null, bookmarks: [] };
 
 const BOOKMARK_COLUMNS = ['id', 'label', 'createdAt', ...POSITION, 'anchor'];
 
-export function anchorsOf({ place, bookmarks }: Marks): Anchor[] {
+function anchorsOf({ place, bookmarks }: Marks): Anchor[] {
   return [...(place ? [place.anchor, ...place.recentPlaces] : []), ...bookmarks.map(({ anchor }) => anchor)];
 }
 

@@ -29,7 +29,7 @@ export interface Output {
 }
 
 /** Thrown into the output of a cancelled run. */
-export const CANCELLED = Symbol('cancelled');
+const CANCELLED = Symbol('cancelled');
 
 /**
  * One stretch of playing or preparing. An output reaches the device and the session only through its run,

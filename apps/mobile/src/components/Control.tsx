@@ -27,7 +27,7 @@ export function Control({
 }: ControlProps & { children: ReactNode }) {
   const styles = useStyles();
   const { ref, notePress } = useFocusTarget(autoFocus ?? false);
-  const { hint, actions, holdAction, disabled } = spoken;
+  const { hint, actions, holdAction } = spoken;
 
   useEffect(() => {
     if (ref.current) describeControl(ref.current, hint);
@@ -45,8 +45,7 @@ export function Control({
   return (
     <Pressable
       ref={ref}
-      disabled={disabled}
-      style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.dimmed]}
       {...gestures}
       {...controlProps({
         ...spoken,

@@ -20,7 +20,6 @@ export interface Spoken {
   checked?: boolean;
   /** It is the current one of a list. */
   selected?: boolean;
-  disabled?: boolean;
   actions?: SpokenAction[];
   /** Does without holding what holding the control does. */
   holdAction?: SpokenAction;

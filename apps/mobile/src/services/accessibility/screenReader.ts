@@ -58,7 +58,7 @@ export function gestureProps({ onToggle, onEscape }: { onToggle(): void; onEscap
 }
 
 export function controlProps(spoken: Spoken): PressableProps {
-  const { label, hint, value, checked, selected, disabled, actions = [], holdAction, onAdjust } = spoken;
+  const { label, hint, value, checked, selected, actions = [], holdAction, onAdjust } = spoken;
   const named = [
     ...actions.map((action) => ({ name: action.label, ...action })),
     // Android sends this name for TalkBack's double tap and hold when it does not pass the touch through.
@@ -80,7 +80,7 @@ export function controlProps(spoken: Spoken): PressableProps {
     accessibilityLabel: label,
     accessibilityHint: hint,
     accessibilityValue: { text: value },
-    accessibilityState: { checked, selected, disabled },
+    accessibilityState: { checked, selected },
     accessibilityActions: declared.map((action) => ({ name: action.name, label: action.label })),
     onAccessibilityAction: (event) => all.find(({ name }) => name === event.nativeEvent.actionName)?.run(),
   };
