@@ -63,13 +63,12 @@ export class ExpoAudioOutput implements AudioOutput {
     let ready = this.loaded?.source === source && !hasLetGo(this.player.currentStatus);
     const missing =
       !ready && source !== SILENCE && (await files.stat(source).catch(reporting('Finding audio'))) === null;
-    // A second try, because an error can be a late word from the file before.
+    // A second try, because an error that comes late may belong to the file before.
     for (let tries = 0; !ready && !missing && tries < 2 && !superseded(); tries++) {
       ready = await this.load(source, superseded).catch(reporting('Loading audio', false));
     }
-    const aheadMs = this.player.currentTime * 1000 - fileMs;
-    if (ready && !superseded() && source !== SILENCE && !(aheadMs > -1 - device.LEAD_MS && aheadMs <= NEAR_MS)) {
-      // Without the zeros iOS lands anywhere near.
+    if (ready && !superseded() && source !== SILENCE && !this.isAt(fileMs)) {
+      // The zeros are the tolerances before and after. Without them iOS lands anywhere near.
       const seek = this.player.seekTo(Math.max(0, fileMs - device.LEAD_MS) / 1000, 0, 0);
       ready = await seek.then(() => true, reporting('Seeking', false));
     }
@@ -129,8 +128,19 @@ export class ExpoAudioOutput implements AudioOutput {
     this.shown = book !== null;
   }
 
+  /** Whether the player has been told to play. */
+  private get isStarted(): boolean {
+    return this.phase === 'starting' || this.phase === 'playing';
+  }
+
+  /** Whether the player is so near to a time that it needs no seek. */
+  private isAt(fileMs: number): boolean {
+    const aheadMs = this.player.currentTime * 1000 - fileMs;
+    return aheadMs > -1 - device.LEAD_MS && aheadMs <= NEAR_MS;
+  }
+
   private halt(): void {
-    if (this.phase === 'starting' || this.phase === 'playing') this.player.pause();
+    if (this.isStarted) this.player.pause();
   }
 
   private unload(): void {
@@ -186,7 +196,7 @@ export class ExpoAudioOutput implements AudioOutput {
   private fail(): void {
     if (this.endLoad) return this.endLoad(false);
     this.unload();
-    if (this.phase === 'starting' || this.phase === 'playing') this.stopForFailure();
+    if (this.isStarted) this.stopForFailure();
   }
 
   /** Speech without its silence would have no ticks and no controls, so it pauses. */
@@ -210,7 +220,7 @@ export class ExpoAudioOutput implements AudioOutput {
     else if (hasLetGo(status)) this.endLoad?.(false);
     else if (this.endLoad && (this.player.isLoaded || waitedMs > LOAD_MS)) this.endLoad(this.player.isLoaded);
 
-    if (this.phase === 'paused' || this.phase === 'cueing') {
+    if (!this.isStarted) {
       if (paused) return;
       // The engine decides whether to go on, and from where.
       this.player.pause();

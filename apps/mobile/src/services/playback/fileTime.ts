@@ -1,11 +1,13 @@
+import { SPEED_LIMITS } from '@daisy-player/playback';
+
 /** A tick further on than this is checked against the player, as it may be from before a seek. */
 const MAX_STEP_MS = 1000;
 
 /** Ticks come late, so the player itself is read this often. Only such a reading bounds where it can be next. */
 const READ_EVERY_MS = 1000;
 
-/** The fastest that any file plays. A player keeps its old speed for a moment after a change, so the set one is no bound. */
-const MAX_RATE = 3;
+/** A player keeps its old speed for a moment after a change, so the bound is the top speed and not the set one. */
+const MAX_RATE = SPEED_LIMITS.audio.max;
 
 /** How far a player's own reckoning may be out. */
 const SLACK_MS = 500;

@@ -10,17 +10,16 @@ export function silentWav(): Uint8Array<ArrayBuffer> {
   const view = new DataView(bytes.buffer);
   const tag = (offset: number, text: string) => bytes.set(new TextEncoder().encode(text), offset);
   tag(0, 'RIFF');
+  view.setUint32(4, bytes.length - 8, true);
   tag(8, 'WAVEfmt ');
+  view.setUint32(16, 16, true); // The format's length
+  view.setUint16(20, 1, true); // PCM
+  view.setUint16(22, 1, true); // Channels
+  view.setUint32(24, SAMPLE_RATE, true);
+  view.setUint32(28, SAMPLE_RATE, true); // Bytes a second
+  view.setUint16(32, 1, true); // Bytes a sample
+  view.setUint16(34, 8, true); // Bits a sample
   tag(36, 'data');
-  const words = {
-    4: bytes.length - 8,
-    16: 16,
-    20: 0x1_0001,
-    24: SAMPLE_RATE,
-    28: SAMPLE_RATE,
-    32: 0x8_0001,
-    40: samples,
-  };
-  for (const [offset, value] of Object.entries(words)) view.setUint32(Number(offset), value, true);
+  view.setUint32(40, samples, true);
   return bytes;
 }
