@@ -1,19 +1,6 @@
 import { testLibrary } from '../../../tools/testing/library';
+import { OPTIONS } from '../../../tools/testing/playerOptions';
 import { createPlayer } from '../src';
-
-export const OPTIONS = {
-  audioSpeed: 1,
-  speechRate: 1,
-  sentencePauseMs: 0,
-  readPageNumbers: true,
-  readNotes: true,
-  readSidebars: true,
-  readProducerNotes: true,
-  readImages: true,
-  bookVoiceId: null,
-  defaultVoiceId: null,
-  autoVoiceByLanguage: true,
-};
 
 export const settled = () => new Promise(setImmediate);
 

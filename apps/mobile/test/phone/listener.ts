@@ -3,22 +3,9 @@ import { dirname } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { createDevicePlayer } from '@/services/playback/player';
 import { testLibrary } from '../../../../tools/testing/library';
+import { OPTIONS } from '../../../../tools/testing/playerOptions';
 import { disk } from './fileSystem';
 import { phone } from './phone';
-
-export const OPTIONS = {
-  audioSpeed: 1,
-  speechRate: 1,
-  sentencePauseMs: 0,
-  readPageNumbers: true,
-  readNotes: true,
-  readSidebars: true,
-  readProducerNotes: true,
-  readImages: true,
-  bookVoiceId: null,
-  defaultVoiceId: null,
-  autoVoiceByLanguage: true,
-};
 
 /** A real library with these books in it, on the simulated phone's disk and time. */
 export async function shelve(...contents) {

@@ -2,7 +2,8 @@ import { writeFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { silentMp3 } from '../../../../tools/documents';
 import { filesOf, phrase, planOf } from '../../../../tools/testing/books';
-import { listen, listenTo, OPTIONS, shelve } from '../phone/listener';
+import { OPTIONS } from '../../../../tools/testing/playerOptions';
+import { listen, listenTo, shelve } from '../phone/listener';
 import { phone } from '../phone/phone';
 
 const audioBook = (...sections) => filesOf(planOf(sections, { fullText: false }));

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { filesOf, phrase, planOf } from '../../../../tools/testing/books';
-import { listen, OPTIONS } from '../phone/listener';
+import { OPTIONS } from '../../../../tools/testing/playerOptions';
+import { listen } from '../phone/listener';
 import { phone } from '../phone/phone';
 
 const TEXTS = ['One', ...Array.from({ length: 40 }, (_, index) => `This is sentence number ${index + 10}.`)];
