@@ -1,5 +1,5 @@
 import { movedTo, positionOf } from '@daisy-player/book';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { filesOf } from '../../../tools/testing/books';
 import { testLibrary } from '../../../tools/testing/library';
 import { meaningOf } from '../../../tools/testing/marks';
@@ -44,7 +44,8 @@ test('a book that a later reader cannot read still opens as it was', async () =>
 test('bookmarks are in book order, books in order of use, and a deletion takes all that is theirs', async () => {
   const { library, importBook, leftovers } = await testLibrary();
   const [first, second] = [await importBook(filesOf(PLAN)), await importBook('Words.', 'b.txt')];
-  await new Promise((resolve) => setTimeout(resolve, 5));
+  vi.useFakeTimers({ toFake: ['Date'], now: second.importedAt + 1 });
+  onTestFinished(vi.useRealTimers);
   const { index, savePlace, place } = await library.openBook(first.id);
   await library.markOpened(first.id);
   expect((await library.listBooks()).map(({ id }) => id)).toEqual([first.id, second.id]);

@@ -56,8 +56,12 @@ test('a book whose opening was overtaken does not come first', async () => {
   await act(async () => {
     const overtaken = openInPlayer(alpha.id);
     await openInPlayer(bravo.id);
-    setTimeout(slow.resolve, 5);
+    // So that Alpha would come first, if it were marked as opened.
+    const { now } = Date;
+    const later = jest.spyOn(Date, 'now').mockImplementation(() => now() + 1000);
+    slow.resolve();
     await overtaken;
+    later.mockRestore();
   });
   expect((await library.listBooks()).map(({ title }) => title)).toEqual(['Bravo', 'Alpha']);
 });
