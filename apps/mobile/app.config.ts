@@ -12,7 +12,7 @@ const config: ExpoConfig = {
   name: 'Daisy Player',
   slug: 'daisy-player',
   scheme: 'daisyplayer',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
