@@ -1,7 +1,8 @@
 import { headingTrail, type Nearby } from '@daisy-player/book';
 import { timeLeftMs, type PlayerState } from '@daisy-player/playback';
 import { t } from '@/i18n';
-import { describeGoToHint, describeRefusal, describeWhereAmI } from '@/i18n/describePlace';
+import { describeGoToHint, describeRefusal } from '@/i18n/describeGoTo';
+import { describeWhereAmI } from '@/i18n/describePlace';
 import { announce, attempt } from '@/stores/announcer';
 import { showDialog, type MenuItem } from '@/stores/dialogs';
 import { getPlayer } from '@/stores/engine';

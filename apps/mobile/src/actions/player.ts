@@ -1,6 +1,7 @@
 import { axisOf, type Heading, type Position } from '@daisy-player/book';
 import type { Notice, PlayerState } from '@daisy-player/playback';
-import { describeNotice, describeOpening } from '@/i18n/describePlace';
+import { describeNotice } from '@/i18n/describeNotice';
+import { describeOpening } from '@/i18n/describePlace';
 import {
   announce,
   attempt,

@@ -1,6 +1,6 @@
 import { toggleFavouriteSpeed } from '@daisy-player/playback';
 import { t } from '@/i18n';
-import { describeSpeed } from '@/i18n/describePlace';
+import { describeSpeed } from '@/i18n/quantities';
 import { announce } from '@/stores/announcer';
 import { changeBookSettings, currentOptions, selectBookSettings, usePlayer } from '@/stores/player';
 import { changeSettings, useSettings } from '@/stores/settings';

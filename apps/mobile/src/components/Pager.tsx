@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FocusScopeContext } from '@/hooks/useFocusScope';
+import { sameWords } from '@/i18n/quantities';
 import { Button } from './Button';
 import { choiceProps } from './choice';
 
@@ -22,8 +23,7 @@ export function Pager({ total, page, onChange }: { total: number; page: number; 
   if (total <= ROWS) return null;
   function describe(each: number) {
     const [first, last] = rowsOf(each, total);
-    const words = t('common.range', { first: first + 1, last, total });
-    return { shown: words, spoken: words };
+    return sameWords(t('common.range', { first: first + 1, last, total }));
   }
   const values = Array.from({ length: pageOf(total - 1) + 1 }, (_, each) => each);
   const onPicked = () => scope?.forgetPress();

@@ -1,5 +1,5 @@
 import { t } from '@/i18n';
-import type { Worded } from '@/i18n/describePlace';
+import type { Worded } from '@/i18n/quantities';
 import { announceAdjusted } from '@/stores/announcer';
 import { showDialog } from '@/stores/dialogs';
 

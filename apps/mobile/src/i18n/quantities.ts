@@ -1,5 +1,15 @@
 import { t } from '.';
 
+/** What the eye reads, and what the ear hears, of one value. */
+export interface Worded {
+  shown: string;
+  spoken: string;
+}
+
+export function sameWords(words: string): Worded {
+  return { shown: words, spoken: words };
+}
+
 function splitTime(ms: number) {
   const whole = Math.floor(Math.max(0, ms) / 1000);
   return { hours: Math.floor(whole / 3600), minutes: Math.floor(whole / 60) % 60, seconds: whole % 60 };
@@ -23,6 +33,15 @@ export function spokenTime(ms: number): string {
 /** Rounded down, so that only a finished book has 100. */
 export function wholePercent(percent: number): number {
   return Math.floor(percent);
+}
+
+export function describePercent(percent: number): Worded {
+  const value = wholePercent(percent);
+  return { shown: t('common.percentShort', { value }), spoken: t('common.percent', { value }) };
+}
+
+export function describeSpeed(value: number): Worded {
+  return { shown: t('common.speedShort', { value }), spoken: t('common.speed', { value }) };
 }
 
 export function shownSize(bytes: number): string {

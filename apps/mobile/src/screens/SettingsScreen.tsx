@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { Scroller } from '@/components/Scroller';
 import { Words } from '@/components/Words';
 import { useLoaded } from '@/hooks/useLoaded';
-import { describeSpeed, type Worded } from '@/i18n/describePlace';
+import { describeSpeed, sameWords, type Worded } from '@/i18n/quantities';
 import type { ScreenProps } from '@/navigation/routes';
 import { APP_VERSION } from '@/services/system/launch';
 import { loadVoices } from '@/stores/engine';
@@ -44,10 +44,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     />
   );
 
-  const describePause = (ms: number) => {
-    const words = ms === 0 ? t('common.off') : t('common.seconds', { count: ms / 1000 });
-    return { shown: words, spoken: words };
-  };
+  const describePause = (ms: number) =>
+    sameWords(ms === 0 ? t('common.off') : t('common.seconds', { count: ms / 1000 }));
 
   const voiceName =
     settings.defaultVoiceId === null

@@ -3,6 +3,7 @@ import { Button } from '@/components/Button';
 import { choiceProps } from '@/components/choice';
 import { themed } from '@/hooks/useTheme';
 import { t } from '@/i18n';
+import { sameWords } from '@/i18n/quantities';
 import { changeSettings } from '@/stores/settings';
 import { COLUMN, SPACE } from '@/utils/theme';
 
@@ -11,8 +12,7 @@ export function levelChoiceProps(levels: number[], deepest: number) {
   const isAll = (level: number) => level === levels.at(-1);
   function describe(level: number) {
     const key = isAll(level) ? 'allLevels' : level === levels[0] ? 'topLevel' : 'levelsUpTo';
-    const words = t(`player.contents.${key}`, { level });
-    return { shown: words, spoken: words };
+    return sameWords(t(`player.contents.${key}`, { level }));
   }
   const onChange = (level: number) => changeSettings({ contentsLevel: isAll(level) ? 6 : level });
   return choiceProps({ label: t('player.contents.levels'), values: levels, current: deepest, describe, onChange });

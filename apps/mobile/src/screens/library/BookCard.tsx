@@ -5,8 +5,7 @@ import { askToDeleteBook } from '@/actions/deleteBook';
 import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Words } from '@/components/Words';
-import { describePercent } from '@/i18n/describePlace';
-import { listOf } from '@/i18n/quantities';
+import { describePercent, listOf } from '@/i18n/quantities';
 import { attempt } from '@/stores/announcer';
 
 export function BookCard({ book, autoFocus }: { book: ListedBook; autoFocus: boolean }) {
