@@ -34,6 +34,11 @@ export interface Book extends BookMetadata {
   fileName: string;
 }
 
+/** Whether the book can be played in either mode. */
+export function isDual({ hasAudio, hasText }: BookMetadata): boolean {
+  return hasAudio && hasText;
+}
+
 /** Null means the app's default. */
 export interface BookSettings {
   voiceId: string | null;

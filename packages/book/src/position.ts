@@ -23,6 +23,10 @@ export function axisOf(mode: Mode): Axis {
   return mode === 'audio' ? 'bookMs' : 'bookChar';
 }
 
+export function otherMode(mode: Mode): Mode {
+  return mode === 'audio' ? 'text' : 'audio';
+}
+
 /** The position alone, out of a row that holds one. */
 export function positionOf({ sectionIndex, offsetMs, charOffset, bookMs, bookChar }: Position): Position {
   return { sectionIndex, offsetMs, charOffset, bookMs, bookChar };

@@ -1,7 +1,7 @@
 import type { Bookmark } from './book';
 import type { BookIndex } from './bookIndex';
 import type { Clip, TextSegment } from './contents';
-import type { Mode } from './position';
+import { otherMode, type Mode } from './position';
 import type { IsOff } from './spans';
 import type { SpanTrack } from './spanTrack';
 import type { Track } from './track';
@@ -30,5 +30,5 @@ export function trackOf({ mode, clips, sentences }: Reading): Track<Row> {
 }
 
 export function inOtherMode(reading: Reading): Reading {
-  return { ...reading, mode: reading.mode === 'audio' ? 'text' : 'audio' };
+  return { ...reading, mode: otherMode(reading.mode) };
 }

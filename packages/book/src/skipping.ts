@@ -1,7 +1,7 @@
 import { isRestOfSentence, spansOfRow } from './passage';
 import { isHeard, isSaid, piecesOf } from './pieces';
 import { positionOf, type Position } from './position';
-import { trackOf, type Reading, type Row } from './reading';
+import { inOtherMode, trackOf, type Reading, type Row } from './reading';
 import { isSkipped, spanEnd, spanStart, type IsOff, type Span } from './spans';
 import { movedTo } from './track';
 
@@ -39,7 +39,7 @@ export function sparing(isOff: IsOff, spared: Span[]): IsOff {
 export async function edgeOf(reading: Reading, span: Span, edge: 'start' | 'end'): Promise<Position | null> {
   const own = trackOf(reading);
   const isThere = spanEnd(span, own.axis) > spanStart(span, own.axis);
-  const track = isThere ? own : reading.mode === 'audio' ? reading.sentences : reading.clips;
+  const track = isThere ? own : trackOf(inOtherMode(reading));
   const at = (edge === 'start' ? spanStart : spanEnd)(span, track.axis);
   const row = await track.rowAt(at);
   return row && (row[track.axis] === at ? positionOf(row) : movedTo(row, { [track.axis]: at }));

@@ -3,6 +3,7 @@ import {
   gapLeftMs,
   gapPassed,
   isAudioMissing,
+  isDual,
   type Bookmark,
   type Mode,
   type OpenBook,
@@ -150,8 +151,7 @@ export class Session {
   }
 
   async setMode(mode: Mode): Promise<void> {
-    const { book } = this.state;
-    if (mode === this.state.mode || !book.hasAudio || !book.hasText) return;
+    if (mode === this.state.mode || !isDual(this.state.book)) return;
     this.sound.stop();
     this.playhead.change({ mode });
     const { reading, state } = this.playhead;

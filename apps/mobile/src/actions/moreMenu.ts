@@ -1,3 +1,4 @@
+import { isDual } from '@daisy-player/book';
 import type { PlayerState } from '@daisy-player/playback';
 import { t } from '@/i18n';
 import { navigationHandle } from '@/navigation/handle';
@@ -14,7 +15,7 @@ function item(label: string, hint: string, icon: MenuItem['icon'], onPress: () =
 /** Always in one order, so that fingers learn it. What comes and goes as the book plays is last. */
 export function showMoreMenu(now: PlayerState): void {
   const { navigate } = navigationHandle;
-  const { id: bookId, hasAudio, hasText } = now.book;
+  const { id: bookId, hasText } = now.book;
   const items = [
     whereAmI(),
     goBack(),
@@ -24,7 +25,7 @@ export function showMoreMenu(now: PlayerState): void {
     ),
     goTo(),
     item(t('find.title'), t(hasText ? 'find.hint' : 'find.headingsHint'), 'search', () => navigate('Find')),
-    hasText && hasAudio && modeSwitch(now.mode),
+    isDual(now.book) && modeSwitch(now.mode),
     item(t('settings.readingOptions'), t('settings.readingOptionsHint'), 'options', () =>
       attempt(showReadingOptions()),
     ),

@@ -1,4 +1,4 @@
-import type { Direction } from '@daisy-player/book';
+import { otherMode, type Direction } from '@daisy-player/book';
 import { MINUTE_STEPS, SLEEP_MINUTES, type PlayerState } from '@daisy-player/playback';
 import { t } from '@/i18n';
 import { spokenTime } from '@/i18n/quantities';
@@ -47,7 +47,7 @@ export function showSleepTimer(): void {
 }
 
 export function modeSwitch(from: PlayerState['mode']): MenuItem {
-  const to = from === 'audio' ? 'text' : 'audio';
+  const to = otherMode(from);
   return {
     label: t(`player.menu.switchTo.${to}`),
     hint: t('player.menu.switchHint'),

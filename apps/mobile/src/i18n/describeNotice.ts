@@ -1,4 +1,4 @@
-import { UNITS } from '@daisy-player/book';
+import { isDual, UNITS } from '@daisy-player/book';
 import type { Notice, PlayerState } from '@daisy-player/playback';
 import { t } from '.';
 import { lowerFirst } from './describe';
@@ -18,7 +18,7 @@ function describeLanding({ book, mode }: PlayerState, { at, unit, label }: Notic
 }
 
 export function describeNotice(notice: Notice, state: PlayerState | null): string | null {
-  const offer = state?.book.hasAudio && state.book.hasText && t(`player.notice.offerOtherMode.${state.mode}`);
+  const offer = state && isDual(state.book) && t(`player.notice.offerOtherMode.${state.mode}`);
   const withOffer = (text: string) => listOf([text, offer], '. ');
   switch (notice.type) {
     case 'landed':

@@ -1,4 +1,4 @@
-import type { Book, Mode } from '@daisy-player/book';
+import { isDual, type Book, type Mode } from '@daisy-player/book';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { modeSwitch } from '@/actions/playerMenus';
@@ -32,7 +32,7 @@ export function NowReading({ book, mode }: { book: Book; mode: Mode }) {
   // The sentence gets the room first.
   const compact = book.hasText && isLarge;
   const notes = listOf([
-    book.hasAudio && book.hasText && t(`player.modeNow.${mode}`),
+    isDual(book) && t(`player.modeNow.${mode}`),
     mode === 'audio' && describePage(page),
     sleeping && t('player.sleepOn'),
   ]);
@@ -67,7 +67,7 @@ export function NowReading({ book, mode }: { book: Book; mode: Mode }) {
             </Words>
           )}
         </View>
-        {missing && book.hasAudio && book.hasText && <Button {...modeSwitch(mode)} />}
+        {missing && isDual(book) && <Button {...modeSwitch(mode)} />}
       </Scroller>
       {book.hasText && <Sentence />}
     </>
