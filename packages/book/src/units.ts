@@ -1,6 +1,9 @@
 import type { Book } from './book';
 import type { Mode } from './position';
 
+/** Of headings. The top level is 1. */
+export const DEEPEST_LEVEL = 6;
+
 /** What Previous and Next stop at. A `row` is a sentence in text and a clip in audio. */
 export type Stops =
   | { kind: 'time'; ms: number }
@@ -28,7 +31,7 @@ export const UNITS = {
   sentence: { stops: { kind: 'row' }, offered: (_, mode) => mode === 'text' },
   paragraph: { stops: { kind: 'paragraph' }, offered: (_, mode) => mode === 'text' },
   heading: {
-    stops: { kind: 'heading', level: 6 },
+    stops: { kind: 'heading', level: DEEPEST_LEVEL },
     offered: (book, mode) => mode === 'text' && book.headingLevels.length > 0,
   },
   heading1: headingLevel(1),

@@ -5,6 +5,7 @@ import { axisOf, type Position } from './position';
 import { inOtherMode, type Reading } from './reading';
 import { shownText } from './shownText';
 import { spansAround, sparing } from './skipping';
+import { DEEPEST_LEVEL } from './units';
 
 /** The most sentences shown for one stretch of narration. */
 const MAX_NARRATED = 12;
@@ -51,7 +52,7 @@ export async function locate(reading: Reading, position: Position): Promise<Wher
   const axis = axisOf((inGap ? inOtherMode(reading) : reading).mode);
   const search = { axis, at: position[axis], side: 'atOrBefore' } as const;
   const [[heading = null], [page = null], text, lacksFile] = await Promise.all([
-    reading.index.nearestHeadings(search, 6),
+    reading.index.nearestHeadings(search, DEEPEST_LEVEL),
     reading.index.nearestPages(search),
     sentenceAt(reading, position),
     isAudioMissing(reading, position),

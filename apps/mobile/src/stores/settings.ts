@@ -1,3 +1,4 @@
+import { DEEPEST_LEVEL } from '@daisy-player/book';
 import { SPEED_LIMITS } from '@daisy-player/playback';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
@@ -28,7 +29,7 @@ const schema = z.object({
   readProducerNotes: z.catch(z.boolean(), true),
   readImages: z.catch(z.boolean(), true),
   /** The deepest level that a table of contents lists. */
-  contentsLevel: z.catch(between({ min: 1, max: 6 }), 6),
+  contentsLevel: z.catch(between({ min: 1, max: DEEPEST_LEVEL }), DEEPEST_LEVEL),
   libraryView: z.catch(z.enum(['local', 'online']), 'local'),
   activeServiceId: optionalId,
 });

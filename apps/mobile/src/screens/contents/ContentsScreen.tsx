@@ -1,4 +1,4 @@
-import type { Heading } from '@daisy-player/book';
+import { DEEPEST_LEVEL, type Heading } from '@daisy-player/book';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type FlatList } from 'react-native';
@@ -43,7 +43,7 @@ export function ContentsScreen({ navigation }: ScreenProps<'Contents'>) {
   const levels = usePlayer(({ now }) => now?.book.headingLevels) ?? [];
   const wanted = useSettings(({ contentsLevel }) => contentsLevel);
   // The setting serves every book, and this one may lack that level.
-  const deepest = levels.filter((level) => level <= wanted).at(-1) ?? levels[0] ?? 6;
+  const deepest = levels.filter((level) => level <= wanted).at(-1) ?? levels[0] ?? DEEPEST_LEVEL;
   const headings = useMemo(() => all?.filter(({ level }) => level <= deepest), [all, deepest]);
   // The tint stays where the list opened: a row that changed under the screen reader would be read out again.
   const currentOrder = headings?.filter(({ order }) => order <= openedAt).at(-1)?.order;

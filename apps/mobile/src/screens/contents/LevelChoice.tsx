@@ -1,3 +1,4 @@
+import { DEEPEST_LEVEL } from '@daisy-player/book';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { choiceProps } from '@/components/choice';
@@ -14,7 +15,7 @@ export function levelChoiceProps(levels: number[], deepest: number) {
     const key = isAll(level) ? 'allLevels' : level === levels[0] ? 'topLevel' : 'levelsUpTo';
     return sameWords(t(`player.contents.${key}`, { level }));
   }
-  const onChange = (level: number) => changeSettings({ contentsLevel: isAll(level) ? 6 : level });
+  const onChange = (level: number) => changeSettings({ contentsLevel: isAll(level) ? DEEPEST_LEVEL : level });
   return choiceProps({ label: t('player.contents.levels'), values: levels, current: deepest, describe, onChange });
 }
 
