@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { IMPORT_QUESTIONS, importShared } from '@/actions/imports';
 import { watchPlayer } from '@/actions/player';
+import { saveAtStops } from '@/actions/saving';
 import { watchUpkeep } from '@/actions/upkeep';
 import { onSharedFiles } from '@/services/incoming/share';
 import { hideSplash } from '@/services/system/launch';
@@ -21,6 +22,7 @@ function tieStoresToDevice(): void {
   watchPlayer();
   watchImports();
   watchUpkeep();
+  saveAtStops();
 }
 
 /** Opens the library and the settings, and then keeps the stores tied to the device. */

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { importSample } from '@/actions/imports';
-import { takeIndexIfIdle } from '@/actions/upkeep';
+import { takeIndexIfIdle } from '@/actions/reopening';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ImportProgress } from '@/components/ImportProgress';
