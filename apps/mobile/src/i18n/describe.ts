@@ -64,23 +64,17 @@ export function describeJob(job: ImportJob): string {
   return listOf([added, warnings, job.error && describeError(job.error)], '. ');
 }
 
+function describeLostMarks({ loss, unrecorded }: LibraryNotice & { type: 'restoring' }): string {
+  if (loss === 'damaged-marks') return t('library.upkeep.someLost');
+  return unrecorded > 0 ? t('library.upkeep.unrecorded', { count: unrecorded }) : t('library.upkeep.allKept');
+}
+
 /** Null for what the listener need not hear. */
 export function describeLibraryNotice(notice: LibraryNotice): string | null {
   switch (notice.type) {
     case 'restoring': {
-      const { loss, count, unrecorded } = notice;
-      return listOf(
-        [
-          t(loss === 'no-room' ? 'library.upkeep.lackedRoom' : 'library.upkeep.damaged'),
-          t('library.upkeep.restoring', { count }),
-          loss === 'damaged-marks'
-            ? t('library.upkeep.someLost')
-            : unrecorded > 0
-              ? t('library.upkeep.unrecorded', { count: unrecorded })
-              : t('library.upkeep.allKept'),
-        ],
-        ' ',
-      );
+      const cause = t(notice.loss === 'no-room' ? 'library.upkeep.lackedRoom' : 'library.upkeep.damaged');
+      return listOf([cause, t('library.upkeep.restoring', { count: notice.count }), describeLostMarks(notice)], ' ');
     }
     case 'upkeep-ended': {
       const titles = notice.failed.join('; ');

@@ -46,6 +46,12 @@ export function VoicesScreen({ navigation, route }: ScreenProps<'Voices'>) {
     );
   }
 
+  const noVoices = voices ? (
+    <EmptyState icon="chatbubble-outline" title={t('settings.voices.none')} advice={t('settings.voices.noneAdvice')} />
+  ) : (
+    <Pending failure={failure} onRetry={reload} />
+  );
+
   return (
     <Screen loading={!voices && !failure}>
       <List
@@ -59,19 +65,7 @@ export function VoicesScreen({ navigation, route }: ScreenProps<'Voices'>) {
             {chosen && renderVoice(chosen)}
           </Group>
         }
-        ListFooterComponent={
-          voices ? (
-            voices.length === 0 ? (
-              <EmptyState
-                icon="chatbubble-outline"
-                title={t('settings.voices.none')}
-                advice={t('settings.voices.noneAdvice')}
-              />
-            ) : undefined
-          ) : (
-            <Pending failure={failure} onRetry={reload} />
-          )
-        }
+        ListFooterComponent={voices?.length ? undefined : noVoices}
       />
     </Screen>
   );
