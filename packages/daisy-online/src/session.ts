@@ -6,6 +6,7 @@ import type { Account, Device } from './api';
 import { hasCode, OnlineError } from './errors';
 import { parseReply, resultOf, type Reply } from './replies';
 import { envelope, readingSystem, type Fields, type Operation } from './requests';
+import { withWatchdog } from './watchdog';
 
 const TIMEOUT_MS = 20_000;
 const SHORT_REPLY_BYTES = 16 * 1024;
@@ -80,25 +81,18 @@ export class ServiceSession {
   async glimpse(url: string, headers: Record<string, string>, signal: AbortSignal): Promise<Glimpse> {
     if (this.closed || signal.aborted) throw new OnlineError('cancelled');
     const { env, withCredentials, timeout = TIMEOUT_MS } = this.device.http;
-    const controller = new AbortController();
-    const abort = () => controller.abort();
-    const timer = setTimeout(abort, timeout);
-    signal.addEventListener('abort', abort);
-    try {
-      const credentials = withCredentials ? 'include' : 'omit';
-      const init = { headers, credentials, redirect: 'manual', cache: 'no-store', signal: controller.signal } as const;
+    const credentials = withCredentials ? 'include' : 'omit';
+    return withWatchdog(signal, timeout, async (watchdog) => {
+      const init = { headers, credentials, redirect: 'manual', cache: 'no-store', signal: watchdog.signal } as const;
       const response = await (env?.fetch ?? fetch)(url, init);
       const glimpse = { status: response.status, headers: response.headers };
       // A short reply is left to end, so that its connection serves the next request.
-      if (Number(glimpse.headers.get('content-length') ?? Infinity) > SHORT_REPLY_BYTES) abort();
+      if (Number(glimpse.headers.get('content-length') ?? Infinity) > SHORT_REPLY_BYTES) watchdog.abort();
       return glimpse;
-    } catch (error) {
+    }).catch((error: unknown) => {
       report('Reaching a file', error);
       throw new OnlineError('unreachable');
-    } finally {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', abort);
-    }
+    });
   }
 
   /** It follows no redirect, which could carry a password or cookie to another host. */

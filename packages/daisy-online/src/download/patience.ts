@@ -1,6 +1,7 @@
 import { report } from '@daisy-player/support';
 import type { Downloader, FileRequest, Patience } from '../api';
 import { OnlineError } from '../errors';
+import { withWatchdog } from '../watchdog';
 
 /** The first wait needs no timer, which would not run on a locked Android phone. */
 const PATIENCE: Patience = { stallMs: 30_000, waitsMs: [0, 1000, 2000, 4000, 8000, 15_000, 30_000] };
@@ -60,19 +61,11 @@ export async function persist(
 export async function fetchUnlessStalled(downloader: Downloader, request: FileRequest): Promise<number> {
   if (request.signal.aborted) throw new OnlineError('cancelled');
   const { stallMs } = downloader.patience ?? PATIENCE;
-  const controller = new AbortController();
-  const abort = () => controller.abort();
-  let stopWatch = after(stallMs, abort);
-  const onBytes = (bytes: number) => {
-    stopWatch();
-    stopWatch = after(stallMs, abort);
-    request.onBytes(bytes);
-  };
-  request.signal.addEventListener('abort', abort);
-  try {
-    return await downloader.fetchFile({ ...request, signal: controller.signal, onBytes });
-  } finally {
-    stopWatch();
-    request.signal.removeEventListener('abort', abort);
-  }
+  return withWatchdog(request.signal, stallMs, ({ signal, restart }) => {
+    const onBytes = (bytes: number) => {
+      restart();
+      request.onBytes(bytes);
+    };
+    return downloader.fetchFile({ ...request, signal, onBytes });
+  });
 }
