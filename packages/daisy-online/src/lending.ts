@@ -24,6 +24,7 @@ async function readList(call: Call, id: string): Promise<{ items: Listed[]; isWh
     const { total, items } = listOf(await call('getContentList', { id, firstItem: String(first), lastItem: '-1' }));
     for (const item of items) found.set(item.contentId, item);
     if (found.size > before) first += items.length;
+    // A total that is no number counts as reached.
     const isWhole = !(first < total);
     if (isWhole || found.size === before) return { items: [...found.values()], isWhole };
   }

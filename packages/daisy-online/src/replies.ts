@@ -56,7 +56,7 @@ function faultCode(fault: Reply, operation: Operation): OnlineErrorCode {
 }
 
 /** Whether an HTTP status says that the server is in trouble, and not that the request was wrong. */
-export const isPassingFault = (status: number) => status >= 500 || status === 408 || status === 429;
+export const isTemporaryFault = (status: number) => status >= 500 || status === 408 || status === 429;
 
 /** The response element of a reply. Faults come with HTTP 500, so the body is read before the status is. */
 export function parseReply(operation: Operation, status: number, body: string): Reply {
@@ -64,7 +64,7 @@ export function parseReply(operation: Operation, status: number, body: string): 
   const soap = whole ? child(parser.parse(body) as Reply, 'Envelope') : undefined;
   const fault = child(child(soap, 'Body'), 'Fault') ?? child(soap, 'Fault');
   if (fault) throw new OnlineError(faultCode(fault, operation));
-  if (!soap && isPassingFault(status)) throw new OnlineError('serviceError');
+  if (!soap && isTemporaryFault(status)) throw new OnlineError('serviceError');
   return required(child(soap, 'Body'), `${operation}Response`);
 }
 

@@ -21,7 +21,11 @@ export function rowOf(facts: Facts, item: ShelfItem): ShelfRow {
   const overdue = item.list === 'expired';
   const state = work ?? (facts.downloaded.has(contentId) ? 'downloaded' : item.list === 'new' ? 'waiting' : 'onLoan');
   return {
-    ...{ contentId, title, author, state, overdue },
+    contentId,
+    title,
+    author,
+    state,
+    overdue,
     canDownload: state === 'waiting' || state === 'onLoan',
     canReturn: !work && (overdue || (item.list === 'issued' && requiresReturn !== false)),
   };

@@ -48,7 +48,7 @@ export class Shelf {
 
   testLogOn(): Promise<void> {
     this.forgetSession();
-    return this.noting(this.session.run(async () => {}));
+    return this.notingStatus(this.session.run(async () => {}));
   }
 
   /** Joins a refresh that is under way. It never rejects: the view has the failure. */
@@ -93,7 +93,7 @@ export class Shelf {
     onStart?.();
     try {
       const fetching = downloadBook(this.session, downloader, download).finally(() => (this.downloading = null));
-      const { path, ending } = await this.noting(fetching);
+      const { path, ending } = await this.notingStatus(fetching);
       this.setWork(contentId, 'importing');
       // An unanswered return was of an earlier loan, and must not take this copy.
       await this.noteReturn(contentId, 'settled');
@@ -120,11 +120,11 @@ export class Shelf {
     onStart?.();
     try {
       if (item.list === 'issued' && description().requiresReturn === null) {
-        await this.noting(this.describe(contentId));
+        await this.notingStatus(this.describe(contentId));
         if (description().requiresReturn === false) throw new OnlineError('notALoan');
       }
       await this.noteReturn(contentId, 'sent');
-      await this.ports.loans.removeCopies(contentId, () => this.noting(returnBook(this.session, contentId)));
+      await this.ports.loans.removeCopies(contentId, () => this.notingStatus(returnBook(this.session, contentId)));
       await this.noteReturn(contentId, 'settled');
       this.change({ items: this.facts.items?.filter((each) => each.contentId !== contentId) });
       this.ports.onReturned(description().title);
@@ -150,7 +150,7 @@ export class Shelf {
     if (facts.descriptions.size === 0)
       for (const known of await loans.descriptions()) facts.descriptions.set(known.contentId, known);
     this.change({ downloaded: await loans.downloadedIds() });
-    const listing = await this.noting(listShelf(this.session));
+    const listing = await this.notingStatus(listShelf(this.session));
     // A row stays for as long as it has a download to cancel.
     const isListed = (contentId: string) => listing.items.some((item) => item.contentId === contentId);
     const kept = facts.items?.filter(({ contentId: id }) => facts.work.get(id) === 'downloading' && !isListed(id));
@@ -216,7 +216,7 @@ export class Shelf {
   }
 
   /** Notes how the service did. The task's outcome neither waits for that nor depends on it. */
-  private noting<Result>(task: Promise<Result>): Promise<Result> {
+  private notingStatus<Result>(task: Promise<Result>): Promise<Result> {
     const note = (status?: ServiceStatus) => (status && !this.closed ? this.ports.loans.noteStatus(status) : undefined);
     task
       .then(

@@ -5,7 +5,7 @@ import { hasCode, OnlineError } from '../errors';
 import type { Resource } from '../replies';
 import type { ServiceSession } from '../session';
 import { isExtra, turnOf } from './kinds';
-import { persist, unlessCancelled } from './patience';
+import { retry, unlessCancelled } from './patience';
 import { PieceFetcher, type PartFile } from './pieces';
 
 /** A book may list hundreds of pictures that its service cannot give. */
@@ -24,7 +24,7 @@ export interface Download {
 /** How a file shows that the session, or its address, may have lapsed. */
 const isLapse = (error: unknown) => hasCode(error, 'fileRefused', 'wrongFile');
 
-function mayPass(name: string, [latest, ...earlier]: unknown[]): boolean {
+function isWorthRetrying(name: string, [latest, ...earlier]: unknown[]): boolean {
   if (isLapse(latest)) return !isLapse(earlier[0]);
   if (hasCode(latest, 'serviceError', 'wrongSize')) return !isExtra(name) || earlier.length + 1 < TRIES_AT_AN_EXTRA;
   return hasCode(latest, 'unreachable');
@@ -47,7 +47,7 @@ async function fetchAll(session: ServiceSession, downloader: Downloader, downloa
   if (!hasRoom(total, await downloader.freeBytes())) throw new OnlineError('noStorage');
   let done = 0;
   /** False once a new logon has not helped an extra. */
-  let renews = true;
+  let logOnMayHelp = true;
 
   async function extend(file: PartFile): Promise<void> {
     const resource = (resources ??= await list()).get(file.name);
@@ -55,7 +55,7 @@ async function fetchAll(session: ServiceSession, downloader: Downloader, downloa
     if (resource?.size !== file.size) throw new OnlineError('fileMissing');
     const onBytes = (bytes: number) => onProgress((done + Math.min(bytes, file.size)) / total);
     await fetcher.extend(file, secureAddress(resource.uri, session.address), onBytes).catch((error: unknown) => {
-      if (isLapse(error) && renews) {
+      if (isLapse(error) && logOnMayHelp) {
         resources = null;
         session.forget();
       }
@@ -67,14 +67,14 @@ async function fetchAll(session: ServiceSession, downloader: Downloader, downloa
     const { name } = file;
     const step = () => extend(file);
     try {
-      while (!file.whole) await persist(downloader, signal, step, (failures) => mayPass(name, failures));
+      while (!file.whole) await retry(downloader, signal, step, (failures) => isWorthRetrying(name, failures));
       if (file.bytes > 0) await downloader.joinFiles(file.pieces, `${folder}/book/${name}`);
     } catch (error) {
       const isCutOff = hasCode(error, 'unreachable');
-      const isOurs = signal.aborted || !(error instanceof OnlineError) || error.code === 'noStorage';
-      if (isOurs || !isExtra(name)) throw isCutOff ? new OnlineError('connectionLost') : error;
+      const isLocal = signal.aborted || !(error instanceof OnlineError) || error.code === 'noStorage';
+      if (isLocal || !isExtra(name)) throw isCutOff ? new OnlineError('connectionLost') : error;
       report('Fetching a file that the book can do without', error);
-      renews &&= !isLapse(error);
+      logOnMayHelp &&= !isLapse(error);
       // Only extras are left.
       if (isCutOff || hasCode(error, 'authFailed')) break;
     }

@@ -2,7 +2,7 @@ import { unescaped } from '@daisy-player/support';
 import { requestAddress } from '../address';
 import type { FileRequest } from '../api';
 import { OnlineError } from '../errors';
-import { isPassingFault } from '../replies';
+import { isTemporaryFault } from '../replies';
 import { MAX_REDIRECTS, redirectOf, type Glimpse, type ServiceSession } from '../session';
 
 interface Found extends Pick<FileRequest, 'url' | 'headers'> {
@@ -18,7 +18,7 @@ export function rangeHeaders(first: number, last?: number): Record<string, strin
 /** It asks for the first byte. Many hosts refuse HEAD, or answer it themselves and redirect only a GET. */
 async function glimpseOf(session: ServiceSession, { url, headers }: Found, signal: AbortSignal): Promise<Glimpse> {
   const glimpse = await session.glimpse(url, { ...headers, ...rangeHeaders(0, 0) }, signal);
-  if (isPassingFault(glimpse.status)) throw new OnlineError('serviceError');
+  if (isTemporaryFault(glimpse.status)) throw new OnlineError('serviceError');
   return glimpse;
 }
 

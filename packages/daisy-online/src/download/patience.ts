@@ -28,14 +28,14 @@ function after(ms: number, run: () => void): () => void {
 }
 
 /**
- * Tries a step again for as long as `mayPass` says so of its failures, the latest first. A phone cuts off an app that
- * is in the background, so tries that failed there are all made again once the app is in front.
+ * Tries a step again for as long as its failures, the latest first, are worth it. A phone cuts off an app that is in
+ * the background, so tries that failed there are all made again once the app is in front.
  */
-export async function persist(
+export async function retry(
   { patience = PATIENCE, isInBackground, onForeground }: Downloader,
   signal: AbortSignal,
   step: () => Promise<void>,
-  mayPass: (failures: unknown[]) => boolean,
+  isWorthRetrying: (failures: unknown[]) => boolean,
 ): Promise<void> {
   let failures: unknown[] = [];
   let wasAway = false;
@@ -46,7 +46,7 @@ export async function persist(
       const waitMs = patience.waitsMs[failures.length];
       failures.unshift(error);
       wasAway ||= isInBackground();
-      if (signal.aborted || !mayPass(failures) || (waitMs === undefined && !wasAway)) throw error;
+      if (signal.aborted || !isWorthRetrying(failures) || (waitMs === undefined && !wasAway)) throw error;
       report('A try at a file', error);
       if (waitMs) await waitFor((done) => after(waitMs, done), signal);
       if (waitMs !== undefined) continue;

@@ -1,7 +1,7 @@
 import { hasRoom, isDiskFull, report } from '@daisy-player/support';
 import type { Downloader } from '../api';
 import { OnlineError } from '../errors';
-import { isPassingFault } from '../replies';
+import { isTemporaryFault } from '../replies';
 import type { ServiceSession } from '../session';
 import { HEAD_BYTES, isWebPage, KindCheck } from './kinds';
 import { locate, rangeHeaders, statedLength } from './locate';
@@ -107,7 +107,7 @@ export class PieceFetcher {
     if (status >= 200 && status < 300) return Number(await downloader.stat(path));
     // The range starts past the file's end.
     if (status === 416) return 0;
-    if (isPassingFault(status)) throw new OnlineError('serviceError');
+    if (isTemporaryFault(status)) throw new OnlineError('serviceError');
     throw new OnlineError(status === 404 || status === 410 ? 'fileMissing' : 'fileRefused');
   }
 }
