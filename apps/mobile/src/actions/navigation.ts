@@ -4,6 +4,8 @@ import type { Routes } from '@/navigation/routes';
 import { noteSceneChange } from '@/stores/announcer';
 import { changeSettings } from '@/stores/settings';
 
+const stackedRoutes = () => (navigationHandle.isReady() && navigationHandle.getRootState()?.routes) || [];
+
 /** Shows the local books. With `onlyFrom`, a listener who has since gone to another screen is left there. */
 export function showLibrary({ onlyFrom }: { onlyFrom?: keyof Routes } = {}): void {
   const current = navigationHandle.isReady() ? navigationHandle.getCurrentRoute()?.name : 'Library';
@@ -16,13 +18,11 @@ export function showLibrary({ onlyFrom }: { onlyFrom?: keyof Routes } = {}): voi
 
 /** For when another book, or another index, has taken the open one's place. A Player that is not shown stays so. */
 export function showPlayerOf(bookId: string): void {
-  const routes = navigationHandle.isReady() ? navigationHandle.getRootState()?.routes : [];
-  if (routes?.some(({ name }) => name === 'Player'))
+  if (stackedRoutes().some(({ name }) => name === 'Player'))
     navigationHandle.dispatch(StackActions.popTo('Player', { bookId }));
 }
 
 /** For a book that is about to go. A listener who is not in it is left where they are. */
 export function leavePlayerOf(bookId: string): void {
-  const routes = navigationHandle.isReady() ? navigationHandle.getRootState()?.routes : [];
-  if (routes?.some(({ params }) => params && 'bookId' in params && params.bookId === bookId)) showLibrary();
+  if (stackedRoutes().some(({ params }) => params && 'bookId' in params && params.bookId === bookId)) showLibrary();
 }

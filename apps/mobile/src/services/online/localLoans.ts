@@ -1,11 +1,9 @@
 import type { LocalLoans } from '@daisy-player/daisy-online';
 import { INCOMING_FOLDER, newId, type IncomingFile, type Library, type OnlineService } from '@daisy-player/library';
 
-export const loanAt = ({ url, username }: OnlineService, contentId: string) => ({
-  address: url,
-  account: username,
-  contentId,
-});
+const borrowerAt = ({ url, username }: OnlineService) => ({ address: url, account: username });
+
+export const loanAt = (service: OnlineService, contentId: string) => ({ ...borrowerAt(service), contentId });
 
 /** What the rest of the app does for a loan. */
 interface AppPorts {
@@ -19,11 +17,11 @@ interface AppPorts {
 /** The library, as one service's shelf sees it. */
 export function localLoans(library: Library, service: OnlineService, app: AppPorts): LocalLoans {
   const { online } = library;
-  const { id: serviceId, url: address, username: account } = service;
+  const serviceId = service.id;
   return {
     descriptions: () => online.items(serviceId),
     saveDescriptions: (descriptions) => online.replaceItems(serviceId, descriptions),
-    downloadedIds: () => online.downloadedIds({ address, account }),
+    downloadedIds: () => online.downloadedIds(borrowerAt(service)),
     newFolder: () => `${INCOMING_FOLDER}/${newId()}`,
     async importBook({ contentId, name, path }) {
       const loan = loanAt(service, contentId);
@@ -38,7 +36,7 @@ export function localLoans(library: Library, service: OnlineService, app: AppPor
       };
       await library.returnBooks(ids, thenClose).finally(app.onBooksChanged);
     },
-    sentReturns: () => online.sentReturns({ address, account }),
+    sentReturns: () => online.sentReturns(borrowerAt(service)),
     noteReturn: (contentId, state) => online.noteReturn(loanAt(service, contentId), state),
     noteStatus: (status) => online.setStatus(serviceId, status).then(app.onStatusChanged),
   };

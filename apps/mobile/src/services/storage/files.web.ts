@@ -1,7 +1,7 @@
 import type { FileEntry } from '@daisy-player/formats';
 import type { Files } from '@daisy-player/library';
 import { fillFile } from './fillFile.web';
-import { fileHandleAt, folderHandleAt } from './paths.web';
+import { fileHandleAt, folderHandleAt, splitPath } from './paths.web';
 
 /** Null for an entry that is absent or of the other kind. */
 function ifPresent<Result>(attempt: Promise<Result>): Promise<Result | null> {
@@ -9,11 +9,6 @@ function ifPresent<Result>(attempt: Promise<Result>): Promise<Result | null> {
     if (error instanceof DOMException && ['NotFoundError', 'TypeMismatchError'].includes(error.name)) return null;
     throw error;
   });
-}
-
-function split(path: string): [folder: string, name: string] {
-  const nameStart = path.lastIndexOf('/') + 1;
-  return [path.slice(0, nameStart), path.slice(nameStart)];
 }
 
 async function childrenOf(folder: FileSystemDirectoryHandle | null) {
@@ -35,7 +30,7 @@ async function filesUnder(folder: FileSystemDirectoryHandle, prefix: string): Pr
 type Movable = FileSystemFileHandle & { move(folder: FileSystemDirectoryHandle, name: string): Promise<void> };
 
 async function moveFile(from: string, to: string): Promise<void> {
-  const [folder, name] = split(to);
+  const [folder, name] = splitPath(to);
   await ((await fileHandleAt(from)) as Movable).move(await folderHandleAt(folder, true), name);
 }
 
@@ -63,7 +58,7 @@ export const files: Files = {
     await files.remove(from);
   },
   async remove(path) {
-    const [folder, name] = split(path);
+    const [folder, name] = splitPath(path);
     await ifPresent(folderHandleAt(folder).then((parent) => parent.removeEntry(name, { recursive: true })));
   },
   async copyIn({ uri }, path, signal, onBytes) {

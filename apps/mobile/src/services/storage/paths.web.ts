@@ -9,7 +9,11 @@ export async function folderHandleAt(path: string, create = false): Promise<File
 }
 
 export async function fileHandleAt(path: string, create = false): Promise<FileSystemFileHandle> {
+  const [folder, name] = splitPath(path);
+  return (await folderHandleAt(folder, create)).getFileHandle(name, { create });
+}
+
+export function splitPath(path: string): [folder: string, name: string] {
   const nameStart = path.lastIndexOf('/') + 1;
-  const folder = await folderHandleAt(path.slice(0, nameStart), create);
-  return folder.getFileHandle(path.slice(nameStart), { create });
+  return [path.slice(0, nameStart), path.slice(nameStart)];
 }
