@@ -113,6 +113,12 @@ export async function doubleTap(...names) {
   for (const name of names) await fireEvent.press(await control(name));
 }
 
+/** On the Find screen. */
+export async function find(words) {
+  await fireEvent.changeText(await control('Words'), words);
+  await doubleTap('Find');
+}
+
 /** Picks one of a control's custom actions by its label. */
 export async function chooseAction(name, label) {
   const element = await control(name);

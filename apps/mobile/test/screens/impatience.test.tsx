@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 // The device comes first, since it stands in for the modules that the stores load.
 import {
@@ -8,6 +8,7 @@ import {
   control,
   doubleTap,
   eventually,
+  find,
   focusGoesTo,
   gesture,
   hears,
@@ -21,11 +22,6 @@ import { useFind } from '@/stores/find';
 import { dtbookOf } from '../../../../tools/testing/markup';
 
 const SENTENCES = Array.from({ length: 50 }, (_, index) => `Tide number ${index + 1} turns.`);
-
-async function find(words) {
-  await fireEvent.changeText(await control('Words'), words);
-  await doubleTap('Find');
-}
 
 test('long lists keep up with a listener who turns, presses twice and leaves early', async () => {
   await launch();

@@ -7,6 +7,7 @@ import {
   doubleTap,
   eventually,
   expectEveryControlToSpeak,
+  find,
   focusGoesTo,
   hears,
   importBook,
@@ -16,11 +17,6 @@ import {
 } from './device';
 
 const actionsOf = async (name) => (await control(name)).props.accessibilityActions.map(({ label }) => label);
-
-async function find(words) {
-  await fireEvent.changeText(await control('Words'), words);
-  await doubleTap('Find');
-}
 
 test('a student finds words, leaves a table, reads a note and comes back, by actions alone', async () => {
   await launch();
