@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { navigationHandle } from '@/navigation/handle';
 import type { Routes } from '@/navigation/routes';
 import { noteSceneChange } from '@/stores/announcer';
+import { pauseTouches } from '@/stores/dialogs';
 import { changeSettings } from '@/stores/settings';
 
 const stackedRoutes = () => (navigationHandle.isReady() && navigationHandle.getRootState()?.routes) || [];
@@ -25,4 +26,19 @@ export function showPlayerOf(bookId: string): void {
 /** For a book that is about to go. A listener who is not in it is left where they are. */
 export function leavePlayerOf(bookId: string): void {
   if (stackedRoutes().some(({ params }) => params && 'bookId' in params && params.bookId === bookId)) showLibrary();
+}
+
+export interface ListScreen {
+  goBack(): void;
+  isFocused(): boolean;
+}
+
+/** For a press on a row that ends its list: goes back and then acts, once however often the row is tapped. */
+export function returnFromList(navigation: ListScreen, act: () => void): void {
+  // A second tap would leave the screen underneath too if the list were still drawn, and else press one of its controls.
+  if (!navigation.isFocused()) return;
+  pauseTouches();
+  noteSceneChange();
+  navigation.goBack();
+  act();
 }

@@ -10,20 +10,15 @@ import {
   noteSceneChange,
   outdateAnnouncement,
 } from '@/stores/announcer';
-import { pauseTouches } from '@/stores/dialogs';
 import { getPlayer } from '@/stores/engine';
 import { currentOptions, openInPlayer, usePlayer } from '@/stores/player';
 import { useSettings } from '@/stores/settings';
+import { returnFromList, type ListScreen } from './navigation';
 import { endVolume } from './volumes';
 
 /** For a row of a list that the Player opened. */
-export function jumpAndReturn(row: Position | Heading, navigation: { goBack(): void; isFocused(): boolean }): void {
-  // A second tap would leave the Player too if the list were still drawn, and else press one of its controls.
-  if (!navigation.isFocused()) return;
-  pauseTouches();
-  noteSceneChange();
-  navigation.goBack();
-  attempt(getPlayer().jumpTo(row));
+export function jumpAndReturn(row: Position | Heading, navigation: ListScreen): void {
+  returnFromList(navigation, () => attempt(getPlayer().jumpTo(row)));
 }
 
 export function togglePlaying(): void {

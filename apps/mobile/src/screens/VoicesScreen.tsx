@@ -1,6 +1,7 @@
 import { voicesForBook, type Voice } from '@daisy-player/playback';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { returnFromList } from '@/actions/navigation';
 import { EmptyState } from '@/components/EmptyState';
 import { Group } from '@/components/Group';
 import { Pending } from '@/components/Pending';
@@ -10,7 +11,7 @@ import { List } from '@/components/Scroller';
 import { useLoaded } from '@/hooks/useLoaded';
 import { listOf } from '@/i18n/quantities';
 import type { ScreenProps } from '@/navigation/routes';
-import { announce, noteSceneChange } from '@/stores/announcer';
+import { announce } from '@/stores/announcer';
 import { loadVoices } from '@/stores/engine';
 import { changeBookSettings, selectBookSettings, usePlayer } from '@/stores/player';
 import { changeSettings, useSettings } from '@/stores/settings';
@@ -29,19 +30,18 @@ export function VoicesScreen({ navigation, route }: ScreenProps<'Voices'>) {
   function renderVoice(voice: Voice | null) {
     const name = voice?.name ?? t(forBook ? 'settings.voices.useDefault' : 'settings.voices.systemVoice');
     const id = voice?.id ?? null;
+    function choose() {
+      if (forBook) changeBookSettings({ voiceId: id });
+      else changeSettings({ defaultVoiceId: id });
+      announce(t('settings.voices.chosen', { name }));
+    }
     return (
       <Row
         label={name}
         value={voice ? listOf([voice.language, voice.needsNetwork && t('settings.voices.network')]) : undefined}
         hint={t('settings.voices.rowHint')}
         selected={id === (chosen?.id ?? null)}
-        onPress={() => {
-          if (forBook) changeBookSettings({ voiceId: id });
-          else changeSettings({ defaultVoiceId: id });
-          noteSceneChange();
-          navigation.goBack();
-          announce(t('settings.voices.chosen', { name }));
-        }}
+        onPress={() => returnFromList(navigation, choose)}
       />
     );
   }

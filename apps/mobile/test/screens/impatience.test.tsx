@@ -23,6 +23,11 @@ import { dtbookOf } from '../../../../tools/testing/markup';
 
 const SENTENCES = Array.from({ length: 50 }, (_, index) => `Tide number ${index + 1} turns.`);
 
+async function pressTwice(name) {
+  const { onClick } = (await control(name)).props;
+  await act(() => [1, 2].forEach(() => onClick({ nativeEvent: {} })));
+}
+
 test('long lists keep up with a listener who turns, presses twice and leaves early', async () => {
   await launch();
   await importBook(dtbookOf(`<p>${SENTENCES.join(' ')}</p>`));
@@ -38,9 +43,13 @@ test('long lists keep up with a listener who turns, presses twice and leaves ear
   await focusGoesTo(/^Tide number 21 /);
 
   // Two presses that reach a busy app together leave one screen.
-  const { onClick } = (await control('Tide number 21 turns.')).props;
-  await act(() => [1, 2].forEach(() => onClick({ nativeEvent: {} })));
+  await pressTwice('Tide number 21 turns.');
   await focusGoesTo(/^Play$/);
+  await doubleTap('More', 'Voice settings');
+  await focusGoesTo(/^Use default$/);
+  await pressTwice('German');
+  await focusGoesTo(/^Play$/);
+  await eventually(() => expect(announced().filter((text) => text === 'Voice: German')).toHaveLength(1));
 
   const { id } = getPlayer().getState().book;
   for (const row of await index.segmentsFrom(0, 45)) await getLibrary().bookmarks.add(id, row, 'Mark');
