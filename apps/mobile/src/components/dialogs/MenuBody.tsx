@@ -6,11 +6,11 @@ export function MenuBody({ menu, close }: { menu: Menu; close(): void }) {
   const first = menu.items.find((item) => item.selected) ?? menu.items[0];
   return (
     <Group>
-      {menu.items.map((item) => {
+      {menu.items.map((item, index) => {
         const { label, spokenLabel, onPress, key: _shortcut, ...row } = item;
         return (
           <Row
-            key={label}
+            key={index}
             {...row}
             label={spokenLabel ?? label}
             text={label}
