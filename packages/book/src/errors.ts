@@ -55,6 +55,11 @@ export class BookError extends Error {
   }
 }
 
+/** Whether an import ended by the listener's own choice, which is no failure. */
+export function wasDeclined(error: BookError | null): boolean {
+  return error?.code === 'duplicate' || error?.code === 'cancelled';
+}
+
 export function checkLimit(limit: Limit, value: number): void {
   if (value > LIMITS[limit]) throw new BookError('too-large', { limit });
 }

@@ -1,3 +1,4 @@
+import { wasDeclined } from '@daisy-player/book';
 import type { ImportJob } from '@daisy-player/library';
 import { t } from '@/i18n';
 import { describeImport, describeJob } from '@/i18n/describe';
@@ -29,8 +30,7 @@ export function uploadHandlers(): Pick<WifiImportOptions, 'importFile' | 'onUplo
     async importFile(file) {
       const jobs = await importQuietly([file]);
       for (const job of jobs) {
-        const wasDeclined = job.error?.code === 'duplicate' || job.error?.code === 'cancelled';
-        if (job.state === 'done' || wasDeclined) added?.push(job);
+        if (job.state === 'done' || wasDeclined(job.error)) added?.push(job);
         else onProblem({ name: file.name, message: describeJob(job) });
       }
       return describeOutcome(jobs);

@@ -1,4 +1,4 @@
-import { BookError, LIMITS, type BookWarning } from '@daisy-player/book';
+import { BookError, LIMITS, wasDeclined, type BookWarning } from '@daisy-player/book';
 import { OnlineError } from '@daisy-player/daisy-online';
 import type { ImportJob, LibraryNotice } from '@daisy-player/library';
 import { t } from '.';
@@ -41,7 +41,7 @@ export function describeImport(jobs: ImportJob[]): string {
   const errors = jobs.flatMap((job) => job.error ?? []);
   const skipped = errors.filter((error) => error.code === 'duplicate');
   const cancelled = errors.filter((error) => error.code === 'cancelled');
-  const failed = errors.filter((error) => error.code !== 'duplicate' && error.code !== 'cancelled');
+  const failed = errors.filter((error) => !wasDeclined(error));
   const reasons = [...new Set(failed.map((error) => lowerFirst(describeError(error))))].join('; ');
 
   const counts = listOf([
