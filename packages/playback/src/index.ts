@@ -1,4 +1,5 @@
 export type * from './api';
+export { MINUTE_STEPS } from './moves';
 export { createPlayer } from './player';
 export * from './ports';
 export * from './progress';

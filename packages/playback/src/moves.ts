@@ -101,6 +101,9 @@ export function step(unit: NavigationUnit, direction: Direction, pressedAt: numb
   };
 }
 
+/** The lengths of jump that the listener is offered. */
+export const MINUTE_STEPS = [1, 2, 5, 10, 20, 30, 40, 50, 60] as const;
+
 export function jumpMinutes(minutes: number): Move {
   return async ({ reading, position }) => ({ to: await jumpByTime(reading, position, minutes * 60_000), kind: 'leap' });
 }

@@ -1,7 +1,5 @@
 import type { Mode } from '@daisy-player/book';
 
-export const MINUTE_STEPS = [1, 2, 5, 10, 20, 30, 40, 50, 60] as const;
-
 export const SPEED_LIMITS = { audio: { min: 0.75, max: 3 }, text: { min: 0.5, max: 2 } };
 const SPEED_STEP = 0.25;
 
