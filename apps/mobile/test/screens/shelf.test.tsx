@@ -101,7 +101,11 @@ test('the shelf says what it waits for and why it failed, and disturbs no book',
   const elsewhere = { name: 'City', url: 'https://city.test/', username: 'me', password: 'for the city' };
   await expect(saveService(elsewhere, id)).rejects.toThrow('disk full');
   service.expireSessions();
+  const cached = jest.spyOn(online, 'replaceItems');
   await doubleTap('Refresh');
   await hears('3 books on the shelf');
   expect([...keychain.values()]).toEqual([PATRON.password]);
+  // The shelf goes on asking for authors, and the service must not stop under it.
+  await eventually(() => expect(cached).toHaveBeenCalled());
+  await cached.mock.results[0].value;
 });
