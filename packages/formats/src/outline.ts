@@ -31,6 +31,8 @@ export interface Outline extends Navigation {
   spine: Link[];
   /** All the files that a package lists. An NCC has no such list. */
   manifest?: Link[];
+  /** That of the text files that name none. */
+  encoding?: string;
   /** Where the book is one of a set. */
   volume?: { number: number; of: number };
   /** A file of the outline itself was cut short or is missing. */

@@ -19,6 +19,7 @@ const OPF: Grammar = {
   empty: setOf('item itemref'),
   ends: new Map(ending(`${ABOUT} ${OTHERS}`, ABOUT)),
   opaque: setOf('package metadata'),
+  ignoresCase: true,
 };
 
 /** What comes after this many elements of metadata is passed over. */

@@ -198,7 +198,7 @@ test('a book gives its identifier, date and publisher, and a filler word is none
 
 test('a SMIL or NCC that was cut short is read as far as it goes, with a warning', async () => {
   const cut = smil(ONE + par('i', audio(60, 70))).slice(0, -50);
-  expect(await read(book('', 'One', { 's.smil': cut }))).toMatchObject({
+  expect(await read(book('', '<p id="h">One</p>', { 's.smil': cut }))).toMatchObject({
     clips: [['a.mp3', 0, 60_000]],
     warnings: ['missing-sections'],
   });

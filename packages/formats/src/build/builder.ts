@@ -1,5 +1,5 @@
 import { BookError, type BookMetadata } from '@daisy-player/book';
-import type { WriteRows } from '../source';
+import type { BookRows, WriteRows } from '../source';
 import { structuresIn, type Structure, type TextDocument } from '../text/document';
 import { createSplitter, type Splitter } from '../text/sentences';
 import { Landmarks, type Target } from './landmarks';
@@ -12,12 +12,16 @@ import { SpanRecorder } from './spanRecorder';
 const BATCH_CHARACTERS = 16_384;
 const BATCH_ITEMS = 1000;
 
+const countUndecoded = (text: string) => (text.includes('\ufffd') ? text.split('\ufffd').length - 1 : 0);
+
 /**
  * Lays a book out in reading order, for every format, and writes its rows as they are finished. A reader adds points,
  * clips and text as they come. Whenever the builder `isFull` after a text, the reader awaits `flush` before it adds more.
  */
 export class BookBuilder {
   isFull = false;
+  /** How many characters of the sentences and headings so far stand for bytes that could not be decoded. */
+  undecoded = 0;
   private readonly spans = new SpanRecorder();
   private readonly landmarks = new Landmarks();
   private readonly split: Splitter;
@@ -112,7 +116,7 @@ export class BookBuilder {
   async finish(): Promise<void> {
     if (this.rows.isSilent) throw new BookError('no-text');
     this.landmarks.moveOn();
-    await this.write({ ...this.landmarks.release(), spans: this.spans.endBook() });
+    await this.writeCounting({ ...this.landmarks.release(), spans: this.spans.endBook() });
   }
 
   private writeRows(isLast: boolean): Promise<void> {
@@ -126,6 +130,12 @@ export class BookBuilder {
     this.cuts = cuts.filter((offset) => offset >= done);
     this.added = { characters: 0, items: 0 };
     this.isFull = false;
-    return this.write({ clips, segments, ...this.landmarks.release(), spans: this.spans.release(done) });
+    return this.writeCounting({ clips, segments, ...this.landmarks.release(), spans: this.spans.release(done) });
+  }
+
+  private writeCounting(rows: Partial<BookRows>): Promise<void> {
+    for (const { sentenceText } of rows.segments ?? []) this.undecoded += countUndecoded(sentenceText);
+    for (const { label } of rows.headings ?? []) this.undecoded += countUndecoded(label);
+    return this.write(rows);
   }
 }

@@ -16,6 +16,7 @@ const NCX: Grammar = {
   // What a label has that is no text is a tag that should have been escaped, and is never closed.
   opaque: setOf(`${LABELS} ncx navmap navpoint pagelist pagetarget navlist navtarget`),
   leftOpen: setOf('navpoint'),
+  ignoresCase: true,
 };
 
 /** A heading or page whose element is open. */
@@ -68,7 +69,7 @@ export class NcxReader implements XmlHandler {
     if (name === 'content') this.addLink(decoded(attributes.src));
     else if (name === 'navlist') this.listsPages = /page/i.test(attributes.class || attributes.id || '');
     else if (name === 'smilcustomtest')
-      this.tests.set(decoded(attributes.id), hold(this.folder, decoded(attributes.bookStruct)));
+      this.tests.set(decoded(attributes.id), hold(this.folder, decoded(attributes.bookstruct)));
     else if (name === 'navpoint' || name === 'pagetarget' || name === 'navtarget') {
       const others = this.listsPages ? this.oldPages : null;
       const list = name === 'navpoint' ? this.headings : name === 'pagetarget' ? this.pages : others;

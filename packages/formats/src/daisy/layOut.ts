@@ -31,10 +31,11 @@ export async function layOut(builder: BookBuilder, book: DaisyBook, pace: Pace):
       const stop = stops.get(phrase);
       const holders = holdersOf(phrase, passage, stop?.listed);
       builder.startPhrase(holders.audio);
-      // A note that is cited twice is read twice. Any other text that comes again is one passage narrated in parts.
+      // A heading or note that comes twice is read twice. Any other text, a whole file too, is one passage narrated in parts.
       const readsAgain: boolean | undefined =
         passage?.repeats &&
-        (stop?.isHeading || (passage.start !== previous?.start && holders.audio.some(({ kind }) => kind === 'note')));
+        ((stop?.isHeading && passage.ownEnd - passage.start < passage.document.text.length) ||
+          (passage.start !== previous?.start && holders.audio.some(({ kind }) => kind === 'note')));
       const continues: boolean = passage !== null && passage.repeats && !readsAgain;
       const speaks = continues ? null : passage;
 

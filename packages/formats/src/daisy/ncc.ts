@@ -19,15 +19,22 @@ const NCC: Grammar = {
     ...ending(`${HEADINGS} div`, `${HEADINGS} a p span title head`),
     ...ending('a', 'a title'),
   ]),
+  opaque: new Set(),
 };
 
 /** A head has far fewer. */
 const MAX_METAS = 1000;
 
+/** A file that really is UTF-16 shows it by its first bytes. */
+function encodingNamed(label = ''): string | undefined {
+  const name = labelToName(label);
+  return name && !name.startsWith('UTF-16') ? name : undefined;
+}
+
 /** DAISY 2.02 has its own way to name an encoding, and some books use no other. */
 function declaredCharset(bytes: Uint8Array): string | undefined {
   const meta = /<meta[^>]*ncc:charset[^>]*>/i.exec(legacyHookDecode(bytes.subarray(0, 8192), 'windows-1252'));
-  return labelToName(/content\s*=\s*["']?([\w-]+)/i.exec(meta?.[0] ?? '')?.[1] ?? '') ?? undefined;
+  return encodingNamed(/content\s*=\s*["']?([\w-]+)/i.exec(meta?.[0] ?? '')?.[1]);
 }
 
 /** A heading, page or aside whose element is open. */
@@ -139,6 +146,7 @@ export async function readNcc(folder: BookFolder, entry: FileEntry, pace: Pace):
       publisher: ncc.values(/^dc[:.]publisher$/i).find(Boolean),
     },
     volume: parseVolume(ncc.values(/^ncc:setinfo$/i)[0] ?? ''),
+    encoding: encodingNamed(ncc.values(/^ncc:charset$/i)[0]),
     spine: [...ncc.spine.values()],
     // Old HTML need not close its body.
     incomplete: cutShort || (!whole && lacksItems),

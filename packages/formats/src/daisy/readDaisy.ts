@@ -51,7 +51,7 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
   const unlisted = outline.manifest ? 0 : await countUnlisted(folder, spine.files, phrases, during(0.45));
   const stops = await findStops(outline, smils, targets, during(0.45));
   const isVolume = outline.volume !== undefined;
-  const texts = await readTexts(folder, phrases, { entry, isVolume }, during(0.45, 0.7));
+  const texts = await readTexts(folder, phrases, { entry, isVolume, encoding: outline.encoding }, during(0.45, 0.7));
 
   const hasAudio = narration.durationMs > 0;
   // A volume's file of headings may be that of the whole set.
@@ -80,6 +80,7 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
       'missing-sections': damaged + (volume ? 0 : spine.missing),
       'other-volumes': volume ? volume.of - 1 : 0,
       'dead-links': stops.dead + outline.unlinked,
+      'undecoded-characters': builder.undecoded,
     }),
   };
 }

@@ -31,7 +31,7 @@ export class SmilSlimmer {
     const { targets } = this;
     const slimmed = (run.includes('note') || run.includes('anno') ? run.replace(NOTE_TAG, nameNote) : run)
       .replace(UNUSED, '')
-      .replace(/ id="([^"<>']*)"/g, (whole, id: string) => (targets.has(id) ? whole : ''))
+      .replace(/ id="([^"<>'&]*)"/g, (whole, id: string) => (targets.has(id) ? whole : ''))
       .replace(PLAIN_AUDIO, this.shortClip)
       .replace(/>\s+</g, '><')
       .replace(PLAIN_PAR, '<phrase text=$1$2$3/>');

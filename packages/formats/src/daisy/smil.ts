@@ -33,6 +33,7 @@ interface Guide {
 const SMIL: Grammar = {
   empty: setOf('audio text img meta region ref'),
   ends: new Map([...ending('par phrase', 'par'), ...ending('body', 'head layout customattributes metadata')]),
+  ignoresCase: true,
 };
 
 /** Real books take more for a phrase. */
@@ -46,7 +47,7 @@ function timeOf(value: string | undefined, absent: number): number {
 
 /** A clip's beginning and end, also where the name of either was mangled. */
 function clocksOf(attributes: Attributes): (string | undefined)[] {
-  const named = [attributes.clipBegin ?? attributes['clip-begin'], attributes.clipEnd ?? attributes['clip-end']];
+  const named = [attributes.clipbegin ?? attributes['clip-begin'], attributes.clipend ?? attributes['clip-end']];
   if (named[0] !== undefined && named[1] !== undefined) return named;
   const found = Object.entries(attributes)
     .flatMap(([name, value = '']) => (/^(id|dur|begin|end)$/.test(name) || parseClock(value) === null ? [] : value))
@@ -57,7 +58,7 @@ function clocksOf(attributes: Attributes): (string | undefined)[] {
 /** What an element with a `src` is, also where its name was mangled. */
 function mediumOf(name: string, attributes: Attributes): string {
   if (attributes.src === undefined || /^(audio|text|img|video|ref)$/.test(name)) return name;
-  return attributes.src.includes('#') ? 'text' : (attributes.clipEnd ?? attributes['clip-end']) ? 'audio' : name;
+  return attributes.src.includes('#') ? 'text' : (attributes.clipend ?? attributes['clip-end']) ? 'audio' : name;
 }
 
 /** Adds one file's phrases to the book's. It goes by elements wherever they lie, since a head may never have ended. */
@@ -72,6 +73,8 @@ class SmilReader implements XmlHandler {
   private readonly outerScopes: SmilReader['scope'][] = [];
   /** The last structure, if a lone `par` gave it. */
   private loose: Structure | null = null;
+  /** Nowhere else does a whole SMIL file have text. */
+  private inMetadata = false;
   /** Of the last `clip`. */
   private audioFile = -1;
   private endMs = 0;
@@ -107,6 +110,7 @@ class SmilReader implements XmlHandler {
     const name = mediumOf(tag, attributes);
     const { phrase, structures } = (this.scope = this.scopeOf(name, attributes));
     if (name === 'clip') this.addShortClip(attributes);
+    else if (name === 'metadata') this.inMetadata = true;
     else if (name === 'text') this.setText(phrase, attributes.src);
     else if (name === 'audio') {
       const [begin, end] = clocksOf(attributes);
@@ -118,16 +122,17 @@ class SmilReader implements XmlHandler {
   }
 
   text(text: string): void {
-    if (text.includes('=')) this.damaged = true;
+    if (!this.inMetadata && text.includes('=')) this.damaged = true;
   }
 
-  close(): void {
+  close(name: string): void {
+    if (name === 'metadata') this.inMetadata = false;
     this.scope = this.outerScopes.pop() ?? this.scope;
   }
 
   private scopeOf(name: string, attributes: Attributes): SmilReader['scope'] {
     const { phrases } = this;
-    const { id = '' } = attributes;
+    const id = decoded(attributes.id);
     const isTarget = this.guide.targets?.get(id) === null;
     const structures = name === 'par' || name === 'seq' ? this.structuresOf(name, attributes) : this.scope.structures;
     let { phrase } = this.scope;
@@ -154,7 +159,7 @@ class SmilReader implements XmlHandler {
     const goesOn =
       isPar && /^(note|sidebar|producerNote)$/.test(found.kind) && this.phrases.structures.at(-1)?.at(-1) === loose;
     if (goesOn && loose?.kind === found.kind && loose.required === found.required) return outer.concat(loose);
-    const own = found.kind === 'note' && attributes.name ? noteName(this.path, `#${attributes.name}`) : null;
+    const own = found.kind === 'note' && attributes.name ? noteName(this.path, `#${decoded(attributes.name)}`) : null;
     const structure = { kind: found.kind, required: found.required, noteName: own };
     this.loose = isPar ? structure : null;
     return outer.concat(structure);

@@ -23,7 +23,7 @@ export function kindInSmil(
   attributes: Attributes,
   tests: Map<string, string> | undefined,
 ): { kind: SpanKind; required: boolean } | null {
-  const test = attributes.customTest ?? attributes['system-required'];
+  const test = attributes.customtest ?? attributes['system-required'];
   const tested = test && KIND_OF_TEST.find(([words]) => words.test(tests?.get(test) || test))?.[1];
   const kind = tested || KIND_OF_CLASS.get(attributes.class ?? '');
   // Only an optional producer's note is given a test.

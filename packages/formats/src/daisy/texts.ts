@@ -9,6 +9,9 @@ import type { Phrases } from './phrases';
 
 const COUNT_STEP = 65_536;
 
+/** Whole books point at a few elements that an editor has since removed: up to this share of all, or one. */
+const STALE_SHARE = 0.1;
+
 export interface Texts {
   /** By the number of the text file. */
   documents: (MarkupDocument | undefined)[];
@@ -18,11 +21,16 @@ export interface Texts {
   failure: unknown;
 }
 
+function lacksText({ whole, cutShort, ids: { starts, found } }: MarkupDocument): boolean {
+  // Old HTML need not close its body, and was then cut short only if it lacks text that is pointed at.
+  return cutShort || starts.length - found.length > (whole ? Math.max(1, STALE_SHARE * starts.length) : 0);
+}
+
 /** Reads the text files that the phrases point at, but for the NCC. One that cannot be read does not cost the book. */
 export async function readTexts(
   folder: BookFolder,
   phrases: Phrases,
-  { entry, isVolume }: { entry: FileEntry; isVolume: boolean },
+  { entry, isVolume, encoding }: { entry: FileEntry; isVolume: boolean; encoding?: string },
   pace: Pace,
 ): Promise<Texts> {
   const texts: Texts = { documents: [], lacking: 0, failure: null };
@@ -32,13 +40,12 @@ export async function readTexts(
     if (!file) texts.lacking++;
     if (!file || file === entry) continue;
     try {
-      const options = { ids: phrases.anchors[number], findsAbsentSmil: isVolume };
+      const options = { ids: phrases.anchors[number], findsAbsentSmil: isVolume, encoding };
       const document = await readMarkupText(folder, file, paceOf(file), options);
-      const { text, parts, whole, cutShort, ids } = (texts.documents[number] = document);
+      const { text, parts } = (texts.documents[number] = document);
       folder.held.add('bookCharacters', text.length);
       folder.held.add('bookParts', parts);
-      // Old HTML need not close its body, and was then cut short only if it lacks text that is pointed at.
-      if (cutShort || (!whole && ids.found.length < ids.starts.length)) texts.lacking++;
+      if (lacksText(document)) texts.lacking++;
     } catch (error) {
       if (error instanceof BookError && error.code !== 'too-large') throw error;
       report('Reading a text file', error);

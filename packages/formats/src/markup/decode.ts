@@ -2,9 +2,13 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 import sniffEncoding from 'html-encoding-sniffer';
 import { detached } from '../holdings';
 
+const BLANKS = [0x09, 0x0a, 0x0d, 0x20];
+
 /** For a markup file that starts with these bytes. */
 export function decoderFor(head: Uint8Array, defaultEncoding = 'UTF-8'): InstanceType<typeof TextDecoder> {
-  return new TextDecoder(sniffEncoding(head, { defaultEncoding }));
+  // Scripts that write XML often put a blank line before its declaration.
+  const start = head.findIndex((byte) => !BLANKS.includes(byte));
+  return new TextDecoder(sniffEncoding(head.subarray(start), { defaultEncoding }));
 }
 
 export function decodeMarkup(bytes: Uint8Array, defaultEncoding?: string): string {

@@ -1,12 +1,10 @@
 import { escapeBrackets } from './badTags';
-import { Mender } from './mender';
-
-const REFERENCE = /&([\w.-]+);/g;
+import { Mender, REFERENCE } from './mender';
 
 /** A run is handed on once its entities have made it this long. */
 const RUN_CHARACTERS = 32_768;
 
-/** The entities that a file's DOCTYPE declares, by name. They are filled in one level deep. */
+/** The entities that a file's DOCTYPE declares, by name. */
 type Entities = Map<string, string>;
 
 /** How many characters longer the entities make a text. */

@@ -2,7 +2,7 @@ import { Parser } from 'htmlparser2';
 import type { FileEntry, Pace, SourceFiles } from '../source';
 import { HTML } from './htmlGrammar';
 import { Nesting, type ElementEvents, type FileEnd } from './nesting';
-import { readRuns } from './runs';
+import { readRuns, type DefaultEncoding } from './runs';
 import { walkRun, type RunReader, type StartTag } from './walkRun';
 
 /** A book has few kinds of tag. Where it has more, such as links, the list starts afresh. */
@@ -49,6 +49,7 @@ export async function readHtml(
   file: FileEntry,
   handler: ElementEvents & Pick<RunReader, 'text'>,
   pace: Pace,
+  defaultEncoding?: DefaultEncoding,
 ): Promise<FileEnd> {
   const tags = new StartTags();
   const reader: RunReader = {
@@ -56,9 +57,9 @@ export async function readHtml(
     startTag: (run, start, end) => tags.read(run.slice(start, end)),
     text: handler.text.bind(handler),
   };
-  const endsInTag = await readRuns(files, file, (run, fraction) => {
+  const take = (run: string, fraction: number) => {
     walkRun(run.includes('smilref') ? run.replace(SMIL_REFERENCE, '$1') : run, reader);
     return pace(fraction);
-  });
-  return reader.nesting.finish(endsInTag);
+  };
+  return reader.nesting.finish(await readRuns(files, file, take, defaultEncoding));
 }

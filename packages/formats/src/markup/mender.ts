@@ -11,8 +11,13 @@ const LOOK_AHEAD = 4096;
 /** A tag that is longer holds a picture or the like, of which only the ends are kept. */
 const MAX_TAG = 131_072;
 
+export const REFERENCE = /&([\w.-]+);/g;
+
+/** The largest sets that books declare, those of MathML, have about 2,000. */
+const MAX_ENTITIES = 5000;
+
 const ENTITY = /^<!ENTITY\s+(%\s+)?([\w.-]+)\s+(?:"([^"]*)"|'([^']*)')\s*>/;
-const DECLARATION = /^<(?:!DOCTYPE[^<>[]*(\[)|\?[^<]*?\?>|[?!][A-Za-z[][^<>]*>?)/i;
+const DECLARATION = /^<(?:!DOCTYPE[^<>[]*(\[)|\?(?:[^<]|<(?!\?))*?\?>|[?!][A-Za-z[][^<>]*>?)/i;
 const CUT_SHORT = /^<\/?$|^<[\w:]+(?:\s+[\w:-]*(?:=[^<>]*)?)?\/?$/;
 const SECTION = /^<!(?:--|\[CDATA\[)/;
 const COMMENT = '<!--';
@@ -102,11 +107,22 @@ export class Mender {
     this.opener = SECTION.exec(text)?.[0] ?? '';
     if (this.opener) return ['', this.opener.length];
     const [entity, isParameter, name = '', double, single] = ENTITY.exec(text) ?? [];
-    if (entity && !isParameter && !this.entities.has(name)) this.entities.set(name, double ?? single ?? '');
+    if (entity && !isParameter) this.declare(name, double ?? single ?? '');
     if (entity) return ['', entity.length];
     const [declaration, opensSubset] = DECLARATION.exec(text) ?? [];
     if (opensSubset) this.inDoctype = true;
     return declaration ? ['', declaration.length] : mendTag(text);
+  }
+
+  /** Earlier entities are filled in for as long as that leaves the value no longer than one could be written. */
+  private declare(name: string, value: string): void {
+    if (this.entities.has(name) || this.entities.size === MAX_ENTITIES) return;
+    let { length } = value;
+    const filled = value.replace(REFERENCE, (reference, earlier: string) => {
+      const text = this.entities.get(earlier) ?? reference;
+      return (length += text.length - reference.length) <= LOOK_AHEAD ? text : reference;
+    });
+    this.entities.set(name, filled);
   }
 }
 

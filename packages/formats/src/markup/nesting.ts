@@ -1,5 +1,6 @@
 import { checkLimit } from '@daisy-player/book';
 import { localName } from './decode';
+import type { Flaws } from './runs';
 
 /** Undecoded. */
 export type Attributes = Record<string, string | undefined>;
@@ -41,7 +42,7 @@ export function ending(starts: string, ended: string): [string, Set<string>][] {
 export interface FileEnd {
   /** Its root element or its body has had its own end tag. */
   whole: boolean;
-  /** It is not whole, and is empty, or is XML by its own word, or ends inside a tag, a script or a link. */
+  /** It is not whole, and is empty or overwritten, or is XML by its own word, or ends inside a tag, a script or a link. */
   cutShort: boolean;
 }
 
@@ -86,9 +87,11 @@ export class Nesting {
     else if (this.grammar.endAlone?.has(name)) this.start(name, {}, true);
   }
 
-  finish(endsInTag: boolean): FileEnd {
-    const { whole, mustClose = true } = this;
-    const cutShort = !whole && (mustClose || endsInTag || this.inCode !== '' || this.open.at(-1) === 'a');
+  finish({ endsInTag, isOverwritten }: Flaws): FileEnd {
+    const { mustClose = true } = this;
+    const whole = this.whole && !isOverwritten;
+    const endsInside = endsInTag || this.inCode !== '' || this.open.at(-1) === 'a';
+    const cutShort = !whole && (mustClose || endsInside || isOverwritten);
     this.closeFrom(0);
     return { whole, cutShort };
   }

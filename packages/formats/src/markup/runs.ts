@@ -2,6 +2,7 @@ import { checkLimit } from '@daisy-player/book';
 import type { FileEntry, SourceFiles } from '../source';
 import { decoderFor } from './decode';
 import { filledIn, growthOf } from './entities';
+import { HoleFinder } from './holes';
 import { Mender } from './mender';
 
 /** Each read crosses to native code, so it fetches many chunks. */
@@ -19,6 +20,13 @@ type Take = (text: string, fraction: number) => Promise<void>;
 
 /** The encoding of a file that names none in the usual ways, from its first bytes. */
 export type DefaultEncoding = (head: Uint8Array) => string | undefined;
+
+/** What is wrong with a file, whatever its tags say. */
+export interface Flaws {
+  endsInTag: boolean;
+  /** Zeros stand in place of a part of it, or a server's error page in place of all. */
+  isOverwritten: boolean;
+}
 
 async function readChunks(files: SourceFiles, { path, size }: FileEntry, take: Take, encodingOf?: DefaultEncoding) {
   if (size === 0) await take('', 1);
@@ -38,16 +46,16 @@ async function readChunks(files: SourceFiles, { path, size }: FileEntry, take: T
 /**
  * Hands a markup file over in short runs of text and whole, well-formed tags, and never holds all of it.
  * Its size counts with its entities filled in, and one that is too large is refused before its first element is read.
- * Gives whether it ends inside a tag.
  */
 export async function readRuns(
   files: SourceFiles,
   file: FileEntry,
   take: Take,
   encodingOf?: DefaultEncoding,
-): Promise<boolean> {
+): Promise<Flaws> {
   checkLimit('markupBytes', file.size);
-  const mender = new Mender();
+  const [mender, holes] = [new Mender(), new HoleFinder()];
+  let isWebPage = false;
   let entities: Mender['entities'] | undefined;
 
   async function checkFilledSize(declared: Mender['entities']): Promise<void> {
@@ -63,8 +71,10 @@ export async function readRuns(
   }
 
   const takeChunk: Take = async (chunk, fraction) => {
+    holes.add(chunk);
     for (const run of mender.runs(chunk, fraction === 1)) {
       if (!entities && run.includes('<')) {
+        isWebPage = /^[^<]*<html[\s>]/i.test(run);
         entities = new Map(mender.entities);
         if (entities.size > 0) await checkFilledSize(entities);
       }
@@ -73,5 +83,5 @@ export async function readRuns(
     }
   };
   await readChunks(files, file, takeChunk, encodingOf);
-  return mender.isInTag;
+  return { endsInTag: mender.isInTag, isOverwritten: holes.found || (isWebPage && NEVER_HTML.test(file.path)) };
 }

@@ -63,8 +63,12 @@ function startTagsOf(run: string): StartTag[] {
   return startTags;
 }
 
-function addLowerCase(attributes: Attributes): void {
-  for (const name in attributes) attributes[name.toLowerCase()] ??= attributes[name];
+const CAPITAL_IN_NAME = /[A-Z][\w:-]*\s*=/;
+
+function withLowerCase({ name, attributes: written }: StartTag): StartTag {
+  const attributes: Attributes = {};
+  for (const key in written) attributes[key.toLowerCase()] ??= written[key];
+  return { name, attributes };
 }
 
 /** Reads one document, a run at a time. */
@@ -83,7 +87,7 @@ class XmlReader implements RunReader {
   read(wholeRun: string): void {
     const run = this.handler.slim?.(wholeRun) ?? wholeRun;
     this.tags = run.includes('<') ? startTagsOf(run).reverse() : [];
-    if (this.handler.grammar?.ignoresCase) for (const { attributes } of this.tags) addLowerCase(attributes);
+    if (this.handler.grammar?.ignoresCase && CAPITAL_IN_NAME.test(run)) this.tags = this.tags.map(withLowerCase);
     walkRun(run, this);
   }
 

@@ -30,6 +30,8 @@ interface Options {
   /** Unless they are given, all of its ids are kept. */
   ids?: Anchors;
   findsAbsentSmil?: boolean;
+  /** For a file that names none. */
+  encoding?: string;
 }
 
 async function addSheets(folder: BookFolder, { path, size }: FileEntry, walker: MarkupWalker, pace: Pace) {
@@ -49,7 +51,7 @@ export async function readMarkupText(
   folder: BookFolder,
   file: FileEntry,
   pace: Pace,
-  { ids, findsAbsentSmil }: Options = {},
+  { ids, findsAbsentSmil, encoding }: Options = {},
 ): Promise<MarkupDocument> {
   const out = new TextCollector(ids);
   const walker = new MarkupWalker(out, file.path);
@@ -68,12 +70,13 @@ export async function readMarkupText(
   }
   const watcher = { open: openAndWatch, text: (text: string) => walker.text(text), close: () => walker.close() };
 
-  const end = await readHtml(folder.files, file, findsAbsentSmil ? watcher : walker, (fraction) => {
+  const afterRun: Pace = (fraction) => {
     out.compact();
     folder.held.checkRoomFor('bookCharacters', out.length);
     folder.held.checkRoomFor('bookParts', out.partCount + OWN_PARTS);
     return pace(fraction);
-  });
+  };
+  const end = await readHtml(folder.files, file, findsAbsentSmil ? watcher : walker, afterRun, () => encoding);
   walker.flush();
   return { ...out.finish(), ...end, parts: out.partCount + OWN_PARTS, absentSmil };
 }

@@ -1,6 +1,7 @@
 import { languageTag } from '@daisy-player/book';
-import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
+import { decodeHTML } from 'entities/decode';
 import { setOf, type Attributes } from '../markup/nesting';
+import { decoded } from '../markup/tree';
 import type { TextCollector } from './collector';
 import { MarkupStructure, type Ending } from './markupStructure';
 import { addFormula, prefersAlternative, type Formula } from './maths';
@@ -134,7 +135,7 @@ export class MarkupWalker {
   }
 
   private anchor(element: Open, id: string): void {
-    const anchor = this.out.ids.open(id, this.out.length);
+    const anchor = this.out.ids.open(decoded(id), this.out.length);
     if (element.anchor < 0) element.anchor = anchor;
     else if (anchor >= 0) this.out.ids.standIns.set(anchor, element.anchor);
   }
@@ -151,7 +152,7 @@ export class MarkupWalker {
   }
 
   private openFormula(element: Open, attributes: Attributes): void {
-    const alternative = decodeHTMLAttribute(attributes.alttext ?? '');
+    const alternative = decoded(attributes.alttext);
     const root: Formula = { name: 'math', attributes, children: [] };
     this.formula = { nodes: [root], size: 0, element };
     this.atEnd(element, () => {
@@ -162,8 +163,8 @@ export class MarkupWalker {
   }
 
   private openInFormula(nodes: Formula[], name: string, written: Attributes): Ending {
-    const decoded = () => Object.entries(written).map(([key, value = '']) => [key, decodeHTMLAttribute(value)]);
-    const node = { name, attributes: name === 'mfenced' ? Object.fromEntries(decoded()) : written, children: [] };
+    const entries = () => Object.entries(written).map(([key, value]) => [key, decoded(value)]);
+    const node = { name, attributes: name === 'mfenced' ? Object.fromEntries(entries()) : written, children: [] };
     nodes.at(-1)?.children.push(node);
     nodes.push(node);
     return () => nodes.pop();
