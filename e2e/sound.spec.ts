@@ -203,7 +203,7 @@ test('missing audio is announced: a jump stays in it and offers text, and playba
   app,
 }) => {
   await app.choose('gap.zip');
-  await app.hears('1 added. Gap: 1 audio file is missing');
+  await app.hears('1 added. Gap: 1 audio file is missing or damaged');
   await app.open('Gap');
   await app.goTo('2');
   await app.hears(/^The audio of this part is missing/);

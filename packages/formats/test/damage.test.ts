@@ -90,7 +90,7 @@ test('a book of more phrases than can be held is refused by name', async () => {
 test.each([
   [9_000_000, 2400, []],
   [7200, 2400, ['missing-audio']],
-  [900, 900_000, []],
+  [900, 900_000, ['missing-audio']],
 ])('a last clip that ends at %i s, far past its file, leaves the text', async (end, endMs, warnings) => {
   const files = book(par('h', audio(1, end)), `<p id="h">${WORDS}</p>`, { 'a.mp3': silentMp3(2400) });
   expect(await read(files)).toMatchObject({ clips: [['a.mp3', 1000, endMs]], sentences: [WORDS], warnings });

@@ -1,5 +1,6 @@
 import { STEPS_PER_PAUSE, type FileEntry, type Pace, type SourceFiles } from '../source';
 import { NO_END, UNREADABLE, type Phrases } from './phrases';
+import { findShortAudio } from './shortAudio';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -13,7 +14,7 @@ const SLIP_MS = 1000;
 export interface Narration {
   /** Of all clips, with those whose files are missing. 0 if none can be played. */
   durationMs: number;
-  /** The audio files that are missing, or of which a clip was lost. */
+  /** The audio files that are missing or cut short, or of which a clip was lost. */
   lacking: number;
   /** The length of the longest clip, and a way to find how much of that lies past the end of its file. */
   longest: { ms: number; overrunMs(): Promise<number> };
@@ -85,6 +86,7 @@ export async function settleClips(files: SourceFiles, phrases: Phrases, pace: Pa
     if (!phrases.fileOf(clip)) mender.lacking.add(audioFile.get(clip));
     else if (ms > 0) playsAny = true;
   }
+  for (const file of await findShortAudio(files, phrases, () => pace(1))) mender.lacking.add(file);
   const overrunMs = async () =>
     Math.max(
       0,

@@ -90,3 +90,14 @@ export async function lengthIfCutShort(files: SourceFiles, file: FileEntry, pace
   const ms = await measure(files, file, offset + stated.end, pace);
   return ms < stated.ms - SLACK_MS ? ms : null;
 }
+
+/** Whether a file is an MP3 of less than some length. It is scanned only if its first frame and its size suggest so. */
+export async function isMp3Under(files: SourceFiles, file: FileEntry, ms: number, pace: Pace): Promise<boolean> {
+  const offset = await afterTags(files, file.path);
+  const head = await files.read(file.path, { offset, length: HEAD_BYTES });
+  const start = head.findIndex((byte) => byte !== 0);
+  const first = start >= 0 && start + 4 <= head.length ? frameOf(viewOf(head).getUint32(start)) : null;
+  if (!first) return false;
+  const rate = statedIn(head) ?? first;
+  return ((file.size - offset) * rate.ms) / rate.bytes < ms && (await measure(files, file, offset, pace)) < ms;
+}

@@ -48,8 +48,8 @@ export const book = {
     wordPartBytes: 'Too large: the limit is {{size}} for the notes of a Word file, or one paragraph or table row',
   },
   warning: {
-    'missing-audio_one': '1 audio file is missing',
-    'missing-audio_other': '{{count}} audio files are missing',
+    'missing-audio_one': '1 audio file is missing or damaged',
+    'missing-audio_other': '{{count}} audio files are missing or damaged',
     'no-audio': 'The audio is missing, so the text is read aloud',
     'missing-text_one': '1 text file is missing or damaged',
     'missing-text_other': '{{count}} text files are missing or damaged',
