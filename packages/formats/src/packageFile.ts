@@ -1,8 +1,9 @@
 import { BookError } from '@daisy-player/book';
 import { NavDocumentReader } from './contents/navDocument';
-import { NcxReader } from './contents/ncx';
+import { NCX_CENSUS, NcxReader } from './contents/ncx';
 import type { BookFolder, Link } from './folder';
 import { detached } from './holdings';
+import { checkCensus } from './markup/census';
 import { ending, setOf, type Attributes, type Grammar } from './markup/nesting';
 import { attribute, decoded, textOf } from './markup/tree';
 import { readXml, type Element, type XmlHandler } from './markup/xml';
@@ -92,6 +93,7 @@ export async function readPackage(folder: BookFolder, entry: FileEntry, pace: Pa
   const { nav, ncx } = opf.contents;
   const unlisted = () => folder.matching(/^[^.].*\.ncx$/i, stage(pace, 0.5, 0.5), folder.listing.under(folder.root));
   const file = nav ?? ncx ?? (await unlisted())[0];
+  if (file && !nav) await checkCensus(folder.files, [file], NCX_CENSUS, stage(pace, 0.5, 0.5));
   const contents = new (nav ? NavDocumentReader : NcxReader)(folder, file?.path ?? '');
   const end = file && (await readXml(folder.files, file, contents, stage(pace, 0.5, 1)));
 

@@ -2,6 +2,7 @@ import { BookError, checkLimit } from '@daisy-player/book';
 import { BookFinder, detectFile, forEachPaced, HEAD_BYTES, type FileEntry, type Pace } from '@daisy-player/formats';
 import { hasRoom } from '@daisy-player/support';
 import type { Files, LibraryPorts } from './ports';
+import { statedEntryCount } from './zipEnd';
 
 /** The name under which a file that is no archive is stored. */
 export const LONE_FILE = /^book\.\w+$/;
@@ -47,6 +48,7 @@ class Unpacker {
   /** Gives the files that are then in the folder. */
   async extract(path: string, folder: string, onProgress: Job['onProgress']): Promise<FileEntry[]> {
     const { files, openArchive } = this.ports;
+    checkLimit('archiveEntries', await statedEntryCount(files, path));
     const archive = await openArchive(path);
     checkLimit('archiveEntries', this.used.entries + archive.entries.length);
     const finder = await this.look(archive.entries);

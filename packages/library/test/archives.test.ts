@@ -38,6 +38,16 @@ test('the archives inside one share its limits', async () => {
   expect([job.books.length, job.error.limit]).toEqual([1, 'archiveBytes']);
 });
 
+test('an archive that states too many files is refused before it is listed', async () => {
+  const { importFile } = await testLibrary(() => ({ openArchive: () => Promise.reject(new Error('Listed')) }));
+  const zip = Buffer.alloc(200);
+  zip.write('PK\x03\x04');
+  zip.write('PK\x06\x06', 102);
+  zip.writeUInt32LE(LIMITS.archiveEntries + 1, 102 + 32);
+  zip.write('PK\x06\x07', 102 + 56);
+  expect((await importFile(zip)).error.limit).toBe('archiveEntries');
+});
+
 test('a ZIP of loose audio files is unsupported for that reason', async () => {
   const { importFile } = await testLibrary();
   const errorOf = async (name) => (await importFile(new Map([[name, 'data']]))).error;

@@ -1,4 +1,5 @@
 import type { BookFolder } from '../folder';
+import type { Census } from '../markup/census';
 import { ending, setOf, type Attributes, type Grammar } from '../markup/nesting';
 import { decoded, textOf } from '../markup/tree';
 import type { Element, XmlHandler } from '../markup/xml';
@@ -18,6 +19,8 @@ const NCX: Grammar = {
   leftOpen: setOf('navpoint'),
   ignoresCase: true,
 };
+
+export const NCX_CENSUS: Census = { limit: 'bookHeadings', names: ['navpoint pagetarget'], leastBytes: 40 };
 
 /** A heading or page whose element is open. */
 interface Point {

@@ -1,6 +1,7 @@
 import { BookError, type SpanKind } from '@daisy-player/book';
 import { labelToName, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import type { BookFolder, Link } from '../folder';
+import { checkCensus, type Census } from '../markup/census';
 import { tidy } from '../markup/decode';
 import { HEADINGS, HTML } from '../markup/htmlGrammar';
 import { ending, type Attributes, type Grammar } from '../markup/nesting';
@@ -21,6 +22,8 @@ const NCC: Grammar = {
   ]),
   opaque: new Set(),
 };
+
+const CENSUS: Census = { limit: 'bookHeadings', names: ['a'], leastBytes: 40 };
 
 /** A head has far fewer. */
 const MAX_METAS = 1000;
@@ -130,6 +133,7 @@ class NccReader implements XmlHandler {
 }
 
 export async function readNcc(folder: BookFolder, entry: FileEntry, pace: Pace): Promise<Outline> {
+  await checkCensus(folder.files, [entry], CENSUS, pace);
   const ncc = new NccReader(folder, entry.path);
   const { whole, cutShort } = await readXml(folder.files, entry, ncc, pace);
   if (ncc.values(/^prod:pdtb-/i).length > 0) throw new BookError('protected');

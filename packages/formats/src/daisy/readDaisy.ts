@@ -1,6 +1,7 @@
 import { BookError, type BookMetadata } from '@daisy-player/book';
 import { BookBuilder } from '../build/builder';
 import { BookFolder } from '../folder';
+import { checkCensus } from '../markup/census';
 import { creditsOf, warningsOf } from '../metadata';
 import type { Outline } from '../outline';
 import { readPackage } from '../packageFile';
@@ -12,7 +13,7 @@ import { findForeignText } from './foreignText';
 import { layOut } from './layOut';
 import { readNcc } from './ncc';
 import { Phrases } from './phrases';
-import { checkPhraseCount, readSmil, type Smil } from './smil';
+import { readSmil, SMIL_CENSUS, type Smil } from './smil';
 import { countUnlisted, findSpine } from './spine';
 import { findStops, targetsOf } from './stops';
 import { planText } from './textPlan';
@@ -38,7 +39,7 @@ export async function readDaisy(files: SourceFiles, entry: FileEntry, options: R
   const spine = await findSpine(folder, outline, during(0.05));
   if (spine.files.length === 0) return readSpineText(folder, outline, 'daisyText', options);
 
-  await checkPhraseCount(folder, spine.files, during(0.05));
+  await checkCensus(files, spine.files, SMIL_CENSUS, during(0.05));
   const phrases = new Phrases();
   const targets = await targetsOf(outline, during(0.05));
   const smils: Smil[] = [];

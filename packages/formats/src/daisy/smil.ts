@@ -1,8 +1,7 @@
-import { checkLimit, LIMITS } from '@daisy-player/book';
 import { idOf, type BookFolder } from '../folder';
 import { MAX_INT } from '../intList';
+import type { Census } from '../markup/census';
 import { ending, setOf, type Attributes, type Grammar } from '../markup/nesting';
-import { readRuns } from '../markup/runs';
 import { decoded } from '../markup/tree';
 import { readXml, type XmlHandler } from '../markup/xml';
 import type { FileEntry, Pace } from '../source';
@@ -36,8 +35,7 @@ const SMIL: Grammar = {
   ignoresCase: true,
 };
 
-/** Real books take more for a phrase. */
-const SHORT_PHRASE_BYTES = 50;
+export const SMIL_CENSUS: Census = { limit: 'bookPhrases', names: ['par', 'audio'], leastBytes: 50 };
 
 function timeOf(value: string | undefined, absent: number): number {
   if (value === undefined) return absent;
@@ -183,19 +181,6 @@ class SmilReader implements XmlHandler {
     const link = src ? this.folder.follow(this.path, decoded(src)) : { name: '', file: null, id: '' };
     return this.phrases.audioFiles.numberOf(link);
   }
-}
-
-/** Refuses a book of too many phrases in a tenth of the time that parsing them would take. */
-export async function checkPhraseCount({ files }: BookFolder, smils: FileEntry[], pace: Pace): Promise<void> {
-  if (smils.reduce((sum, { size }) => sum + size, 0) < LIMITS.bookPhrases * SHORT_PHRASE_BYTES) return;
-  let [pars, clips] = [0, 0];
-  const count = (run: string) => {
-    pars += run.split('</par>').length - 1;
-    clips += run.split('<audio ').length - 1;
-    checkLimit('bookPhrases', Math.max(pars, clips));
-    return pace(0);
-  };
-  for (const file of smils) await readRuns(files, file, count);
 }
 
 export async function readSmil(

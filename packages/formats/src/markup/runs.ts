@@ -28,7 +28,14 @@ export interface Flaws {
   isOverwritten: boolean;
 }
 
-async function readChunks(files: SourceFiles, { path, size }: FileEntry, take: Take, encodingOf?: DefaultEncoding) {
+/** Hands over a markup file's text as it is written, in chunks cut anywhere. */
+export async function readChunks(
+  files: SourceFiles,
+  { path, size }: FileEntry,
+  take: Take,
+  encodingOf?: DefaultEncoding,
+) {
+  checkLimit('markupBytes', size);
   if (size === 0) await take('', 1);
   const { chunkBytes = CHUNK_BYTES } = files;
   let decoder: ReturnType<typeof decoderFor> | undefined;
@@ -53,7 +60,6 @@ export async function readRuns(
   take: Take,
   encodingOf?: DefaultEncoding,
 ): Promise<Flaws> {
-  checkLimit('markupBytes', file.size);
   const [mender, holes] = [new Mender(), new HoleFinder()];
   let isWebPage = false;
   let entities: Mender['entities'] | undefined;

@@ -1,6 +1,8 @@
 import type { BookFolder } from '../folder';
+import { checkCensus, type Census } from '../markup/census';
 import { decodeMarkup } from '../markup/decode';
 import { readHtml } from '../markup/html';
+import { HEADINGS } from '../markup/htmlGrammar';
 import type { Attributes, FileEnd } from '../markup/nesting';
 import { decoded } from '../markup/tree';
 import type { FileEntry, Pace } from '../source';
@@ -8,6 +10,7 @@ import type { Anchors } from './anchors';
 import { TextCollector } from './collector';
 import type { TextDocument } from './document';
 import { MarkupWalker } from './markupWalker';
+import { KIND_OF_ELEMENT } from './roles';
 import { sheetsIn } from './styles';
 
 /** A larger style sheet is mostly embedded fonts and pictures, and is not read. */
@@ -18,6 +21,9 @@ const HEAD = { offset: 0, length: 65_536 };
 
 /** An empty document takes as much memory as this many notes or cells. */
 const OWN_PARTS = 10;
+
+const PARTS = [...KIND_OF_ELEMENT.keys(), HEADINGS, 'table td th'].join(' ');
+const CENSUS: Census = { limit: 'bookParts', names: [PARTS], leastBytes: 25 };
 
 export interface MarkupDocument extends TextDocument, FileEnd {
   /** How much it holds beside its text, as the limit on a book's parts counts it. */
@@ -53,6 +59,7 @@ export async function readMarkupText(
   pace: Pace,
   { ids, findsAbsentSmil, encoding }: Options = {},
 ): Promise<MarkupDocument> {
+  await checkCensus(folder.files, [file], CENSUS, pace, OWN_PARTS);
   const out = new TextCollector(ids);
   const walker = new MarkupWalker(out, file.path);
   await addSheets(folder, file, walker, pace);
