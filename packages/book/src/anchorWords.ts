@@ -86,11 +86,13 @@ export class WordFinder {
     private readonly breathe: () => Promise<void>,
   ) {}
 
-  async find(words: NonNullable<Anchor['words']>, expected: number): Promise<WordMatch | null> {
+  /** Where the anchor's sound has led to the `expected` point, the next few letters are proof enough. */
+  async find(words: NonNullable<Anchor['words']>, expected: number, bySound: boolean): Promise<WordMatch | null> {
     const last = Math.floor(this.index.charLength / BLOCK_CHARS);
     const home = Math.min(last, Math.floor(expected / BLOCK_CHARS));
     const { start, text } = await this.block(home);
-    if (text.startsWith(words.after, expected - start) && text.endsWith(words.before, expected - start)) {
+    const proof = bySound && words.after ? { before: '', after: words.after.slice(0, KEY_LETTERS) } : words;
+    if (text.startsWith(proof.after, expected - start) && text.endsWith(proof.before, expected - start)) {
       return { bookChar: expected, likeness: 1 };
     }
 

@@ -116,7 +116,10 @@ async function settle(
     index.charLength,
     sound && anchor.words?.before ? sound.clip.bookChar + (anchor.audio?.charsIn ?? 0) : sought.bookChar,
   );
-  const match = anchor.words && index.charLength > 0 ? await finder.find(anchor.words, Math.max(0, expected)) : null;
+  const match =
+    anchor.words && index.charLength > 0
+      ? await finder.find(anchor.words, Math.max(0, expected), sound !== undefined)
+      : null;
   if (!match) {
     // Its words are gone, so it goes to the start of the sentence that has taken their place.
     const [segment] = heard ? [] : await index.segmentsFrom(sought.bookChar, 1);

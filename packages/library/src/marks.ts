@@ -24,7 +24,8 @@ export interface Marks {
 
 export const NO_MARKS: Marks = { place: null, bookmarks: [] };
 
-const BOOKMARK_COLUMNS = ['id', 'label', 'createdAt', ...POSITION, 'anchor'];
+const RECORDED_COLUMNS = ['id', 'label', 'createdAt', 'anchor'];
+const BOOKMARK_COLUMNS = [...RECORDED_COLUMNS, ...POSITION];
 
 function anchorsOf({ place, bookmarks }: Marks): Anchor[] {
   return [...(place ? [place.anchor, ...place.recentPlaces] : []), ...bookmarks.map(({ anchor }) => anchor)];
@@ -46,8 +47,9 @@ export async function readMarks(store: Store, book: StoredBook, pace?: Pace): Pr
     percent: stored.percent,
     updatedAt: stored.updatedAt,
   };
+  // Only an anchor that is made afresh needs its position.
   const rows = await store.all<Bookmark & { anchor: string }>(
-    `SELECT ${BOOKMARK_COLUMNS.join()} FROM bookmarks WHERE bookId = ?`,
+    `SELECT ${(pace ? BOOKMARK_COLUMNS : RECORDED_COLUMNS).join()} FROM bookmarks WHERE bookId = ?`,
     book.id,
   );
   const bookmarks: Marks['bookmarks'] = [];
@@ -66,10 +68,10 @@ export function markStatements(
 ): Statement[] {
   const rows = bookmarks.map(({ id, label, createdAt, anchor: was }) => {
     const { position, anchor } = anchored(was);
-    return [id, label, createdAt, ...POSITION.map((name) => position[name]), anchor];
+    return [id, label, createdAt, anchor, ...POSITION.map((name) => position[name])];
   });
   const values = BOOKMARK_COLUMNS.map((_, column) => `value ->> ${column}`);
-  const sql = `INSERT OR REPLACE INTO bookmarks (bookId, ${BOOKMARK_COLUMNS.join()}) SELECT ?, ${values.join()} FROM json_each(?)`;
+  const sql = `INSERT OR REPLACE INTO bookmarks (bookId, ${BOOKMARK_COLUMNS.join()}) SELECT ?, ${values.join()} FROM jsonb_each(?)`;
   const statements: Statement[] = rows.length > 0 ? [[sql, bookId, JSON.stringify(rows)]] : [];
   if (place) {
     const { anchor, recentPlaces, percent, updatedAt } = place;

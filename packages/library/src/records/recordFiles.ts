@@ -20,7 +20,8 @@ export function checksum(text: string): string {
   const words = new Int32Array(Math.ceil(bytes.length / 4));
   new Uint8Array(words.buffer).set(bytes);
   let sum = 0x811c9dc5;
-  for (let at = 0; at < words.length; at++) sum = Math.imul(sum ^ (words[at] ?? 0), 0x01000193);
+  const [{ imul }, { length }] = [Math, words];
+  for (let at = 0; at < length; at++) sum = imul(sum ^ (words[at] as number), 0x01000193);
   return (sum >>> 0).toString(16).padStart(8, '0');
 }
 
