@@ -5,7 +5,7 @@ import { Listing } from './listing';
 import { folderOf } from './paths';
 import { stage, type FileEntry, type ReadOptions, type SourceFiles } from './source';
 
-/** Raise it whenever a reader's result changes. Stored books are then indexed again as they are opened. */
+/** Raise it whenever a reader's result changes. Stored books are then indexed again in the background. */
 export const READER_VERSION = 5;
 
 type Reader = (files: SourceFiles, entry: FileEntry, options: ReadOptions) => Promise<BookMetadata>;

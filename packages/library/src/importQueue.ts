@@ -1,18 +1,15 @@
 import { BookError } from '@daisy-player/book';
+import { createEmitter } from '@daisy-player/support';
 import type { ImportJob, ImportQueue, IncomingFile } from './api';
 import { importFile, NOTHING_KEPT } from './importFile';
 import type { Lifetime } from './lifetime';
 import { newId } from './store';
 
 export function createImportQueue(lifetime: Lifetime): ImportQueue {
-  const listeners = new Set<(jobs: ImportJob[]) => void>();
+  const reports = createEmitter<ImportJob[]>();
   const unfinished = new Map<string, ImportJob>();
   let controller = new AbortController();
-
-  function publish(): void {
-    const jobs = [...unfinished.values()];
-    for (const listener of listeners) listener(jobs);
-  }
+  const publish = () => reports.emit([...unfinished.values()]);
 
   async function run(queued: ImportJob, file: IncomingFile, signal: AbortSignal): Promise<ImportJob> {
     let job = queued;
@@ -61,9 +58,6 @@ export function createImportQueue(lifetime: Lifetime): ImportQueue {
       controller.abort();
       controller = new AbortController();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: reports.on,
   };
 }

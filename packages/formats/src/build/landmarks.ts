@@ -1,4 +1,4 @@
-import type { Heading, Page, Position } from '@daisy-player/book';
+import { DEEPEST_LEVEL, type Heading, type Page, type Position } from '@daisy-player/book';
 
 /** A heading or a page. */
 export interface Target {
@@ -21,7 +21,7 @@ export class Landmarks {
   add({ label, level, order }: Target, at: Position): void {
     const [last] = this.waiting;
     if (last && (last.bookMs !== at.bookMs || last.bookChar !== at.bookChar)) this.moveOn();
-    if (level !== null) this.waiting.push({ ...at, order, level: Math.min(6, level), label, page: null });
+    if (level !== null) this.waiting.push({ ...at, order, level: Math.min(DEEPEST_LEVEL, level), label, page: null });
     else {
       this.pages.push({ ...at, order, label });
       this.page = label;

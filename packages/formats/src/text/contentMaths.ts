@@ -1,4 +1,4 @@
-import type { Formula } from './maths';
+import { formulaNode, partsOf, type Formula } from './formula';
 
 // Content MathML names each operation with an empty element, and leaves the signs and brackets to the reader.
 
@@ -12,13 +12,12 @@ const SIGNS: Record<string, string>[] = [
 const LAYOUTS = new Map(Object.entries({ divide: 'mfrac', power: 'msup' }));
 const CONSTANTS = new Map(Object.entries({ pi: 'π', exponentiale: 'e', imaginaryi: 'i', infinity: '∞' }));
 
-const element = (name: string, ...children: Formula['children']): Formula => ({ name, attributes: {}, children });
-const elementsOf = ({ children }: Formula) => children.filter((child) => typeof child !== 'string');
+const element = (name: string, ...children: Formula['children']) => formulaNode(name, children);
 const rankOf = (operation?: Formula) => SIGNS.findIndex((signs) => Object.hasOwn(signs, operation?.name ?? ''));
 
 /** In brackets if its own sign binds no tighter than `rank`. */
 function operand(part: Formula, rank: number): Formula {
-  const own = part.name === 'apply' ? rankOf(elementsOf(part)[0]) : -1;
+  const own = part.name === 'apply' ? rankOf(partsOf(part)[0]) : -1;
   return own >= 0 && own <= rank ? element('mfenced', part) : part;
 }
 
@@ -41,7 +40,7 @@ function applied(operation: Formula, parts: Formula[]): Formula {
 export function printed(node: Formula): Formula {
   const constant = CONSTANTS.get(node.name);
   if (constant && node.children.length === 0) return element('mi', constant);
-  const [operation, ...parts] = node.name === 'apply' ? elementsOf(node) : [];
+  const [operation, ...parts] = node.name === 'apply' ? partsOf(node) : [];
   const hasLooseWords = node.children.some((child) => typeof child === 'string' && child.trim() !== '');
   return operation && !hasLooseWords ? applied(operation, parts) : node;
 }

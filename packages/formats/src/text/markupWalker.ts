@@ -4,7 +4,8 @@ import { setOf, type Attributes } from '../markup/nesting';
 import { decoded } from '../markup/tree';
 import type { TextCollector } from './collector';
 import { MarkupStructure, type Ending } from './markupStructure';
-import { addFormula, prefersAlternative, type Formula } from './maths';
+import type { Formula } from './formula';
+import { addFormula, prefersAlternative } from './maths';
 import { kindOf, ROOTS } from './roles';
 import { Styles } from './styles';
 

@@ -1,14 +1,8 @@
 import type { Cue } from '@daisy-player/book';
 import type { TextCollector } from './collector';
 import { printed } from './contentMaths';
+import { partsOf, type Formula } from './formula';
 import { describes } from './roles';
-
-/** A formula in the terms of presentation MathML, with its text and attributes decoded. */
-export interface Formula {
-  name: string;
-  attributes: Record<string, string | undefined>;
-  children: (Formula | string)[];
-}
 
 const UNSPOKEN = new Set(['annotation', 'annotation-xml', 'mphantom']);
 const TOKENS = new Set(['mi', 'mn', 'mo', 'mtext', 'ms']);
@@ -40,8 +34,6 @@ const SCRIPTS: Record<string, ScriptKind[]> = {
   munder: [LOWERED],
   munderover: [LOWERED, RAISED],
 };
-
-const partsOf = ({ children }: Formula) => children.filter((child) => typeof child !== 'string');
 
 function tokensOf(node: Formula | string): string[] {
   if (typeof node === 'string') return [node.replace(INVISIBLE, '').trim()].filter(Boolean);

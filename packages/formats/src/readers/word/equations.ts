@@ -1,15 +1,10 @@
 import { childrenNamed, exactTextOf, type Element } from '../../markup/tree';
-import type { Formula } from '../../text/maths';
+import { formulaNode as node, type Formula } from '../../text/formula';
 import { child, isOn, valueOf } from './properties';
 
 /** Word keeps `2x+1` in one run, where MathML has a token for each number, name and sign. */
 const TOKEN = /\d+(?:[.,]\d+)*|[\p{L}\p{M}]+|\S/gu;
 
-const node = (name: string, children: Formula['children'], attributes = {}): Formula => ({
-  name,
-  attributes,
-  children,
-});
 const sign = (text: string) => node('mo', [text]);
 
 /** The MathML element for each of Word's that is only its parts, and those parts in MathML's order. */

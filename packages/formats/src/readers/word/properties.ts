@@ -21,7 +21,11 @@ export function numberOf(property: Element | undefined): number | null {
 
 /** A switch with no value is on. */
 export function isOn(property: Element | undefined): boolean {
-  return property !== undefined && !/^(0|false|off)$/.test(valueOf(property) ?? '');
+  return property !== undefined && !meansOff(valueOf(property) ?? '');
+}
+
+export function meansOff(value: string): boolean {
+  return /^(0|false|off)$/.test(value);
 }
 
 const WRAPPERS = new Set(['sdt', 'sdtcontent', 'customxml']);

@@ -1,7 +1,7 @@
 import { descendants, textOf, type Element } from '../../markup/tree';
 import type { TextCollector } from '../../text/collector';
 import { TableWriter } from '../../text/tables';
-import { child, isOn, numberOf, unwrapped } from './properties';
+import { child, isOn, meansOff, numberOf, unwrapped } from './properties';
 import { propertyOf, type Styles } from './styles';
 
 /** The bit of a `tblLook` that stands for Word's Header Row box. */
@@ -49,7 +49,7 @@ export class Table {
     if (tops.slice(1).includes('')) return false;
     if (this.isBold(first) && !this.isBold(second)) return true;
     const { 'w:firstRow': ticked, 'w:val': bits = 'ff' } = child(this.properties, 'tbllook')?.attributes ?? {};
-    if (ticked === undefined ? !(parseInt(bits, 16) & FIRST_ROW) : /^(0|false|off)$/.test(ticked)) return false;
+    if (ticked === undefined ? !(parseInt(bits, 16) & FIRST_ROW) : meansOff(ticked)) return false;
     if (this.styles.named(child(this.properties, 'tblstyle')).marksFirstRow) return true;
     const numbers = below.slice(1).filter((words) => /^\P{L}*\d/u.test(words)).length;
     return tops.length > 2 && 2 * numbers >= tops.length - 1 && !tops.some((words) => /^\P{L}*\d|:$/u.test(words));
