@@ -1,4 +1,5 @@
 import { BookError } from '@daisy-player/book';
+import { report } from '@daisy-player/support';
 import { parseFromTokenizer } from 'music-metadata';
 import { AbstractRandomAccessTokenizer, type IGetToken, type INormalizedReadChunkOptions } from 'strtok3';
 import type { Credits } from '../metadata';
@@ -79,6 +80,7 @@ export async function readAudioTags(
     };
   } catch (error) {
     if (error instanceof BookError) throw error;
+    report('Reading the tags of an audio file', error);
     return null;
   }
 }
