@@ -88,8 +88,8 @@ export interface Player {
    * other book stays open.
    */
   open(bookId: string, load: () => Promise<{ book: OpenBook; options: PlayerOptions }>): Promise<void>;
-  /** If this book is open or opening: saves, stops and lets go of its files. */
-  close(bookId: string): Promise<void>;
+  /** If this book is open or opening: saves, stops and lets go of its files. The sleep timer ends, unless it `reopens`. */
+  close(bookId: string, options?: { reopens: boolean }): Promise<void>;
   configure(options: PlayerOptions): void;
   /** The open book's, for the Bookmark unit. */
   setBookmarks(bookmarks: readonly Bookmark[]): void;

@@ -145,10 +145,10 @@ export function createPlayer(ports: PlayerPorts): Player {
       })();
       return attempt.done;
     },
-    async close(bookId) {
+    async close(bookId, options) {
       if (opening?.bookId === bookId) opening = null;
       if (session?.state.book.id === bookId) {
-        context.sleep.set(null);
+        if (!options?.reopens) context.sleep.set(null);
         replaceSession(null);
       }
       await closing;

@@ -62,6 +62,15 @@ test('closing a book ends its timer', async () => {
   expect(state().sleepTimer).toBeNull();
 });
 
+test('a book that is only opened anew keeps its timer', async () => {
+  const { player, ids, open, state } = await opened(THREE());
+  player.setSleepTimer(15);
+  await settled();
+  await player.close(ids[0], { reopens: true });
+  await open(ids[0]);
+  expect(state().sleepTimer.minutes).toBe(15);
+});
+
 test('Go back passes over the place that the timer marked, while the listener is still there', async () => {
   const { player, state } = await opened(THREE());
   await player.jumpMinutes(1);

@@ -14,10 +14,9 @@ async function reopen(): Promise<void> {
   const was = player.getState();
   if (!was) return;
   const { id } = was.book;
-  await player.close(id);
+  await player.close(id, { reopens: true });
   showPlayerOf(id);
   await openInPlayer(id);
-  if (was.sleepTimer) player.setSleepTimer(Math.max(0, was.sleepTimer.endsAt - Date.now()) / 60_000);
   if (was.playing) player.play();
 }
 
