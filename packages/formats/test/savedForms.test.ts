@@ -10,6 +10,8 @@ const inNames = (change) => (text) => text.replace(/<\/?\w[^>]*>/g, (tag) => tag
 const FORMS = {
   'names in upper case': inNames((name) => name.toUpperCase()),
   'spaces after names in upper case': inNames((name) => name.toUpperCase().replace('=', ' = ')),
+  'single quotes': (text) => text.replace(/="([^"]*)"/g, "='$1'"),
+  'a line for each attribute': inNames((name) => name.replace(' ', '\r\n\t\t')),
   'character references in ids': (text) => text.replace(/ id="(\w)/g, (_, letter) => ` id="&#${letter.charCodeAt(0)};`),
   'an editor’s remarks': (text) => text.replace(/<\/(par|p|navPoint)>/g, '$&<?remark text="is <b> right?"?>'),
   'an address in a SMIL file’s head': (text) =>

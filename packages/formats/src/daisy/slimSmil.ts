@@ -1,6 +1,7 @@
 import { KNOWN_CLASSES } from './smilStructure';
 
 const UNUSED = new RegExp(` (?:(?:endsync|dur|fill|region)="|class="(?!(?:${KNOWN_CLASSES})"))[^"<>']*"`, 'g');
+const META = /<meta\s[^<>]*>/g;
 const NOTE_TAG = /<(?:seq|par)\s[^<>]*(?:note|anno)[^<>]*>/g;
 const PLAIN_AUDIO =
   /<audio(?: src=("[^"]*"))? clip-?[bB]egin=("[^"]*") clip-?[eE]nd=("[^"]*")(?: src=("[^"]*"))? ?\/>/g;
@@ -11,8 +12,8 @@ const nameNote = (tag: string) => tag.replace(/\sid=("[^"']*")/, '$& name=$1');
 
 /**
  * The parser's time goes by tags, attributes and their lengths, and most of a SMIL file's tell a player nothing new.
- * This takes a file's runs in order, and leaves out of them the attributes of no use, the ids that are no `targets`,
- * and the space between tags. It also writes two things shorter:
+ * This takes a file's runs in order, and leaves out of them each `meta`, the attributes of no use, the ids that are no
+ * `targets`, and the space between tags. It also writes two things shorter:
  *
  * - A plain `audio` as `<clip file begin end/>`. The file is left out if it is that of the last `clip`, and the
  *   beginning if it is that one's end.
@@ -27,9 +28,13 @@ export class SmilSlimmer {
 
   constructor(private readonly targets: { has(id: string): boolean } = new Set()) {}
 
-  slim(run: string): string {
+  slim(written: string): string {
     const { targets } = this;
-    const slimmed = (run.includes('note') || run.includes('anno') ? run.replace(NOTE_TAG, nameNote) : run)
+    let run = written.includes('<meta') ? written.replace(META, '') : written;
+    // Obi and Tobi give each attribute a line.
+    if (run.includes('audio\r') || run.includes('audio\n')) run = run.replace(/[\r\n]\s*/g, ' ');
+    if (run.includes('note') || run.includes('anno')) run = run.replace(NOTE_TAG, nameNote);
+    const slimmed = run
       .replace(UNUSED, '')
       .replace(/ id="([^"<>'&]*)"/g, (whole, id: string) => (targets.has(id) ? whole : ''))
       .replace(PLAIN_AUDIO, this.shortClip)
