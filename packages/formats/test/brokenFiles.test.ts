@@ -32,6 +32,13 @@ describe.each([
     expect((await readWith(version, name, inMiddle('\0'.repeat(512)), chunkBytes)).warnings).toContain(warning);
   });
 
+  // Whole books have HTML files that were pasted together, so there a second start is no sign.
+  if (!name.endsWith('.html'))
+    test('began again after a break in its download warns', async () => {
+      const resumed = (text) => text.slice(0, text.indexOf('<', text.length / 2)) + text;
+      expect((await readWith(version, name, resumed)).warnings).toContain(warning);
+    });
+
   test('has a stray zero, and is padded with zeros, is whole', async () => {
     const padded = (text) => text.replace('</', '\0</') + '\0'.repeat(512);
     expect((await readWith(version, name, padded)).warnings).toEqual([]);

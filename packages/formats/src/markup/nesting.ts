@@ -42,18 +42,22 @@ export function ending(starts: string, ended: string): [string, Set<string>][] {
 export interface FileEnd {
   /** Its root element or its body has had its own end tag. */
   whole: boolean;
-  /** It is not whole, and is empty or overwritten, or is XML by its own word, or ends inside a tag, a script or a link. */
+  /** It is not whole, and is empty or spoilt, or is XML by its own word, or ends inside a tag, a script or a link. */
   cutShort: boolean;
 }
 
 /** From this depth on, an element that is often left open ends at the next one's start. */
 const PILE = 100;
 
+/** A second one shows that a download started again, and was added to what had arrived. */
+const ONLY_ROOTS = setOf('smil ncx package dtbook');
+
 /** Pairs start and end tags by name, so that one that is missing or stray disturbs nothing outside its parent. */
 export class Nesting {
   private whole = false;
-  /** Unknown until the root element has started. */
-  private mustClose: boolean | undefined;
+  private mustClose = true;
+  private root = '';
+  private startsAgain = false;
   private readonly open: string[] = [];
   /** The name of the open element of code, if any. */
   private inCode = '';
@@ -75,7 +79,10 @@ export class Nesting {
     if (open.push(name) > PILE) checkLimit('markupDepth', open.length);
     if (grammar.code?.has(name)) this.inCode = name;
     this.whole = false;
-    this.mustClose ??= attributes.xmlns !== undefined || name === 'dtbook';
+    if (name === this.root) this.startsAgain ||= ONLY_ROOTS.has(name);
+    if (this.root) return;
+    this.root = name;
+    this.mustClose = attributes.xmlns !== undefined || name === 'dtbook';
   }
 
   end(tag: string): void {
@@ -88,10 +95,10 @@ export class Nesting {
   }
 
   finish({ endsInTag, isOverwritten }: Flaws): FileEnd {
-    const { mustClose = true } = this;
-    const whole = this.whole && !isOverwritten;
+    const isSpoilt = isOverwritten || this.startsAgain;
+    const whole = this.whole && !isSpoilt;
     const endsInside = endsInTag || this.inCode !== '' || this.open.at(-1) === 'a';
-    const cutShort = !whole && (mustClose || endsInside || isOverwritten);
+    const cutShort = !whole && (this.mustClose || endsInside || isSpoilt);
     this.closeFrom(0);
     return { whole, cutShort };
   }
