@@ -26,6 +26,10 @@ export class TextFlow {
     this.builder = new BookBuilder({ hasAudio: false, hasText: true, language }, write);
   }
 
+  get undecoded(): number {
+    return this.builder.undecoded;
+  }
+
   /**
    * Lays out all but the latest text of the open section's collector, which then forgets it. It is cheap, may be called
    * at any moment, also inside a table or a paragraph, and never changes the result.

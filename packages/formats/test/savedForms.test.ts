@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { syntheticPlan } from '../../../tools/daisy/synthetic';
+import { epubFiles } from '../../../tools/documents';
 import { filesOf, WRITERS } from '../../../tools/testing/books';
 import { book, h1, par, read } from './support';
 
@@ -43,6 +44,8 @@ describe('a text in Windows-1252', () => {
 
   test('that is declared nowhere warns of the letters that it loses', async () => {
     expect((await read(bookWith(''))).contents.metadata.warnings).toEqual([{ code: 'undecoded-characters', count: 2 }]);
+    const epub = [...epubFiles('Food', [['Smörgås']])].map(([name, text]) => [name, Buffer.from(text, 'latin1')]);
+    expect((await read(new Map(epub))).warnings).toEqual(['undecoded-characters']);
   });
 });
 

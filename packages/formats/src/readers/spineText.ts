@@ -65,5 +65,6 @@ export async function readSpineText(
   }
   await flow.finish();
   const missing = spine.filter(({ file }) => !file).length;
-  return { ...metadata, warnings: warningsOf({ 'missing-sections': missing + damaged }) };
+  const warnings = warningsOf({ 'missing-sections': missing + damaged, 'undecoded-characters': flow.undecoded });
+  return { ...metadata, warnings };
 }
