@@ -13,7 +13,7 @@ test.each([
   ['bookHeadings', 'DAISY 2.02', 'ncc.html', '</body>', '<H2 id="h"><A href="s1.smil#p1">Part</A></H2>'],
   ['bookHeadings', 'DAISY 3', 'book.ncx', '</navMap>', '<navPoint><content src="s1.smil#p1"/></navPoint>'],
   ['bookParts', 'DAISY 3', 'book.xml', '</bodymatter>', '<note id="n"><p>See above.</p></note>'],
-  ['bookPhrases', 'DAISY 3', 's1.smil', '</body>', '<s:par id="par1"><s:text src="book.xml#t1"/></s:par>'],
+  ['bookPhrases', 'DAISY 3', 's1.smil', '</body>', '<s:par><text src="book.xml#t1"/></s:par>'],
 ])('a book past %s in its %s %s is refused before that is parsed', async (limit, version, name, end, item) => {
   const files = new Map([...filesOf(PLAN, WRITERS[version])].filter(([path]) => !path.endsWith('.mp3')));
   files.set(name, files.get(name).replace(end, item.repeat(LIMITS[limit] + 1) + end));

@@ -35,7 +35,7 @@ const SMIL: Grammar = {
   ignoresCase: true,
 };
 
-export const SMIL_CENSUS: Census = { limit: 'bookPhrases', names: ['par', 'audio'], leastBytes: 50 };
+export const SMIL_CENSUS: Census = { limit: 'bookPhrases', names: ['par', 'audio'], leastBytes: 30 };
 
 function timeOf(value: string | undefined, absent: number): number {
   if (value === undefined) return absent;
