@@ -59,6 +59,16 @@ test('an NCC whose download began again after a break keeps every heading', asyn
   expect(headings.slice(-3).map(([, label]) => label)).toEqual(['Section 1', 'Section 2', 'Section 3']);
 });
 
+test.each([
+  ['<span hidden="hidden">', ['missing-text']],
+  ['<div style="display: none">', ['missing-text']],
+  ['<span hidden="hidden"><p>An answer.</p></span>', []],
+  ['<p><span hidden="hidden">An answer.</p>', []],
+])('%s between paragraphs gives the warnings %j', async (markup, warnings) => {
+  const book = await readWith('DAISY 2.02', 'content.html', (text) => text.replace('</p>', `</p>${markup}`));
+  expect(book.warnings).toEqual(warnings);
+});
+
 test.each(['<rt>', '<math>'])('%s left open between paragraphs hides none of them', async (tag) => {
   const sentencesWith = async (more) =>
     (await readWith('DAISY 2.02', 'content.html', (text) => text.replace('</p>', `</p>${more}`))).sentences;

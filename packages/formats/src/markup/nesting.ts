@@ -8,7 +8,8 @@ export type Attributes = Record<string, string | undefined>;
 /** Every element that opens also closes, innermost first. Names are `localName`s. */
 export interface ElementEvents {
   open(name: string, attributes: Attributes): void;
-  close(name: string): void;
+  /** `leftOpen`: it ends only because an element around it does. */
+  close(name: string, leftOpen?: boolean): void;
 }
 
 /** How a kind of document is read where its end tags are missing. */
@@ -112,6 +113,6 @@ export class Nesting {
 
   private closeFrom(depth: number): void {
     this.inCode = '';
-    while (this.open.length > depth) this.events.close(this.open.pop() ?? '');
+    while (this.open.length > depth) this.events.close(this.open.pop() ?? '', this.open.length > depth);
   }
 }

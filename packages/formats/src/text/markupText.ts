@@ -75,7 +75,7 @@ export async function readMarkupText(
     absentSmil.push(out.length);
     foundBefore = out.ids.found.length;
   }
-  const watcher = { open: openAndWatch, text: (text: string) => walker.text(text), close: () => walker.close() };
+  const watcher = { open: openAndWatch, text: walker.text.bind(walker), close: walker.close.bind(walker) };
 
   const afterRun: Pace = (fraction) => {
     out.compact();
@@ -85,5 +85,6 @@ export async function readMarkupText(
   };
   const end = await readHtml(folder.files, file, findsAbsentSmil ? watcher : walker, afterRun, () => encoding);
   walker.flush();
-  return { ...out.finish(), ...end, parts: out.partCount + OWN_PARTS, absentSmil };
+  const loss = walker.hasLostText && { whole: false, cutShort: true };
+  return { ...out.finish(), ...end, ...loss, parts: out.partCount + OWN_PARTS, absentSmil };
 }

@@ -52,9 +52,12 @@ interface Open {
 /** Turns the events of XHTML, HTML or DTBook into spoken text. */
 export class MarkupWalker {
   readonly styles = new Styles();
+  /** A hidden element was left open, and took in the paragraphs after it. */
+  hasLostText = false;
   private readonly structure: MarkupStructure;
   private readonly elements: Open[] = [];
   private silent = 0;
+  private hidesParagraph = false;
   /** The open elements of a formula, which is read once it is whole, how many it has had, and its own element. */
   private formula: { nodes: Formula[]; size: number; element: Open } | null = null;
   /** Text comes in parts, and an accent may lie in the part after its letter. */
@@ -86,6 +89,7 @@ export class MarkupWalker {
 
     const id = attributes.id ?? attributes['xml:id'] ?? (name === 'a' ? attributes.name : undefined);
     if (id !== undefined) this.anchor(formula?.element ?? element, id);
+    this.hidesParagraph = this.silent > 0 && (this.hidesParagraph || name === 'p');
     if (silent) this.silent++;
     if (this.silent > 0) return;
     if (formula) {
@@ -117,11 +121,13 @@ export class MarkupWalker {
     }
   }
 
-  close(): void {
+  close(name: string, leftOpen?: boolean): void {
     this.flush();
     const element = this.elements.pop();
     if (!element) return;
     if (element.silent) this.silent--;
+    if (element.silent && leftOpen && this.hidesParagraph && (INLINE.has(name) || name === 'div'))
+      this.hasLostText = true;
     if (element.endings) for (const ending of element.endings.reverse()) ending();
     if (element.anchor >= 0) this.out.ids.ends.set(element.anchor, this.out.length);
     if (!element.silent) this.separate(element.name);
