@@ -83,15 +83,12 @@ export async function readPlainText(files: SourceFiles, file: FileEntry, options
   const writer = new LineWriter(out, () => flow.drain(out).then(() => options.pace(done / size)));
   const cutter = new LineCutter();
   let decoder: ReturnType<typeof decoderFor> | undefined;
-  let undecoded = 0;
   for (; done < size; done += BLOCK_BYTES) {
     const block = await files.read(path, { offset: done, length: BLOCK_BYTES });
     decoder ??= decoderFor(block);
     for (let at = 0; at < block.length; at += chunkBytes) {
       await options.pace(done / size);
-      const text = decoder.decode(block.subarray(at, at + chunkBytes), { stream: true });
-      undecoded += text.split('\ufffd').length - 1;
-      await writer.add(cutter.cut(text, false));
+      await writer.add(cutter.cut(decoder.decode(block.subarray(at, at + chunkBytes), { stream: true }), false));
     }
   }
   done = size;
@@ -99,5 +96,5 @@ export async function readPlainText(files: SourceFiles, file: FileEntry, options
   await writer.end();
   await flow.endSection(path, out.finish());
   await flow.finish();
-  return textMetadata('txt', {}, options.fileName, warningsOf({ 'undecoded-characters': undecoded }));
+  return textMetadata('txt', {}, options.fileName, warningsOf({ 'undecoded-characters': flow.undecoded }));
 }
