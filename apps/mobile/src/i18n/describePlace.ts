@@ -60,5 +60,5 @@ export function describeWhereAmI(state: PlayerState, trail: Heading[], timeLeftM
 }
 
 export function describeOpening({ book, mode, position, heading }: PlayerState): string {
-  return listOf([describeHeading(heading), describePercent(percentAt(book, mode, position)).spoken]);
+  return listOf([describeHeading(heading) ?? book.title, describePercent(percentAt(book, mode, position)).spoken]);
 }

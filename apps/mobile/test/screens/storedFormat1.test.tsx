@@ -19,7 +19,9 @@ test('a library in storage format 1, from release 1.0.0, opens with its books, m
   await hears('Page 2, Section 2, 1 minute 40 seconds');
   await gesture('More', 'onAccessibilityEscape');
 
-  await doubleTap('notes, Text file', 'Play');
+  await doubleTap('notes, Text file');
+  await hears(expect.stringMatching(/^notes, \d\d percent$/));
+  await doubleTap('Play');
   await eventually(() =>
     expect(phone.speech.asked[0]).toMatchObject({
       text: 'The third sentence.',
