@@ -4,7 +4,7 @@ import type { Clip, TextSegment } from './contents';
 import { positionOf, type Axis, type Position } from './position';
 import { lengthOf } from './progress';
 
-/** Rows loaded for a jump, and for playing on. */
+/** Rows loaded for a jump. The window doubles each time that the listener goes on past it, up to `MANY`. */
 const FEW = 8;
 const MANY = 256;
 
@@ -32,12 +32,13 @@ export class Track<Row extends Clip | TextSegment> {
     const [first, last] = [this.rows[0], this.rows.at(-1)];
     const meanSize = first && last ? (this.endOf(last) - first[this.axis]) / this.rows.length : 0;
     const isNear = (edge: number) => Math.abs(at - edge) <= FEW * meanSize;
+    const more = Math.min(MANY, Math.max(FEW, 2 * this.rows.length));
     if (first && at < first[this.axis] && isNear(first[this.axis])) {
       // Going backwards, the window starts earlier by as many rows as it is likely to hold.
-      const row = (this.rows = await this.load(Math.max(0, at - (meanSize * MANY) / 2), MANY)).find(holds);
+      const row = (this.rows = await this.load(Math.max(0, at - (meanSize * more) / 2), more)).find(holds);
       if (row) return row;
     }
-    return (this.rows = await this.load(at, last && isNear(this.endOf(last)) ? MANY : FEW)).find(holds) ?? null;
+    return (this.rows = await this.load(at, last && isNear(this.endOf(last)) ? more : FEW)).find(holds) ?? null;
   }
 
   neighbour(row: Row, direction: 1 | -1): Promise<Row | null> {
