@@ -16,7 +16,7 @@ for (const mode of ['Audio', 'Text']) {
     await study(app, 'textbook.zip', mode);
     await app.find('cafe');
     await expect(app.page.getByRole('button', { name: /, Page / })).toHaveText([/^The tide turns/, /^Another CAFE/]);
-    expect(await app.announced()).toContain('2 results');
+    await expect.poll(() => app.announced()).toContain('2 results');
     await app.press('Another CAFE stands by the sea.');
     await shows(app, 'Another CAFE');
     await app.press('More', 'Find');
@@ -33,6 +33,8 @@ for (const mode of ['Audio', 'Text']) {
 
     await app.goTo('0:24');
     await shows(app, 'Nothing here');
+    // The dialog keeps the keys until it has closed.
+    await expect(app.button('More')).toBeFocused();
     await app.button('Next').press('n');
     await shows(app, 'It was in 1912.');
     await app.button('Play').press('w');
@@ -65,7 +67,7 @@ for (const mode of ['Audio', 'Text']) {
     await app.find('<b>100%_');
     await expect(app.page.getByRole('heading', { name: 'Not found: <b>100%_' })).toBeVisible();
     await app.back();
-    expect(await app.page.getByTestId('position').innerText()).toBe(place);
+    await expect.poll(() => app.page.getByTestId('position').innerText()).toBe(place);
   });
 }
 
@@ -167,6 +169,7 @@ test.describe('in real books', () => {
     await expect(app.page.getByRole('heading', { name: /results$/ })).toBeVisible();
     await app.button('Afghanistan').last().click();
     await shows(app, 'Afghanistan');
+    await expect(app.button('Play')).toBeFocused();
     await app.button('Next').press('s');
     await shows(app, /^23$/);
     await app.press('More');
