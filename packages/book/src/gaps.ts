@@ -52,6 +52,9 @@ export async function otherModeAfter(reading: Reading, row: Row): Promise<Positi
   return next && positionOf(next);
 }
 
+/** An audio file that ends more than this before its clips do has lost words, and the listener is told. */
+export const SHORTFALL_MS = 5000;
+
 /** Whether the book was imported without the audio file that a position needs. */
 export async function isAudioMissing({ mode, clips }: Reading, { bookMs }: Position): Promise<boolean> {
   return mode === 'audio' && (await clips.rowAt(bookMs))?.file === null;

@@ -1,4 +1,4 @@
-import { isSwitchedOff, movedTo, type Clip, type Position } from '@daisy-player/book';
+import { isSwitchedOff, movedTo, SHORTFALL_MS, type Clip, type Position } from '@daisy-player/book';
 import { Cursor, type Upcoming } from './cursor';
 import { Holes, type HoleCause } from './holes';
 import type { AudioEvent } from './ports';
@@ -6,9 +6,6 @@ import type { Ending, Output, Run } from './run';
 
 /** Clips this close in one file are played without a seek. Producers round their times, and a seek would be heard. */
 const TOUCH_MS = 30;
-
-/** A file that ends this long before its clips do has lost words, and the listener is told. */
-const SHORTFALL_MS = 5000;
 
 /** How much is added to a book's estimated length each time that playback outruns it. */
 const OVERRUN_MS = 30_000;

@@ -1,10 +1,8 @@
+import { SHORTFALL_MS } from '@daisy-player/book';
 import { isMp3Under } from '../readers/cutMp3';
 import { wavLengthMs } from '../readers/wavLength';
 import { forEachPaced, STEPS_PER_PAUSE, type FileEntry, type Pace, type SourceFiles } from '../source';
 import type { Phrases } from './phrases';
-
-/** A last clip may end this long after the end of a whole file. */
-const SLACK_MS = 5000;
 
 /** Half of what the most frugal codec takes. */
 const LEAST_BYTES_PER_MS = 0.3;
@@ -31,7 +29,7 @@ async function playedFiles({ audioFiles, clips }: Phrases, pace: Pace): Promise<
   }
   const played: Played[] = [];
   await forEachPaced([...ends.keys()], pace, (number) => {
-    const [file, neededMs] = [audioFiles.files[number], (ends[number] ?? 0) - SLACK_MS];
+    const [file, neededMs] = [audioFiles.files[number], (ends[number] ?? 0) - SHORTFALL_MS];
     if (file?.size && neededMs > 0) played.push({ file, number, neededMs });
   });
   return played;
